@@ -1,0 +1,48 @@
+import { coreErrors } from './errors.ts';
+import { accountApi, accountErrors } from './accounts.ts';
+import { classApi } from './classes.ts';
+import { commentApi } from './comments.ts';
+import { deletionApi, deletionErrors } from './deletion.ts';
+import { invitationApi, invitationErrors } from './invitations.ts';
+import { mediaApi, mediaErrors } from './media.ts';
+import { notificationApi } from './notifications.ts';
+import { operationApi, operationErrors } from './operations.ts';
+import { postApi, postErrors } from './posts.ts';
+import { reminderApi, reminderErrors } from './reminders.ts';
+import { requestApi, requestErrors } from './requests.ts';
+import { rosterImportApi, rosterImportErrors } from './roster-import.ts';
+import { rosterApi, rosterErrors } from './roster.ts';
+import { submissionApi, submissionErrors } from './submissions.ts';
+
+export const api = {
+  ...accountApi,
+  ...classApi,
+  ...commentApi,
+  ...deletionApi,
+  ...invitationApi,
+  ...mediaApi,
+  ...notificationApi,
+  ...operationApi,
+  ...postApi,
+  ...reminderApi,
+  ...requestApi,
+  ...rosterImportApi,
+  ...rosterApi,
+  ...submissionApi,
+};
+
+export const errors = {
+  ...coreErrors,
+  ...accountErrors,
+  ...deletionErrors,
+  ...invitationErrors,
+  ...mediaErrors,
+  ...operationErrors,
+  ...postErrors,
+  ...reminderErrors,
+  ...requestErrors,
+  ...rosterImportErrors,
+  ...rosterErrors,
+  ...submissionErrors,
+};
+export type ErrorCode = keyof typeof errors;

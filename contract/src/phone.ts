@@ -1,0 +1,65 @@
+import { z } from 'zod';
+
+export const phoneProblems = [
+  'no_number',
+  'number_too_short',
+  'number_too_long',
+  'retired_prefix',
+  'not_mobile',
+  'not_korean',
+  'digits_lost',
+] as const;
+export type PhoneProblem = (typeof phoneProblems)[number];
+export type PhoneResult = { ok: true; phone: string } | { ok: false; problem: PhoneProblem };
+
+const SCIENTIFIC = /\d(?:[.,]\d+)?e\+?\d/i;
+// A spreadsheet's "1020000001.0". Nine digits or more, so that the last group of "0102000.0000" stays.
+const DECIMAL_TAIL = /^(\+?\d{9,})\.0{1,2}$/;
+// From the first digit to the last; words around the number, such as "(엄마)", are left out.
+const NUMBER_SPAN = /\+?[\s(]*\d(?:.*\d)?/s;
+// U+1173 is what NFKC makes of "ㅡ", which Korean keyboards put where a dash is meant.
+const SEPARATORS = /[\s\p{Pd}\u1173\u2212().,/_·]/gu;
+
+function refuse(problem: PhoneProblem): PhoneResult {
+  return { ok: false, problem };
+}
+
+/** Reads one Korean mobile number, 010 and eight digits, as E.164. It never guesses a digit. */
+export function parsePhone(input: string): PhoneResult {
+  const text = input.normalize('NFKC').replace(/\p{Cf}/gu, '');
+  if (SCIENTIFIC.test(text)) return refuse('digits_lost');
+  const span = NUMBER_SPAN.exec(text)?.[0].trim() ?? '';
+  const dialled = span.replace(DECIMAL_TAIL, '$1').replace(SEPARATORS, '');
+  if (!/^\+?\d+$/.test(dialled)) return refuse('no_number');
+  if (/^\+(?!82)/.test(dialled)) return refuse('not_korean');
+
+  const national = dialled.replace(/^(?:\+82|0082|82(?=0?10))?0?/, '');
+  if (/^1[16-9]/.test(national)) return refuse('retired_prefix');
+  if (!national.startsWith('10') && national.length > 1) return refuse('not_mobile');
+  if (national.length < 10) return refuse('number_too_short');
+  if (national.length > 10) return refuse('number_too_long');
+  return { ok: true, phone: `+82${national}` };
+}
+
+/** `+821012345678` as people write it: `010-1234-5678`. */
+export function formatPhone(phone: string): string {
+  return phone.replace(/^\+82(10)(\d{4})(\d{4})$/, '0$1-$2-$3');
+}
+
+/** Adds dashes to a number that is still being typed. Anything else is left as typed, for `parsePhone` to judge. */
+export function formatPhoneAsTyped(input: string): string {
+  const parsed = parsePhone(input);
+  if (parsed.ok) return formatPhone(parsed.phone);
+  const groups = /^(01\d)(\d{1,4})?(\d{1,4})?$/.exec(input.replaceAll('-', ''));
+  return groups ? groups.slice(1).filter(Boolean).join('-') : input;
+}
+
+export const phoneNumber = z
+  .string()
+  .max(100)
+  .transform((input, check) => {
+    const parsed = parsePhone(input);
+    if (parsed.ok) return parsed.phone;
+    check.addIssue({ code: 'custom', message: parsed.problem });
+    return z.NEVER;
+  });

@@ -1,0 +1,5 @@
+import type { ErrorTable } from './errors.ts';
+
+export const requestErrors = {} as const satisfies ErrorTable;
+
+export const requestApi = {};
