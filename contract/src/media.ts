@@ -1,18 +1,41 @@
 import { z } from 'zod';
+import { endpoint } from './endpoint.ts';
 import type { ErrorTable } from './errors.ts';
-import { id, timestamp } from './fields.ts';
+import { id, line, pageQuery, required, timestamp } from './fields.ts';
+import { limits } from './limits.ts';
 
 export const mediaErrors = {
+  media_too_large: [
+    413,
+    'The file is too large. The limits are 20 MB for a photo, 300 MB for a video and 50 MB for audio.',
+  ],
+  video_too_long: [413, 'The video is longer than 5 minutes.'],
+  media_unsupported: [
+    400,
+    'The file is not the kind of media that it claims, or its format is not supported.',
+  ],
+  media_damaged: [400, 'The file is empty, damaged or cut short.'],
+  media_dimensions: [400, 'The picture has more pixels than a camera makes.'],
   media_not_ready: [409, 'An attachment has not finished uploading, or is already in use.'],
+  too_many_uploads: [429, 'Too many uploads are waiting to be posted. Wait and try again.'],
+  bad_range: [416, 'That range lies outside the file.'],
 } as const satisfies ErrorTable;
+export type MediaErrorCode = keyof typeof mediaErrors;
 
 export const mediaType = z.enum(['photo', 'video', 'audio']);
 export type MediaType = z.output<typeof mediaType>;
+
+/** `file` is the item itself; `thumb` is a photo's thumbnail or a video's poster. */
+export const mediaVariant = z.enum(['file', 'thumb']);
+export type MediaVariant = z.output<typeof mediaVariant>;
 
 export const mediaItem = z.object({
   id,
   postId: id.nullable(),
   type: mediaType,
+  mimeType: z.string(),
+  /** Made from the id alone. It stays the same when the links are signed anew. */
+  storagePath: z.string(),
   url: z.string(),
   thumbUrl: z.string().nullable(),
   width: z.number().nullable(),
@@ -23,4 +46,86 @@ export const mediaItem = z.object({
 });
 export type MediaItem = z.output<typeof mediaItem>;
 
-export const mediaApi = {};
+export const albumItem = mediaItem.extend({ postId: id, postedAt: timestamp });
+export type AlbumItem = z.output<typeof albumItem>;
+
+export interface MediaMeasure {
+  type: MediaType;
+  sizeBytes: number;
+  durationSec?: number | null;
+}
+
+/** The one check of the limits: the device runs it on what the picker says, the server on the real file. */
+export function mediaLimitProblem(media: MediaMeasure): MediaErrorCode | null {
+  if (media.sizeBytes === 0) return 'media_damaged';
+  if (media.sizeBytes > limits.mediaBytes[media.type]) return 'media_too_large';
+  // A camera stopped at 5:00 runs a few frames over.
+  if (media.type === 'video' && Math.round(media.durationSec ?? 0) > limits.videoSeconds)
+    return 'video_too_long';
+  return null;
+}
+
+/** The formats that the server serves, with the extension that a saved copy gets. */
+export const mediaExtensions = {
+  'image/jpeg': 'jpg',
+  'video/mp4': 'mp4',
+  'video/webm': 'webm',
+  'audio/mp4': 'm4a',
+  'audio/mpeg': 'mp3',
+  'audio/wav': 'wav',
+  'audio/flac': 'flac',
+  'audio/ogg': 'ogg',
+} as const;
+export type ServedMimeType = keyof typeof mediaExtensions;
+
+export function mediaFileName(media: Pick<MediaItem, 'id' | 'mimeType'>): string {
+  return `${media.id}.${mediaExtensions[media.mimeType as ServedMimeType]}`;
+}
+
+export const mediaApi = {
+  initUpload: endpoint({
+    method: 'post',
+    path: '/media/upload-init',
+    summary: 'Announce a file; one that is over the limits is refused before it is sent',
+    body: z.object({
+      type: mediaType,
+      sizeBytes: z.int().min(0),
+      mimeType: required(line(255)),
+      durationSec: z.number().min(0).nullish(),
+    }),
+    reply: z.object({ uploadId: id }),
+    creates: true,
+  }),
+  putUpload: endpoint({
+    method: 'put',
+    path: '/media/:uploadId',
+    summary: 'Send the file. Success means that it was checked, cleaned and stored',
+    multipart: true,
+  }),
+  putPoster: endpoint({
+    method: 'put',
+    path: '/media/:uploadId/poster',
+    summary: "Send a still as a video's poster, before completing it",
+    multipart: true,
+  }),
+  completeUpload: endpoint({
+    method: 'post',
+    path: '/media/complete',
+    summary: 'Finish an upload, so that a post, a profile or a submission can use it. Safe to repeat',
+    body: z.object({ uploadId: id }),
+    reply: mediaItem,
+  }),
+  discardUpload: endpoint({
+    method: 'delete',
+    path: '/media/:uploadId',
+    summary: 'Erase an upload that nothing uses',
+  }),
+  listAlbum: endpoint({
+    method: 'get',
+    path: '/classes/:id/album',
+    summary: 'The photos and videos of the posts that the caller can see, newest post first',
+    query: pageQuery,
+    reply: albumItem,
+    paged: true,
+  }),
+};

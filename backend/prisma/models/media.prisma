@@ -41,4 +41,10 @@ model Media {
 
   @@index([postId, position])
   @@index([ownerId])
+  @@index([use, createdAt])
+}
+
+/// Files that must still leave storage. Written in the transaction that deletes their Media row.
+model MediaErasure {
+  mediaId String @id @db.Uuid
 }
