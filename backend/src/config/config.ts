@@ -1,0 +1,109 @@
+import { networkInterfaces } from 'node:os';
+import path from 'node:path';
+import { z } from 'zod';
+import { OperatorError } from './operator-error.ts';
+import { capDefaults, capVariable, settingsSchema, wholeNumber } from './settings.ts';
+import type { Caps, Settings } from './settings.ts';
+
+export interface S3Config {
+  endpoint: string;
+  bucket: string;
+  region: string;
+  accessKeyId: string;
+  secretAccessKey: string;
+}
+
+export interface Config {
+  port: number;
+  /** Unset means every interface. */
+  host?: string;
+  /** Has no trailing slash. */
+  publicUrl: string;
+  dataDir: string;
+  databaseUrl?: string;
+  serverSecret?: string;
+  smsUrl?: string;
+  kannelUrl?: string;
+  trustProxy: boolean | number | string;
+  logLevel: Settings['LOG_LEVEL'];
+  operatorContact?: string;
+  journalDir: string;
+  s3?: S3Config;
+  caps: Caps;
+}
+
+type Variables = Record<string, string>;
+
+const S3_VARIABLES = ['S3_ENDPOINT', 'S3_BUCKET', 'S3_ACCESS_KEY_ID', 'S3_SECRET_ACCESS_KEY'];
+const capsSchema = z.object(
+  Object.fromEntries(
+    Object.entries(capDefaults).map(([cap, value]) => [capVariable(cap), wholeNumber(1e9).default(value)]),
+  ),
+);
+
+export function loadConfig(env: NodeJS.ProcessEnv): Config {
+  const variables = filledVariables(env);
+  const settings = settingsSchema.safeParse(variables);
+  const caps = capsSchema.safeParse(variables);
+  const problems = [...(settings.error?.issues ?? []), ...(caps.error?.issues ?? [])]
+    .map((issue) => `${issue.path.join('.')} ${issue.message}`)
+    .concat(conflicts(variables));
+  if (!settings.success || !caps.success || problems.length > 0) {
+    throw new OperatorError(['Bad settings:', ...problems].join('\n  '));
+  }
+
+  const { data } = settings;
+  return {
+    port: data.PORT,
+    host: data.HOST,
+    publicUrl: data.PUBLIC_URL ?? `http://${reachableHost(data.HOST)}:${data.PORT}`,
+    dataDir: path.resolve(data.DATA_DIR),
+    databaseUrl: data.DATABASE_URL,
+    serverSecret: data.SERVER_SECRET,
+    smsUrl: data.SMS_URL,
+    kannelUrl: data.KANNEL_URL,
+    trustProxy: data.TRUST_PROXY,
+    logLevel: data.LOG_LEVEL,
+    operatorContact: data.OPERATOR_CONTACT,
+    journalDir: path.resolve(data.JOURNAL_DIR ?? path.join(data.DATA_DIR, 'journal')),
+    s3: s3Config(data),
+    caps: Object.fromEntries(
+      Object.keys(capDefaults).map((cap) => [cap, caps.data[capVariable(cap)]]),
+    ) as Caps,
+  };
+}
+
+/** `NAME=` in a settings file means the same as leaving the line out. */
+function filledVariables(env: NodeJS.ProcessEnv): Variables {
+  const trimmed = Object.entries(env).map(([name, value]) => [name, value?.trim() ?? ''] as const);
+  return Object.fromEntries(trimmed.filter(([, value]) => value !== ''));
+}
+
+function conflicts(variables: Variables): string[] {
+  const { PUBLIC_URL = '', SMS_URL, KANNEL_URL } = variables;
+  const problems: string[] = [];
+  if (SMS_URL && KANNEL_URL) problems.push('SMS_URL and KANNEL_URL are both set; keep one');
+  if (/^https:/i.test(PUBLIC_URL) && !SMS_URL && !KANNEL_URL) {
+    problems.push('PUBLIC_URL is https, so set SMS_URL or KANNEL_URL: sign-in codes would reach nobody');
+  }
+  if (S3_VARIABLES.some((name) => variables[name])) {
+    problems.push(
+      ...S3_VARIABLES.filter((name) => !variables[name]).map((name) => `${name} is needed for S3`),
+    );
+  }
+  return problems;
+}
+
+function s3Config(settings: Settings): S3Config | undefined {
+  const { S3_ENDPOINT: endpoint, S3_BUCKET: bucket, S3_REGION: region } = settings;
+  const { S3_ACCESS_KEY_ID: accessKeyId, S3_SECRET_ACCESS_KEY: secretAccessKey } = settings;
+  if (!endpoint || !bucket || !accessKeyId || !secretAccessKey) return undefined;
+  return { endpoint: endpoint.replace(/\/+$/, ''), bucket, region, accessKeyId, secretAccessKey };
+}
+
+/** The address by which a phone on the same network finds this machine. */
+function reachableHost(host: string | undefined): string {
+  if (host && host !== '0.0.0.0' && host !== '::') return host.includes(':') ? `[${host}]` : host;
+  const addresses = Object.values(networkInterfaces()).flatMap((list) => list ?? []);
+  return addresses.find(({ family, internal }) => family === 'IPv4' && !internal)?.address ?? 'localhost';
+}

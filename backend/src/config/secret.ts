@@ -1,0 +1,32 @@
+import { randomBytes, randomUUID } from 'node:crypto';
+import { existsSync } from 'node:fs';
+import { link, mkdir, readFile, rm, writeFile } from 'node:fs/promises';
+import path from 'node:path';
+import type { Config } from './config.ts';
+import { OperatorError } from './operator-error.ts';
+
+export const secretFile = (dataDir: string): string => path.join(dataDir, 'secret');
+
+/** The one secret from which every key is derived. SERVER_SECRET takes the same text as the file holds. */
+export async function loadSecret(config: Pick<Config, 'dataDir' | 'serverSecret'>): Promise<Buffer> {
+  if (config.serverSecret) return Buffer.from(config.serverSecret);
+  const file = secretFile(config.dataDir);
+  if (!existsSync(file)) await generateSecret(file);
+  const secret = (await readFile(file, 'utf8')).trim();
+  if (secret.length < 32) throw new OperatorError(`${file} is damaged. Put it back from a backup.`);
+  return Buffer.from(secret);
+}
+
+async function generateSecret(file: string): Promise<void> {
+  await mkdir(path.dirname(file), { recursive: true, mode: 0o700 });
+  const draft = `${file}.${randomUUID()}`;
+  await writeFile(draft, `${randomBytes(32).toString('hex')}\n`, { mode: 0o600, flush: true });
+  try {
+    // A link appears whole and never replaces, so processes that start together agree on the first one.
+    await link(draft, file);
+  } catch (error) {
+    if (!existsSync(file)) throw error;
+  } finally {
+    await rm(draft);
+  }
+}

@@ -1,0 +1,75 @@
+import express from 'express';
+import { z } from 'zod';
+
+export const capDefaults = {
+  codesPerNumberPerDay: 10,
+  codesPerAddressPerHour: 1000,
+  verifiesPerAddressPerHour: 3000,
+  /** For numbers that have no account and no invitation. */
+  codesPerDay: 20_000,
+  /** Further capacity, for known and invited numbers only. */
+  reservedCodesPerDay: 50_000,
+  invitationTextsPerTeacherPerDay: 1500,
+  invitationTextsPerRecipientPerDay: 10,
+  invitationTextsPerDay: 50_000,
+  followUpTextsPerDay: 100_000,
+  urgentNoticesPerClassPerDay: 3,
+  followUpGapHours: 3,
+};
+export type Caps = typeof capDefaults;
+
+/** `codesPerDay` is set by `CODES_PER_DAY`. */
+export const capVariable = (cap: string): string => cap.replace(/[A-Z]/g, '_$&').toUpperCase();
+
+export function wholeNumber(max: number): z.ZodType<number, string> {
+  const message = `must be a whole number from 0 to ${max}`;
+  return z.string().regex(/^\d+$/, message).transform(Number).pipe(z.number().max(max, message));
+}
+
+const webUrl = z.url({ protocol: /^https?$/, error: 'must start with http:// or https://', abort: true });
+
+const origin = webUrl
+  .transform((text) => new URL(text))
+  .refine((url) => url.href === `${url.origin}/`, 'must have no path, such as https://notices.example.org')
+  .transform((url) => url.origin);
+
+const trustProxy = z
+  .string()
+  .transform((text): boolean | number | string => {
+    if (/^(true|on)$/i.test(text)) return true;
+    if (/^(false|off)$/i.test(text)) return false;
+    return /^\d+$/.test(text) ? Number(text) : text;
+  })
+  .refine((value) => {
+    try {
+      return Boolean(express().set('trust proxy', value));
+    } catch {
+      return false;
+    }
+  }, 'must be a number of proxies, "loopback", or a list of addresses');
+
+const logLevels = ['silent', 'fatal', 'error', 'warn', 'info', 'debug'] as const;
+
+export const settingsSchema = z.object({
+  PORT: wholeNumber(65_535).default(3000),
+  HOST: z.string().optional(),
+  PUBLIC_URL: origin.optional(),
+  DATA_DIR: z.string().default('data'),
+  DATABASE_URL: z
+    .string()
+    .regex(/^postgres(ql)?:\/\//, 'must start with postgresql://')
+    .optional(),
+  SERVER_SECRET: z.string().min(32, 'must have at least 32 characters').optional(),
+  SMS_URL: webUrl.optional(),
+  KANNEL_URL: webUrl.optional(),
+  TRUST_PROXY: trustProxy.default(false),
+  LOG_LEVEL: z.enum(logLevels, `must be one of ${logLevels.join(', ')}`).default('info'),
+  OPERATOR_CONTACT: z.string().optional(),
+  JOURNAL_DIR: z.string().optional(),
+  S3_ENDPOINT: webUrl.optional(),
+  S3_BUCKET: z.string().optional(),
+  S3_REGION: z.string().default('us-east-1'),
+  S3_ACCESS_KEY_ID: z.string().optional(),
+  S3_SECRET_ACCESS_KEY: z.string().optional(),
+});
+export type Settings = z.infer<typeof settingsSchema>;

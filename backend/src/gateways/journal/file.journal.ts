@@ -1,0 +1,43 @@
+import { randomUUID } from 'node:crypto';
+import { mkdir, open, readdir, readFile } from 'node:fs/promises';
+import path from 'node:path';
+import type { Journal, JournalEntry } from './journal.gateway.ts';
+
+export type DatedEntry = JournalEntry & { at: string };
+
+/** Lines of JSON, in a file for each day and process, so that machines can share the folder. */
+export class FileJournal implements Journal {
+  private readonly writerId = randomUUID();
+
+  constructor(private readonly folder: string) {}
+
+  async append(entries: JournalEntry[]): Promise<void> {
+    if (entries.length === 0) return;
+    const at = new Date().toISOString();
+    // The leading line break keeps these entries apart from a write that was cut short.
+    const lines = entries.map((entry) => `\n${JSON.stringify({ at, ...entry })}`).join('');
+    await mkdir(this.folder, { recursive: true, mode: 0o700 });
+    const file = await open(path.join(this.folder, `${at.slice(0, 10)}.${this.writerId}.jsonl`), 'a', 0o600);
+    try {
+      await file.appendFile(lines);
+      await file.sync();
+    } finally {
+      await file.close();
+    }
+    const folder = await open(this.folder);
+    await folder.sync().finally(() => folder.close());
+  }
+
+  /** Oldest first. A line that was cut short is skipped: the change that it announced never committed. */
+  async readSince(since: Date): Promise<DatedEntry[]> {
+    const from = since.toISOString();
+    const names = (await readdir(this.folder)).filter((name) => name.endsWith('.jsonl'));
+    const entries: DatedEntry[] = [];
+    for (const name of names.filter((name) => name >= from.slice(0, 10))) {
+      for (const line of (await readFile(path.join(this.folder, name), 'utf8')).split('\n')) {
+        if (line.endsWith('}')) entries.push(JSON.parse(line) as DatedEntry);
+      }
+    }
+    return entries.filter(({ at }) => at >= from).sort((a, b) => a.at.localeCompare(b.at));
+  }
+}
