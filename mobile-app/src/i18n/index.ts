@@ -1,0 +1,32 @@
+import type { Language } from '@school-family/contract';
+import { getLocales } from 'expo-localization';
+import { createInstance } from 'i18next';
+import { initReactI18next } from 'react-i18next';
+import { stringsIn, type Strings } from './strings';
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: { translation: Strings };
+  }
+}
+
+/** The first of the device's languages that the app speaks. */
+export function deviceLanguage(): Language {
+  const codes = getLocales().map((locale) => locale.languageCode);
+  return codes.find((code) => code === 'ko' || code === 'en') ?? 'en';
+}
+
+export const i18n = createInstance();
+void i18n.use(initReactI18next).init({
+  lng: deviceLanguage(),
+  resources: { en: { translation: stringsIn('en') }, ko: { translation: stringsIn('ko') } },
+  initAsync: false,
+  // React renders text as text.
+  interpolation: { escapeValue: false },
+});
+
+export const t = i18n.t;
+
+export function currentLanguage(): Language {
+  return i18n.language === 'ko' ? 'ko' : 'en';
+}
