@@ -11,8 +11,22 @@ import { currentLanguage, t } from './index';
 type Moment = string | number | Date;
 
 const styles = {
-  en: { locale: enUS, time: 'h:mm a', date: 'EEE, MMM d', dateWithYear: 'MMM d, yyyy', month: 'MMMM yyyy', comma: ', ' },
-  ko: { locale: ko, time: 'a h:mm', date: 'M월 d일 (EEE)', dateWithYear: 'yyyy년 M월 d일', month: 'yyyy년 M월', comma: ' ' },
+  en: {
+    locale: enUS,
+    time: 'h:mm a',
+    date: 'EEE, MMM d',
+    dateWithYear: 'MMM d, yyyy',
+    month: 'MMMM yyyy',
+    comma: ', ',
+  },
+  ko: {
+    locale: ko,
+    time: 'a h:mm',
+    date: 'M월 d일 (EEE)',
+    dateWithYear: 'yyyy년 M월 d일',
+    month: 'yyyy년 M월',
+    comma: ' ',
+  },
 };
 
 // `new Date('2026-03-02')` is midnight in UTC, which is the day before in the Americas.

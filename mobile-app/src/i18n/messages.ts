@@ -4,7 +4,11 @@ import { i18n, t } from './index';
 import { features } from './strings';
 
 /** Any feature's file may hold the text for a code. */
-export function findText(section: 'errors' | 'problems', code: string, values: object = {}): string | undefined {
+export function findText(
+  section: 'errors' | 'problems',
+  code: string,
+  values: object = {},
+): string | undefined {
   const keys = Object.keys(features).map((feature) => `${feature}.${section}.${code}`);
   return i18n.t(keys, { replace: values, defaultValue: '' }) || undefined;
 }

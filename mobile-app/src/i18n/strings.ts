@@ -11,10 +11,25 @@ import * as requests from './requests';
 import * as roster from './roster';
 import * as settings from './settings';
 
-export const features = { common, auth, classes, deletion, inbox, invite, learning, media, posts, requests, roster, settings };
+export const features = {
+  common,
+  auth,
+  classes,
+  deletion,
+  inbox,
+  invite,
+  learning,
+  media,
+  posts,
+  requests,
+  roster,
+  settings,
+};
 
 export type Strings = { [Name in keyof typeof features]: (typeof features)[Name]['en'] };
 
 export function stringsIn(language: 'en' | 'ko'): Strings {
-  return Object.fromEntries(Object.entries(features).map(([name, file]) => [name, file[language]])) as Strings;
+  return Object.fromEntries(
+    Object.entries(features).map(([name, file]) => [name, file[language]]),
+  ) as Strings;
 }

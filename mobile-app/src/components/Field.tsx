@@ -1,0 +1,129 @@
+import { useId, useState, type ReactElement, type Ref } from 'react';
+import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
+import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { problemText } from '@/i18n/messages';
+import { colors, radius, size, space, typography } from '@/theme';
+import { Icon, type IconName } from './Icon';
+import { Stack } from './Layout';
+import { Text } from './Text';
+
+export function FieldError({ message, id }: { message?: string | null; id?: string }): ReactElement | null {
+  if (!message) return null;
+  return (
+    <Text id={id} variant="label" color="destructive" role="alert" aria-live="polite">
+      {message}
+    </Text>
+  );
+}
+
+export interface FieldProps extends TextInputProps {
+  label: string;
+  error?: string | null;
+  hint?: string;
+  icon?: IconName;
+  ref?: Ref<TextInput>;
+}
+
+export function Field({
+  label,
+  error,
+  hint,
+  icon,
+  style,
+  onFocus,
+  onBlur,
+  ...input
+}: FieldProps): ReactElement {
+  const [focused, setFocused] = useState(false);
+  const noteId = useId();
+  return (
+    <Stack gap="xs">
+      <Text variant="label" color="secondary" aria-hidden>
+        {label}
+      </Text>
+      <View style={[styles.box, focused && styles.focused, !!error && styles.refused]}>
+        {icon && <Icon name={icon} color="muted" />}
+        <TextInput
+          aria-label={input.accessibilityLabel ?? label}
+          aria-invalid={!!error}
+          aria-describedby={error || hint ? noteId : undefined}
+          placeholderTextColor={colors.muted}
+          {...input}
+          style={[styles.input, input.multiline && styles.multiline, style]}
+          onFocus={(event) => {
+            setFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setFocused(false);
+            onBlur?.(event);
+          }}
+        />
+      </View>
+      <FieldError id={noteId} message={error} />
+      {!error && !!hint && (
+        <Text id={noteId} variant="hint" color="muted">
+          {hint}
+        </Text>
+      )}
+    </Stack>
+  );
+}
+
+interface FormFieldProps<Values extends FieldValues, Output> extends Omit<FieldProps, 'value' | 'ref'> {
+  control: Control<Values, unknown, Output>;
+  name: FieldPath<Values>;
+  /** Rewrites the text as it is typed. */
+  format?: (text: string) => string;
+}
+
+export function FormField<Values extends FieldValues, Output>(
+  props: FormFieldProps<Values, Output>,
+): ReactElement {
+  const { control, name, format, error, onChangeText, ...rest } = props;
+  const {
+    field: { ref, value, onChange, onBlur },
+    fieldState,
+  } = useController({ control, name });
+  return (
+    <Field
+      {...rest}
+      ref={ref}
+      value={value ?? ''}
+      onBlur={onBlur}
+      onChangeText={(typed) => {
+        const text = format ? format(typed) : typed;
+        onChange(text);
+        onChangeText?.(text);
+      }}
+      error={fieldState.error ? problemText(fieldState.error.message ?? 'invalid') : error}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  box: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.md,
+    borderRadius: radius.control,
+    borderWidth: size.hairline,
+    borderColor: colors.controlBorder,
+    backgroundColor: colors.page,
+  },
+  focused: { borderColor: colors.action, backgroundColor: colors.card },
+  refused: { borderColor: colors.destructive },
+  input: {
+    ...typography.input,
+    flex: 1,
+    minWidth: 0,
+    minHeight: size.control,
+    paddingVertical: space.md,
+    color: colors.text,
+    // The box shows the focus.
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+  multiline: { minHeight: size.textArea, textAlignVertical: 'top' },
+});

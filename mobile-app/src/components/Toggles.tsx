@@ -1,0 +1,106 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, Switch, View } from 'react-native';
+import { colors, radius, size, space } from '@/theme';
+import { FieldError } from './Field';
+import { Icon } from './Icon';
+import { Grow } from './Layout';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface ToggleProps {
+  label: string;
+  hint?: string;
+  onChange: (on: boolean) => unknown;
+  disabled?: boolean;
+}
+
+function Caption({ label, hint }: Pick<ToggleProps, 'label' | 'hint'>): ReactElement {
+  return (
+    <Grow>
+      <Text variant="bodyStrong">{label}</Text>
+      {!!hint && (
+        <Text variant="hint" color="muted">
+          {hint}
+        </Text>
+      )}
+    </Grow>
+  );
+}
+
+export function Checkbox({
+  label,
+  hint,
+  checked,
+  onChange,
+  error,
+  disabled,
+}: ToggleProps & { checked: boolean; error?: string | null }): ReactElement {
+  return (
+    <View>
+      <Touchable
+        role="checkbox"
+        aria-label={label}
+        aria-checked={checked}
+        accessibilityHint={hint}
+        disabled={disabled}
+        onPress={() => onChange(!checked)}
+        style={styles.row}
+      >
+        <View style={[styles.tick, !!error && styles.refused, checked && styles.ticked]}>
+          {checked && <Icon name="check" size={size.iconSmall} color="onDark" />}
+        </View>
+        <Caption label={label} hint={hint} />
+      </Touchable>
+      <FieldError message={error} />
+    </View>
+  );
+}
+
+// react-native-web colours the thumb of a switch that is on through this prop of its own.
+const webThumb = { activeThumbColor: colors.card };
+
+export function SwitchRow({
+  label,
+  hint,
+  value,
+  onChange,
+  disabled,
+}: ToggleProps & { value: boolean }): ReactElement {
+  return (
+    <View style={styles.row}>
+      <Caption label={label} hint={hint} />
+      <Switch
+        {...webThumb}
+        aria-label={label}
+        value={value}
+        disabled={disabled}
+        hitSlop={space.md}
+        onValueChange={(on) => void onChange(on)}
+        thumbColor={colors.card}
+        trackColor={{ false: colors.controlBorder, true: colors.action }}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    minHeight: size.touch,
+    paddingVertical: space.xs,
+  },
+  tick: {
+    width: size.iconLarge,
+    height: size.iconLarge,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.tick,
+    borderWidth: size.line,
+    borderColor: colors.muted,
+    backgroundColor: colors.card,
+  },
+  ticked: { borderColor: colors.action, backgroundColor: colors.action },
+  refused: { borderColor: colors.destructive },
+});

@@ -1,0 +1,54 @@
+import type { Post, SchoolClass } from '@school-family/contract';
+import { matchQuery, type Query } from '@tanstack/react-query';
+import { hasCode } from '@/lib/apiError';
+import { classListKey, queryClient } from '@/lib/queries';
+import { onServerMessage } from '@/lib/serverMessages';
+import { allSavedPosts, changeSavedPost, isSavedPostsKey, savedPostsKey } from './savedPosts';
+import { keepThumbnails } from './thumbnails';
+
+function classOf({ queryKey, state }: Query): unknown {
+  if (queryKey[0] === 'class') return queryKey[1];
+  return queryKey[0] === 'post' ? (state.data as Partial<Post> | undefined)?.classId : undefined;
+}
+
+function dropLostClasses(classes: SchoolClass[]): void {
+  const cache = queryClient.getQueryCache();
+  const lost = cache
+    .getAll()
+    .filter((query) => classOf(query) && !classes.some(({ id }) => id === classOf(query)));
+  // What is on screen was told to refetch by the same event, and gets its own 404.
+  for (const query of lost)
+    if (isSavedPostsKey(query.queryKey) || query.getObserversCount() === 0) cache.remove(query);
+}
+
+/** Without this, the saved copy would seed the refused query again. */
+function dropRefused({ queryKey }: Query): void {
+  const [scope, id] = queryKey as [string, string];
+  if (scope === 'post' && queryKey.length === 2) changeSavedPost(id, () => null);
+  if (scope !== 'class') return;
+  void queryClient.invalidateQueries({ queryKey: classListKey });
+  if (!isSavedPostsKey(queryKey)) void queryClient.resetQueries({ queryKey: savedPostsKey(id) });
+}
+
+export function syncThumbnails(): void {
+  void keepThumbnails(allSavedPosts().flatMap((post) => post.media));
+}
+
+/** Takes deleted posts and lost classes off the device, with their thumbnails. */
+export function evictWhatIsGone(): () => void {
+  const stopWatchingCache = queryClient.getQueryCache().subscribe((event) => {
+    const action = event.type === 'updated' ? event.action : undefined;
+    if (action?.type === 'error' && hasCode(action.error, 'not_found')) dropRefused(event.query);
+    if (action?.type === 'success' && matchQuery({ queryKey: classListKey, exact: true }, event.query))
+      dropLostClasses(event.query.state.data);
+    if (isSavedPostsKey(event.query.queryKey) && (event.type === 'removed' || action?.type === 'success'))
+      syncThumbnails();
+  });
+  const stopWatchingServer = onServerMessage((message) => {
+    if (message.type === 'post_deleted') changeSavedPost(message.targetId, () => null);
+  });
+  return () => {
+    stopWatchingCache();
+    stopWatchingServer();
+  };
+}

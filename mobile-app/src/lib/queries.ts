@@ -1,0 +1,58 @@
+import type { Page, ServerMessage } from '@school-family/contract';
+import { MutationCache, QueryCache, QueryClient, type QueryKey } from '@tanstack/react-query';
+import { hasCode, isGone, isRetryable } from './apiError';
+import { onWipe } from './wipe';
+
+declare module '@tanstack/react-query' {
+  interface Register {
+    queryMeta: {
+      /** Socket events that refetch the query: those of its class or post when its key names one, else all. */
+      refreshOn?: readonly ServerMessage['type'][];
+      /** Kept on the device for offline use. Nothing is, without this. */
+      persist?: boolean;
+    };
+  }
+}
+
+export const classListKey = ['classes'] as const;
+
+export function classKey(classId: string, ...parts: unknown[]): QueryKey {
+  return ['class', classId, ...parts];
+}
+
+export function postKey(postId: string, ...parts: unknown[]): QueryKey {
+  return ['post', postId, ...parts];
+}
+
+export const nextPage = {
+  initialPageParam: undefined as string | undefined,
+  getNextPageParam: (page: Page<unknown>): string | undefined => page.nextCursor ?? undefined,
+};
+
+/** The class list carries the roles, so refetching it hides the actions that were refused. */
+function recheckRoles(error: unknown): void {
+  if (hasCode(error, 'forbidden', 'class_archived'))
+    void queryClient.invalidateQueries({ queryKey: classListKey, exact: true });
+}
+
+export const queryClient: QueryClient = new QueryClient({
+  queryCache: new QueryCache({
+    onError(error, query) {
+      if (isGone(error)) query.setState({ data: undefined });
+      recheckRoles(error);
+    },
+  }),
+  mutationCache: new MutationCache({ onError: recheckRoles }),
+  defaultOptions: {
+    queries: {
+      staleTime: 30_000,
+      // The socket refetches everything when it is back.
+      refetchOnWindowFocus: false,
+      retry: (failures, error) => failures < 1 && isRetryable(error) && !hasCode(error, 'timeout'),
+    },
+    // A paused mutation would look like a hang, and would send later, when nobody expects it.
+    mutations: { networkMode: 'always' },
+  },
+});
+
+onWipe(() => queryClient.clear());
