@@ -41,6 +41,7 @@ model User {
   followUpTexts       Boolean   @default(true)
   createdAt           DateTime  @db.Timestamptz(3)
   lastSeenAt          DateTime  @db.Timestamptz(3)
+  lastFollowUpAt      DateTime? @db.Timestamptz(3)
   phoneLostAt         DateTime? @db.Timestamptz(3)
   deletionRequestedAt DateTime? @db.Timestamptz(3)
 
@@ -321,6 +322,7 @@ model Notification {
   invitation Invitation? @relation(fields: [invitationId], references: [id], onDelete: Cascade)
 
   @@index([userId, createdAt, id])
+  @@index([userId, readAt])
   @@index([postId, userId])
   @@index([classId])
   @@index([actorId])

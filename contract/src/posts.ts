@@ -36,6 +36,8 @@ export const post = z.object({
   /** For a teacher: children with a guardian who has opened it, out of the children that it is for. */
   readCount: z.number().optional(),
   audienceCount: z.number().optional(),
+  /** True for its author, and for the other teachers once the author has left the class. */
+  deletable: z.boolean(),
 });
 export type Post = z.output<typeof post>;
 
@@ -149,7 +151,7 @@ export const postApi = {
     body: postEdit,
     reply: post,
   }),
-  deletePost: endpoint({ method: 'delete', path: '/posts/:id', summary: 'Delete a post, as a teacher' }),
+  deletePost: endpoint({ method: 'delete', path: '/posts/:id', summary: 'Delete a post' }),
   markPostRead: endpoint({
     method: 'post',
     path: '/posts/:id/read',

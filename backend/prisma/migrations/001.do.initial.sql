@@ -151,6 +151,7 @@ CREATE TABLE "User" (
     "followUpTexts" BOOLEAN NOT NULL DEFAULT true,
     "createdAt" TIMESTAMPTZ(3) NOT NULL,
     "lastSeenAt" TIMESTAMPTZ(3) NOT NULL,
+    "lastFollowUpAt" TIMESTAMPTZ(3),
     "phoneLostAt" TIMESTAMPTZ(3),
     "deletionRequestedAt" TIMESTAMPTZ(3),
 
@@ -467,6 +468,9 @@ CREATE INDEX "Comment_childId_idx" ON "Comment"("childId");
 
 -- CreateIndex
 CREATE INDEX "Notification_userId_createdAt_id_idx" ON "Notification"("userId", "createdAt", "id");
+
+-- CreateIndex
+CREATE INDEX "Notification_userId_readAt_idx" ON "Notification"("userId", "readAt");
 
 -- CreateIndex
 CREATE INDEX "Notification_postId_userId_idx" ON "Notification"("postId", "userId");

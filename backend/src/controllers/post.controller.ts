@@ -1,0 +1,37 @@
+import type { api } from '@school-family/contract';
+import type { Member, PostViewer } from '../services/access/callers.ts';
+import * as comments from '../services/posts/comment.service.ts';
+import { deletePost, editPost, publishPost } from '../services/posts/publish.service.ts';
+import * as reads from '../services/posts/reads.service.ts';
+import { getPost, listPosts } from '../services/posts/timeline.service.ts';
+import type { Controller } from './controller.ts';
+
+export const list: Controller<typeof api.listPosts, Member> = ({ ctx, caller, query }) =>
+  listPosts(ctx, caller, query);
+
+export const create: Controller<typeof api.createPost, Member> = ({ ctx, caller, body }) =>
+  publishPost(ctx, caller, body);
+
+export const get: Controller<typeof api.getPost, PostViewer> = ({ ctx, caller }) =>
+  getPost(ctx, caller, caller.postId);
+
+export const edit: Controller<typeof api.editPost, PostViewer> = ({ ctx, caller, body }) =>
+  editPost(ctx, caller, body);
+
+export const remove: Controller<typeof api.deletePost, PostViewer> = ({ ctx, caller }) =>
+  deletePost(ctx, caller);
+
+export const markRead: Controller<typeof api.markPostRead, PostViewer> = ({ ctx, caller }) =>
+  reads.markPostRead(ctx, caller);
+
+export const listReads: Controller<typeof api.listReads, PostViewer> = ({ ctx, caller }) =>
+  reads.listReads(ctx, caller);
+
+export const listComments: Controller<typeof api.listComments, PostViewer> = ({ ctx, caller }) =>
+  comments.listComments(ctx, caller);
+
+export const addComment: Controller<typeof api.createComment, PostViewer> = ({ ctx, caller, body }) =>
+  comments.addComment(ctx, caller, body);
+
+export const removeComment: Controller<typeof api.deleteComment, PostViewer> = ({ ctx, caller, params }) =>
+  comments.deleteComment(ctx, caller, params.commentId);

@@ -1,0 +1,16 @@
+import { deletionJobs } from './deletion.jobs.ts';
+import { expiryJobs } from './expiry.jobs.ts';
+import { followUpJobs } from './follow-up.jobs.ts';
+import { invitationJobs } from './invitation.jobs.ts';
+import { mediaJobs } from './media.jobs.ts';
+import { operationJobs } from './operations.jobs.ts';
+import type { JobHandler } from './handler.ts';
+
+export const jobHandlers: JobHandler[] = [
+  ...deletionJobs,
+  ...expiryJobs,
+  ...followUpJobs,
+  ...invitationJobs,
+  ...mediaJobs,
+  ...operationJobs,
+];

@@ -1,0 +1,37 @@
+import type { User } from '@school-family/contract';
+import type { Context } from '../../context.ts';
+import { AppError } from '../../lib/app-error.ts';
+import type { Caller } from '../access/callers.ts';
+import { hold, type Change } from '../change.ts';
+import { followNumberChange } from '../invitations/number-change.ts';
+import { presentUser } from '../profile.service.ts';
+import { redeemCode, type CodeAttempt } from './code.service.ts';
+import { endSessions } from './session.service.ts';
+
+async function setNumber(change: Change, userId: string, to: string | null): Promise<void> {
+  const { tx, now } = change;
+  const before = await tx.user.findUnique({ where: { id: userId } });
+  if (!before?.phone) return;
+  await followNumberChange(change, { userId, from: before.phone, to });
+  await tx.user.update({ where: { id: userId }, data: { phone: to, phoneLostAt: to ? null : now } });
+  await tx.signInChallenge.deleteMany({ where: { userId } });
+  change.journal({ kind: 'number_released', userId });
+}
+
+/** The account loses its number and its sign-ins. It is erased 90 days later. */
+export async function releaseNumber(change: Change, userId: string): Promise<void> {
+  await setNumber(change, userId, null);
+  await endSessions(change, userId);
+}
+
+export function changeNumber(ctx: Context, caller: Caller, attempt: CodeAttempt): Promise<User> {
+  return redeemCode(ctx, attempt, async (change) => {
+    const { tx } = change;
+    await hold(change, caller.userId);
+    if (!(await tx.session.count({ where: { id: caller.sessionId } }))) throw new AppError('unauthenticated');
+    const holder = await tx.user.findUnique({ where: { phone: attempt.phone } });
+    if (holder) throw new AppError(holder.id === caller.userId ? 'same_number' : 'number_taken');
+    await setNumber(change, caller.userId, attempt.phone);
+    return presentUser(ctx, caller, await tx.user.findUniqueOrThrow({ where: { id: caller.userId } }));
+  });
+}

@@ -1,0 +1,88 @@
+import type { SignedIn, TokenPair } from '@school-family/contract';
+import type { Context } from '../../context.ts';
+import type { Prisma } from '../../db/generated/client.ts';
+import { AppError } from '../../lib/app-error.ts';
+import { after, MINUTE } from '../../lib/clock.ts';
+import { randomToken } from '../../lib/keys.ts';
+import type { Caller } from '../access/callers.ts';
+import { hold, transact, type Change } from '../change.ts';
+import { presentUser } from '../profile.service.ts';
+import { signAccessToken } from './access-token.ts';
+
+/** How long a spent token is still taken for a slow request or a second tab, and not for a thief. */
+const REUSE_GRACE = 2 * MINUTE;
+
+async function issueTokens({ ctx, tx }: Change, caller: Caller, parentHash?: string): Promise<TokenPair> {
+  const refreshToken = randomToken();
+  await tx.refreshToken.create({
+    data: { hash: ctx.keys.hash('refresh-token', refreshToken), sessionId: caller.sessionId, parentHash },
+  });
+  return { accessToken: signAccessToken(ctx, caller), refreshToken };
+}
+
+export async function openSession(change: Change, userId: string): Promise<SignedIn> {
+  const { ctx, tx, now } = change;
+  const user = await tx.user.update({ where: { id: userId }, data: { lastSeenAt: now } });
+  const session = await tx.session.create({ data: { userId, createdAt: now, lastUsedAt: now } });
+  const caller = { userId, sessionId: session.id };
+  return {
+    ...(await issueTokens(change, caller)),
+    user: presentUser(ctx, caller, user),
+    needsProfile: user.displayName === '',
+  };
+}
+
+/** Ends the user's sign-ins, or those that match, with their tokens, sockets, devices and media links. */
+export async function endSessions(
+  change: Change,
+  userId: string,
+  id?: Prisma.SessionWhereInput['id'],
+): Promise<void> {
+  await change.tx.session.deleteMany({ where: { userId, id } });
+  change.sessionsEnded(userId);
+}
+
+export function signOut(ctx: Context, caller: Caller): Promise<void> {
+  return transact(ctx, (change) => endSessions(change, caller.userId, caller.sessionId));
+}
+
+export function signOutOthers(ctx: Context, caller: Caller): Promise<void> {
+  return transact(ctx, (change) => endSessions(change, caller.userId, { not: caller.sessionId }));
+}
+
+/** A token stays good until a later one is used, so a reply that was lost can be asked for again at any time. */
+export async function refreshTokens(ctx: Context, refreshToken: string): Promise<TokenPair> {
+  const hash = ctx.keys.hash('refresh-token', refreshToken);
+  const pair = await transact(ctx, async (change) => {
+    const { tx, now } = change;
+    const session = await tx.session.findFirst({ where: { refreshTokens: { some: { hash } } } });
+    if (!session) return null;
+    const { id: sessionId, userId } = session;
+    await hold(change, userId, 'shared');
+    const { count } = await tx.session.updateMany({ where: { id: sessionId }, data: { lastUsedAt: now } });
+    if (count === 0) return null;
+
+    const { spentAt } = await tx.refreshToken.findUniqueOrThrow({ where: { hash } });
+    if (spentAt && after(spentAt, REUSE_GRACE) < now) {
+      await endSessions(change, userId, sessionId);
+      return null;
+    }
+    // A latecomer within the grace must not spend the tokens of the tab that got there first.
+    if (!spentAt)
+      await tx.$executeRaw`
+        UPDATE "RefreshToken" SET "spentAt" = ${now}
+        WHERE "sessionId" = ${sessionId}::uuid AND "spentAt" IS NULL
+          AND hash <> ${hash} AND "parentHash" IS DISTINCT FROM ${hash}`;
+    await tx.user.update({ where: { id: userId }, data: { lastSeenAt: now } });
+    return issueTokens(change, { userId, sessionId }, hash);
+  });
+  if (!pair) throw new AppError('unauthenticated');
+  return pair;
+}
+
+export async function liveSessionIds(ctx: Context, sessionIds: string[]): Promise<Set<string>> {
+  const { rows } = await ctx.pool.query<{ id: string }>(`SELECT id FROM "Session" WHERE id = ANY($1)`, [
+    sessionIds,
+  ]);
+  return new Set(rows.map(({ id }) => id));
+}

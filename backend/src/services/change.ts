@@ -1,0 +1,61 @@
+import type { ServerMessage } from '@school-family/contract';
+import type { Context } from '../context.ts';
+import type { Transaction } from '../db/database.ts';
+import { isDeadlock } from '../db/failures.ts';
+import type { JobKind } from '../db/queue.ts';
+import { NOTIFY_SQL, signalPayloads, type Signal } from '../db/signals.ts';
+import type { JournalEntry } from '../gateways/journal/journal.gateway.ts';
+
+/** One transaction with its consequences, which happen only if it commits. */
+export interface Change {
+  ctx: Context;
+  tx: Transaction;
+  now: Date;
+  /** Sends a message to these people's sockets, on every process. */
+  emit(userIds: string[], message: ServerMessage): void;
+  /** Closes those of the user's sockets whose Session row is gone. */
+  sessionsEnded(userId: string): void;
+  enqueue<Payload extends object>(kind: JobKind<Payload>, ...payloads: Payload[]): Promise<void>;
+  /** Keeps a removal in force across a restore. */
+  journal(entry: JournalEntry): void;
+}
+
+const ATTEMPTS = 3;
+
+/** `work` runs again after a deadlock, so it must touch nothing but the change. */
+export async function transact<T>(ctx: Context, work: (change: Change) => Promise<T>): Promise<T> {
+  for (let attempt = 1; ; attempt++) {
+    try {
+      return await ctx.prisma.$transaction((tx) => run(ctx, tx, work), { maxWait: 10_000, timeout: 60_000 });
+    } catch (error) {
+      if (attempt === ATTEMPTS || !isDeadlock(error)) throw error;
+    }
+  }
+}
+
+async function run<T>(ctx: Context, tx: Transaction, work: (change: Change) => Promise<T>): Promise<T> {
+  const signals: Signal[] = [];
+  const entries: JournalEntry[] = [];
+  const result = await work({
+    ctx,
+    tx,
+    now: ctx.clock.now(),
+    emit: (to, message) => signals.push({ type: 'send', to, message }),
+    sessionsEnded: (userId) => signals.push({ type: 'sessions_ended', to: [userId] }),
+    enqueue: (kind, ...payloads) => ctx.queue.add(tx, kind, payloads),
+    journal: (entry) => entries.push(entry),
+  });
+  const payloads = signalPayloads(signals);
+  if (payloads.length > 0) await tx.$executeRawUnsafe(NOTIFY_SQL, payloads);
+  // Before the commit: after a crash in between, a restore errs towards the removal that was asked for.
+  if (entries.length > 0) await ctx.journal.append(entries);
+  return result;
+}
+
+export type LockMode = 'shared' | 'exclusive';
+
+/** Holds a lock on an id, or any other name, until the change ends. Take an account's before a class's. */
+export async function hold(change: Change, name: string, mode: LockMode = 'exclusive'): Promise<void> {
+  const lock = mode === 'shared' ? 'pg_advisory_xact_lock_shared' : 'pg_advisory_xact_lock';
+  await change.tx.$executeRawUnsafe(`SELECT ${lock}(hashtextextended($1, 0))`, name);
+}

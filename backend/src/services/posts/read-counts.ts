@@ -1,0 +1,14 @@
+import { isInAudience } from '../access/visibility.ts';
+
+// "12/18 read", as SQL. Both count children, and a child has read once any guardian has.
+
+export function audienceCountOf(post: string): string {
+  return `(SELECT count(*)::int FROM "Child" k WHERE ${isInAudience('k', post)})`;
+}
+
+export function readCountOf(post: string): string {
+  return `(SELECT count(DISTINCT k.id)::int FROM "ReadReceipt" r
+    JOIN "Guardian" g ON g."userId" = r."userId" AND g."classId" = ${post}."classId"
+    JOIN "Child" k ON k.id = g."childId"
+    WHERE r."postId" = ${post}.id AND ${isInAudience('k', post)})`;
+}

@@ -1,0 +1,67 @@
+import type { Context } from '../context.ts';
+import type { Prisma } from '../db/generated/client.ts';
+import { AppError } from '../lib/app-error.ts';
+import type { Caller, Member } from './access/callers.ts';
+import { hold, transact, type Change, type LockMode } from './change.ts';
+
+/**
+ * A change made by a signed-in person. Deleting an account holds its lock exclusively, so this either
+ * commits before the deletion, which then sees it, or is refused.
+ */
+export function write<T>(
+  ctx: Context,
+  caller: Caller,
+  work: (change: Change) => Promise<T>,
+  accountLock: LockMode = 'shared',
+): Promise<T> {
+  return transact(ctx, async (change) => {
+    await hold(change, caller.userId, accountLock);
+    const session = await change.tx.session.findUnique({
+      where: { id: caller.sessionId },
+      select: { id: true },
+    });
+    if (!session) throw new AppError('unauthenticated');
+    return work(change);
+  });
+}
+
+/**
+ * A `write` that happens once for each Idempotency-Key. Its result is stored for a repeat, so it must hold
+ * ids and outcomes only: build the reply from it afterwards.
+ */
+export function writeOnce<T extends Prisma.InputJsonValue>(
+  ctx: Context,
+  caller: Caller,
+  work: (change: Change) => Promise<T>,
+): Promise<T> {
+  const { userId, idempotency } = caller;
+  if (!idempotency) return write(ctx, caller, work);
+  const { key, bodyHash } = idempotency;
+  return write(ctx, caller, async (change) => {
+    await hold(change, `${userId} ${key}`);
+    const first = await change.tx.storedReply.findUnique({ where: { userId_key: { userId, key } } });
+    if (first && first.bodyHash !== bodyHash) throw new AppError('already_sent');
+    if (first) return first.result as T;
+    const result = await work(change);
+    await change.tx.storedReply.create({ data: { userId, key, bodyHash, result, createdAt: change.now } });
+    return result;
+  });
+}
+
+interface ClassEntry {
+  /** `exclusive` to change who belongs to the class; `shared` to rely on it. */
+  lock?: LockMode;
+  /** For deleting, removing and leaving, which still work in an archived class. */
+  evenIfArchived?: boolean;
+}
+
+/** Locks the class, then checks again that the member still has the role that the route's guard saw. */
+export async function enterClass(change: Change, member: Member, entry: ClassEntry = {}): Promise<void> {
+  await hold(change, member.classId, entry.lock ?? 'shared');
+  const [current] = await change.tx.$queryRaw<{ archived: boolean }[]>`
+    SELECT c.archived FROM "Membership" m JOIN "Class" c ON c.id = m."classId"
+    WHERE m."classId" = ${member.classId}::uuid AND m."userId" = ${member.userId}::uuid
+      AND m.role::text = ${member.role}`;
+  if (!current) throw new AppError('not_found');
+  if (current.archived && !entry.evenIfArchived) throw new AppError('class_archived');
+}

@@ -1,0 +1,82 @@
+import js from '@eslint/js';
+import { createTypeScriptImportResolver } from 'eslint-import-resolver-typescript';
+import { importX } from 'eslint-plugin-import-x';
+import reactHooks from 'eslint-plugin-react-hooks';
+import { defineConfig } from 'eslint/config';
+import globals from 'globals';
+import tseslint from 'typescript-eslint';
+
+const tests = ['**/test/**', 'e2e/**', '**/*.test.*'];
+
+/** Forbids each layer to import from the layers above it, listed first. */
+function downwardsOnly(root, layers) {
+  const folders = (names) => names.flat().map((name) => `${root}/${name}`);
+  return layers.slice(1).map((layer, above) => ({
+    target: folders([layer]),
+    from: folders(layers.slice(0, above + 1)),
+    message: 'Imports run downwards only.',
+  }));
+}
+
+const zones = [
+  ...downwardsOnly('backend/src', [
+    'cli',
+    'http',
+    'routes',
+    ['controllers', 'jobs', 'realtime'],
+    'middleware',
+    'services',
+    ['db', 'gateways'],
+    ['lib', 'config'],
+  ]),
+  ...downwardsOnly('mobile-app', ['app', 'src/features', ['src/components', 'src/lib'], 'src/theme']),
+  { target: 'contract', from: ['backend', 'mobile-app'] },
+  { target: 'backend/src', from: 'mobile-app' },
+  { target: 'mobile-app/src', from: 'backend' },
+];
+
+export default defineConfig(
+  { ignores: ['**/dist*/', '**/.expo/', '**/generated/', 'data*/', '**/test-results/', '**/expo-env.d.ts'] },
+  js.configs.recommended,
+  tseslint.configs.strict,
+  {
+    languageOptions: { globals: globals.node },
+    rules: {
+      '@typescript-eslint/no-unused-vars': ['error', { argsIgnorePattern: '^_', ignoreRestSiblings: true }],
+      '@typescript-eslint/no-invalid-void-type': 'off',
+      eqeqeq: 'error',
+    },
+  },
+  {
+    files: ['{contract,backend,mobile-app}/{src,app}/**/*.{ts,tsx}'],
+    plugins: { 'import-x': importX },
+    settings: {
+      'import-x/extensions': ['.ts', '.tsx'],
+      'import-x/parsers': { '@typescript-eslint/parser': ['.ts', '.tsx'] },
+      'import-x/resolver-next': [
+        createTypeScriptImportResolver({ project: `${import.meta.dirname}/mobile-app/tsconfig.json` }),
+      ],
+    },
+    rules: {
+      'import-x/no-cycle': ['error', { ignoreExternal: true }],
+      'import-x/no-restricted-paths': ['error', { basePath: import.meta.dirname, zones }],
+    },
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    ignores: tests,
+    rules: { '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }] },
+  },
+  {
+    files: ['mobile-app/**'],
+    languageOptions: { globals: { ...globals.browser, ...globals.serviceworker, ...globals.jest } },
+    plugins: { 'react-hooks': reactHooks },
+    rules: {
+      'react-hooks/rules-of-hooks': 'error',
+      'react-hooks/exhaustive-deps': 'error',
+      // Metro takes assets, and Jest its mocks, through require.
+      '@typescript-eslint/no-require-imports': 'off',
+    },
+  },
+  { files: tests, rules: { '@typescript-eslint/no-non-null-assertion': 'off' } },
+);
