@@ -12,7 +12,7 @@ export function foldName(name: string): string {
 export function acceptedAnswers(name: string): string[] {
   const full = foldName(name);
   // A teacher tells two namesakes apart as "김민준A" or "김민준(2)", which their parents cannot know.
-  const korean = /^([가-힣]{2,6})(?:[a-z\d]|\(.+\))?$/.exec(full)?.[1];
+  const korean = /^([가-힣]{2,6})(?:[a-z]|\d+|\(.+\))?$/.exec(full)?.[1];
   if (!korean) return [full];
   const compound = korean.length > 3 && COMPOUND_SURNAME.test(korean);
   const given = korean.slice(compound ? 2 : 1);

@@ -1,0 +1,172 @@
+import { childName, limits } from '@school-family/contract';
+import { CHILDREN, FIXED_LINES, PHONES, RELATIONS, SHORT_RELATIONS, STAFF, SURNAMES } from './vocabulary.ts';
+
+/** What the words beside a number say about whose it is. */
+export interface Naming {
+  /** The names that could be the child's, likeliest first. */
+  names: string[];
+  /** Every name, guardians' included. */
+  nameCount: number;
+  /** A word such as 엄마 is there. */
+  related: boolean;
+  unsure: boolean;
+}
+
+interface Name {
+  text: string;
+  /** Has the shape of a full Korean name. */
+  full: boolean;
+  role?: 'child' | 'guardian';
+  bracketed: boolean;
+}
+
+const ENDING = '(?:입니다|이에요|예요|이고요?|이구요|께서|[은는이가요])?';
+const RELATION = new RegExp(
+  `^(?:${RELATIONS}|${SHORT_RELATIONS})(?:명|성명|이름|성함|번호|폰|연락처)?\\d?$`,
+  'i',
+);
+const ENDS_IN_RELATION = new RegExp(`^(.*?)(?:이?네)?(${RELATIONS}|맘|(?<=.{3})[부모])${ENDING}$`);
+const CHILD_LABEL = new RegExp(`^(?:${CHILDREN})(?:명|성명|이름)?${ENDING}$`, 'i');
+const STAFF_WORD = new RegExp(`(?:^|[^a-z])(?:${STAFF})(?![\\p{L}])|담임|선생님$`, 'iu');
+const NO_NAME =
+  '(?:해당 ?)?없[음슴]|미정|미기재|미입력|미제출|모름|합계|총원|총계|소계|전학|전출|결번|퇴소|퇴원|none|null|n/a|x|total';
+const FILLER = new RegExp(
+  [
+    `${NO_NAME}|해당|동일|상동|인원|비고|기타|전입`,
+    '이름|성명|성함|번호[은는가]?|순번|연번|성별|관계|주소|생년월일|생일|남자?|여자?|남아|여아|쌍둥이|형제|자매|남매|동생|첫째|둘째',
+    '오전|오후|안내|공지|참고|주의|추가|변경|수정|확인|신입|재원|이상|우리|저희|그리고|저는|제가|이고|이며|또는|혹은|여기|사진|이모티콘|비상|긴급|기준|현재',
+    `(?:${FIXED_LINES})(?:전화|번호)?|(?:${PHONES})(?:폰|전화|번호)?[은는가]?|${STAFF}`,
+    'no|name|number|n|a|and|is|my|of|s|the|hi|hello|thanks|male|female|boy|girl|[mf]|[ap]m',
+  ]
+    .map((words) => `^(?:${words})$`)
+    .join('|'),
+  'i',
+);
+const EMPTY_NAME_CELL = new RegExp(`^(?:${NO_NAME})$`, 'i');
+const MENTIONS_RELATION = new RegExp(`${RELATIONS}|맘$| [부모]$`);
+const HEADING =
+  /.반$|학년|학기|학교|유치원|어린이집|학원|연락|명단|명렬|명부|목록|현황|요일$|^(?:class|list|roster|contacts?|grade|school|room|page|sheet)$/i;
+const SENTENCE_END = /(?:니다|[세해어아에예네게구고려]요|니까)$/;
+const FULL_NAME = new RegExp(
+  `^(?:[${SURNAMES}][가-힣]{2}|(?:남궁|황보|제갈|선우|독고|사공|서문|동방)[가-힣]{2})`,
+);
+// "김 민 준" and "김 민준", spread to line up in a column.
+const SPREAD_NAME = new RegExp(
+  `(?<![\\p{L}\\d])([${SURNAMES}]) {1,4}([가-힣])(?: {0,4}(?![남여부모](?![가-힣]))([가-힣]))?(?![가-힣])`,
+  'g',
+);
+// A mark that tells namesakes apart stays with the name: 김민준A, 김민준(2).
+const TOKEN =
+  /[가-힣]{2,}(?:\([a-e1-4큰작대소]\)|[a-e](?![a-z])|[1-9]\d{0,2}(?![\d\p{L}.)]))|\d+[가-힣]+|[가-힣]+|\p{L}[\p{L}\p{M}]*(?:['’.-]\p{L}{2,})*|[()[\]]|[\t,;|/:\d]| {2,}|\s-\s/giu;
+
+function isWord(token: string): boolean {
+  return /^\p{L}/u.test(token) && !FILLER.test(token) && !HEADING.test(token) && !SENTENCE_END.test(token);
+}
+
+export function isFullName(text: string): boolean {
+  return /^.{3,4}$/.test(text) && FULL_NAME.test(text) && isWord(text) && !RELATION.test(text);
+}
+
+export function namesStaff(text: string): boolean {
+  // A parent's message may well greet the teacher.
+  const greets = text.split(/\P{L}+/u).some((word) => SENTENCE_END.test(word));
+  return STAFF_WORD.test(text.trim()) && !MENTIONS_RELATION.test(text) && !greets;
+}
+
+function closeGaps(text: string): string {
+  return text.replace(SPREAD_NAME, (spread, surname: string, first: string, second = '') => {
+    const given = first + second;
+    const apart = /^[남여부모]$/.test(surname) || RELATION.test(given) || !isWord(given);
+    return apart ? spread : surname + given;
+  });
+}
+
+function tokensOf(text: string): string[] {
+  const unnumbered = text.replace(/^[\s\-*•·]*(?:\d+번|[가나다라마바사아자차카타파하a-z][.)]\s)/, '');
+  return (closeGaps(unnumbered).match(TOKEN) ?? []).flatMap((token) => {
+    const [, name, relation] = ENDS_IN_RELATION.exec(token) ?? [];
+    if (relation && !RELATION.test(token)) return name ? [name, relation] : [relation];
+    return [token.replace(/(?<=.{3})(?:입니다|이에요|예요|학생|어린이)$/, '')];
+  });
+}
+
+function findNames(tokens: string[]): Name[] {
+  const names: Name[] = [];
+  let depth = 0;
+  let last: Name | undefined;
+  let label: Name['role'];
+  for (const token of tokens) {
+    const before = last;
+    last = undefined;
+    if (/^[([]$/.test(token)) depth += 1;
+    else if (/^[)\]]$/.test(token)) [depth, label] = [0, undefined];
+    else if (RELATION.test(token)) {
+      // "김민준 엄마" says whose mother; "보호자 박성호" says who.
+      if (before && !before.role && (before === names[0] || before.bracketed)) before.role = 'child';
+      label = 'guardian';
+    } else if (CHILD_LABEL.test(token)) {
+      if (before && !before.role && names.length === 1) before.role = 'child';
+      else label = 'child';
+    } else if (isWord(token)) {
+      const full = FULL_NAME.test(token) && /^[가-힣]{3,4}(?![가-힣])/.test(token);
+      const sameScript = /[가-힣]/.test(token) === /[가-힣]/.test(before?.text ?? '');
+      if (before && sameScript && !full && mayGoOn(before)) {
+        before.text += ` ${token}`;
+        last = before;
+      } else {
+        last = { text: token, full, role: label, bracketed: depth > 0 };
+        names.push(last);
+      }
+      label = undefined;
+    }
+  }
+  return names.filter((name) => name.text.length > 1 && childName.safeParse(name.text).success);
+}
+
+/** A foreign name runs over several words; a Korean one does not. */
+function mayGoOn({ text, full }: Name): boolean {
+  return (
+    !full && text.length <= limits.childName && !(text.length === 2 && SURNAMES.includes(text.charAt(0)))
+  );
+}
+
+/** Picks the child's name out of free text, such as "3. 김민준 엄마 이영희" or "박성호(박하준 아빠)". */
+export function readNaming(text: string): Naming {
+  const tokens = tokensOf(text);
+  const all = findNames(tokens);
+  const chatty = tokens.some((token) => SENTENCE_END.test(token));
+  const labelled = all.filter((name) => name.role === 'child');
+  const open = all.filter((name) => !name.role && (name.full || !chatty));
+  const outside = open.filter((name) => !name.bracketed);
+  const names = [labelled, outside, open].find((group) => group.length > 0) ?? [];
+  // "장미 김민준": a short word before a full name is more often a class or a note than the child.
+  const likely =
+    names[0]?.full || !names.some((name) => name.full) ? names : names.filter((name) => name.full);
+  return {
+    names: likely.map((name) => name.text),
+    nameCount: all.length,
+    related: tokens.some((token) => RELATION.test(token)),
+    // "민준이 엄마" is the mother of 민준, unless the child really is 민준이.
+    unsure:
+      names.length > 1 ||
+      names.some(({ text }) => text.split(' ').length > 3) ||
+      names.some((name) => (name.role ? name.text.endsWith('이') : chatty)),
+  };
+}
+
+/** The name in a cell that is known to hold the child's, whatever its shape; null for a filler or a note. */
+export function readNameCell(cell: string): string | null {
+  const text = cell
+    .replace(/\s+/g, ' ')
+    .replace(/^\d{1,3}(?:[.)번]\s*|\s+)(?=\p{L})|^[^\p{L}\d]+|[^\p{L}\p{M}\d).]+$/gu, '')
+    .replace(/ ?\((?![a-e1-4큰작대소]\))[^)]*\)$/i, '');
+  const closed = /^[가-힣](?: ?[가-힣]){1,2}$/.test(text) ? text.replaceAll(' ', '') : text;
+  if (!/\p{L}/u.test(closed) || EMPTY_NAME_CELL.test(closed)) return null;
+  if (MENTIONS_RELATION.test(closed) || RELATION.test(closed)) return readNaming(closed).names[0] ?? null;
+  return childName.safeParse(closed).data ?? null;
+}
+
+/** False for a footer or a heading that stands in the column of names. */
+export function couldBeName(name: string): boolean {
+  return name.split(' ').every(isWord) && name.split(' ').length <= 4;
+}

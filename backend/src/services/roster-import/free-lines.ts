@@ -1,0 +1,164 @@
+import { couldBeName, isFullName, namesStaff, readNaming, type Naming } from './child-name.ts';
+import { startFamily, type Entry, type Family } from './families.ts';
+import { cutAtNumbers, type NumberedText } from './numbers.ts';
+import { isDitto, type SheetRow } from './sheet.ts';
+import { CHILDREN, FIXED_LINES, PHONES, RELATIONS } from './vocabulary.ts';
+
+interface Line extends NumberedText {
+  row: SheetRow;
+  text: string;
+  /** What each of `words` says. */
+  namings: Naming[];
+  /** Follows the line above with no blank line or new chat message between. */
+  adjacent: boolean;
+}
+
+/** What a heading such as "보호자 학생 연락처 집전화" says of the lines below it. */
+interface Layout {
+  guardianFirst: boolean;
+  homePhones: boolean;
+}
+
+// KakaoTalk's copied and exported messages. The sender is a contact, so that name is never the child's.
+const CHAT_SENDER =
+  /^\[[^\]]{1,40}\] ?\[[^\]]{0,6}\d:\d\d[^\]]{0,6}\]|^(?:20\d\d|[A-Z][a-z]+ \d)[^:]{4,24}\d:\d\d(?: ?[AP]M)?[,\s][^:]{1,40} :/;
+const HOME_BEFORE = new RegExp(`(?<![\\p{L}])(?:${FIXED_LINES}) ?(?:전화|번호|phone)?[\\s:)\\]]*$`, 'iu');
+const HOME_AFTER = new RegExp(`^ ?\\((?:${FIXED_LINES})`, 'i');
+const HOME_HEADING = new RegExp(`(?<![\\p{L}])(?:${FIXED_LINES})`, 'iu');
+const PHONE_HEADING = new RegExp(PHONES, 'i');
+const GUARDIAN_FIRST = new RegExp(
+  `^(?:(?!${CHILDREN}).)*(?:${RELATIONS}|parent|guardian).+(?:${CHILDREN})`,
+  'i',
+);
+
+/** The numbers of a text, without those that it calls a home or work phone. */
+export function labelledEntries({ words, numbers }: NumberedText, line: number): Entry[] {
+  return numbers.map((number, i) => {
+    const home = HOME_BEFORE.test(words[i]?.slice(-20) ?? '') || HOME_AFTER.test(words[i + 1] ?? '');
+    return { line, number, leftOut: home ? 'other_column' : undefined };
+  });
+}
+
+function toLine(row: SheetRow, above: SheetRow | undefined): Line {
+  const text = row.cells.join('\t').trim();
+  const message = text.replace(CHAT_SENDER, '');
+  const { words, numbers } = cutAtNumbers(message);
+  // A bracket right after a number is about that number: "010-…(엄마) 이서연 010-…".
+  const namings = words.map((part, i) =>
+    readNaming(i > 0 && i < numbers.length ? part.replace(/^ ?\([^)]*\)/, '') : part),
+  );
+  return { row, text, words, numbers, namings, adjacent: message === text && above?.line === row.line - 1 };
+}
+
+function isNamed(line: Line): boolean {
+  return line.namings.some((naming) => naming.names.length > 0);
+}
+
+/** A child's name on a line of its own, as opposed to a title or chatter. */
+function loneName(line: Line | undefined): string | undefined {
+  const [naming] = line?.numbers.length === 0 && !line.row.leftOut ? line.namings : [];
+  const name = naming?.names[0];
+  if (!line || !name || namesStaff(line.text)) return undefined;
+  const numbered = /^\d{1,3}[.)번\s]/.test(line.text) && !naming.unsure && couldBeName(name);
+  const words = line.words.join('').match(/\p{L}+/gu) ?? [];
+  const alone = words.join(' ') === name && /^(?:[A-Z]\S+(?: [A-Z]\S+)?|[가-힣]{2})$/.test(name);
+  return numbered || alone || (isFullName(name.slice(0, 3)) && words.length <= 4) ? name : undefined;
+}
+
+/** True when names stand on lines of their own, each above its numbers. */
+function isStacked(lines: Line[]): boolean {
+  const content = lines.filter((line) => line.numbers.length > 0 || loneName(line));
+  const inline = content.filter((line) => line.numbers.length > 0 && isNamed(line)).length;
+  // "Number, name, number, name" would tie every number to the wrong child.
+  const numbersFirst = !loneName(content[0]) && loneName(content.at(-1)) !== undefined;
+  return !numbersFirst && content.filter(loneName).length > inline;
+}
+
+function childIn(naming: Naming | undefined, layout: Layout): string | null {
+  return naming?.names.at(layout.guardianFirst ? -1 : 0) ?? null;
+}
+
+/** The children of one line. A name between two numbers starts another child, unless it is a guardian's. */
+function familiesOn(line: Line, layout: Layout): Family[] {
+  const { row, text, namings } = line;
+  const entries = labelledEntries(line, row.line).map((entry): Entry =>
+    layout.homePhones && entry.number.problem === 'not_mobile'
+      ? { ...entry, leftOut: 'other_column' }
+      : entry,
+  );
+  const namesFollow = namings[0]?.names.length === 0 && isNamed(line);
+  const families: Family[] = [];
+  let current: Family | undefined;
+  let width = 0;
+  for (const [i, entry] of entries.entries()) {
+    const naming = namings[namesFollow ? i + 1 : i];
+    const name = childIn(naming, layout);
+    // In "김민준 이영희 010-… 김철수 010-…" the lone second name is the other guardian's.
+    const guardian = !namesFollow && (naming?.nameCount ?? 0) < width && naming?.related === false;
+    const another = name !== null && name !== current?.childName && !guardian;
+    if (!current || (namesFollow ? current.childName !== null : another)) {
+      current = startFamily(row.line, text, name, naming?.unsure === true && !layout.guardianFirst);
+      families.push(current);
+      width = naming?.nameCount ?? 0;
+    }
+    current.childName ??= name;
+    current.unsure ||= guardian && name !== null;
+    current.entries.push(entry);
+  }
+  // "김민준 010-… 이영희 010-…" could as well be one child, and a name left over could be the real one.
+  const leftOver = !namesFollow && (namings.at(-1)?.names.some((name) => isFullName(name)) ?? false);
+  if (families.length === 2 || leftOver) for (const family of families) family.unsure = true;
+  // With no name at all, nothing ties the numbers of a line to one child.
+  if (current && !isNamed(line) && !namings.some((naming) => naming.related)) {
+    return entries.map((entry) => ({ ...startFamily(row.line, text, null), entries: [entry] }));
+  }
+  return families;
+}
+
+function belongsAbove(line: Line, above: Family, stacked: boolean): boolean {
+  if (isDitto(line.row.cells.find(Boolean) ?? '')) return true;
+  if (isNamed(line) || above.childName === null || /^\d{1,3}[.)번]\s/.test(line.text)) return false;
+  if (line.namings.some((naming) => naming.related)) return line.adjacent;
+  return stacked && (above.entries.length === 0 || (line.adjacent && above.entries.length < 2));
+}
+
+/** Reads lines that have no header: typed, numbered, or pasted from a chat. */
+export function readLines(rows: SheetRow[]): Family[] {
+  const lines = rows.map((row, i) => toLine(row, rows[i - 1]));
+  const stacked = isStacked(lines);
+  const families: Family[] = [];
+  let layout: Layout = { guardianFirst: false, homePhones: false };
+  let open: Family | undefined;
+  for (const [i, line] of lines.entries()) {
+    const name = loneName(line);
+    if (line.numbers.length === 0) {
+      if (!name && PHONE_HEADING.test(line.text)) {
+        layout = { guardianFirst: GUARDIAN_FIRST.test(line.text), homePhones: HOME_HEADING.test(line.text) };
+      }
+      // "엄마: 이영희" between a child's name and number keeps that child open.
+      if (name || !line.namings[0]?.related) open = undefined;
+      if (!name) continue;
+      const family = startFamily(line.row.line, line.text, name, line.namings[0]?.unsure);
+      families.push(family);
+      // After a run of names, a number could be any of theirs.
+      if (!(line.adjacent && loneName(lines[i - 1]))) open = family;
+      continue;
+    }
+
+    const found = familiesOn(line, layout);
+    const leftOut = line.row.leftOut ?? (namesStaff(line.words.join(' ')) ? 'staff' : undefined);
+    if (leftOut) {
+      for (const entry of found.flatMap((family) => family.entries)) entry.leftOut = leftOut;
+      families.push(
+        ...found.map((family) => (leftOut === 'staff' ? { ...family, childName: null } : family)),
+      );
+      open = undefined;
+    } else if (open && belongsAbove(line, open, stacked)) {
+      open.entries.push(...found.flatMap((family) => family.entries));
+    } else {
+      families.push(...found);
+      open = found.at(-1);
+    }
+  }
+  return families;
+}

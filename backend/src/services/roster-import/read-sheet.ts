@@ -1,0 +1,47 @@
+import { plainDigits } from '@school-family/contract';
+import { findTables, type Table } from './columns.ts';
+import type { Family } from './families.ts';
+import { readLines } from './free-lines.ts';
+import { findHeader } from './headers.ts';
+import { ListRefusal } from './refusal.ts';
+import { MAX_CHARACTERS, MAX_ROWS, type SheetRow } from './sheet.ts';
+import { readTable } from './table-rows.ts';
+
+function tidyCell(cell: string): string {
+  return plainDigits(cell)
+    .replace(/(?![\t\n])\p{Cc}/gu, ' ')
+    .trim();
+}
+
+function tidy(rows: SheetRow[]): SheetRow[] {
+  const filled = rows.filter((row) => row.cells.some((cell) => cell.trim() !== ''));
+  const characters = filled.reduce((sum, row) => sum + row.cells.join('').length, 0);
+  if (filled.length > MAX_ROWS || characters > MAX_CHARACTERS) throw new ListRefusal('list_too_large');
+  return filled.map((row) => ({ ...row, cells: row.cells.map(tidyCell) }));
+}
+
+/** Reads each table under its header, and whatever stands above the first header as free lines. */
+export function readSheet(sheetRows: SheetRow[]): { families: Family[]; hasHeader: boolean } {
+  const rows = tidy(sheetRows);
+  const loose: SheetRow[] = [];
+  const sections: { tables: Table[]; rows: SheetRow[] }[] = [];
+  let bodyStart = 0;
+  for (const [at, row] of rows.entries()) {
+    if (at < bodyStart) continue;
+    const header = findHeader(rows, at, sections.at(-1)?.tables[0]?.child !== undefined);
+    if (header) {
+      sections.push({ tables: findTables(header.headings), rows: [] });
+      bodyStart = at + header.height;
+    } else {
+      (sections.at(-1)?.rows ?? loose).push(row);
+    }
+  }
+
+  const hasHeader = sections.length > 0;
+  // Above a header, a name with no number is a title or the teacher's.
+  const lines = readLines(loose).filter((family) => !hasHeader || family.entries.length > 0);
+  const tables = sections.flatMap((section) =>
+    section.tables.flatMap((table) => readTable(section.rows, table)),
+  );
+  return { families: [...lines, ...tables], hasHeader };
+}

@@ -1,0 +1,48 @@
+import type { ClassList } from '@school-family/contract';
+import pLimit from 'p-limit';
+import { Piscina } from 'piscina';
+import { AppError } from '../../lib/app-error.ts';
+import { MINUTE, SECOND } from '../../lib/clock.ts';
+import { readText } from './read-text.ts';
+import type { ListInput, Reading } from './reader.worker.ts';
+import { ListRefusal } from './refusal.ts';
+
+const SHORT_TEXT = 32_000;
+const READ_LIMIT_MS = 30 * SECOND;
+const MOST_WAITING = 20;
+
+const worker = new URL('./reader.worker.ts', import.meta.url);
+
+// A workbook can keep its library busy for seconds, so files get a thread whose time and memory are bounded.
+const thread = new Piscina<ListInput, Reading>({
+  filename: worker.href,
+  minThreads: 0,
+  maxThreads: 1,
+  idleTimeout: 10 * MINUTE,
+  resourceLimits: { maxOldGenerationSizeMb: 512 },
+  execArgv: worker.pathname.endsWith('.ts') ? ['--import', import.meta.resolve('tsx')] : [],
+});
+// Waiting here, not in the pool, keeps the wait out of a list's time limit.
+const inTurn = pLimit(1);
+
+async function readInThread(input: ListInput): Promise<ClassList> {
+  if (inTurn.pendingCount >= MOST_WAITING) throw new AppError('unavailable');
+  const reading = await inTurn(() => thread.run(input, { signal: AbortSignal.timeout(READ_LIMIT_MS) })).catch(
+    (error: NodeJS.ErrnoException): Reading => {
+      if (error.name === 'AbortError' || error.code === 'ERR_WORKER_OUT_OF_MEMORY')
+        return { refusal: 'list_too_large' };
+      throw error;
+    },
+  );
+  if ('refusal' in reading) throw new AppError(reading.refusal);
+  return reading.list;
+}
+
+export async function readList(input: ListInput): Promise<ClassList> {
+  if (!('text' in input) || input.text.length > SHORT_TEXT) return readInThread(input);
+  try {
+    return readText(input.text);
+  } catch (error) {
+    throw error instanceof ListRefusal ? new AppError(error.code) : error;
+  }
+}

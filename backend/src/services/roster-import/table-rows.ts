@@ -1,0 +1,87 @@
+import { couldBeName, namesStaff, readNameCell } from './child-name.ts';
+import type { ColumnUse, Table } from './columns.ts';
+import { startFamily, type Entry, type Family } from './families.ts';
+import { labelledEntries, readLines } from './free-lines.ts';
+import { cutAtNumbers, cutPhoneCell, hasPhone } from './numbers.ts';
+import { filledCells, isDitto, type SheetRow } from './sheet.ts';
+
+// One Korean name with at most a namesake's mark, or words in another script.
+const PLAIN_NAME = /^(?:[가-힣]{2,5}(?:\w|\(.\))?|[^\P{L}가-힣](?:[^\P{L}가-힣]|[\p{M} '’.-])+)$/u;
+
+function cellAt(row: SheetRow, column: number | undefined): string {
+  return row.cells[column ?? -1] ?? '';
+}
+
+function entriesIn(cell: string, use: ColumnUse, line: number): Entry[] {
+  if (!/\d/.test(cell)) return [];
+  if (use === 'phones' || use === 'mobiles') {
+    const entries = labelledEntries(cutPhoneCell(cell), line);
+    return use === 'phones' ? entries : entries.filter(({ number }) => number.problem !== 'not_mobile');
+  }
+  const entries = labelledEntries(cutAtNumbers(cell), line);
+  if (use === 'unknown') return entries.filter(({ number }) => number.phone || /^01|e/i.test(number.input));
+  // Without its zero, a number in such a column is more likely a pupil's id than a phone.
+  const dialled = entries.filter(({ number }) => /^[0+]/.test(number.input));
+  return dialled.map((entry) => ({ ...entry, leftOut: 'other_column' }));
+}
+
+function childNameIn(row: SheetRow, table: Table): string | null {
+  if (table.child === undefined) return null;
+  const given = cutAtNumbers(cellAt(row, table.child)).words.join(' ');
+  const surname = cellAt(row, table.surname);
+  return readNameCell(/[가-힣]/.test(surname) ? surname + given : `${given} ${surname}`);
+}
+
+/** A further guardian of the child above: under a merged or repeated name, or with no name or index of its own. */
+function continues(row: SheetRow, above: SheetRow, table: Table): boolean {
+  const [name, index] = [cellAt(row, table.child), cellAt(row, table.index)];
+  if (isDitto(name)) return true;
+  if (table.child === undefined || row.line !== above.line + 1) return false;
+  if (name !== '') return isDitto(index) && name === cellAt(above, table.child);
+  if (index !== '' && !isDitto(index)) return false;
+  return cellAt(above, table.index) !== '' || table.guardians.some((column) => cellAt(row, column) !== '');
+}
+
+/** Reads the rows under one header. */
+export function readTable(sheetRows: SheetRow[], table: Table): Family[] {
+  const families: Family[] = [];
+  let above: SheetRow | undefined;
+  let current: Family | undefined;
+  for (const sheetRow of sheetRows) {
+    const written = { ...sheetRow, cells: sheetRow.cells.slice(table.start, table.end) };
+    const [first, second] = filledCells(written);
+    if (first === undefined) continue;
+    // A line added below the table in another form, such as "정도윤 엄마 010-…".
+    if (second === undefined && written.cells[0] === first && table.uses[0] !== 'phones' && hasPhone(first)) {
+      families.push(...readLines([written]));
+      current = undefined;
+      continue;
+    }
+
+    const cells = written.cells.map((cell, column) => (isDitto(cell) ? (above?.cells[column] ?? '') : cell));
+    const row = { ...written, cells };
+    const name = childNameIn(row, table);
+    const staff =
+      (table.uses[cells.indexOf(first)] !== 'ignored' && namesStaff(first)) ||
+      namesStaff(cellAt(row, table.child));
+    const leftOut = row.leftOut ?? (staff ? 'staff' : undefined);
+    const entries = cells.flatMap((cell, column) =>
+      entriesIn(cell, table.uses[column] ?? 'unknown', row.line),
+    );
+
+    if (!current || !above || staff || !continues(written, above, table)) {
+      const isChild = entries.length > 0 || (name !== null && !leftOut && couldBeName(name));
+      const unsure = table.unsure || (name ? !PLAIN_NAME.test(name) : cellAt(row, table.child).length > 4);
+      current = isChild
+        ? startFamily(row.line, filledCells(row).join(' · '), staff ? null : name, unsure)
+        : undefined;
+      if (current) families.push(current);
+    } else if (cellAt(written, table.child) === '' && table.index === undefined) {
+      // With no index to go by, the blank could also be a name that was forgotten.
+      current.unsure = true;
+    }
+    current?.entries.push(...entries.map((entry) => ({ ...entry, leftOut: leftOut ?? entry.leftOut })));
+    above = row;
+  }
+  return families;
+}

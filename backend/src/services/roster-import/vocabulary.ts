@@ -1,0 +1,17 @@
+/** The words that lists use, as regular-expression alternatives. */
+
+export const RELATIONS =
+  '어머[니님]|아버[지님]|엄마|아빠|학부모님?|부모님?|보호자|양육자|[외친]?할머[니님]|[외친]?할아버[지님]|외?조부모|외?조[부모]|[부모]친';
+/** Too short to be told from a syllable of a name unless they stand alone. */
+export const SHORT_RELATIONS =
+  '[부모父母맘]|이모|고모|외?삼촌|(?:grand)?(?:mother|father|mom|mum|dad|parent)s?|mommy|daddy|grand[mp]a|guardians?|aunt|uncle';
+export const CHILDREN = '학생|원아|유아|아동|자녀|원생|영아|어린이|아이|student|child|pupil|kid';
+export const STAFF =
+  '담임|교사|선생님?|원장님?|원감|교장|교감|교무실|행정실|사무실|문의|담당자?|작성자|teacher|principal|office';
+export const FIXED_LINES = '집|자택|직장|회사|유선|일반 ?전화|팩스|home|house|work|office|landline|fax';
+export const MOBILES = '휴대|핸드폰|폰|h\\.?p|c\\.?p|mobile|cell';
+export const PHONES = `${MOBILES}|연락처|연락망|전화|phone|tel(?![a-z])`;
+
+/** Family names, from the most common; together they cover nearly everyone in Korea. */
+export const SURNAMES =
+  '김이박최정강조윤장임한오서신권황안송전홍유고문양손배백허남심노하곽성차주우구민류나진지엄채원천방공현함변염여추도소석선설마길연위표명기반라왕금옥육인맹제모탁국어은편용예경봉사부가복태목형피두감음빈동온호범좌팽승간상갈단견당계옹시화';
