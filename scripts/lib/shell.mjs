@@ -22,3 +22,9 @@ export function run(program, args, { cwd = '.', env, stdio = 'inherit' } = {}) {
   console.error(`Failed: ${program} ${args.join(' ')}${result.error ? ` (${result.error.message})` : ''}`);
   process.exit(result.status ?? 1);
 }
+
+/** npm cannot pass on a kill -9, and the server would live on unseen and keep its port. */
+export function stopWithParent() {
+  const parent = process.ppid;
+  setInterval(() => process.ppid !== parent && process.kill(process.pid, 'SIGTERM'), 200).unref();
+}

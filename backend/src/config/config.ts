@@ -21,6 +21,8 @@ export interface Config {
   publicUrl: string;
   dataDir: string;
   databaseUrl?: string;
+  /** Set once `databaseUrl` has been filled in with the embedded database's. */
+  isDatabaseEmbedded?: boolean;
   serverSecret?: string;
   smsUrl?: string;
   kannelUrl?: string;
@@ -31,6 +33,8 @@ export interface Config {
   s3?: S3Config;
   caps: Caps;
 }
+
+export type ConnectedConfig = Config & { databaseUrl: string };
 
 type Variables = Record<string, string>;
 

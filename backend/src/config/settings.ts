@@ -15,6 +15,8 @@ export const capDefaults = {
   followUpTextsPerDay: 100_000,
   urgentNoticesPerClassPerDay: 3,
   followUpGapHours: 3,
+  /** Sign-up is open to any number, so this bounds one account's share of the storage. */
+  uploadMegabytesPerUserPerDay: 20_000,
 };
 export type Caps = typeof capDefaults;
 

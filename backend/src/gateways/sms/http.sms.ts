@@ -1,4 +1,4 @@
-import { postToGateway, SMS_TIMEOUT_MS } from './gateway-request.ts';
+import { callGateway, SMS_TIMEOUT_MS } from './gateway-request.ts';
 import type { SmsGateway } from './sms.gateway.ts';
 
 /** Any gateway that takes `POST {"to", "text"}` as JSON and answers 2xx. */
@@ -9,7 +9,8 @@ export class HttpSms implements SmsGateway {
   ) {}
 
   send(to: string, text: string): Promise<void> {
-    const body = JSON.stringify({ to, text });
-    return postToGateway(new URL(this.url), { contentType: 'application/json', body }, this.timeoutMs);
+    const headers = { 'Content-Type': 'application/json' };
+    const request = { method: 'POST', headers, body: JSON.stringify({ to, text }) };
+    return callGateway(new URL(this.url), request, this.timeoutMs);
   }
 }

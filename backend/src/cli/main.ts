@@ -1,0 +1,51 @@
+#!/usr/bin/env node
+import { existsSync, readFileSync } from 'node:fs';
+import path from 'node:path';
+import { Command } from 'commander';
+import type { Config } from '../config/config.ts';
+import { OperatorError } from '../config/operator-error.ts';
+import { packageRoot } from '../config/paths.ts';
+
+const manifest = readFileSync(path.join(packageRoot, 'package.json'), 'utf8');
+const { version, description } = JSON.parse(manifest) as { version: string; description: string };
+
+// Commands are loaded when they are called, so that --help answers at once.
+async function settings(): Promise<Config> {
+  if (existsSync('.env')) process.loadEnvFile('.env');
+  return (await import('../config/config.ts')).loadConfig(process.env);
+}
+
+const program = new Command('school-family')
+  .description(description)
+  .version(version)
+  .addHelpText(
+    'after',
+    '\nSettings such as PORT, DATA_DIR, DATABASE_URL, PUBLIC_URL and SMS_URL come from the environment and from' +
+      `\n.env in the working folder. See ${path.join(packageRoot, 'docs/operating.md')}`,
+  );
+
+program
+  .command('serve')
+  .description('serve the API, /ws and the web app until Ctrl-C or SIGTERM')
+  .action(async () => (await import('./serve.ts')).serve(await settings()));
+
+program
+  .command('backup')
+  .description('write a verified backup, then remove those over 28 days old')
+  .argument('<dir>', 'the folder that holds the backups')
+  .action(async (dir: string) => (await import('./maintenance.ts')).backup(await settings(), dir));
+
+program
+  .command('scrub')
+  .description("clear deleted data out of the embedded database's files")
+  .action(async () => (await import('./maintenance.ts')).scrub(await settings()));
+
+try {
+  await program.parseAsync();
+  // A job that outlasted the drain must not keep the process; another run takes it up.
+  process.exit(0);
+} catch (error) {
+  const isForOperator = error instanceof OperatorError || (error instanceof Error && 'syscall' in error);
+  console.error(isForOperator ? error.message : error);
+  process.exit(1);
+}

@@ -1,0 +1,61 @@
+import { access, constants, mkdir } from 'node:fs/promises';
+import type { Config } from '../config/config.ts';
+import { OperatorError } from '../config/operator-error.ts';
+import type { Context } from '../context.ts';
+import { startWorkers } from '../jobs/workers.ts';
+import { startServer, type RunningServer } from '../server.ts';
+import { withContext, withDatabase } from './database.ts';
+
+export async function serve(settings: Config): Promise<void> {
+  // The handlers stay, because under npm one Ctrl-C arrives twice.
+  const stopAsked = new Promise((resolve) => process.on('SIGINT', resolve).on('SIGTERM', resolve));
+  await requireWritable('DATA_DIR', settings.dataDir);
+  await requireWritable('JOURNAL_DIR', settings.journalDir);
+
+  await withDatabase(settings, (config) =>
+    withContext({ config }, async (ctx) => {
+      await ctx.storage.probe().catch((error: Error) => {
+        const setting = config.s3 ? 'S3_ENDPOINT, S3_BUCKET and their keys' : 'DATA_DIR';
+        throw new OperatorError(`Cannot reach media storage. Check ${setting}. (${error.message})`);
+      });
+      const server = await listen(ctx);
+      try {
+        await startWorkers(ctx);
+        announce(config, server.port);
+        await stopAsked;
+        ctx.log.info('stopping');
+      } finally {
+        await server.stop();
+      }
+    }),
+  );
+}
+
+async function requireWritable(setting: string, folder: string): Promise<void> {
+  try {
+    await mkdir(folder, { recursive: true, mode: 0o700 });
+    await access(folder, constants.W_OK);
+  } catch (error) {
+    throw new OperatorError(`Cannot write to ${setting}: ${(error as Error).message}`);
+  }
+}
+
+async function listen(ctx: Context): Promise<RunningServer> {
+  try {
+    return await startServer(ctx);
+  } catch (error) {
+    const { syscall, message } = error as NodeJS.ErrnoException;
+    if (syscall !== 'listen' && syscall !== 'getaddrinfo') throw error;
+    throw new OperatorError(`Cannot listen. Choose another PORT or HOST. (${message})`);
+  }
+}
+
+function announce(config: Config, port: number): void {
+  const isOnLocalhost = ['0.0.0.0', '::', '127.0.0.1', 'localhost', undefined].includes(config.host);
+  console.log(`Ready: ${isOnLocalhost ? `http://localhost:${port}` : config.publicUrl}/app/`);
+  console.log(`Links in text messages lead to ${config.publicUrl}/app/`);
+  if (!config.smsUrl && !config.kannelUrl)
+    console.log('No SMS gateway is set, so sign-in codes appear here.');
+  // pm2 waits for this before it retires the process that this one replaces.
+  process.send?.('ready');
+}
