@@ -68,6 +68,7 @@ model User {
   acknowledgedRequests Request[]         @relation("acknowledger")
   completedRequests    Request[]         @relation("completer")
   submissions          Submission[]
+  deletionReceipt      DeletionReceipt?
 }
 
 /// One sign-in on one device. Deleting the row ends its tokens, socket and media links.
@@ -312,6 +313,8 @@ model Notification {
   /// When a text follows if the subject is still unread. Null once sent or dropped.
   textDueAt    DateTime? @db.Timestamptz(3)
   textedAt     DateTime? @db.Timestamptz(3)
+  /// How often the gateway has refused that text.
+  textFailures Int       @default(0)
 
   user       User        @relation("recipient", fields: [userId], references: [id], onDelete: Cascade)
   actor      User?       @relation("actor", fields: [actorId], references: [id], onDelete: Cascade)

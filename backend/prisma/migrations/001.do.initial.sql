@@ -11,7 +11,7 @@ CREATE TYPE "RequestState" AS ENUM ('sent', 'acknowledged', 'completed');
 CREATE TYPE "InvitationState" AS ENUM ('pending', 'joined', 'declined', 'expired', 'revoked');
 
 -- CreateEnum
-CREATE TYPE "TextState" AS ENUM ('queued', 'sent', 'failed');
+CREATE TYPE "TextState" AS ENUM ('queued', 'sent', 'failed', 'capped');
 
 -- CreateEnum
 CREATE TYPE "MediaType" AS ENUM ('photo', 'video', 'audio');
@@ -69,17 +69,31 @@ CREATE TABLE "Submission" (
 );
 
 -- CreateTable
+CREATE TABLE "DeletionReceipt" (
+    "id" UUID NOT NULL,
+    "userId" UUID,
+    "requestedAt" TIMESTAMPTZ(3) NOT NULL,
+    "purgedAt" TIMESTAMPTZ(3),
+
+    CONSTRAINT "DeletionReceipt_pkey" PRIMARY KEY ("id")
+);
+
+-- CreateTable
 CREATE TABLE "Invitation" (
     "id" UUID NOT NULL,
     "classId" UUID NOT NULL,
     "familyId" UUID NOT NULL,
+    "childId" UUID,
     "phone" TEXT,
+    "listedPhone" TEXT,
     "role" "Role" NOT NULL DEFAULT 'parent',
     "childName" TEXT,
-    "childId" UUID,
+    "formerName" TEXT,
     "invitedBy" UUID,
     "joinedBy" UUID,
     "state" "InvitationState" NOT NULL DEFAULT 'pending',
+    "skipInLists" BOOLEAN NOT NULL DEFAULT false,
+    "textId" UUID,
     "textState" "TextState" NOT NULL DEFAULT 'queued',
     "misses" INTEGER NOT NULL DEFAULT 0,
     "firstMiss" TEXT,
@@ -96,6 +110,7 @@ CREATE TABLE "Invitation" (
 CREATE TABLE "InvitationBlock" (
     "userId" UUID NOT NULL,
     "teacherId" UUID NOT NULL,
+    "silent" BOOLEAN NOT NULL DEFAULT false,
     "createdAt" TIMESTAMPTZ(3) NOT NULL,
 
     CONSTRAINT "InvitationBlock_pkey" PRIMARY KEY ("userId","teacherId")
@@ -342,6 +357,7 @@ CREATE TABLE "Notification" (
     "readAt" TIMESTAMPTZ(3),
     "textDueAt" TIMESTAMPTZ(3),
     "textedAt" TIMESTAMPTZ(3),
+    "textFailures" INTEGER NOT NULL DEFAULT 0,
 
     CONSTRAINT "Notification_pkey" PRIMARY KEY ("id")
 );
@@ -374,10 +390,19 @@ CREATE INDEX "Submission_childId_idx" ON "Submission"("childId");
 CREATE INDEX "Submission_parentId_idx" ON "Submission"("parentId");
 
 -- CreateIndex
+CREATE UNIQUE INDEX "DeletionReceipt_userId_key" ON "DeletionReceipt"("userId");
+
+-- CreateIndex
+CREATE INDEX "DeletionReceipt_purgedAt_idx" ON "DeletionReceipt"("purgedAt");
+
+-- CreateIndex
 CREATE INDEX "Invitation_classId_idx" ON "Invitation"("classId");
 
 -- CreateIndex
 CREATE INDEX "Invitation_phone_idx" ON "Invitation"("phone");
+
+-- CreateIndex
+CREATE INDEX "Invitation_textId_idx" ON "Invitation"("textId");
 
 -- CreateIndex
 CREATE INDEX "Invitation_childId_idx" ON "Invitation"("childId");
@@ -519,6 +544,9 @@ ALTER TABLE "Submission" ADD CONSTRAINT "Submission_parentId_fkey" FOREIGN KEY (
 
 -- AddForeignKey
 ALTER TABLE "Submission" ADD CONSTRAINT "Submission_mediaId_fkey" FOREIGN KEY ("mediaId") REFERENCES "Media"("id") ON DELETE CASCADE ON UPDATE CASCADE;
+
+-- AddForeignKey
+ALTER TABLE "DeletionReceipt" ADD CONSTRAINT "DeletionReceipt_userId_fkey" FOREIGN KEY ("userId") REFERENCES "User"("id") ON DELETE SET NULL ON UPDATE CASCADE;
 
 -- AddForeignKey
 ALTER TABLE "Invitation" ADD CONSTRAINT "Invitation_classId_fkey" FOREIGN KEY ("classId") REFERENCES "Class"("id") ON DELETE CASCADE ON UPDATE CASCADE;
