@@ -15,6 +15,8 @@ export const capDefaults = {
   followUpTextsPerDay: 100_000,
   urgentNoticesPerClassPerDay: 3,
   followUpGapHours: 3,
+  /** Texts about medication are under no other cap, so this bounds what one account can cause. */
+  requestsPerParentPerDay: 100,
   /** Sign-up is open to any number, so this bounds one account's share of the storage. */
   uploadMegabytesPerUserPerDay: 20_000,
 };
@@ -60,6 +62,8 @@ export const settingsSchema = z.object({
   DATABASE_URL: z
     .string()
     .regex(/^postgres(ql)?:\/\//, 'must start with postgresql://')
+    // The host may be left empty, for a socket.
+    .refine((url) => URL.canParse(url.replace('@/', '@host/')), 'is not a URL; percent-encode the password')
     .optional(),
   SERVER_SECRET: z.string().min(32, 'must have at least 32 characters').optional(),
   SMS_URL: webUrl.optional(),

@@ -24,7 +24,7 @@ export interface EmbeddedDatabase {
 
 const DATABASE = 'school_family';
 const LONGEST_SOCKET_PATH = 103;
-const MOST_LAUNCHES = 20;
+const MOST_LAUNCHES = 12;
 /** PostgreSQL is running but starting, recovering or stopping. */
 const CANNOT_CONNECT_NOW = '57P03';
 
