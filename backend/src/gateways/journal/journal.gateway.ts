@@ -8,6 +8,7 @@ export type JournalEntry =
   | { kind: 'invitation_revoked'; invitationId: string }
   | { kind: 'number_released'; userId: string }
   | { kind: 'post_deleted'; postId: string }
+  | { kind: 'media_erased'; mediaId: string }
   | { kind: 'comment_deleted'; commentId: string }
   | { kind: 'request_withdrawn'; requestId: string };
 
