@@ -17,7 +17,7 @@ export const mediaErrors = {
   media_damaged: [400, 'The file is empty, damaged or cut short.'],
   media_dimensions: [400, 'The picture has more pixels than a camera makes.'],
   media_not_ready: [409, 'An attachment has not finished uploading, or is already in use.'],
-  too_many_uploads: [429, 'Too many uploads are waiting to be posted. Wait and try again.'],
+  too_many_uploads: [429, 'This account has uploaded all that it may in one day.'],
   bad_range: [416, 'That range lies outside the file.'],
 } as const satisfies ErrorTable;
 export type MediaErrorCode = keyof typeof mediaErrors;
@@ -48,6 +48,9 @@ export type MediaItem = z.output<typeof mediaItem>;
 
 export const albumItem = mediaItem.extend({ postId: id, postedAt: timestamp });
 export type AlbumItem = z.output<typeof albumItem>;
+
+/** An upload that nothing has used by then is erased. */
+export const UNUSED_UPLOAD_HOURS = 24;
 
 export interface MediaMeasure {
   type: MediaType;
@@ -119,6 +122,14 @@ export const mediaApi = {
     method: 'delete',
     path: '/media/:uploadId',
     summary: 'Erase an upload that nothing uses',
+  }),
+  getMediaFile: endpoint({
+    method: 'get',
+    path: '/media/:id/:variant',
+    summary: "What an item's `url` or `thumbUrl` leads to. Takes a Range header",
+    params: z.object({ variant: mediaVariant }),
+    query: z.object({ t: z.string().default(''), download: z.literal('1').optional() }),
+    produces: 'application/octet-stream',
   }),
   listAlbum: endpoint({
     method: 'get',

@@ -9,6 +9,7 @@ export const en = {
     recordVideo: 'Record video',
     audioFile: 'Audio file',
     notAdded: 'Not attached',
+    failed: 'That file could not be opened. Try again, or choose another.',
     tooMany: 'A post can have up to {{max}} attachments, so {{left}} of these had no room.',
     queued: 'Waiting',
     uploading: 'Uploading {{percent}}%',
@@ -40,6 +41,7 @@ export const en = {
     toFiles: 'Save file',
     download: 'Download',
     saved: 'Saved to your camera roll.',
+    failed: 'This could not be saved. Check your connection and free space, then try again.',
   },
   permission: {
     camera: { title: 'Camera access is off', reason: 'The camera is needed to take photos and videos.' },
@@ -55,17 +57,15 @@ export const en = {
     askAgain: 'Try again',
   },
   errors: {
-    media_too_large: 'This file is too large. The limits are 20 MB for a photo, 300 MB for a video and 50 MB for audio.',
+    media_too_large:
+      'This file is too large. The limits are 20 MB for a photo, 300 MB for a video and 50 MB for audio.',
     video_too_long: 'This video is too long. Videos can be up to 5 minutes.',
     media_unsupported: 'This kind of file cannot be used. Try JPEG, PNG, HEIC, MP4, MOV, MP3, M4A or WAV.',
     media_damaged: 'This file is empty, damaged or cut short. Choose it again from the original.',
     media_dimensions: 'This picture has too many pixels. Make it smaller and try again.',
-    media_not_ready: 'An attachment is no longer available. Remove it and add it again.',
-    too_many_uploads: 'Too many uploads are waiting to be posted. Try again in {{wait}}.',
+    media_not_ready: 'An attachment has not been uploaded. Retry it or remove it, then send again.',
+    too_many_uploads: 'You have uploaded all that one day allows. Try again in {{wait}}.',
     bad_range: 'This file could not be played.',
-    uploads_failed: 'Some attachments were not uploaded. Retry or remove them, then send again.',
-    pick_failed: 'That file could not be opened. Try again, or choose another.',
-    save_failed: 'This could not be saved. Check your connection and free space, then try again.',
   },
 };
 
@@ -80,6 +80,7 @@ export const ko: typeof en = {
     recordVideo: '동영상 촬영',
     audioFile: '오디오 파일',
     notAdded: '첨부하지 못했어요',
+    failed: '파일을 열지 못했어요. 다시 시도하거나 다른 파일을 골라 주세요.',
     tooMany: '첨부는 {{max}}개까지 할 수 있어서 {{left}}개는 넣지 못했어요.',
     queued: '대기 중',
     uploading: '올리는 중 {{percent}}%',
@@ -111,12 +112,19 @@ export const ko: typeof en = {
     toFiles: '파일 저장',
     download: '다운로드',
     saved: '갤러리에 저장했어요.',
+    failed: '저장하지 못했어요. 연결 상태와 저장 공간을 확인하고 다시 시도해 주세요.',
   },
   permission: {
-    camera: { title: '카메라 권한이 꺼져 있어요', reason: '사진과 동영상을 찍으려면 카메라 권한이 필요해요.' },
+    camera: {
+      title: '카메라 권한이 꺼져 있어요',
+      reason: '사진과 동영상을 찍으려면 카메라 권한이 필요해요.',
+    },
     microphone: { title: '마이크 권한이 꺼져 있어요', reason: '소리를 녹음하려면 마이크 권한이 필요해요.' },
     saveMedia: { title: '사진 권한이 꺼져 있어요', reason: '갤러리에 저장하려면 사진 추가 권한이 필요해요.' },
-    contacts: { title: '연락처 권한이 꺼져 있어요', reason: '초대할 번호를 고르려면 연락처 권한이 필요해요.' },
+    contacts: {
+      title: '연락처 권한이 꺼져 있어요',
+      reason: '초대할 번호를 고르려면 연락처 권한이 필요해요.',
+    },
     inSettings: '설정에서 허용할 수 있어요.',
     inBrowser: '주소창 옆의 사이트 설정에서 허용해 주세요.',
     openSettings: '설정 열기',
@@ -125,14 +133,12 @@ export const ko: typeof en = {
   errors: {
     media_too_large: '용량이 너무 커요. 사진은 20MB, 동영상은 300MB, 오디오는 50MB까지 올릴 수 있어요.',
     video_too_long: '동영상이 너무 길어요. 5분까지 올릴 수 있어요.',
-    media_unsupported: '올릴 수 없는 형식이에요. JPEG, PNG, HEIC, MP4, MOV, MP3, M4A, WAV 파일을 골라 주세요.',
+    media_unsupported:
+      '올릴 수 없는 형식이에요. JPEG, PNG, HEIC, MP4, MOV, MP3, M4A, WAV 파일을 골라 주세요.',
     media_damaged: '비어 있거나 손상된 파일이에요. 원본을 다시 골라 주세요.',
     media_dimensions: '해상도가 너무 높아요. 크기를 줄여서 다시 올려 주세요.',
-    media_not_ready: '쓸 수 없는 첨부가 있어요. 뺐다가 다시 넣어 주세요.',
-    too_many_uploads: '올려 두고 게시하지 않은 파일이 너무 많아요. {{wait}} 후에 다시 시도해 주세요.',
+    media_not_ready: '올리지 못한 첨부가 있어요. 다시 올리거나 뺀 다음 보내 주세요.',
+    too_many_uploads: '하루에 올릴 수 있는 용량을 다 썼어요. {{wait}} 후에 다시 시도해 주세요.',
     bad_range: '재생할 수 없는 파일이에요.',
-    uploads_failed: '올리지 못한 첨부가 있어요. 다시 올리거나 뺀 다음 보내 주세요.',
-    pick_failed: '파일을 열지 못했어요. 다시 시도하거나 다른 파일을 골라 주세요.',
-    save_failed: '저장하지 못했어요. 연결 상태와 저장 공간을 확인하고 다시 시도해 주세요.',
   },
 };

@@ -1,0 +1,57 @@
+import type { AlbumItem, Page, PageQuery } from '@school-family/contract';
+import type { Context } from '../../context.ts';
+import { iso, statement } from '../../db/statement.ts';
+import { invalidField } from '../../lib/app-error.ts';
+import { readCursor } from '../../lib/cursor.ts';
+import type { Member } from '../access/callers.ts';
+import { canSeePost } from '../access/visibility.ts';
+import { mediaColumns, mediaLinks, type MediaRow } from './links.ts';
+
+type AlbumRow = MediaRow & { postId: string; postedAt: string; position: number };
+
+// Walks the timeline's index from the cursor and stops when the page is full. OFFSET 0 keeps the planner from
+// turning that walk into a join and a sort of the whole class.
+const albumPage = statement<AlbumRow>(`
+  SELECT page.* FROM "Membership" m, LATERAL (
+    SELECT ${mediaColumns('f')}, f.position, ${iso('p."createdAt"')} AS "postedAt"
+    FROM (
+      SELECT p.id, p."createdAt" FROM "Post" p
+      WHERE ${canSeePost('m', 'p')} AND (p."createdAt", p.id) <= ($3, $4)
+      ORDER BY p."createdAt" DESC, p.id DESC OFFSET 0
+    ) p, LATERAL (
+      SELECT * FROM "Media" f
+      WHERE f."postId" = p.id AND f.type <> 'audio' AND (p.id <> $4 OR f.position > $5) OFFSET 0
+    ) f
+    ORDER BY p."createdAt" DESC, p.id DESC, f.position LIMIT $6
+  ) page
+  WHERE m."classId" = $1 AND m."userId" = $2`);
+
+/** A post's cursor, then the place within that post. */
+function readAlbumCursor(cursor: string | undefined): [postedAt: string, postId: string, position: number] {
+  if (!cursor) return [...readCursor(undefined), 0];
+  const [, post, position] = /^(.+)_(\d{1,4})$/.exec(cursor) ?? [];
+  if (!post) throw invalidField('cursor');
+  return [...readCursor(post), Number(position)];
+}
+
+export async function listAlbum(
+  ctx: Context,
+  member: Member,
+  { cursor, limit }: PageQuery,
+): Promise<Page<AlbumItem>> {
+  const rows = await albumPage(
+    ctx.pool,
+    member.classId,
+    member.userId,
+    ...readAlbumCursor(cursor),
+    limit + 1,
+  );
+  const links = mediaLinks(ctx, member);
+  const last = rows.length > limit ? rows[limit - 1] : undefined;
+  return {
+    data: rows
+      .slice(0, limit)
+      .map((row) => Object.assign(links.item(row), { postId: row.postId, postedAt: row.postedAt })),
+    nextCursor: last ? `${Date.parse(last.postedAt)}_${last.postId}_${last.position}` : null,
+  };
+}

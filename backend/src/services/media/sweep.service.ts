@@ -1,0 +1,73 @@
+import { UNUSED_UPLOAD_HOURS } from '@school-family/contract';
+import type { Context } from '../../context.ts';
+import { OPERATIONS_SCHEMA } from '../../db/migrate.ts';
+import { jobKind } from '../../db/queue.ts';
+import { after, DAY, HOUR } from '../../lib/clock.ts';
+import { transact, type Change } from '../change.ts';
+import { eraseMedia, erasePosts, removeErasedFiles, removeOrphanedFiles } from './erase.ts';
+import { mediaIdOfKey } from './files.ts';
+
+export const sweepMediaJob = jobKind('media.sweep', { cron: '20 * * * *', timeoutSec: 1800 });
+export const sweepStrayFilesJob = jobKind('media.sweep-strays', { cron: '40 3 * * *', timeoutSec: 4 * 3600 });
+
+/** The day's limits on urgent notices and texts count a deleted post too. */
+const DELETED_POST_KEPT_MS = DAY;
+const BATCH = 500;
+
+type Ids = { id: string }[];
+const idsOf = (rows: Ids): string[] => rows.map(({ id }) => id);
+
+async function eraseUnusedUploads(change: Change): Promise<number> {
+  // The lock keeps a post that claims one at this moment from losing it.
+  const uploads = await change.tx.$queryRaw<Ids>`
+    SELECT id FROM "Media" WHERE use IS NULL AND "createdAt" <= ${after(change.now, -UNUSED_UPLOAD_HOURS * HOUR)}
+    LIMIT ${BATCH} FOR UPDATE SKIP LOCKED`;
+  await eraseMedia(change, idsOf(uploads));
+  return uploads.length;
+}
+
+async function eraseDeletedPosts(change: Change): Promise<number> {
+  const { tx, now } = change;
+  const where = { deletedAt: { lte: after(now, -DELETED_POST_KEPT_MS) } };
+  const postIds = idsOf(await tx.post.findMany({ where, select: { id: true }, take: BATCH }));
+  await erasePosts(change, postIds);
+  return postIds.length;
+}
+
+export async function sweepMedia(ctx: Context): Promise<void> {
+  for (const eraseBatch of [eraseUnusedUploads, eraseDeletedPosts])
+    while ((await transact(ctx, eraseBatch)) === BATCH);
+  await removeErasedFiles(ctx);
+}
+
+async function removeUnknown(ctx: Context, mediaIds: string[]): Promise<void> {
+  const known = new Set(
+    idsOf(await ctx.prisma.media.findMany({ where: { id: { in: mediaIds } }, select: { id: true } })),
+  );
+  const strays = mediaIds.filter((id) => !known.has(id));
+  if (strays.length === 0) return;
+  await removeOrphanedFiles(ctx, strays);
+  ctx.log.warn({ count: strays.length }, 'removed media files that had no row');
+}
+
+/**
+ * Removes files that have no row, such as those of an upload whose process died while its owner was being erased.
+ * A row is always written before its files. Files older than the database are left alone: otherwise starting
+ * once with an empty or wrong DATABASE_URL would erase every photo.
+ */
+export async function sweepStrayFiles(ctx: Context): Promise<void> {
+  const { rows } = await ctx.pool.query<{ since: Date }>(
+    `SELECT min(run_at) AS since FROM ${OPERATIONS_SCHEMA}.migration`,
+  );
+  const databaseCreatedAt = rows[0]?.since;
+  if (!databaseCreatedAt) return;
+  const batch = new Set<string>();
+  for await (const { key, modifiedAt } of ctx.storage.list()) {
+    const mediaId = mediaIdOfKey(key);
+    if (mediaId && modifiedAt > databaseCreatedAt) batch.add(mediaId);
+    if (batch.size < BATCH) continue;
+    await removeUnknown(ctx, [...batch]);
+    batch.clear();
+  }
+  await removeUnknown(ctx, [...batch]);
+}

@@ -1,0 +1,56 @@
+import type { MediaItem } from '@school-family/contract';
+import { Image } from 'expo-image';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Icon, Text } from '@/components';
+import { thumbnailUri } from '@/features/offline/thumbnails';
+import { colors, radius, size, space } from '@/theme';
+import { clockTime, mediaIcons } from './labels';
+
+/** Fills its parent. The icon stays under the picture, so it shows when there is none or it cannot load. */
+export function Thumbnail({ item, bare }: { item: MediaItem; bare?: boolean }): ReactElement {
+  const uri = thumbnailUri(item);
+  return (
+    <View style={styles.frame}>
+      <Icon name={mediaIcons[item.type]} color="action" size={size.iconLarge} />
+      {!!uri && (
+        <Image
+          source={{ uri, cacheKey: `${item.id}.thumb` }}
+          recyclingKey={item.id}
+          cachePolicy="memory"
+          accessibilityLabel=""
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+      {item.type === 'video' && !bare && (
+        <View style={styles.duration}>
+          <Icon name="play" color="onDark" size={size.iconSmall} />
+          <Text variant="label" color="onDark">
+            {clockTime(item.durationSec ?? 0)}
+          </Text>
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: {
+    ...StyleSheet.absoluteFill,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colors.actionSoft,
+  },
+  duration: {
+    position: 'absolute',
+    left: space.xs,
+    bottom: space.xs,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    paddingHorizontal: space.sm,
+    paddingVertical: space.xxs,
+    borderRadius: radius.pill,
+    backgroundColor: colors.ink,
+  },
+});

@@ -1,0 +1,3 @@
+export type Permission = 'camera' | 'microphone' | 'saveMedia' | 'contacts';
+
+export type PermissionRequests = Record<Permission, () => Promise<{ granted: boolean }>>;
