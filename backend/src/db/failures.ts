@@ -26,6 +26,8 @@ export function isRowGone(error: unknown): boolean {
 export function isOutage(error: unknown): boolean {
   return (
     hasCode(error, /^(?:ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|08...|53...|57P0.|P10..|P2024|P2028)$/) ||
+    // The embedded database's socket file is missing while it is down.
+    (error as NodeJS.ErrnoException | null)?.syscall === 'connect' ||
     // pg gives these no code.
     (error instanceof Error && /Connection terminated|not queryable|timeout exceeded/.test(error.message))
   );
