@@ -1,9 +1,14 @@
 import { randomUUID } from 'node:crypto';
-import { mkdir, open, readdir, readFile } from 'node:fs/promises';
+import { existsSync } from 'node:fs';
+import { copyFile, mkdir, open, readdir, readFile, stat } from 'node:fs/promises';
 import path from 'node:path';
 import type { Journal, JournalEntry } from './journal.gateway.ts';
 
 export type DatedEntry = JournalEntry & { at: string };
+
+async function journalFiles(folder: string): Promise<string[]> {
+  return (await readdir(folder)).filter((name) => name.endsWith('.jsonl'));
+}
 
 /** Lines of JSON, in a file for each day and process, so that machines can share the folder. */
 export class FileJournal implements Journal {
@@ -28,10 +33,19 @@ export class FileJournal implements Journal {
     await folder.sync().finally(() => folder.close());
   }
 
+  /** Adds what another journal holds. A file only ever grows, so of two copies the longer is the later. */
+  async takeIn(otherFolder: string): Promise<void> {
+    for (const name of await journalFiles(otherFolder)) {
+      const [theirs, ours] = [path.join(otherFolder, name), path.join(this.folder, name)];
+      const ourSize = existsSync(ours) ? (await stat(ours)).size : 0;
+      if ((await stat(theirs)).size > ourSize) await copyFile(theirs, ours);
+    }
+  }
+
   /** Oldest first. A line that was cut short is skipped: the change that it announced never committed. */
   async readSince(since: Date): Promise<DatedEntry[]> {
     const from = since.toISOString();
-    const names = (await readdir(this.folder)).filter((name) => name.endsWith('.jsonl'));
+    const names = await journalFiles(this.folder);
     const entries: DatedEntry[] = [];
     for (const name of names.filter((name) => name >= from.slice(0, 10))) {
       for (const line of (await readFile(path.join(this.folder, name), 'utf8')).split('\n')) {
