@@ -10,22 +10,32 @@ enum TextState {
   queued
   sent
   failed
+  capped
 }
 
 model Invitation {
   id          String          @id @default(uuid()) @db.Uuid
   classId     String          @db.Uuid
-  /// Shared by the numbers of one row of a list: they are one child's guardians.
+  /// Shared by one child's guardians. The Child row that the first of them makes takes this id.
   familyId    String          @db.Uuid
-  /// Null once erased.
+  /// Equal to familyId once that Child row exists.
+  childId     String?         @db.Uuid
+  /// The number that can join. It follows an account to a new number, and is null if the account lost its own.
   phone       String?
+  /// The number that teachers see. It follows members only, so an invitation cannot trace anyone else.
+  listedPhone String?
   role        Role            @default(parent)
   /// The name that Join must be given: the child's, or a co-teacher's own.
   childName   String?
-  childId     String?         @db.Uuid
+  /// The name before a teacher corrected or cleared it, so that the old list adds nothing when sent again.
+  formerName  String?
   invitedBy   String?         @db.Uuid
   joinedBy    String?         @db.Uuid
   state       InvitationState @default(pending)
+  /// Revoked as a wrong number, or with a removal: a later list does not bring it back by itself.
+  skipInLists Boolean         @default(false)
+  /// The latest text, which siblings' invitations share.
+  textId      String?         @db.Uuid
   textState   TextState       @default(queued)
   misses      Int             @default(0)
   firstMiss   String?
@@ -43,6 +53,7 @@ model Invitation {
 
   @@index([classId])
   @@index([phone])
+  @@index([textId])
   @@index([childId])
   @@index([invitedBy])
   @@index([joinedBy])
@@ -51,6 +62,8 @@ model Invitation {
 model InvitationBlock {
   userId    String   @db.Uuid
   teacherId String   @db.Uuid
+  /// Set when the blocker has a number that the teacher never knew: "blocked" would give it away.
+  silent    Boolean  @default(false)
   createdAt DateTime @db.Timestamptz(3)
 
   user    User @relation("blocker", fields: [userId], references: [id], onDelete: Cascade)

@@ -1,0 +1,116 @@
+import { randomUUID } from 'node:crypto';
+import type { Context } from '../../context.ts';
+import { jobKind } from '../../db/queue.ts';
+import type { Language, Role, TextState } from '../../db/generated/client.ts';
+import { AppError } from '../../lib/app-error.ts';
+import { DAY } from '../../lib/clock.ts';
+import { nameForSms } from '../../lib/sms-name.ts';
+import { transact, type Change } from '../change.ts';
+import { refund, spend, type Limit } from '../rate-limit.ts';
+import { tellTeachers } from './announce.ts';
+import { knownNames, pendingAt } from './state.ts';
+
+interface TextJob {
+  textId: string;
+}
+
+export const invitationTextJob = jobKind<TextJob>('invitation-text', { retryLimit: 10, concurrency: 20 });
+
+function daily(name: string, points: number): Limit {
+  return { name, points, windowMs: DAY };
+}
+
+/** Where every invitation leads. It holds no secret: only a verified number can join. */
+export function invitationLink(ctx: Context): string {
+  return `${ctx.config.publicUrl}/app/invitations`;
+}
+
+/** Queues one text for each number, if the teacher's daily cap allows them all. Gives each number's `textId`. */
+export async function queueTexts(
+  change: Change,
+  teacherId: string,
+  phones: string[],
+): Promise<Map<string, string>> {
+  const textIds = new Map(phones.map((phone) => [phone, randomUUID()]));
+  if (textIds.size === 0) return textIds;
+  const cap = daily('invitations-by', change.ctx.config.caps.invitationTextsPerTeacherPerDay);
+  const retryAfterSec = await spend(change.ctx, cap, teacherId, textIds.size);
+  if (retryAfterSec > 0) throw new AppError('invitation_limit', { retryAfterSec });
+  await change.enqueue(invitationTextJob, ...[...textIds.values()].map((textId) => ({ textId })));
+  return textIds;
+}
+
+interface Wording {
+  language: Language;
+  role: Role;
+  teacher: string;
+  place: string;
+  link: string;
+}
+
+function compose({ language, role, teacher, place, link }: Wording): string {
+  if (language === 'en') {
+    const as = role === 'teacher' ? ' as a co-teacher' : '';
+    return `${teacher || 'A teacher'} invited you to ${place}${as}. Sign in with this number to join: ${link}`;
+  }
+  const sender = `${teacher.replace(/ ?선생님$/, '')} 선생님`.trim();
+  const as = role === 'teacher' ? ' 공동 교사로' : '';
+  return `${sender}이 ${place}에${as} 초대했습니다. 이 번호로 로그인해 참여해 주세요. ${link}`;
+}
+
+/** Sends within the recipient's cap and the overall one. A text that is not sent uses up neither. */
+async function sendWithinCaps(ctx: Context, phone: string, text: string): Promise<'sent' | 'capped'> {
+  const { invitationTextsPerRecipientPerDay, invitationTextsPerDay } = ctx.config.caps;
+  const perRecipient = daily('invitations-to', invitationTextsPerRecipientPerDay);
+  const overall = daily('invitations', invitationTextsPerDay);
+  if ((await spend(ctx, perRecipient, phone)) > 0) return 'capped';
+  if ((await spend(ctx, overall, 'all')) > 0) {
+    await refund(ctx, perRecipient, phone);
+    return 'capped';
+  }
+  try {
+    await ctx.sms.send(phone, text);
+    return 'sent';
+  } catch (error) {
+    await refund(ctx, perRecipient, phone);
+    await refund(ctx, overall, 'all');
+    throw error;
+  }
+}
+
+/** Written at the last moment, so a revoked invitation is never texted and no name waits in the queue. */
+export async function sendInvitationText(ctx: Context, { textId }: TextJob): Promise<void> {
+  const invitation = await ctx.prisma.invitation.findFirst({
+    where: { textId, textState: { in: ['queued', 'failed'] }, ...pendingAt(ctx.clock.now()) },
+    include: { class: true, inviter: true },
+  });
+  if (!invitation?.phone) return;
+  const { phone, role, inviter, classId } = invitation;
+
+  async function record(textState: TextState): Promise<void> {
+    await transact(ctx, async (change) => {
+      await change.tx.invitation.updateMany({ where: { textId }, data: { textState } });
+      const wentAsExpected = invitation?.textState === 'queued' && textState === 'sent';
+      if (!wentAsExpected) await tellTeachers(change, classId);
+    });
+  }
+
+  // To the teacher, a number that blocked them from an earlier one must look like any other.
+  const blocks =
+    inviter &&
+    (await ctx.prisma.invitationBlock.count({ where: { teacherId: inviter.id, user: { phone } } }));
+  if (blocks) return record('sent');
+
+  const text = compose({
+    language: inviter?.language ?? 'ko',
+    role,
+    teacher: nameForSms(inviter?.displayName ?? ''),
+    place: knownNames(invitation.class.institutionName, invitation.class.name).map(nameForSms).join(', '),
+    link: invitationLink(ctx),
+  });
+  const outcome = await sendWithinCaps(ctx, phone, text).catch(async (error: unknown) => {
+    await record('failed');
+    throw error;
+  });
+  await record(outcome);
+}
