@@ -1,0 +1,1 @@
+export { CreateClassScreen as default } from '@/features/classes/CreateClassScreen';

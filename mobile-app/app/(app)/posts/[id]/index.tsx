@@ -1,0 +1,8 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { PostScreen } from '@/features/posts/PostScreen';
+
+export default function PostRoute(): ReactElement {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  return <PostScreen postId={id} />;
+}

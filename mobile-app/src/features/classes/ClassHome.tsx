@@ -1,0 +1,106 @@
+import type { SchoolClass } from '@school-family/contract';
+import { router, useIsFocused, useSegments } from 'expo-router';
+import { TopTabs, type MaterialTopTabBarProps } from 'expo-router/js-top-tabs';
+import { createContext, use, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform, StyleSheet, View } from 'react-native';
+import { Banner, Fab, OfflineBanner, Screen, Stack } from '@/components';
+import { useOnline } from '@/lib/network';
+import { colors, space, useGutter } from '@/theme';
+import { outOfSight } from '@/theme/posts';
+import { ClassActions } from './ClassActions';
+import { ClassGate } from './ClassGate';
+import { ClassTabBar, classTabs } from './ClassTabBar';
+import { canPostIn } from './queries';
+
+const OpenClass = createContext<SchoolClass | null>(null);
+
+// With a mouse, a drag selects text.
+const slides = Platform.OS !== 'web';
+const tabOptions = {
+  lazy: true,
+  swipeEnabled: slides,
+  animationEnabled: slides,
+  sceneStyle: { backgroundColor: colors.page },
+};
+
+/** The frame of each top tab. A tab's own route does not know the class's id, so it comes from here. */
+export function ClassTab({
+  children,
+}: {
+  children: (schoolClass: SchoolClass) => ReactElement;
+}): ReactElement {
+  const schoolClass = use(OpenClass);
+  const focused = useIsFocused();
+  if (!schoolClass) throw new Error('ClassTab belongs inside ClassHome');
+  return <View style={[styles.fill, !focused && outOfSight]}>{children(schoolClass)}</View>;
+}
+
+function NewPostButton({ classId }: { classId: string }): ReactElement {
+  const { t } = useTranslation();
+  const online = useOnline();
+  const current = useSegments().at(-1);
+  const kind = classTabs.find(({ route }) => route === current)?.writes ?? 'news';
+  return (
+    <Fab
+      icon="edit-2"
+      accessibilityLabel={t('classes.home.newPost')}
+      disabled={!online}
+      onPress={() => router.push(`/classes/${classId}/compose?kind=${kind}`)}
+    />
+  );
+}
+
+function Notes({ archived }: SchoolClass): ReactElement | null {
+  const { t } = useTranslation();
+  const gutter = useGutter();
+  if (useOnline() && !archived) return null;
+  return (
+    <Stack gap="sm" style={[styles.notes, { paddingHorizontal: gutter }]}>
+      <OfflineBanner />
+      {archived && <Banner tone="neutral" icon="archive" message={t('classes.readOnly')} />}
+    </Stack>
+  );
+}
+
+export function ClassHome({ classId }: { classId: string }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <ClassGate classId={classId} title={t('classes.home.title')}>
+      {(schoolClass) => (
+        <OpenClass key={classId} value={schoolClass}>
+          <Screen
+            title={schoolClass.name}
+            subtitle={[t(`common.${schoolClass.role}`), schoolClass.institutionName]
+              .filter(Boolean)
+              .join(' · ')}
+            actions={<ClassActions schoolClass={schoolClass} />}
+            floating={canPostIn(schoolClass) && <NewPostButton classId={classId} />}
+            scroll={false}
+            padded={false}
+          >
+            <TopTabs
+              backBehavior="none"
+              screenOptions={tabOptions}
+              tabBar={({ state, navigation }: MaterialTopTabBarProps) => (
+                <>
+                  <ClassTabBar
+                    current={state.routes[state.index].name}
+                    onSelect={(route) => navigation.navigate(route, { id: classId })}
+                  />
+                  <Notes {...schoolClass} />
+                </>
+              )}
+            >
+              {classTabs.map(({ route }) => (
+                <TopTabs.Screen key={route} name={route} initialParams={{ id: classId }} />
+              ))}
+            </TopTabs>
+          </Screen>
+        </OpenClass>
+      )}
+    </ClassGate>
+  );
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 }, notes: { paddingTop: space.md } });

@@ -1,0 +1,71 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { Icon, Text, Touchable } from '@/components';
+import { kindLooks } from '@/features/posts/kinds';
+import { colors, size, space, typography } from '@/theme';
+
+/** `writes` is the kind of post that Compose starts with from that tab. */
+export const classTabs = [
+  { route: 'index', label: 'timeline', icon: 'home', writes: 'news' },
+  { route: 'notices', label: 'notices', icon: kindLooks.notice.icon, writes: 'notice' },
+  { route: 'album', label: 'album', icon: 'image', writes: 'news' },
+  { route: 'learning', label: 'learning', icon: kindLooks.learning.icon, writes: 'learning' },
+] as const;
+
+interface ClassTabBarProps {
+  current: string;
+  onSelect: (route: string) => void;
+}
+
+export function ClassTabBar({ current, onSelect }: ClassTabBarProps): ReactElement {
+  const { t } = useTranslation();
+  // It scrolls only when large text makes the four too wide.
+  return (
+    <View style={styles.bar}>
+      <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.grow}>
+        <View role="tablist" style={styles.tabs}>
+          {classTabs.map(({ route, label, icon }) => {
+            const selected = route === current;
+            const color = selected ? 'action' : 'secondary';
+            return (
+              <Touchable
+                key={route}
+                role="tab"
+                aria-selected={selected}
+                onPress={() => onSelect(route)}
+                style={[styles.tab, selected && styles.selected]}
+              >
+                <Icon name={icon} size={size.iconSmall} color={color} />
+                <Text variant="bodyStrong" color={color} style={selected && styles.bold}>
+                  {t(`classes.home.${label}`)}
+                </Text>
+              </Touchable>
+            );
+          })}
+        </View>
+      </ScrollView>
+    </View>
+  );
+}
+
+const { fontSize, lineHeight } = typography.bodyStrong;
+
+const styles = StyleSheet.create({
+  bar: { borderBottomWidth: size.hairline, borderColor: colors.divider },
+  grow: { flexGrow: 1 },
+  tabs: { flexGrow: 1, flexDirection: 'row', paddingHorizontal: space.sm },
+  tab: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.xs,
+    minHeight: size.touch,
+    paddingHorizontal: space.xxs,
+    borderBottomWidth: size.line,
+    borderColor: colors.transparent,
+  },
+  selected: { borderColor: colors.action },
+  bold: { ...typography.card, fontSize, lineHeight },
+});

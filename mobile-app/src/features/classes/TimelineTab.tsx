@@ -1,0 +1,59 @@
+import { api, type SchoolClass } from '@school-family/contract';
+import { router } from 'expo-router';
+import { useEffect, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, Empty } from '@/components';
+import { PostList } from '@/features/posts/PostList';
+import { usePosts } from '@/features/posts/queries';
+import { useIsWatched } from '@/features/posts/useIsWatched';
+import { call } from '@/lib/api';
+import { useOnline } from '@/lib/network';
+import { canPostIn, refreshClasses, useChildren } from './queries';
+
+/** Takes the news off the class's unread count while its timeline is in view. */
+function useMarkSeen(classId: string): void {
+  const { data, isFetchedAfterMount, isStale } = usePosts(classId);
+  const watched = useIsWatched();
+  const online = useOnline();
+  const newestId = isFetchedAfterMount || !isStale ? data?.[0]?.id : undefined;
+  useEffect(() => {
+    // If this fails, the count stays until the next look.
+    if (watched && online && newestId)
+      call(api.markClassSeen, { params: { id: classId } }).then(refreshClasses, () => {});
+  }, [watched, online, newestId, classId]);
+}
+
+function FirstSteps({ classId }: { classId: string }): ReactElement {
+  const { t } = useTranslation();
+  const online = useOnline();
+  const nobodyJoined = !useChildren(classId).data?.length;
+  return (
+    <Empty
+      icon={nobodyJoined ? 'user-plus' : 'edit-2'}
+      title={t('classes.timeline.empty')}
+      hint={t(nobodyJoined ? 'classes.timeline.inviteHint' : 'classes.timeline.teacherHint')}
+    >
+      <Button
+        accessibilityLabel={t(nobodyJoined ? 'classes.timeline.invite' : 'classes.timeline.write')}
+        disabled={!online}
+        onPress={() => router.push(`/classes/${classId}/${nobodyJoined ? 'invite' : 'compose'}`)}
+      />
+    </Empty>
+  );
+}
+
+export function TimelineTab({ schoolClass }: { schoolClass: SchoolClass }): ReactElement {
+  const { t } = useTranslation();
+  const { id, archived } = schoolClass;
+  useMarkSeen(id);
+  const empty = canPostIn(schoolClass) ? (
+    <FirstSteps classId={id} />
+  ) : (
+    <Empty
+      icon="sun"
+      title={t('classes.timeline.empty')}
+      hint={archived ? undefined : t('classes.timeline.parentHint')}
+    />
+  );
+  return <PostList classId={id} empty={empty} />;
+}

@@ -1,0 +1,52 @@
+import { api, type Child, type SchoolClass } from '@school-family/contract';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
+import { call } from '@/lib/api';
+import { ApiError } from '@/lib/apiError';
+import { classKey, classListKey, queryClient } from '@/lib/queries';
+
+export function useClasses(): UseQueryResult<SchoolClass[]> {
+  return useQuery({
+    queryKey: classListKey,
+    queryFn: ({ signal }) => call(api.listClasses, { signal }),
+    gcTime: Infinity,
+    meta: { persist: true, refreshOn: ['new_post', 'post_updated', 'post_deleted', 'request_updated'] },
+  });
+}
+
+export function refreshClasses(): Promise<void> {
+  return queryClient.invalidateQueries({ queryKey: classListKey });
+}
+
+export interface ClassQuery extends Pick<UseQueryResult<SchoolClass>, 'data' | 'error' | 'fetchStatus'> {
+  refetch: () => unknown;
+}
+
+const LOST = new ApiError('not_found', 404);
+
+/** One class out of the list. A class that is not in it counts as lost only once the server has been asked. */
+export function useClass(classId: string): ClassQuery {
+  const { data: classes, error, fetchStatus, refetch, dataUpdatedAt } = useClasses();
+  const [updatedAtFirst] = useState(dataUpdatedAt);
+  const data = classes?.find(({ id }) => id === classId);
+  const isFresh = dataUpdatedAt !== updatedAtFirst;
+  const unsure = !data && !isFresh;
+  useEffect(() => {
+    if (unsure) void refetch({ cancelRefetch: false });
+  }, [unsure, refetch]);
+  return { data, error: !data && isFresh ? LOST : error, fetchStatus, refetch };
+}
+
+/** Every child for a teacher, and their own for a parent. */
+export function useChildren(classId: string, { enabled = true } = {}): UseQueryResult<Child[]> {
+  return useQuery({
+    queryKey: classKey(classId, 'children'),
+    queryFn: ({ signal }) => call(api.listChildren, { params: { id: classId }, signal }),
+    enabled,
+    meta: { refreshOn: ['roster_updated'] },
+  });
+}
+
+export function canPostIn({ role, archived }: SchoolClass): boolean {
+  return role === 'teacher' && !archived;
+}

@@ -1,0 +1,156 @@
+import { api, type BodyOf } from '@school-family/contract';
+import { useMutation } from '@tanstack/react-query';
+import { useEffect, useState, type ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import {
+  Button,
+  Choice,
+  ErrorCard,
+  FormField,
+  Grow,
+  IconButton,
+  Row,
+  Sheet,
+  useDiscardGuard,
+} from '@/components';
+import type { PostInClass } from '@/features/posts/PostGate';
+import { call } from '@/lib/api';
+import { hasCode } from '@/lib/apiError';
+import { showFieldErrors, useSchemaForm } from '@/lib/forms';
+import { useIdempotencyKey } from '@/lib/idempotency';
+import { useOnline } from '@/lib/network';
+import { size, space } from '@/theme';
+import { growsWithText } from '@/theme/posts';
+import { changeComments, useFamilyNames } from './queries';
+import { addresseeOf, familiesOpenTo, type Family } from './threads';
+
+interface CommentBoxProps extends PostInClass {
+  chosen: Family | undefined;
+  onChoose: (family: Family) => void;
+  onSent: () => unknown;
+}
+
+export function CommentBox({
+  post,
+  schoolClass,
+  chosen,
+  onChoose,
+  onSent,
+}: CommentBoxProps): ReactElement | null {
+  const { t } = useTranslation();
+  const online = useOnline();
+  const names = useFamilyNames(post);
+  const [choosing, setChoosing] = useState(false);
+  const key = useIdempotencyKey();
+  const form = useSchemaForm(api.createComment.body, { body: '' });
+  const hasText = useWatch({ control: form.control, name: 'body' }).trim() !== '';
+  useDiscardGuard(hasText);
+
+  const open = familiesOpenTo(schoolClass.role, post);
+  const childId = addresseeOf(open, chosen);
+  useEffect(() => {
+    if (chosen !== undefined) form.setFocus('body');
+  }, [chosen, form]);
+
+  const sending = useMutation({
+    async mutationFn({ body, typed }: { body: BodyOf<typeof api.createComment>; typed: string }) {
+      const comment = await call(api.createComment, {
+        params: { id: post.id },
+        body,
+        idempotencyKey: key.current(),
+      });
+      key.renew();
+      // The field stays open while sending, so that the keyboard does too. What was typed since is kept.
+      const now = form.getValues('body');
+      form.reset({ body: now.startsWith(typed) ? now.slice(typed.length) : now });
+      onSent();
+      changeComments(post, (comments) => [...comments.filter(({ id }) => id !== comment.id), comment]);
+    },
+    onError(error) {
+      showFieldErrors(form, error);
+      if (!hasCode(error, 'already_sent', 'not_found')) return;
+      key.renew();
+      changeComments(post, (comments) => comments);
+    },
+  });
+  const send = form.handleSubmit(({ body }) => {
+    if (childId === undefined) setChoosing(true);
+    else sending.mutate({ body: { body, childId }, typed: form.getValues('body') });
+  });
+
+  function whoSeesIt(): string {
+    if (post.wholeClass) return t('posts.comments.seenByClass');
+    if (childId === undefined) return t('posts.comments.chooseFirst');
+    if (childId === null) return t('posts.comments.seenByChosen');
+    const name = names.childName(childId);
+    if (schoolClass.role === 'parent') return t('posts.comments.seenByFamily');
+    return name ? t('posts.comments.seenByChild', { name }) : t('posts.comments.field');
+  }
+
+  if (open.length === 0) return null;
+  return (
+    <>
+      <ErrorCard error={sending.error} onRetry={send} />
+      {(open.length > 1 || childId === undefined) && (
+        <Row>
+          <Button
+            compact
+            pill
+            variant="secondary"
+            icon="chevron-down"
+            accessibilityLabel={childId === undefined ? t('posts.comments.to') : names.label(childId)}
+            disabled={!names.ready}
+            onPress={() => setChoosing(true)}
+          />
+        </Row>
+      )}
+      <Row gap="xs" style={styles.entry}>
+        <Grow>
+          <FormField
+            control={form.control}
+            name="body"
+            label={whoSeesIt()}
+            accessibilityLabel={t('posts.comments.field')}
+            accessibilityHint={whoSeesIt()}
+            placeholder={t('posts.comments.placeholder')}
+            multiline
+            style={[styles.input, growsWithText]}
+          />
+        </Grow>
+        <View style={styles.send}>
+          <IconButton
+            icon="send"
+            color="action"
+            accessibilityLabel={t('posts.comments.send')}
+            disabled={!online || !hasText || sending.isPending}
+            onPress={send}
+          />
+        </View>
+      </Row>
+      <Sheet visible={choosing} title={t('posts.comments.to')} onClose={() => setChoosing(false)}>
+        <Choice
+          hideLabel
+          label={t('posts.comments.to')}
+          options={open.map((family) => ({
+            value: family,
+            label: names.label(family),
+            icon: family ? 'lock' : 'users',
+          }))}
+          value={childId}
+          onChange={(family) => {
+            onChoose(family);
+            setChoosing(false);
+          }}
+        />
+      </Sheet>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  entry: { alignItems: 'flex-end' },
+  input: { minHeight: size.control, maxHeight: size.textArea },
+  send: { marginBottom: space.xs, marginRight: -space.sm },
+});

@@ -1,0 +1,76 @@
+import { api, type Comment } from '@school-family/contract';
+import { useMutation } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Avatar, Badge, confirm, Grow, Icon, Row, Text, toast, Touchable } from '@/components';
+import { LinkedText } from '@/features/posts/LinkedText';
+import type { PostInClass } from '@/features/posts/PostGate';
+import { formatWhen } from '@/i18n/dates';
+import { call } from '@/lib/api';
+import { hasCode } from '@/lib/apiError';
+import { useOnline } from '@/lib/network';
+import { useMe } from '@/lib/session';
+import { size, space } from '@/theme';
+import { changeComments } from './queries';
+
+export function CommentRow({ post, schoolClass, comment }: PostInClass & { comment: Comment }): ReactElement {
+  const { t } = useTranslation();
+  const online = useOnline();
+  const { displayName: name, avatarUrl } = comment.author;
+  const canDelete = useMe().id === comment.authorId || schoolClass.role === 'teacher';
+  const deletion = useMutation({
+    mutationFn: () => call(api.deleteComment, { params: { id: post.id, commentId: comment.id } }),
+    onSettled(_reply, error) {
+      if (error && !hasCode(error, 'not_found')) toast.error(error);
+      else changeComments(post, (comments) => comments.filter(({ id }) => id !== comment.id));
+    },
+  });
+
+  async function askToDelete(): Promise<void> {
+    const title = t('posts.comments.deleteTitle');
+    if (await confirm({ title, confirmLabel: t('common.delete'), destructive: true })) deletion.mutate();
+  }
+
+  return (
+    <Row style={styles.row}>
+      <Avatar name={name} url={avatarUrl} size={size.discSmall} />
+      <Grow>
+        <Row wrap style={styles.byline}>
+          <Text variant="bodyStrong" style={styles.name}>
+            {name}
+          </Text>
+          {comment.authorId === post.authorId && <Badge label={t('common.teacher')} />}
+          <Text variant="hint" color="muted">
+            {formatWhen(comment.createdAt)}
+          </Text>
+        </Row>
+        <LinkedText variant="body" text={comment.body} />
+      </Grow>
+      {canDelete && (
+        <Touchable
+          aria-label={t('posts.comments.delete', { name })}
+          disabled={!online || deletion.isPending}
+          onPress={askToDelete}
+          style={styles.delete}
+        >
+          <Icon name="trash-2" size={size.iconSmall} color="muted" />
+        </Touchable>
+      )}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { alignItems: 'flex-start' },
+  byline: { rowGap: 0 },
+  name: { flexShrink: 1 },
+  delete: {
+    width: size.touch,
+    height: size.touch,
+    margin: -space.md,
+    marginLeft: -space.sm,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});

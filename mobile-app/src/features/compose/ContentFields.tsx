@@ -1,0 +1,71 @@
+import { countCodePoints, limits } from '@school-family/contract';
+import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Card, FormField } from '@/components';
+import { AttachmentPicker } from '@/features/media/AttachmentPicker';
+import type { Attachments } from '@/features/media/useAttachments';
+import { space, typography } from '@/theme';
+import { growsWithText, postSize } from '@/theme/posts';
+import type { PostForm } from './postForm';
+
+const COUNT_FROM = limits.postBody * 0.8;
+
+interface ContentFieldsProps {
+  form: PostForm;
+  attachments: Attachments;
+  /** While sending, since what is typed then would not be in the post. */
+  locked: boolean;
+}
+
+export function ContentFields({ form: { control }, attachments, locked }: ContentFieldsProps): ReactElement {
+  const { t } = useTranslation();
+  const [kind, body] = useWatch({ control, name: ['kind', 'body'] });
+  const length = countCodePoints(body);
+  return (
+    <Card style={styles.card}>
+      <FormField
+        control={control}
+        name="title"
+        label={t(kind === 'news' ? 'posts.compose.optionalTitle' : 'posts.compose.postTitle')}
+        accessibilityLabel={t('posts.compose.postTitle')}
+        readOnly={locked}
+      />
+      <FormField
+        control={control}
+        name="body"
+        label={t('posts.compose.body')}
+        hint={length >= COUNT_FROM ? t('posts.compose.length', { length, max: limits.postBody }) : undefined}
+        multiline
+        readOnly={locked}
+        style={[styles.message, growsWithText]}
+      />
+      {kind === 'learning' && (
+        <FormField
+          control={control}
+          name="learningContentUrl"
+          icon="link"
+          label={t('posts.compose.link')}
+          hint={t('posts.compose.linkHint')}
+          placeholder="https://"
+          inputMode="url"
+          autoCapitalize="none"
+          autoCorrect={false}
+          readOnly={locked}
+        />
+      )}
+      <AttachmentPicker attachments={attachments} disabled={locked} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: space.lg },
+  // Past its greatest height it scrolls inside, which keeps the cursor above the keyboard.
+  message: {
+    minHeight: postSize.messageArea,
+    maxHeight: postSize.messageAreaMax,
+    lineHeight: typography.post.lineHeight,
+  },
+});

@@ -1,0 +1,37 @@
+import type { Post, SchoolClass } from '@school-family/contract';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { QueryState, Screen } from '@/components';
+import { ClassGate } from '@/features/classes/ClassGate';
+import { usePost } from './queries';
+
+export interface PostInClass {
+  post: Post;
+  schoolClass: SchoolClass;
+}
+
+interface PostGateProps {
+  postId: string;
+  title: string;
+  children: (subject: PostInClass) => ReactElement;
+}
+
+/** Stands in for a post's screen while the post is loading, unreachable or gone. */
+export function PostGate({ postId, title, children }: PostGateProps): ReactElement {
+  const { t } = useTranslation();
+  const query = usePost(postId);
+  const post = query.data;
+  if (post)
+    return (
+      <ClassGate classId={post.classId} title={title}>
+        {(schoolClass) => children({ post, schoolClass })}
+      </ClassGate>
+    );
+  return (
+    <Screen title={title}>
+      <QueryState query={query} gone={t('posts.gone')}>
+        {() => null}
+      </QueryState>
+    </Screen>
+  );
+}

@@ -1,0 +1,67 @@
+import type { Post } from '@school-family/contract';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Avatar, Badge, Grow, Icon, Row, Text } from '@/components';
+import { useChildren } from '@/features/classes/queries';
+import { formatDateTime, formatWhen } from '@/i18n/dates';
+import { colors, radius, size, space, tones } from '@/theme';
+import { childNames } from './childNames';
+import { kindLooks } from './kinds';
+
+interface PartProps {
+  post: Post;
+  /** On the post's own screen, where there is room for everything. */
+  full?: boolean;
+}
+
+export function PostByline({ post, full }: PartProps): ReactElement {
+  const { t } = useTranslation();
+  const time = (full ? formatDateTime : formatWhen)(post.createdAt);
+  return (
+    <Row>
+      <Avatar name={post.author.displayName} url={post.author.avatarUrl} />
+      <Grow>
+        <Text variant="bodyStrong" numberOfLines={full ? undefined : 1}>
+          {post.author.displayName}
+        </Text>
+        <Text variant="hint" color="muted">
+          {post.editedAt ? t('posts.edited', { time }) : time}
+        </Text>
+      </Grow>
+      <Row wrap gap="xs" style={styles.badges}>
+        {post.urgent && <Badge label={t('posts.urgent')} tone="danger" />}
+        <Badge label={t(`posts.kind.${post.kind}`)} {...kindLooks[post.kind]} />
+      </Row>
+    </Row>
+  );
+}
+
+/** Says who a post for chosen children is for. The server tells a parent of their own children only. */
+export function PostAudience({ post, full }: PartProps): ReactElement | null {
+  const { t } = useTranslation();
+  const children = useChildren(post.classId, { enabled: !post.wholeClass }).data;
+  if (post.wholeClass) return null;
+  const names = childNames(children, post.audienceChildIds, full ? Infinity : undefined);
+  return (
+    <Row gap="xs" style={styles.audience}>
+      <Icon name="lock" size={size.skeleton} color={colors.secondary} />
+      <Text variant="label" color="secondary" style={styles.shrink}>
+        {names ? t('posts.forChildren', { names }) : t('posts.forChosen')}
+      </Text>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  badges: { maxWidth: '50%', justifyContent: 'flex-end' },
+  audience: {
+    alignSelf: 'flex-start',
+    maxWidth: '100%',
+    paddingHorizontal: space.sm,
+    paddingVertical: space.xxs,
+    borderRadius: radius.small,
+    backgroundColor: tones.neutral.fill,
+  },
+  shrink: { flexShrink: 1 },
+});

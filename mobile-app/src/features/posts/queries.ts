@@ -1,0 +1,47 @@
+import { api, type Post, type PostKind } from '@school-family/contract';
+import {
+  useInfiniteQuery,
+  useQuery,
+  type UseInfiniteQueryResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { savedPost, savedTimeline } from '@/features/offline/savedPosts';
+import { call } from '@/lib/api';
+import { nextPage, postKey, queryClient } from '@/lib/queries';
+import { onServerMessage } from '@/lib/serverMessages';
+import { listedPost, postListKey } from './cache';
+import { followPosts } from './live';
+import { postsIn, type PostPages } from './pages';
+
+onServerMessage(followPosts);
+
+export function usePosts(classId: string, kind?: PostKind): UseInfiniteQueryResult<Post[]> {
+  return useInfiniteQuery({
+    queryKey: postListKey(classId, kind),
+    queryFn: ({ pageParam: cursor, signal }) =>
+      call(api.listPosts, { params: { id: classId }, query: { kind, cursor }, signal }),
+    ...nextPage,
+    ...savedTimeline(classId, kind),
+    select: postsIn,
+  });
+}
+
+/** Whoever pulls to refresh is at the top, so one page is all that needs fetching. */
+export function refreshFirstPage(classId: string, kind?: PostKind): Promise<void> {
+  const queryKey = postListKey(classId, kind);
+  queryClient.setQueryData<PostPages>(
+    queryKey,
+    (list) => list && { pages: list.pages.slice(0, 1), pageParams: list.pageParams.slice(0, 1) },
+  );
+  return queryClient.invalidateQueries({ queryKey });
+}
+
+export function usePost(postId: string): UseQueryResult<Post> {
+  const saved = savedPost(postId);
+  return useQuery({
+    queryKey: postKey(postId),
+    queryFn: ({ signal }) => call(api.getPost, { params: { id: postId }, signal }),
+    ...saved,
+    initialData: () => listedPost(postId) ?? saved.initialData(),
+  });
+}
