@@ -11,6 +11,10 @@ export const rosterImportErrors = {
   list_locked: [400, 'This workbook is locked. Save it without a password, or copy its table and paste it.'],
   list_unsupported: [400, 'This file is not an .xlsx, CSV, text or vCard file. Copy its table and paste it.'],
   list_damaged: [400, 'This file is damaged. Save it again, or copy its table and paste it.'],
+  list_over_size: [
+    413,
+    'A list can be at most 2 MB. Remove its pictures and other sheets, or paste its table.',
+  ],
   list_too_large: [413, 'This list is too large to read. Keep only the rows and sheet of this class.'],
   list_too_many_numbers: [
     413,
@@ -80,7 +84,7 @@ export const rosterImportApi = {
     path: '/classes/:id/invitations/preview',
     summary: 'Read a class list from text or a file; stores and sends nothing',
     query: z.object({ sheet: line(100).optional() }),
-    body: z.object({ text: z.string().optional() }),
+    body: z.object({ text: z.string() }),
     multipart: true,
     reply: listPreview,
   }),
@@ -91,7 +95,11 @@ export const rosterImportApi = {
     body: z.object({
       rows: z
         .array(z.object({ childName: childName.nullable(), phones: z.array(phoneNumber) }))
-        .max(limits.rosterNumbers),
+        .max(limits.rosterNumbers)
+        .refine(
+          (rows) => rows.flatMap(({ phones }) => phones).length <= limits.rosterNumbers,
+          `too_many:${limits.rosterNumbers}`,
+        ),
     }),
     reply: z.array(z.array(numberStanding)),
   }),

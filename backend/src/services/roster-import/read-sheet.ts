@@ -15,7 +15,7 @@ function tidyCell(cell: string): string {
 
 function tidy(rows: SheetRow[]): SheetRow[] {
   const filled = rows.filter((row) => row.cells.some((cell) => cell.trim() !== ''));
-  const characters = filled.reduce((sum, row) => sum + row.cells.join('').length, 0);
+  const characters = filled.reduce((sum, row) => sum + row.cells.join('').trim().length, 0);
   if (filled.length > MAX_ROWS || characters > MAX_CHARACTERS) throw new ListRefusal('list_too_large');
   return filled.map((row) => ({ ...row, cells: row.cells.map(tidyCell) }));
 }

@@ -1,0 +1,50 @@
+import { useRef, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { TextInput } from 'react-native';
+import { Button, Card, Row, Text } from '@/components';
+import { addEntry, changeRow, isBlank, withAnotherNumber } from './draft/draft';
+import { needsMending, type ReviewedRow } from './draft/review';
+import type { EditDraft } from './draft/useDraft';
+import { RowFields, type ChangeRow } from './RowFields';
+
+export function EntryCard({ row, edit }: { row: ReviewedRow; edit: EditDraft }): ReactElement {
+  const { t } = useTranslation();
+  const name = useRef<TextInput>(null);
+  const [refusedKey, setRefusedKey] = useState<string>();
+  const change: ChangeRow = (update) => edit((draft) => changeRow(draft, row.key, update));
+  const add = (): void => {
+    if (needsMending(row)) return setRefusedKey(row.key);
+    if (!isBlank(row)) edit(addEntry);
+    name.current?.focus();
+  };
+  return (
+    <Card role="group" aria-label={t('invite.entry.title')}>
+      <Text variant="card">{t('invite.entry.title')}</Text>
+      <RowFields
+        row={row}
+        onChange={change}
+        strict={refusedKey === row.key}
+        nameHint={t('invite.row.whyName')}
+        nameRef={name}
+        onSubmit={add}
+      />
+      <Row wrap between>
+        <Button
+          compact
+          variant="quiet"
+          icon="plus"
+          label={t('invite.row.addNumber')}
+          accessibilityLabel={t('invite.row.addNumberLabel')}
+          onPress={() => change(withAnotherNumber)}
+        />
+        <Button
+          compact
+          variant="secondary"
+          accessibilityLabel={t('invite.entry.add')}
+          disabled={isBlank(row)}
+          onPress={add}
+        />
+      </Row>
+    </Card>
+  );
+}

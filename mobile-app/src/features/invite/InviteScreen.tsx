@@ -1,0 +1,44 @@
+import type { SchoolClass } from '@school-family/contract';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Empty, Loading, QueryState, Screen } from '@/components';
+import { canPostIn, useClass } from '@/features/classes/queries';
+import { useDraft } from './draft/useDraft';
+import { InviteParents } from './InviteParents';
+import { InviteTeacher } from './InviteTeacher';
+
+function WithDraft({ schoolClass }: { schoolClass: SchoolClass }): ReactElement {
+  const { t } = useTranslation();
+  const [draft, edit] = useDraft(schoolClass.id);
+  if (draft) return <InviteParents schoolClass={schoolClass} draft={draft} edit={edit} />;
+  return (
+    <Screen title={t('invite.title')} subtitle={schoolClass.name}>
+      <Loading />
+    </Screen>
+  );
+}
+
+export function InviteScreen({ classId, role }: { classId: string; role?: string }): ReactElement {
+  const { t } = useTranslation();
+  const query = useClass(classId);
+  const schoolClass = query.data;
+  if (schoolClass && canPostIn(schoolClass)) {
+    return role === 'teacher' ? (
+      <InviteTeacher schoolClass={schoolClass} />
+    ) : (
+      <WithDraft key={classId} schoolClass={schoolClass} />
+    );
+  }
+  return (
+    <Screen title={t('invite.title')}>
+      <QueryState query={query}>
+        {({ archived }) => (
+          <Empty
+            icon="lock"
+            title={t(archived ? 'common.errors.class_archived' : 'common.errors.forbidden')}
+          />
+        )}
+      </QueryState>
+    </Screen>
+  );
+}

@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Badge, Button, confirm, Grow, Row, Stack, Text } from '@/components';
+import type { Tally } from './draft/review';
+import type { EditDraft } from './draft/useDraft';
+
+export function ListSummary({ tally, edit }: { tally: Tally; edit: EditDraft }): ReactElement {
+  const { t } = useTranslation();
+  const clear = async (): Promise<void> => {
+    const sure = await confirm({
+      title: t('invite.list.clearTitle'),
+      message: t('invite.list.clearMessage'),
+      confirmLabel: t('invite.list.clear'),
+      destructive: true,
+    });
+    if (sure) edit((draft) => ({ ...draft, rows: [], setAside: [] }));
+  };
+  return (
+    <Stack gap="xs">
+      <Row>
+        <Grow>
+          <Text variant="section">{t('invite.list.title')}</Text>
+          <Text color="secondary" aria-live="polite">
+            {t('invite.list.children', { count: tally.children })} ·{' '}
+            {t('invite.list.numbers', { count: tally.numbers })}
+          </Text>
+        </Grow>
+        <Button compact variant="quiet" accessibilityLabel={t('invite.list.clear')} onPress={clear} />
+      </Row>
+      <Row wrap gap="xs">
+        {tally.toMend > 0 && <Badge tone="danger" label={t('invite.list.toMend', { count: tally.toMend })} />}
+        {tally.toCheck > 0 && (
+          <Badge tone="warning" label={t('invite.list.toCheck', { count: tally.toCheck })} />
+        )}
+        {tally.unnamed > 0 && (
+          <Badge tone="neutral" label={t('invite.list.unnamed', { count: tally.unnamed })} />
+        )}
+      </Row>
+      {tally.unnamed > 0 && (
+        <Text variant="hint" color="muted">
+          {t('invite.row.whyName')}
+        </Text>
+      )}
+    </Stack>
+  );
+}

@@ -1,0 +1,52 @@
+import { useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Path, Rect } from 'react-native-svg';
+import { encode } from 'uqr';
+import { QueryState, Sheet, Text } from '@/components';
+import { colors, size } from '@/theme';
+import { useInvitationLink } from './queries';
+
+const QUIET_ZONE = 4;
+
+function QrCode({ value, label }: { value: string; label: string }): ReactElement {
+  const { side, outline } = useMemo(() => {
+    const { size: side, data } = encode(value, { ecc: 'M', border: QUIET_ZONE });
+    const squares = data.flatMap((row, y) => row.map((dark, x) => (dark ? `M${x} ${y}h1v1h-1z` : '')));
+    return { side, outline: squares.join('') };
+  }, [value]);
+  return (
+    <View accessible role="img" aria-label={label} style={styles.code}>
+      <Svg width="100%" height="100%" viewBox={`0 0 ${side} ${side}`}>
+        <Rect width={side} height={side} fill={colors.card} />
+        <Path d={outline} fill={colors.ink} />
+      </Svg>
+    </View>
+  );
+}
+
+export function QrSheet({ classId, onClose }: { classId: string; onClose: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const link = useInvitationLink(classId);
+  return (
+    <Sheet visible title={t('invite.qr.title')} onClose={onClose}>
+      <QueryState query={link}>
+        {({ url }) => (
+          <>
+            <QrCode value={url} label={t('invite.qr.image')} />
+            <Text variant="bodyStrong" color="action" center selectable>
+              {url}
+            </Text>
+            <Text color="secondary" center>
+              {t('invite.qr.hint')}
+            </Text>
+          </>
+        )}
+      </QueryState>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  code: { width: '100%', maxWidth: size.narrow, aspectRatio: 1, alignSelf: 'center' },
+});

@@ -1,0 +1,49 @@
+import { limits } from '@school-family/contract';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, ErrorCard, Text } from '@/components';
+import type { Tally } from './draft/review';
+
+interface SendBarProps {
+  tally: Tally;
+  /** Rows of the list that need mending; the one being typed is not among them. */
+  heldBack: number;
+  sending: boolean;
+  error: unknown;
+  onSend: () => void;
+}
+
+export function SendBar({
+  tally: { numbers, toInvite },
+  heldBack,
+  sending,
+  error,
+  onSend,
+}: SendBarProps): ReactElement {
+  const { t } = useTranslation();
+  const tooMany = numbers > limits.rosterNumbers;
+  // With no new number, sending still gives names to earlier invitations and links their guardians.
+  const onlyUpdates = numbers > 0 && toInvite === 0;
+  const note =
+    (tooMany && t('invite.send.tooMany', { max: limits.rosterNumbers })) ||
+    (numbers > 0 && heldBack > 0 && t('invite.send.heldBack', { count: heldBack })) ||
+    (onlyUpdates && t('invite.send.nothingNew'));
+  const idle = t(onlyUpdates ? 'invite.send.update' : 'invite.send.nothing');
+  return (
+    <>
+      <ErrorCard error={error} />
+      {!!note && (
+        <Text variant="hint" color={tooMany ? 'destructive' : 'secondary'} center>
+          {note}
+        </Text>
+      )}
+      <Button
+        icon="send"
+        accessibilityLabel={toInvite > 0 ? t('invite.send.action', { count: toInvite }) : idle}
+        disabled={numbers === 0 || tooMany}
+        busy={sending}
+        onPress={onSend}
+      />
+    </>
+  );
+}
