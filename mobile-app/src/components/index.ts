@@ -1,6 +1,7 @@
 export * from './Avatar';
 export * from './Badge';
 export * from './Banner';
+export * from './Brand';
 export * from './Button';
 export * from './Card';
 export * from './Choice';

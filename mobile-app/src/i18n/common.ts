@@ -20,6 +20,7 @@ export const en = {
   teacher: 'Teacher',
   parent: 'Parent',
   unexpected: 'Something went wrong. Try again.',
+  noSuchPage: 'This link leads nowhere',
   tabs: { classes: 'Classes', inbox: 'Inbox', settings: 'Settings', unread: '{{label}}, {{number}} unread' },
   gone: {
     title: 'This is no longer here',
@@ -99,6 +100,7 @@ export const ko: typeof en = {
   teacher: '선생님',
   parent: '보호자',
   unexpected: '문제가 생겼어요. 다시 시도해 주세요.',
+  noSuchPage: '찾을 수 없는 주소예요',
   tabs: { classes: '우리 반', inbox: '알림', settings: '설정', unread: '{{label}}, 안 읽음 {{number}}개' },
   gone: {
     title: '더 이상 볼 수 없어요',

@@ -4,8 +4,8 @@ import { ApiError } from './apiError';
 import { acceptWrites, deviceStore } from './deviceStore';
 import { send } from './http';
 import { createStore, useStore } from './store';
-import { tokenVault } from './tokenVault';
-import { wipeDevice } from './wipe';
+import { onVaultChangedElsewhere, tokenVault } from './tokenVault';
+import { forgetInMemory, wipeDevice } from './wipe';
 
 export interface Session {
   user: User;
@@ -18,7 +18,6 @@ let wiping = Promise.resolve();
 let renewal: Promise<string> | undefined;
 
 export const currentSession = session.get;
-export const onSessionChange = session.subscribe;
 
 export function useSignedInUser(): User | undefined {
   return useStore(session)?.user;
@@ -37,7 +36,7 @@ async function storedTokens(): Promise<TokenPair | null> {
   return JSON.parse((await tokenVault.read()) ?? 'null');
 }
 
-export async function storedSession(): Promise<Session | null> {
+async function storedSession(): Promise<Session | null> {
   const [user, tokens] = await Promise.all([deviceStore.get<User>(USER_KEY), storedTokens()]);
   return user && tokens && { user, tokens };
 }
@@ -47,7 +46,8 @@ export async function storedSession(): Promise<Session | null> {
  * tokens that the iOS keychain keeps through an uninstall.
  */
 export async function restoreSession(): Promise<void> {
-  const stored = await storedSession();
+  // Android cannot decrypt the tokens once their key is lost.
+  const stored = await storedSession().catch(() => null);
   if (!stored) return endSession();
   acceptWrites(true);
   session.set(stored);
@@ -75,6 +75,17 @@ export function endSession(): Promise<void> {
   renewal = undefined;
   wiping = Promise.all([wiping, wipeDevice()]).then(() => {});
   return wiping;
+}
+
+/** Tabs share one sign-in, so signing in or out in one does so in all. */
+export function followOtherTabs(): () => void {
+  return onVaultChangedElsewhere(async () => {
+    const stored = await storedSession();
+    if (stored?.user.id === session.get()?.user.id) return;
+    if (!stored) return endSession();
+    await forgetInMemory();
+    await restoreSession();
+  });
 }
 
 async function tradeRefreshToken({ user, tokens: held }: Session): Promise<string> {

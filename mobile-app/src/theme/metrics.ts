@@ -39,6 +39,7 @@ export const size = {
   narrow: 360,
   dialog: 440,
   content: 720,
+  circles: { small: 150, medium: 280, large: 340 },
 } as const;
 
 export const opacity = { faint: 0.08, wash: 0.22, disabled: 0.45, pressed: 0.7 } as const;

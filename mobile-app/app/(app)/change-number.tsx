@@ -1,0 +1,1 @@
+export { ChangeNumberScreen as default } from '@/features/auth/ChangeNumberScreen';

@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
+import { colors, opacity, radius, size as sizes } from '@/theme';
+import { logo } from '@/theme/logo';
+
+export function Logo({ size = sizes.logo }: { size?: number }): ReactElement {
+  return (
+    <View aria-hidden>
+      <Svg width={size} height={size} viewBox={`0 0 ${logo.side} ${logo.side}`}>
+        {logo.paths.map(({ d, fill }) => (
+          <Path key={d} d={d} fill={fill} />
+        ))}
+      </Svg>
+    </View>
+  );
+}
+
+/** Three circles that run off the edges of their parent. */
+export function BrandCircles({ faint }: { faint?: boolean }): ReactElement {
+  return (
+    <View aria-hidden style={[styles.layer, { opacity: faint ? opacity.faint : opacity.wash }]}>
+      <View style={[styles.circle, styles.sky]} />
+      <View style={[styles.circle, styles.teal]} />
+      <View style={[styles.circle, styles.pink]} />
+    </View>
+  );
+}
+
+const { large, medium, small } = sizes.circles;
+
+const styles = StyleSheet.create({
+  layer: { position: 'absolute', inset: 0, overflow: 'hidden', pointerEvents: 'none' },
+  circle: { position: 'absolute', aspectRatio: 1, borderRadius: radius.pill },
+  sky: { width: large, top: -large / 4, right: -large / 4, backgroundColor: colors.sky },
+  teal: { width: medium, bottom: -medium / 3, left: -medium / 4, backgroundColor: colors.teal },
+  pink: { width: small, top: '16%', left: -small / 2, backgroundColor: colors.pink },
+});

@@ -1,0 +1,65 @@
+import { api, formatPhone } from '@school-family/contract';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, Card, goBack, Screen, Stack, Text, toast } from '@/components';
+import { call } from '@/lib/api';
+import { ApiError, hasCode } from '@/lib/apiError';
+import { queryClient } from '@/lib/queries';
+import { updateUser, useMe } from '@/lib/session';
+import { useStore } from '@/lib/store';
+import { CodeForm } from './CodeForm';
+import { ensureCodeSent, forgetCode, sentCode } from './codes';
+import { NumberForm } from './NumberForm';
+
+export function ChangeNumberScreen(): ReactElement {
+  const { t } = useTranslation();
+  const me = useMe();
+  const sent = useStore(sentCode);
+  const [enteringCode, setEnteringCode] = useState(false);
+
+  const send = async (phone: string): Promise<void> => {
+    if (phone === me.phone) throw new ApiError('same_number', 409);
+    await ensureCodeSent(phone);
+  };
+  const change = async (phone: string, code: string): Promise<void> => {
+    const user = await call(api.changeNumber, { body: { phone, code } }).catch((error: unknown) => {
+      // The first try went through, and its reply was lost.
+      if (hasCode(error, 'same_number')) return call(api.getMe);
+      throw error;
+    });
+    updateUser(user);
+    // Invitations go by number.
+    void queryClient.invalidateQueries();
+    toast.success(t('auth.change.done', { phone: formatPhone(user.phone) }));
+    goBack();
+    forgetCode();
+  };
+
+  return (
+    <Screen title={t('auth.change.title')}>
+      <Card>
+        {enteringCode && sent ? (
+          <Stack gap="lg">
+            <Text color="secondary">{t('auth.code.intro', { phone: formatPhone(sent.phone) })}</Text>
+            <CodeForm sent={sent} submit={(code) => change(sent.phone, code)} />
+            <Button
+              variant="quiet"
+              accessibilityLabel={t('auth.profile.otherNumber')}
+              onPress={() => setEnteringCode(false)}
+            />
+          </Stack>
+        ) : (
+          <Stack gap="lg">
+            <Text color="secondary">{t('auth.change.intro', { phone: formatPhone(me.phone) })}</Text>
+            <NumberForm
+              label={t('auth.change.label')}
+              initialPhone={sent?.phone}
+              submit={send}
+              onSent={() => setEnteringCode(true)}
+            />
+          </Stack>
+        )}
+      </Card>
+    </Screen>
+  );
+}

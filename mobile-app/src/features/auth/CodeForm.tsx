@@ -1,0 +1,103 @@
+import { limits } from '@school-family/contract';
+import { useMutation } from '@tanstack/react-query';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform, StyleSheet } from 'react-native';
+import { Button, ErrorCard, Field, toast } from '@/components';
+import { formatWait } from '@/i18n/dates';
+import { errorText, problemText } from '@/i18n/messages';
+import { ApiError, hasCode } from '@/lib/apiError';
+import { useCountdown } from '@/lib/useCountdown';
+import { typography } from '@/theme';
+import { extractCode, sendCode, type SentCode } from './codes';
+
+interface CodeFormProps {
+  sent: SentCode;
+  submit: (code: string) => Promise<void>;
+}
+
+function ResendButton({ sent, onResent }: { sent: SentCode; onResent: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const wait = useCountdown(sent.resendAt);
+  const resend = useMutation({ mutationFn: () => sendCode(sent.phone), onSuccess: onResent });
+  return (
+    <>
+      <Button
+        variant="quiet"
+        accessibilityLabel={
+          wait > 0 ? t('auth.code.resendIn', { wait: formatWait(wait) }) : t('auth.code.resend')
+        }
+        disabled={wait > 0}
+        busy={resend.isPending}
+        onPress={resend.mutate}
+      />
+      <ErrorCard error={resend.error} />
+    </>
+  );
+}
+
+export function CodeForm({ sent, submit }: CodeFormProps): ReactElement {
+  const { t } = useTranslation();
+  const [code, setCode] = useState('');
+  const [incomplete, setIncomplete] = useState(false);
+  const [lockedUntil, setLockedUntil] = useState(0);
+  const lockedFor = useCountdown(lockedUntil);
+  const checking = useMutation({
+    mutationFn: submit,
+    onError(error) {
+      if (error instanceof ApiError && error.retryAfterSec)
+        setLockedUntil(Date.now() + error.retryAfterSec * 1000);
+    },
+  });
+
+  const check = (digits: string): void => {
+    if (digits.length < limits.codeDigits) setIncomplete(true);
+    else if (!checking.isPending && lockedFor === 0) checking.mutate(digits);
+  };
+  const edit = (typed: string): void => {
+    const digits = extractCode(typed);
+    if (digits === code) return;
+    setCode(digits);
+    setIncomplete(false);
+    if (checking.isError) checking.reset();
+    if (digits.length === limits.codeDigits) check(digits);
+  };
+  const startOver = (): void => {
+    edit('');
+    toast.success(t('auth.code.resent'));
+  };
+
+  const besideField = hasCode(checking.error, 'wrong_code', 'code_locked', 'rate_limited');
+  const problem = [
+    lockedFor > 0 && t('auth.errors.code_locked', { wait: formatWait(lockedFor) }),
+    incomplete && problemText('six_digits'),
+    hasCode(checking.error, 'wrong_code') && errorText(checking.error),
+  ].find((text) => text !== false);
+
+  return (
+    <>
+      <Field
+        label={t('auth.code.label')}
+        value={code}
+        onChangeText={edit}
+        error={problem}
+        inputMode="numeric"
+        autoComplete={Platform.OS === 'android' ? 'sms-otp' : 'one-time-code'}
+        autoFocus
+        onSubmitEditing={() => check(code)}
+        style={styles.digits}
+      />
+      <ErrorCard error={besideField ? null : checking.error} onRetry={() => check(code)} />
+      <Button
+        pill
+        accessibilityLabel={t('auth.code.verify')}
+        busy={checking.isPending}
+        disabled={lockedFor > 0}
+        onPress={() => check(code)}
+      />
+      <ResendButton sent={sent} onResent={startOver} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ digits: { ...typography.code, textAlign: 'center' } });

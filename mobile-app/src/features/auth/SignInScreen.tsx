@@ -1,0 +1,28 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { PrivacyLink } from '@/features/deletion/PrivacyLink';
+import { AuthFrame } from './AuthFrame';
+import { ensureCodeSent, sentCode } from './codes';
+import { useDestination, withDestination } from './destination';
+import { NumberForm } from './NumberForm';
+
+export function SignInScreen(): ReactElement {
+  const { t } = useTranslation();
+  const next = useDestination();
+  return (
+    <AuthFrame
+      title={t('auth.number.title')}
+      intro={t('auth.number.intro')}
+      onBack={() => router.dismissTo(withDestination('/welcome', next))}
+    >
+      <NumberForm
+        label={t('auth.number.label')}
+        initialPhone={sentCode.get()?.phone}
+        submit={ensureCodeSent}
+        onSent={() => router.push(withDestination('/code', next))}
+      />
+      <PrivacyLink />
+    </AuthFrame>
+  );
+}

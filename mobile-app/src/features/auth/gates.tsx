@@ -1,0 +1,32 @@
+import { Redirect, usePathname } from 'expo-router';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { useSignedInUser } from '@/lib/session';
+import { useDestination, withDestination } from './destination';
+
+/** The address changes while the redirect runs, so only the first target counts. */
+export function Leave({ to }: { to: string }): ReactElement {
+  const [href] = useState(to);
+  return <Redirect href={href} withAnchor />;
+}
+
+export function SignedOutOnly({ children }: { children: ReactNode }): ReactNode {
+  const user = useSignedInUser();
+  const next = useDestination();
+  if (!user) return children;
+  // Nobody should have to make a profile in order to delete their account.
+  const ready = !!user.displayName || next === '/delete-account';
+  return <Leave to={ready ? (next ?? '/') : withDestination('/profile-setup', next)} />;
+}
+
+function SendToSignIn({ at, remember }: { at: string; remember: boolean }): ReactElement {
+  const pathname = usePathname();
+  return <Leave to={withDestination(at, remember ? pathname : undefined)} />;
+}
+
+export function SignedInOnly({ children }: { children: (userId: string) => ReactNode }): ReactNode {
+  const user = useSignedInUser();
+  // After a sign-out, the next person must not land on this one's screen.
+  const [cameByLink] = useState(!user?.displayName);
+  if (user?.displayName) return children(user.id);
+  return <SendToSignIn at={user ? '/profile-setup' : '/welcome'} remember={cameByLink} />;
+}

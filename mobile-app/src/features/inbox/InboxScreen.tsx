@@ -1,0 +1,87 @@
+import { FlashList } from '@shopify/flash-list';
+import { useMutation } from '@tanstack/react-query';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  Button,
+  Card,
+  Empty,
+  formatCount,
+  OfflineBanner,
+  QueryState,
+  Row,
+  Screen,
+  Stack,
+  Text,
+  toast,
+  useContentStyle,
+} from '@/components';
+import { PermissionBanner } from '@/features/push/PermissionBanner';
+import { InboxRow } from './InboxRow';
+import { markRead, useInbox, useUnreadCount } from './queries';
+
+function UnreadSummary(): ReactElement {
+  const { t } = useTranslation();
+  const count = useUnreadCount();
+  const markAll = useMutation({ mutationFn: () => markRead(), onError: toast.error });
+  return (
+    <Card>
+      <Row between wrap>
+        <Text variant="card">
+          {count > 0 ? t('inbox.unreadCount', { number: formatCount(count) }) : t('inbox.allRead')}
+        </Text>
+        <Button
+          compact
+          variant="secondary"
+          icon="check"
+          accessibilityLabel={t('inbox.markAllRead')}
+          disabled={count === 0}
+          busy={markAll.isPending}
+          onPress={markAll.mutate}
+        />
+      </Row>
+    </Card>
+  );
+}
+
+export function InboxScreen(): ReactElement {
+  const { t } = useTranslation();
+  const inbox = useInbox();
+  const [pulled, setPulled] = useState(false);
+  const rows = inbox.data?.pages.flatMap((page) => page.data) ?? [];
+  const header = (
+    <Stack gap="sm">
+      <OfflineBanner />
+      <PermissionBanner />
+      <QueryState query={inbox}>
+        {() =>
+          rows.length > 0 ? (
+            <UnreadSummary />
+          ) : (
+            <Empty icon="bell" title={t('inbox.empty')} hint={t('inbox.emptyHint')} />
+          )
+        }
+      </QueryState>
+    </Stack>
+  );
+  return (
+    <Screen title={t('common.tabs.inbox')} back={false} scroll={false} padded={false}>
+      <FlashList
+        data={rows}
+        keyExtractor={(row) => row.id}
+        renderItem={({ item }) => <InboxRow row={item} />}
+        ListHeaderComponent={header}
+        contentContainerStyle={useContentStyle()}
+        maintainVisibleContentPosition={{ disabled: true }}
+        onEndReached={() => {
+          if (inbox.hasNextPage && !inbox.isFetching) void inbox.fetchNextPage();
+        }}
+        refreshing={pulled && inbox.isRefetching}
+        onRefresh={() => {
+          setPulled(true);
+          void inbox.refetch().then(() => setPulled(false));
+        }}
+      />
+    </Screen>
+  );
+}

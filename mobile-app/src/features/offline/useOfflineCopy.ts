@@ -1,0 +1,26 @@
+import { useQueries } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { useClasses } from '@/features/classes/queries';
+import { useServerMessage } from '@/lib/serverMessages';
+import { keepAppShell } from './appShell';
+import { evictWhatIsGone, syncThumbnails } from './eviction';
+import { keepQueriesSaved } from './persistence';
+import { flushReadOutbox } from './readOutbox';
+import { savedPostsQuery } from './savedPosts';
+
+/** Keeps every class's latest posts on the device and up to date, whether or not the class is opened. */
+export function useOfflineCopy(userId: string): void {
+  const { data: classes = [] } = useClasses();
+  useQueries({ queries: classes.map(({ id }) => savedPostsQuery(id)) });
+
+  useEffect(() => keepQueriesSaved(userId), [userId]);
+  useEffect(evictWhatIsGone, []);
+  useEffect(() => {
+    // It fails without a network, when the copy from an earlier launch is in use.
+    void keepAppShell().then(syncThumbnails, () => {});
+  }, []);
+
+  useServerMessage(({ type }) => {
+    if (type === 'ready' || type === 'pong') void flushReadOutbox();
+  });
+}

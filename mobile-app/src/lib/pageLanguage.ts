@@ -1,0 +1,2 @@
+/** Only a web page declares its language and title. */
+export function declareLanguage(_language: string, _title: string): void {}

@@ -1,0 +1,13 @@
+import { useAccountRefresh } from '@/features/auth/account';
+import { useOfflineCopy } from '@/features/offline/useOfflineCopy';
+import { usePushes } from '@/features/push/usePushes';
+import { useRealtime } from '@/features/realtime/useRealtime';
+
+/** All that runs behind the screens while someone is signed in. */
+export function SignedInServices({ userId }: { userId: string }): null {
+  useAccountRefresh();
+  useOfflineCopy(userId);
+  usePushes();
+  useRealtime();
+  return null;
+}
