@@ -5,7 +5,6 @@ export const en = {
     title: 'This cannot be undone',
     message: 'Everyone stops seeing your data at once, and it is erased straight after.',
   },
-  account: 'Account: {{name}}',
   counts: {
     posts: 'Posts',
     photos: 'Photos',
@@ -107,7 +106,6 @@ export const ko: typeof en = {
     title: '삭제하면 되돌릴 수 없어요',
     message: '삭제하는 즉시 아무도 볼 수 없게 되고, 곧바로 완전히 지워져요.',
   },
-  account: '계정: {{name}}',
   counts: {
     posts: '게시글',
     photos: '사진',
