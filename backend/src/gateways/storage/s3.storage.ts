@@ -75,12 +75,15 @@ export class S3Storage implements StorageGateway {
 
   async put(key: string, body: Readable, sizeBytes: number): Promise<void> {
     try {
-      await this.exchange({
+      const response = await this.send({
         method: 'PUT',
         target: `/${checkKey(key)}`,
         headers: { 'Content-Length': sizeBytes, 'Content-Type': 'application/octet-stream' },
         body: exactly(sizeBytes, body),
       });
+      await text(response);
+      // A wrong address may answer 200 to anything, and the upload would be acknowledged and lost.
+      if (!response.headers.etag) throw new Error('The storage answered, but not like an S3 server.');
     } finally {
       body.destroy();
     }

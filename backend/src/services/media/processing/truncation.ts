@@ -60,11 +60,11 @@ async function lastOggPageOverruns(file: Spool): Promise<boolean> {
 
 /** For HEIC, MP4, QuickTime, WebM, Ogg and WAV, which declare their length in bytes. */
 export async function endsBeforeDeclaredSize(file: Spool): Promise<boolean> {
-  const head = (await file.read(0, 8)).toString('latin1');
-  if (head.startsWith('RIFF')) return waveDataOverruns(file);
+  const head = (await file.read(0, 12)).toString('latin1');
+  if (head.startsWith('RIFF') && head.endsWith('WAVE')) return waveDataOverruns(file);
   if (head.startsWith('\x1a\x45\xdf\xa3')) return segmentOverruns(file);
   if (head.startsWith('OggS')) return lastOggPageOverruns(file);
-  return /^(?:ftyp|moov|mdat|wide|free)$/.test(head.slice(4)) && boxesOverrun(file);
+  return /^(?:ftyp|moov|mdat|wide|free)$/.test(head.slice(4, 8)) && boxesOverrun(file);
 }
 
 /** An MP3 states its duration only in a Xing or Info frame. Without one, the demuxer's figure is a guess. */
