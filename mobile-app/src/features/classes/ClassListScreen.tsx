@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import {
   Avatar,
+  BrandCircles,
   Button,
   Card,
   CountBadge,
@@ -68,7 +69,7 @@ export function ClassListScreen(): ReactElement {
   const invitedTo = invitations.data?.map(({ className }) => className);
   const entry = <InvitationsEntry classNames={invitedTo} />;
   return (
-    <Screen {...pull}>
+    <Screen backdrop={<BrandCircles faint />} {...pull}>
       <Greeting />
       <OfflineBanner />
       {!!invitedTo?.length && entry}

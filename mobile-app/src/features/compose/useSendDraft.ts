@@ -1,6 +1,6 @@
 import { api } from '@school-family/contract';
 import { useMutation } from '@tanstack/react-query';
-import { useEffect, useMemo, useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { goBack, toast, useDiscardGuard } from '@/components';
 import type { Attachments } from '@/features/media/useAttachments';
 import { storePost } from '@/features/posts/cache';
@@ -34,11 +34,7 @@ export function useSendDraft({ classId, slot, firstKey, form, attachments }: Dra
   const [idempotencyKey, setKey] = useState(firstKey);
   const isSent = useRef(false);
   const isOpen = useRef(true);
-  const { uploads } = attachments;
-  const media = useMemo(
-    () => uploads.flatMap(({ state }) => (state.status === 'done' ? [state.media] : [])),
-    [uploads],
-  );
+  const media = attachments.uploaded;
   // Files that are still on their way are not in the draft yet.
   const allowLeaving = useDiscardGuard(attachments.count > media.length);
 
