@@ -1,0 +1,139 @@
+import type { Page } from '@playwright/test';
+import { api } from '@school-family/contract';
+import { uploadPhoto } from '../../demo/actors.ts';
+import { drawPicture } from '../../demo/pictures.ts';
+import { button, expect, shown, tab, test } from '../support/test.ts';
+import { savedCopyHolds, savedThumbnails, storedText } from '../support/traces.ts';
+
+const photo = async (teacher) => [await uploadPhoto(teacher, await drawPicture('bus'))];
+
+function loadedPictures(page: Page) {
+  return page
+    .getByRole('article')
+    .locator('img')
+    .evaluateAll((images: HTMLImageElement[]) => images.filter((image) => image.naturalWidth > 0).length);
+}
+
+test('Acceptance 9: in airplane mode a class shows its cached posts and the banner, and compose is disabled', async ({
+  devices,
+  scenes,
+}) => {
+  const { teacher, post } = await scenes.classroom();
+  await post({ title: 'Picnic', mediaIds: await photo(teacher) });
+  const page = await devices.signedIn(teacher);
+  await savedCopyHolds(page, 'Picnic');
+  await expect.poll(() => savedThumbnails(page)).toBe(1);
+
+  await page.context().setOffline(true);
+  await button(page, /^Sunflower 5/).click();
+  await expect(shown(page, 'Picnic')).toBeVisible();
+  await expect(shown(page, 'You are offline')).toBeVisible();
+  await expect(button(page, 'New post')).toBeDisabled();
+  await expect.poll(() => loadedPictures(page)).toBe(1);
+
+  await page.context().setOffline(false);
+  await expect(button(page, 'New post')).toBeEnabled();
+  await expect(shown(page, 'You are offline')).toBeHidden();
+});
+
+test('a restart with no network shows the posts, and a notice opened then is counted later', async ({
+  devices,
+  scenes,
+  server,
+}) => {
+  const { teacher, parents, post } = await scenes.classroom('Minjun');
+  const notice = await post({ title: 'Picnic', mediaIds: await photo(teacher) });
+  const before = await devices.signedIn(parents[0]!);
+  const context = before.context();
+  await savedCopyHolds(before, 'Picnic');
+  await expect.poll(() => savedThumbnails(before)).toBe(1);
+  // Only the service worker's copy may answer.
+  await (await context.newCDPSession(before)).send('Network.clearBrowserCache');
+  await context.setOffline(true);
+  await server.stop();
+
+  const page = await context.newPage();
+  try {
+    await before.close();
+    await page.goto('');
+    await button(page, /^Sunflower 5/).click();
+    await expect(shown(page, 'You are offline')).toBeVisible();
+    await expect.poll(() => loadedPictures(page)).toBe(1);
+    await tab(page, 'Notices').click();
+    await button(page, 'Picnic').last().click();
+    await expect(page).toHaveURL(new RegExp(notice.id));
+    await expect.poll(() => page.evaluate(() => localStorage['opened-posts'])).toContain(notice.id);
+    await page.goto('');
+    await expect(button(page, /^Sunflower 5/)).toBeVisible();
+  } finally {
+    await server.start();
+  }
+
+  const readCount = async () => (await teacher.call(api.getPost, { params: { id: notice.id } })).readCount;
+  expect(await readCount()).toBe(0);
+  await context.setOffline(false);
+  await expect.poll(readCount).toBe(1);
+});
+
+test('a deleted post and a lost class leave the device on reconnecting, with their thumbnails', async ({
+  devices,
+  scenes,
+}) => {
+  const { teacher, parents, params, post } = await scenes.classroom('Minjun');
+  const mistake = await post({ title: 'Wrong photo', mediaIds: await photo(teacher) });
+  await post({ title: 'Picnic', mediaIds: await photo(teacher) });
+  const page = await devices.signedIn(parents[0]!);
+  await savedCopyHolds(page, 'Wrong photo');
+  await expect.poll(() => savedThumbnails(page)).toBe(2);
+  const whileAway = async (change: () => Promise<unknown>) => {
+    await page.context().setOffline(true);
+    await expect(shown(page, 'You are offline')).toBeVisible();
+    await change();
+    await page.context().setOffline(false);
+  };
+
+  await whileAway(() => teacher.call(api.deletePost, { params: { id: mistake.id } }));
+  await expect.poll(() => storedText(page)).not.toContain('Wrong photo');
+  await expect.poll(() => savedThumbnails(page)).toBe(1);
+  expect(await storedText(page)).toContain('Picnic');
+
+  const { membershipId } = await parents[0]!.call(api.getClass, { params });
+  await whileAway(() => teacher.call(api.removeMembership, { params: { ...params, membershipId } }));
+  await expect.poll(() => storedText(page)).not.toMatch(/Picnic|Sunflower/);
+  await expect.poll(() => savedThumbnails(page)).toBe(0);
+});
+
+test('a medication request that was on screen is not kept', async ({ devices, scenes }) => {
+  const { parents, params, childIds, post } = await scenes.classroom('Minjun');
+  const request = await parents[0]!.call(api.createRequest, {
+    params,
+    body: {
+      type: 'medication',
+      childId: childIds[0]!,
+      medicineName: 'Amoxicillin',
+      dose: '5 ml',
+      times: ['13:00'],
+      consent: true,
+    },
+  });
+  const page = await devices.signedIn(parents[0]!, `requests/${request.id}`);
+  await expect(shown(page, /Amoxicillin/)).toBeVisible();
+  await post({ title: 'Picnic' });
+  await savedCopyHolds(page, 'Picnic');
+  expect(await storedText(page)).not.toContain('Amoxicillin');
+});
+
+test('after the server restarts, the app reconnects and shows what it missed', async ({
+  devices,
+  scenes,
+  server,
+}) => {
+  const { parents, classId, post } = await scenes.classroom('Minjun');
+  await post({ title: 'Picnic' });
+  const page = await devices.signedIn(parents[0]!, `classes/${classId}`);
+  await savedCopyHolds(page, 'Picnic');
+  await server.stop();
+  await server.start();
+  await post({ title: 'Sports day' });
+  await expect(shown(page, 'Sports day')).toBeVisible({ timeout: 60_000 });
+});
