@@ -35,10 +35,12 @@ async function endInvitations(change: Change, place: Place, how: Departure): Pro
   const { tx, now } = change;
   const { classId, userId, childId: familyId } = place;
   const removed = how === 'removed';
-  await tx.invitation.updateMany({
+  const ended = await tx.invitation.updateManyAndReturn({
     where: { classId, familyId, joinedBy: userId, state: 'joined' },
     data: { state: removed ? 'revoked' : 'declined', endedAt: now, skipInLists: removed },
   });
+  // A backup from before the Join holds these as pending.
+  for (const { id } of ended) change.journal({ kind: 'invitation_revoked', invitationId: id });
   const { phone } = await tx.user.findUniqueOrThrow({ where: { id: userId } });
   if (removed && phone)
     await revokeWhere(change, { classId, familyId, phone, state: 'pending' }, { skipInLists: true });

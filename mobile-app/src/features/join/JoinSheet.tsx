@@ -1,0 +1,91 @@
+import { api } from '@school-family/contract';
+import { useMutation } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Banner, Button, Sheet, Text, toast } from '@/components';
+import { call } from '@/lib/api';
+import { isRetryable } from '@/lib/apiError';
+import { newKey } from '@/lib/idempotency';
+import { queryClient } from '@/lib/queries';
+import { AnswerForm, type Answer } from './AnswerForm';
+import { offersIn, type Offer } from './offers';
+import { usePendingInvitations } from './queries';
+
+interface Attempt {
+  id: string;
+  body: Answer;
+  key: string;
+}
+
+/** Asks for one child after another, until the class has no invitation left for this number. */
+export function JoinSheet({ offer, onClose }: { offer: Offer; onClose: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const [{ classId, className }] = offer;
+  const pending = usePendingInvitations();
+  const [joinedNames, setJoinedNames] = useState<string[]>([]);
+  const [answered, setAnswered] = useState(0);
+
+  function enterClass(): void {
+    onClose();
+    router.replace(`/classes/${classId}`);
+    toast.success(t('roster.join.joined', { className }));
+  }
+
+  const joining = useMutation({
+    mutationFn: ({ id, body, key }: Attempt) =>
+      call(api.joinInvitation, { params: { id }, body, idempotencyKey: key }),
+    async onSuccess({ children }) {
+      void queryClient.invalidateQueries();
+      // Only the server knows which sibling's invitation the name has joined.
+      const left = await call(api.listPendingInvitations).catch(() => []);
+      if (!left.some((invitation) => invitation.classId === classId)) return enterClass();
+      setJoinedNames(children.map(({ name }) => name));
+      setAnswered((count) => count + 1);
+    },
+    onError: () => void pending.refetch(),
+  });
+
+  const live = offersIn(pending.data ?? []).find(([first]) => first.classId === classId);
+  const [invitation] = live ?? offer;
+  const gotNoAnswer = joining.isError && isRetryable(joining.error);
+
+  function answer(body: Answer): void {
+    const last = joining.variables;
+    // If only the reply was lost, the same key brings it back; a new one would count a miss twice.
+    const isRetry = last && gotNoAnswer && JSON.stringify(last.body) === JSON.stringify(body);
+    joining.mutate(isRetry ? last : { id: invitation.id, body, key: newKey() });
+  }
+
+  const hasEnded = !live && !joining.isPending && !gotNoAnswer;
+  return (
+    <Sheet visible title={className} onClose={onClose}>
+      {hasEnded ? (
+        <Banner tone="warning" icon="slash" message={t('roster.errors.invitation_ended')} />
+      ) : (
+        <>
+          {answered > 0 && (
+            <Banner
+              tone="success"
+              icon="check"
+              message={t('roster.join.next', { names: joinedNames.join(', ') })}
+            />
+          )}
+          {offer.length > 1 && answered === 0 && (
+            <Text color="secondary">{t('roster.join.siblings', { total: offer.length })}</Text>
+          )}
+          <AnswerForm
+            key={answered}
+            invitation={invitation}
+            busy={joining.isPending}
+            error={joining.error}
+            onAnswer={answer}
+          />
+        </>
+      )}
+      {answered > 0 && (
+        <Button variant="secondary" accessibilityLabel={t('roster.join.later')} onPress={enterClass} />
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Empty, QueryState, Screen } from '@/components';
+import { usePullToRefresh } from '@/features/posts/usePullToRefresh';
+import { ClassChildren } from './ClassChildren';
+import { useOwnChildren } from './queries';
+
+export function ChildrenScreen(): ReactElement {
+  const { t } = useTranslation();
+  const query = useOwnChildren();
+  return (
+    <Screen title={t('roster.children.title')} {...usePullToRefresh(query.refetch)}>
+      <QueryState query={query}>
+        {(children) =>
+          children.length === 0 ? (
+            <Empty icon="smile" title={t('roster.children.empty')} hint={t('roster.children.emptyHint')} />
+          ) : (
+            [...new Map(children.map((child) => [child.classId, child])).values()].map((place) => (
+              <ClassChildren key={place.classId} title={place.className} place={place} own={children} />
+            ))
+          )
+        }
+      </QueryState>
+    </Screen>
+  );
+}

@@ -1,0 +1,50 @@
+import type { Family } from '@school-family/contract';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Card, Grow, IconButton, Row, Text } from '@/components';
+import { size, space } from '@/theme';
+import type { Panel } from './panels/panel';
+import { People } from './People';
+import { familyLabel, filters } from './standing';
+
+interface FamilyCardProps {
+  family: Family;
+  archived: boolean;
+  open: (panel: Panel) => void;
+}
+
+export function FamilyCard({ family, archived, open }: FamilyCardProps): ReactElement {
+  const { t } = useTranslation();
+  const { id: familyId, name, listedName } = family;
+  return (
+    <Card role="group" aria-label={familyLabel(family)} style={styles.card}>
+      <Row style={styles.heading}>
+        <Grow>
+          <Text variant="card" color={name ? 'text' : 'muted'}>
+            {name ?? t('roster.unnamed')}
+          </Text>
+          {!!listedName && (
+            <Text variant="hint" color="muted">
+              {t('roster.listedAs', { name: listedName })}
+            </Text>
+          )}
+        </Grow>
+        {!(archived && filters.revoked(family)) && (
+          <IconButton
+            icon="more-horizontal"
+            color="secondary"
+            accessibilityLabel={t('roster.manage', { name: familyLabel(family) })}
+            onPress={() => open({ view: 'family', familyId })}
+          />
+        )}
+      </Row>
+      <People people={family} familyId={familyId} open={open} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 0, paddingTop: space.xs, paddingBottom: space.sm, marginBottom: space.sm },
+  heading: { minHeight: size.touch, marginRight: -space.md },
+});

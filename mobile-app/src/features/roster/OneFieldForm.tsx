@@ -1,0 +1,52 @@
+import { childName, formatPhoneAsTyped, phoneNumber } from '@school-family/contract';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import { Button, ErrorCard, FormField } from '@/components';
+import { useSchemaForm } from '@/lib/forms';
+import { useAction, type Action } from './useAction';
+
+const kinds = {
+  name: { schema: z.object({ value: childName }), label: 'roster.fields.childName', input: { icon: 'user' } },
+  phone: {
+    schema: z.object({ value: phoneNumber }),
+    label: 'roster.fields.phone',
+    input: { icon: 'phone', inputMode: 'tel', format: formatPhoneAsTyped, placeholder: '010-0000-0000' },
+  },
+} as const;
+
+interface OneFieldFormProps {
+  kind: keyof typeof kinds;
+  label?: string;
+  hint: string;
+  initial?: string | null;
+  submitLabel: string;
+  actionFor: (value: string) => Action;
+  onDone: () => void;
+}
+
+export function OneFieldForm(props: OneFieldFormProps): ReactElement {
+  const { t } = useTranslation();
+  const { schema, label, input } = kinds[props.kind];
+  const form = useSchemaForm<{ value: string }, { value: string }>(schema, { value: props.initial ?? '' });
+  const action = useAction(props.onDone);
+  const submit = form.handleSubmit(({ value }) => action.run(props.actionFor(value)));
+  return (
+    <>
+      <FormField
+        {...input}
+        control={form.control}
+        name="value"
+        label={props.label ?? t(label)}
+        hint={props.hint}
+        autoFocus
+        autoCorrect={false}
+        autoComplete="off"
+        returnKeyType="done"
+        onSubmitEditing={() => void submit()}
+      />
+      <ErrorCard error={action.error} onRetry={action.retry} />
+      <Button accessibilityLabel={props.submitLabel} busy={action.busy} onPress={submit} />
+    </>
+  );
+}
