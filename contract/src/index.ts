@@ -19,4 +19,6 @@ export * from './reminders.ts';
 export * from './requests.ts';
 export * from './roster-import.ts';
 export * from './roster.ts';
+export * from './seoul.ts';
 export * from './submissions.ts';
+export * from './time-of-day.ts';

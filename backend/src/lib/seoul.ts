@@ -1,13 +1,12 @@
+import { SEOUL_OFFSET_MS, seoulDate } from '@school-family/contract';
 import { after, HOUR } from './clock.ts';
 
-// Korea has no daylight saving time.
-const OFFSET = 9 * HOUR;
-
-/** The day in Seoul, as YYYY-MM-DD. */
-export function seoulDate(time: Date): string {
-  return after(time, OFFSET).toISOString().slice(0, 10);
-}
+export { seoulDate };
 
 export function startOfSeoulDay(time: Date): Date {
-  return after(new Date(seoulDate(time)), -OFFSET);
+  return after(new Date(seoulDate(time)), -SEOUL_OFFSET_MS);
+}
+
+export function seoulHour(time: Date): number {
+  return Math.floor((time.getTime() - startOfSeoulDay(time).getTime()) / HOUR);
 }

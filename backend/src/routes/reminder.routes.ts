@@ -1,0 +1,6 @@
+import { api } from '@school-family/contract';
+import * as reminders from '../controllers/reminder.controller.ts';
+import { postTeacher } from '../middleware/guards.ts';
+import { route, type Route } from './route.ts';
+
+export const reminderRoutes: Route[] = [route(api.remindUnread, postTeacher, reminders.remind)];

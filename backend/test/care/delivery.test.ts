@@ -1,0 +1,144 @@
+import { randomUUID } from 'node:crypto';
+import { api } from '@school-family/contract';
+import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
+import { DAY, HOUR, MINUTE } from '../../src/lib/clock.ts';
+import { lanes } from '../../src/services/follow-up/lanes.ts';
+import { useWorld, World } from '../support/world.ts';
+import { ask, followUps, freshMorning, later } from './support.ts';
+
+const world = useWorld();
+beforeEach(() => freshMorning(world));
+afterEach(() => void vi.restoreAllMocks());
+
+/** Another server process on the same database, clock and gateway. */
+function anotherProcess(sms = world.ctx.sms) {
+  const env = { DATABASE_URL: world.ctx.config.databaseUrl, DATA_DIR: world.dataDir };
+  return new World().start({ env, clock: world.ctx.clock, sms });
+}
+
+async function crowdedClass(size: number) {
+  const room = await world.classroom();
+  const { prisma, clock } = world.ctx;
+  const [classId, createdAt] = [room.classId, clock.now()];
+  const people = Array.from({ length: size }, () => ({ id: randomUUID(), phone: world.newPhone() }));
+  await prisma.user.createMany({
+    data: people.map((person) => ({ ...person, createdAt, lastSeenAt: createdAt })),
+  });
+  await prisma.child.createMany({
+    data: people.map(({ id }) => ({ id, classId, name: 'Child', createdAt })),
+  });
+  await prisma.guardian.createMany({
+    data: people.map(({ id }) => ({ childId: id, userId: id, classId, createdAt })),
+  });
+  await prisma.membership.createMany({
+    data: people.map(({ id }) => ({ userId: id, classId, role: 'parent' as const, joinedAt: createdAt })),
+  });
+  return {
+    ...room,
+    people,
+    textCounts: () => new Set(people.map((person) => followUps(world, person).length)),
+  };
+}
+
+it('texts each of 1,000 parents exactly once while three processes work at it', async () => {
+  const { post, textCounts } = await crowdedClass(1000);
+  const others = [await anotherProcess(), await anotherProcess()];
+  await post();
+  await world.advance(15 * MINUTE);
+  await Promise.all([world, ...others, ...others].map((process) => process.runJob(lanes.unread.job)));
+  await world.drainJobs();
+  for (const process of others) await process.stop();
+  expect(textCounts()).toEqual(new Set([1]));
+}, 120_000);
+
+it('retries an urgent text by its job, and does not show it as sent until it is', async () => {
+  const { post, teacher, parents } = await world.classroom('Minjun');
+  world.smsDown = true;
+  const params = { id: (await post({ urgent: true })).id };
+  await world.drainJobs();
+  expect((await teacher.call(api.listReads, { params })).children[0].guardians[0].textedAt).toBeNull();
+  world.smsDown = false;
+  await world.drainJobs();
+  await later(world, HOUR);
+  expect(followUps(world, parents[0])).toHaveLength(1);
+});
+
+it('loses no text of any kind in an outage that outlasts every retry', async () => {
+  const { post, teacher, parents, classId, childIds } = await world.classroom('Minjun');
+  world.smsDown = true;
+  await post();
+  await post({ urgent: true });
+  await ask(parents[0], classId, childIds[0]);
+  for (let tries = 0; tries < 20; tries++) await later(world, 15 * MINUTE);
+  world.smsDown = false;
+
+  const restarted = await anotherProcess();
+  await world.advance(10 * MINUTE);
+  await later(restarted);
+  await restarted.stop();
+  expect([followUps(world, parents[0]).length, followUps(world, teacher).length]).toEqual([2, 1]);
+  expect(world.logLines.join()).not.toContain(parents[0].phone.slice(3));
+});
+
+it('is not held up by numbers that the gateway never takes, and tries those less and less', async () => {
+  const { post, people } = await crowdedClass(60);
+  const refused = new Set(people.slice(0, 30).map(({ phone }) => phone));
+  const send = vi.spyOn(world.ctx.sms, 'send').mockImplementation(async (to, text) => {
+    if (refused.has(to)) throw new Error('The SMS gateway answered 400');
+    world.texts.push({ to, text });
+  });
+  await post();
+  await later(world, 15 * MINUTE);
+  expect(people.filter((person) => followUps(world, person).length === 1)).toEqual(people.slice(30));
+  for (let minute = 0; minute < 30; minute++) await later(world, MINUTE);
+  expect(send.mock.calls.filter(([to]) => to === people[0].phone).length).toBeLessThan(15);
+});
+
+it('takes over from a process that died in the middle of a send', async () => {
+  const { post, parents } = await world.classroom('Minjun');
+  const send = vi.fn(() => new Promise<void>(() => undefined));
+  const dying = await anotherProcess({ send });
+  await post({ urgent: true });
+  void dying.runJob(lanes.urgent.job);
+  await expect.poll(() => send.mock.calls).toHaveLength(1);
+  await world.ctx.pool.query(`SELECT pg_terminate_backend(pid) FROM pg_locks
+    WHERE locktype = 'advisory' AND database = (SELECT oid FROM pg_database WHERE datname = current_database())`);
+  await dying.stop();
+  await world.drainJobs();
+  expect(followUps(world, parents[0])).toHaveLength(1);
+});
+
+it('stops texting a class the moment its notice is deleted', async () => {
+  const { post, teacher, people } = await crowdedClass(100);
+  const params = { id: (await post({ urgent: true })).id };
+  let deletion;
+  const send = vi
+    .spyOn(world.ctx.sms, 'send')
+    .mockImplementation(() => (deletion ??= teacher.call(api.deletePost, { params })));
+  await world.drainJobs();
+  expect(send.mock.calls.length).toBeGreaterThan(0);
+  expect(send.mock.calls.length).toBeLessThanOrEqual(people.length / 4);
+});
+
+describe('with a daily cap of two', () => {
+  const capped = useWorld({ env: { FOLLOW_UP_TEXTS_PER_DAY: '2' } });
+
+  it('keeps the rest for the next day, and still sends medication texts and sign-in codes', async () => {
+    await freshMorning(capped);
+    const { post, teacher, parents, classId, childIds } = await capped.classroom('A', 'B', 'C');
+    const texted = () => parents.flatMap((parent) => followUps(capped, parent));
+    capped.smsDown = true;
+    await post();
+    await later(capped, 15 * MINUTE);
+    capped.smsDown = false;
+    await later(capped);
+    expect(texted()).toHaveLength(2);
+
+    await ask(parents[0], classId, childIds[0]);
+    await later(capped, 5 * MINUTE);
+    expect([followUps(capped, teacher).length, texted().length]).toEqual([1, 2]);
+    expect(await capped.codeFor(capped.newPhone())).toMatch(/^\d{6}$/);
+    await later(capped, DAY);
+    expect(texted()).toHaveLength(3);
+  });
+});

@@ -1,0 +1,54 @@
+import { api } from '@school-family/contract';
+import { lanes } from '../../src/services/follow-up/lanes.ts';
+import type { Client } from '../support/client.ts';
+import { upload, wave } from '../support/media.ts';
+import type { World } from '../support/world.ts';
+
+export const medication = {
+  type: 'medication' as const,
+  medicineName: 'Amoxicillin',
+  dose: '7.5 ml',
+  times: ['13:00'],
+  notes: 'Ear infection',
+  consent: true,
+};
+export const homeMessage = { type: 'home' as const, notes: 'Grandmother collects today' };
+
+export function ask(parent: Client, classId: string, childId: string, body: object = medication) {
+  return parent.call(api.createRequest, { params: { id: classId }, body: { ...body, childId } as never });
+}
+
+export async function recording(parent: Client) {
+  return (await upload(parent, 'audio', wave(2))).id;
+}
+
+export async function inboxKinds(person: Client) {
+  return (await person.call(api.listNotifications)).data.map(({ kind }) => kind);
+}
+
+/** Moves the clock, then does what the schedule does each minute. A refused text fails its job, as it should. */
+export async function later(world: World, ms = 0) {
+  await world.advance(ms);
+  for (const { job } of Object.values(lanes))
+    await world.runJob(job).catch((error) => {
+      if (!error.message.includes('refused')) throw error;
+    });
+  await world.drainJobs();
+}
+
+export async function laterAt(world: World, seoulTime: string) {
+  await world.advanceToSeoulTime(seoulTime);
+  await later(world);
+}
+
+export function followUps(world: World, person: Pick<Client, 'phone'>) {
+  return world.textsTo(person.phone).filter((text) => text.includes('/app/'));
+}
+
+/** Starts a test at ten in the morning, with nothing left waiting by the one before. */
+export async function freshMorning(world: World) {
+  world.smsDown = false;
+  await world.ctx.prisma.notification.updateMany({ data: { textDueAt: null } });
+  await world.advance(60_000);
+  await world.advanceToSeoulTime('10:00');
+}

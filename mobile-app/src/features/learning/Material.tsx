@@ -1,0 +1,51 @@
+import { useIsFocused } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Linking, StyleSheet, useWindowDimensions } from 'react-native';
+import { Button, Empty, Grow, Row, Stack, Text } from '@/components';
+import { useOnline } from '@/lib/network';
+import { colors, radius, size } from '@/theme';
+import { materialFrame } from '@/theme/learning';
+import { MaterialPage } from './MaterialPage';
+
+export function Material({ url }: { url: string }): ReactElement {
+  const { t } = useTranslation();
+  const height = Math.max(materialFrame.minHeight, useWindowDimensions().height * materialFrame.share);
+  // A page under another screen would go on playing, and listening.
+  const focused = useIsFocused();
+  // Once it has started, a moment without a signal must not restart the lesson.
+  const online = useOnline();
+  const [started, setStarted] = useState(online);
+  if (online && !started) setStarted(true);
+
+  if (!started) return <Empty icon="wifi-off" title={t('learning.material.offline')} />;
+  return (
+    <Stack gap="sm">
+      {focused && <MaterialPage key={url} url={url} style={{ ...styles.frame, height }} />}
+      <Row>
+        <Grow>
+          <Text variant="hint" color="muted">
+            {t('learning.material.refusedHint')}
+          </Text>
+        </Grow>
+        <Button
+          compact
+          variant="secondary"
+          icon="external-link"
+          accessibilityLabel={t('learning.material.openInBrowser')}
+          onPress={() => Linking.openURL(url)}
+        />
+      </Row>
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: {
+    overflow: 'hidden',
+    borderRadius: radius.card,
+    borderWidth: size.hairline,
+    borderColor: colors.cardBorder,
+    backgroundColor: colors.card,
+  },
+});

@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { MaterialPageProps } from './MaterialPage';
+
+const SANDBOX = 'allow-scripts allow-forms allow-popups';
+const FEATURES = "microphone 'none'; camera 'none'; geolocation 'none'; fullscreen";
+const fill = { flex: 1, border: 0 };
+
+export function MaterialPage({ url, style }: MaterialPageProps): ReactElement {
+  const { t } = useTranslation();
+  // Most pages need their own storage. For a page at the app's own origin, that storage holds the tokens.
+  const isElsewhere = new URL(url).origin !== window.location.origin;
+  return (
+    <View style={style}>
+      <iframe
+        title={t('learning.material.label')}
+        src={url}
+        sandbox={isElsewhere ? `${SANDBOX} allow-same-origin` : SANDBOX}
+        allow={FEATURES}
+        referrerPolicy="no-referrer"
+        style={fill}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,112 @@
+import { RecordingPresets, setAudioModeAsync, useAudioRecorder } from 'expo-audio';
+import { useEffect, useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
+import { toast } from '@/components';
+import { deleteLocalFile } from '@/features/media/device/localFiles';
+import { useIsWatched } from '@/features/posts/useIsWatched';
+import { t } from '@/i18n';
+import { ensurePermission } from '@/lib/permissions';
+
+export interface Take {
+  uri: string;
+  durationSec: number;
+}
+
+type RecorderState =
+  | { phase: 'idle' | 'starting' }
+  | { phase: 'recording' | 'stopping'; durationSec: number }
+  | { phase: 'recorded'; take: Take };
+
+export interface Recorder {
+  state: RecorderState;
+  start(): Promise<void>;
+  stop(): Promise<void>;
+  discard(): void;
+}
+
+const FORMAT = RecordingPresets.HIGH_QUALITY;
+/** About 29 MB in this format, well inside the limit for audio. */
+const LONGEST_SEC = 30 * 60;
+/** Android leaves a broken file when it is stopped before any sound came in. */
+const SHORTEST_SEC = 0.5;
+const TICK_MS = 250;
+
+/** One take at a time. It is kept until it is discarded or the screen closes. */
+export function useRecorder(): Recorder {
+  const device = useAudioRecorder(FORMAT);
+  const [state, setState] = useState<RecorderState>({ phase: 'idle' });
+  const microphoneOpen = useRef(false);
+  const mounted = useRef(true);
+  const elapsedSec = (): number => device.getStatus().durationMillis / 1000;
+
+  function fail(message: string): void {
+    setState({ phase: 'idle' });
+    if (mounted.current) toast.error(message);
+  }
+
+  async function start(): Promise<void> {
+    setState({ phase: 'starting' });
+    try {
+      if (!(await ensurePermission('microphone')) || !mounted.current) return setState({ phase: 'idle' });
+      await setAudioModeAsync({ allowsRecording: true, playsInSilentMode: true });
+      // Without the format, iOS records over the last take's file.
+      await device.prepareToRecordAsync(FORMAT);
+      device.record();
+      microphoneOpen.current = true;
+      setState({ phase: 'recording', durationSec: 0 });
+      if (!mounted.current) await stop();
+    } catch {
+      fail(t('learning.recorder.failed'));
+    }
+  }
+
+  async function stop(): Promise<void> {
+    if (!microphoneOpen.current) return;
+    microphoneOpen.current = false;
+    try {
+      // Stopping resets the duration.
+      const durationSec = elapsedSec();
+      setState({ phase: 'stopping', durationSec });
+      await device.stop();
+      // While it may record, an iPhone plays through the earpiece.
+      await setAudioModeAsync({ allowsRecording: false, playsInSilentMode: true });
+      const { uri } = device;
+      if (uri && mounted.current && durationSec >= SHORTEST_SEC)
+        return setState({ phase: 'recorded', take: { uri, durationSec } });
+      if (uri) deleteLocalFile(uri);
+      fail(t('learning.recorder.tooShort'));
+    } catch {
+      fail(t('learning.recorder.failed'));
+    }
+  }
+
+  const finish = useEffectEvent(() => void stop());
+  const tick = useEffectEvent(() => {
+    if (!microphoneOpen.current) return;
+    const durationSec = elapsedSec();
+    if (durationSec >= LONGEST_SEC) void stop();
+    else setState({ phase: 'recording', durationSec });
+  });
+
+  const watched = useIsWatched();
+  const isRecording = state.phase === 'recording';
+  useEffect(() => {
+    if (!isRecording) return undefined;
+    if (!watched) finish();
+    const timer = setInterval(tick, TICK_MS);
+    return () => clearInterval(timer);
+  }, [isRecording, watched]);
+
+  // A browser keeps listening after its recorder is gone. A layout effect ends before a phone's is released.
+  useLayoutEffect(() => {
+    mounted.current = true;
+    return () => {
+      mounted.current = false;
+      finish();
+    };
+  }, []);
+
+  const takeUri = state.phase === 'recorded' ? state.take.uri : undefined;
+  useEffect(() => (takeUri ? () => deleteLocalFile(takeUri) : undefined), [takeUri]);
+
+  return { state, start, stop, discard: () => setState({ phase: 'idle' }) };
+}

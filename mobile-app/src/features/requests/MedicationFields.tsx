@@ -1,0 +1,107 @@
+import { readTimeOfDay, requestLimits } from '@school-family/contract';
+import type { ReactElement } from 'react';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Button, Choice, Field, FieldError, FormField, Grow, IconButton, Row, Stack } from '@/components';
+import { formatDate } from '@/i18n/dates';
+import { problemText } from '@/i18n/messages';
+import { space } from '@/theme';
+import { dosingDays, dosingTimeLabel, nearDayName } from './dosing';
+import type { RequestForm } from './draft';
+
+/** Keeps a browser from saving what is typed, and a keyboard from "correcting" a medicine's name. */
+export const privateText = { autoComplete: 'off', autoCorrect: false } as const;
+
+function DosingTimes({ control }: Pick<RequestForm, 'control'>): ReactElement {
+  const { t } = useTranslation();
+  const { field, formState } = useController({ control, name: 'times' });
+  const { ref, value: times, onChange } = field;
+  const errors = formState.errors.times;
+  return (
+    <Stack gap="sm">
+      {times.map((typed, index) => {
+        const number = index + 1;
+        const reading = readTimeOfDay(typed);
+        const cause = (errors?.[index] ?? (index === 0 ? (errors?.root ?? errors) : undefined))?.message;
+        return (
+          <Row key={index} gap="xs" style={styles.time}>
+            <Grow>
+              <Field
+                {...privateText}
+                ref={index === 0 ? ref : undefined}
+                icon="clock"
+                label={t('requests.field.time', { number })}
+                placeholder={t('requests.form.timeExample')}
+                autoCapitalize="none"
+                value={typed}
+                onChangeText={(text) => onChange(times.map((other, at) => (at === index ? text : other)))}
+                hint={'time' in reading ? dosingTimeLabel(reading.time) : undefined}
+                error={cause && problemText(cause)}
+              />
+            </Grow>
+            {times.length > 1 && (
+              <View style={styles.remove}>
+                <IconButton
+                  icon="x"
+                  color="secondary"
+                  accessibilityLabel={t('requests.form.removeTime', { number })}
+                  onPress={() => onChange(times.filter((_, at) => at !== index))}
+                />
+              </View>
+            )}
+          </Row>
+        );
+      })}
+      {times.length < requestLimits.times && (
+        <Row>
+          <Button
+            compact
+            variant="quiet"
+            icon="plus"
+            accessibilityLabel={t('requests.form.addTime')}
+            onPress={() => onChange([...times, ''])}
+          />
+        </Row>
+      )}
+    </Stack>
+  );
+}
+
+export function MedicationFields({ control }: Pick<RequestForm, 'control'>): ReactElement {
+  const { t } = useTranslation();
+  const { field: date, fieldState } = useController({ control, name: 'date' });
+  return (
+    <>
+      <FormField
+        {...privateText}
+        control={control}
+        name="medicineName"
+        label={t('requests.field.medicineName')}
+        placeholder={t('requests.form.medicineExample')}
+      />
+      <FormField
+        {...privateText}
+        control={control}
+        name="dose"
+        label={t('requests.field.dose')}
+        placeholder={t('requests.form.doseExample')}
+        autoCapitalize="none"
+      />
+      <Choice
+        label={t('requests.field.date')}
+        options={dosingDays().map((day) => ({ value: day, label: nearDayName(day) ?? formatDate(day) }))}
+        value={date.value}
+        onChange={date.onChange}
+      />
+      <FieldError message={fieldState.error?.message && problemText(fieldState.error.message)} />
+      <DosingTimes control={control} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  time: { alignItems: 'flex-start' },
+  // Level with the box, below its label.
+  remove: { marginTop: space.xl },
+});

@@ -1,0 +1,52 @@
+import { api } from '@school-family/contract';
+import { useMutation } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import { useEffect, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, ErrorCard, OfflineBanner, QueryState, Screen } from '@/components';
+import { ClassGate } from '@/features/classes/ClassGate';
+import { useIsWatched } from '@/features/posts/useIsWatched';
+import { call } from '@/lib/api';
+import { useRequest } from './queries';
+import { RequestCard } from './RequestCard';
+
+/** One request, as a notification or a text opens it. */
+export function RequestScreen({ requestId }: { requestId: string }): ReactElement {
+  const { t } = useTranslation();
+  const query = useRequest(requestId);
+  const request = query.data;
+
+  // If this fails, the worst that follows is a text about a message that was already read.
+  const { mutate: markRead } = useMutation({
+    mutationFn: () => call(api.markRequestRead, { params: { id: requestId } }),
+  });
+  const shownVersion = useIsWatched() ? request?.updatedAt : undefined;
+  useEffect(() => {
+    if (shownVersion) markRead();
+  }, [shownVersion, markRead]);
+
+  if (!request)
+    return (
+      <Screen title={t('requests.one')}>
+        <QueryState query={query} gone={t('requests.gone')}>
+          {() => null}
+        </QueryState>
+      </Screen>
+    );
+  return (
+    <ClassGate classId={request.classId} title={t('requests.one')}>
+      {({ id, name, role }) => (
+        <Screen title={t('requests.one')} subtitle={name}>
+          <OfflineBanner />
+          <ErrorCard error={query.error} onRetry={query.refetch} />
+          <RequestCard request={request} role={role} />
+          <Button
+            variant="quiet"
+            accessibilityLabel={t('requests.all')}
+            onPress={() => router.push(`/classes/${id}/requests`)}
+          />
+        </Screen>
+      )}
+    </ClassGate>
+  );
+}

@@ -1,0 +1,92 @@
+import type { SchoolClass } from '@school-family/contract';
+import { FlashList } from '@shopify/flash-list';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Button, Empty, OfflineBanner, QueryState, Screen, Stack, useContentStyle } from '@/components';
+import { ClassGate } from '@/features/classes/ClassGate';
+import { usePullToRefresh } from '@/features/posts/usePullToRefresh';
+import { space } from '@/theme';
+import { useRequests } from './queries';
+import { RequestCard } from './RequestCard';
+
+// Following a card down the list once it is acknowledged would hide the open ones above it.
+const STAY_AT_OFFSET = { disabled: true };
+
+function RequestList({ schoolClass }: { schoolClass: SchoolClass }): ReactElement {
+  const { t } = useTranslation();
+  const { id, name, role, archived } = schoolClass;
+  const query = useRequests(id);
+  const pull = usePullToRefresh(query.refetch);
+  const contentStyle = useContentStyle();
+  return (
+    <Screen
+      title={t('requests.title')}
+      subtitle={name}
+      scroll={false}
+      padded={false}
+      footer={
+        role === 'parent' &&
+        !archived && (
+          <Button
+            icon="plus"
+            accessibilityLabel={t('requests.form.title')}
+            onPress={() => router.push(`/classes/${id}/request-new`)}
+          />
+        )
+      }
+    >
+      <FlashList
+        data={query.data}
+        keyExtractor={(request) => request.id}
+        getItemType={(request) => request.type}
+        renderItem={({ item }) => (
+          <View style={styles.item}>
+            <RequestCard request={item} role={role} />
+          </View>
+        )}
+        contentContainerStyle={{ ...contentStyle, paddingTop: 0 }}
+        maintainVisibleContentPosition={STAY_AT_OFFSET}
+        {...pull}
+        ListHeaderComponent={
+          <Stack>
+            <OfflineBanner />
+            <QueryState query={query}>
+              {({ length }) =>
+                length === 0 && (
+                  <Empty
+                    icon="clipboard"
+                    title={t('requests.empty')}
+                    hint={t(`requests.emptyHint.${role}`)}
+                  />
+                )
+              }
+            </QueryState>
+          </Stack>
+        }
+        ListFooterComponent={
+          query.hasNextPage ? (
+            <Button
+              variant="quiet"
+              accessibilityLabel={t('common.more')}
+              busy={query.isFetching}
+              onPress={query.fetchNextPage}
+            />
+          ) : null
+        }
+      />
+    </Screen>
+  );
+}
+
+export function RequestsScreen({ classId }: { classId: string }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <ClassGate classId={classId} title={t('requests.title')}>
+      {(schoolClass) => <RequestList schoolClass={schoolClass} />}
+    </ClassGate>
+  );
+}
+
+const styles = StyleSheet.create({ item: { paddingTop: space.md } });
