@@ -39,15 +39,20 @@ async function demo() {
   await import('../demo/serve.ts');
 }
 
+async function playwright(args) {
+  run('playwright', ['test', ...args], { cwd: 'e2e', env: { CHROMIUM_PATH: await findOrInstallBrowser() } });
+}
+
+async function screenshots(args) {
+  await build();
+  await playwright(['--config', 'screenshots.config.ts', ...args]);
+}
+
 const suites = {
   contract: (args) => run('vitest', ['run', ...args], { cwd: 'contract' }),
   server: (args) => run('vitest', ['run', ...args], { cwd: 'backend' }),
   app: (args) => run('jest', args, { cwd: 'mobile-app' }),
-  browser: async (args) =>
-    run('playwright', ['test', ...args], {
-      cwd: 'e2e',
-      env: { CHROMIUM_PATH: await findOrInstallBrowser() },
-    }),
+  browser: playwright,
 };
 
 async function test([name, ...args]) {
@@ -55,7 +60,8 @@ async function test([name, ...args]) {
     console.error(`There is no suite "${name}". Choose from: ${Object.keys(suites).join(', ')}`);
     process.exit(2);
   }
-  await (name === 'contract' || name === 'app' ? undefined : name === 'server' ? buildServer() : build());
+  if (name === 'server') await buildServer();
+  if (!name || name === 'browser') await build();
   for (const suite of name ? [name] : Object.keys(suites)) await suites[suite](args);
 }
 
@@ -97,7 +103,7 @@ function prepare() {
 }
 
 const tasks = {
-  ...{ bench, build, command, demo, dev, faults, lint, prepare, test, typecheck },
+  ...{ bench, build, command, demo, dev, faults, lint, prepare, screenshots, test, typecheck },
   'build:web': buildWeb,
   'build:phones': exportForPhones,
 };

@@ -3,17 +3,21 @@ import type { Config, ConnectedConfig } from '../config/config.ts';
 import { OperatorError } from '../config/operator-error.ts';
 import { loadSecret } from '../config/secret.ts';
 import { openContext, type Context, type ContextOptions } from '../context.ts';
-import { connect } from '../db/connection.ts';
+import { advisoryLocks, connect, withConnection } from '../db/connection.ts';
 import { clusterFolder } from '../db/embedded-cluster.ts';
 import { startEmbeddedDatabase } from '../db/embedded.ts';
 import { migrate } from '../db/migrate.ts';
 import '../jobs/index.ts';
 import { claimInstallation } from '../services/operations/installation.service.ts';
 
-/** Runs `work` with the database of DATABASE_URL, or else with the embedded one for as long as it takes. */
+/**
+ * Runs `work` with the database of DATABASE_URL, or else with the embedded one for as long as it takes.
+ * Ctrl-C ends it at once, unless the caller `drains` by itself.
+ */
 export async function withDatabase<T>(
   config: Config,
   work: (config: ConnectedConfig) => Promise<T>,
+  { drains = false } = {},
 ): Promise<T> {
   const { databaseUrl } = config;
   if (databaseUrl) {
@@ -23,11 +27,16 @@ export async function withDatabase<T>(
     await client.end();
     return work({ ...config, databaseUrl });
   }
-  const database = await startEmbeddedDatabase(config.dataDir);
+  const starting = startEmbeddedDatabase(config.dataDir);
+  const interrupt = (): void =>
+    void starting.then((database) => database.stop()).finally(() => process.exit(130));
+  if (!drains) process.on('SIGINT', interrupt).on('SIGTERM', interrupt);
+  const database = await starting;
   try {
     return await work({ ...config, databaseUrl: database.url, isDatabaseEmbedded: true });
   } finally {
     await database.stop();
+    process.off('SIGINT', interrupt).off('SIGTERM', interrupt);
   }
 }
 
@@ -44,7 +53,11 @@ export async function withContext<T>(
   const { config } = options;
   await migrate(config.databaseUrl);
   await claimInstallation(config.databaseUrl, await loadSecret(config));
-  const ctx = await openContext(options);
+  // Two processes that create the job queues at the same moment deadlock, so they take turns.
+  const ctx = await withConnection(config.databaseUrl, async (client) => {
+    await client.query(`SELECT pg_advisory_lock(${advisoryLocks.startUp})`);
+    return openContext(options);
+  });
   try {
     return await work(ctx);
   } finally {

@@ -36,9 +36,27 @@ program
   .action(async (dir: string) => (await import('./maintenance.ts')).backup(await settings(), dir));
 
 program
+  .command('restore')
+  .description('verify a backup, restore it, and repeat the deletions made since; stop the servers first')
+  .argument('<dir>', 'a backup, or the folder that holds them for the newest')
+  .option('--replace', 'discard the data that is there now', false)
+  .action(async (dir: string, { replace }: { replace: boolean }) =>
+    (await import('./maintenance.ts')).restore(await settings(), dir, replace),
+  );
+
+program
   .command('scrub')
   .description("clear deleted data out of the embedded database's files")
   .action(async () => (await import('./maintenance.ts')).scrub(await settings()));
+
+program
+  .command('erase')
+  .description('delete the account of someone who cannot sign in; without --yes, only show what would go')
+  .argument('<account>', 'its mobile number or its id')
+  .option('--yes', 'really erase it', false)
+  .action(async (account: string, { yes }: { yes: boolean }) =>
+    (await import('./erase.ts')).erase(await settings(), account, yes),
+  );
 
 try {
   await program.parseAsync();

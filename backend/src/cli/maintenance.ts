@@ -4,6 +4,7 @@ import { OperatorError } from '../config/operator-error.ts';
 import { loadSecret } from '../config/secret.ts';
 import { createStorage } from '../gateways/storage/index.ts';
 import { backUp } from '../services/operations/backup/backup.service.ts';
+import { restoreBackup, verifyBackup } from '../services/operations/backup/restore.service.ts';
 import { requireInstallation } from '../services/operations/installation.service.ts';
 import { scrubDatabase } from '../services/operations/scrub.service.ts';
 import { requireExistingData, withDatabase } from './database.ts';
@@ -21,6 +22,16 @@ export async function backup(settings: Config, shelf: string): Promise<void> {
     );
     report(`Backup written and verified: ${folder}`);
   });
+}
+
+export async function restore(settings: Config, folder: string, replace: boolean): Promise<void> {
+  const verified = await verifyBackup(path.resolve(folder), report);
+  await withDatabase(settings, async (config) => {
+    await restoreBackup(config, verified, { replace, report });
+    // What the replay deleted, and what was replaced, would stay readable until the night.
+    if (config.isDatabaseEmbedded) await scrubDatabase(config.databaseUrl, config.dataDir, report);
+  });
+  report(`Restored the backup of ${verified.manifest.takenAt}. Everyone has to sign in again.`);
 }
 
 export async function scrub(settings: Config): Promise<void> {

@@ -12,23 +12,25 @@ export async function serve(settings: Config): Promise<void> {
   await requireWritable('DATA_DIR', settings.dataDir);
   await requireWritable('JOURNAL_DIR', settings.journalDir);
 
-  await withDatabase(settings, (config) =>
-    withContext({ config }, async (ctx) => {
-      await ctx.storage.probe().catch((error: Error) => {
-        const setting = config.s3 ? 'S3_ENDPOINT, S3_BUCKET and their keys' : 'DATA_DIR';
-        throw new OperatorError(`Cannot reach media storage. Check ${setting}. (${error.message})`);
-      });
-      const server = await listen(ctx);
-      try {
-        await startWorkers(ctx);
-        announce(config, server.port);
-        await stopAsked;
-        ctx.log.info('stopping');
-      } finally {
-        await server.stop();
-      }
-    }),
-  );
+  await withDatabase(settings, (config) => withContext({ config }, (ctx) => serveUntil(ctx, stopAsked)), {
+    drains: true,
+  });
+}
+
+async function serveUntil(ctx: Context, stopAsked: Promise<unknown>): Promise<void> {
+  await ctx.storage.probe().catch((error: Error) => {
+    const setting = ctx.config.s3 ? 'S3_ENDPOINT, S3_BUCKET and their keys' : 'DATA_DIR';
+    throw new OperatorError(`Cannot reach media storage. Check ${setting}. (${error.message})`);
+  });
+  const server = await listen(ctx);
+  try {
+    await startWorkers(ctx);
+    announce(ctx.config, server.port);
+    await stopAsked;
+    ctx.log.info('stopping');
+  } finally {
+    await server.stop();
+  }
 }
 
 async function requireWritable(setting: string, folder: string): Promise<void> {

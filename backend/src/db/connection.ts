@@ -6,6 +6,7 @@ export const advisoryLocks = {
   migration: '7201, 2',
   /** Held by a backup, a restore or a scrub, so that no two overlap. */
   maintenance: '7201, 3',
+  startUp: '7201, 4',
 };
 
 export async function connect(databaseUrl: string): Promise<pg.Client> {

@@ -1,13 +1,22 @@
 import { randomUUID } from 'node:crypto';
 import { existsSync } from 'node:fs';
-import { copyFile, mkdir, open, readdir, readFile, stat } from 'node:fs/promises';
+import { copyFile, mkdir, open, readdir, readFile, stat, writeFile } from 'node:fs/promises';
 import path from 'node:path';
+import { OperatorError } from '../../config/operator-error.ts';
 import type { Journal, JournalEntry } from './journal.gateway.ts';
 
 export type DatedEntry = JournalEntry & { at: string };
 
 async function journalFiles(folder: string): Promise<string[]> {
   return (await readdir(folder)).filter((name) => name.endsWith('.jsonl'));
+}
+
+function parseLine(line: string, file: string): DatedEntry {
+  try {
+    return JSON.parse(line) as DatedEntry;
+  } catch {
+    throw new OperatorError(`${file} has a damaged line. Repair or remove it: ${line}`);
+  }
 }
 
 /** Lines of JSON, in a file for each day and process, so that machines can share the folder. */
@@ -33,11 +42,25 @@ export class FileJournal implements Journal {
     await folder.sync().finally(() => folder.close());
   }
 
+  /** Leaves an empty file, by which a restore tells the journal that goes with a backup from a new one. */
+  async markBackup(takenAt: string): Promise<void> {
+    await mkdir(this.folder, { recursive: true, mode: 0o700 });
+    await writeFile(this.backupMark(takenAt), '', { mode: 0o600, flush: true });
+  }
+
+  knowsBackup(takenAt: string): boolean {
+    return existsSync(this.backupMark(takenAt));
+  }
+
+  private backupMark(takenAt: string): string {
+    return path.join(this.folder, `${takenAt.replaceAll(':', '-')}.backup.jsonl`);
+  }
+
   /** Adds what another journal holds. A file only ever grows, so of two copies the longer is the later. */
   async takeIn(otherFolder: string): Promise<void> {
     for (const name of await journalFiles(otherFolder)) {
       const [theirs, ours] = [path.join(otherFolder, name), path.join(this.folder, name)];
-      const ourSize = existsSync(ours) ? (await stat(ours)).size : 0;
+      const ourSize = existsSync(ours) ? (await stat(ours)).size : -1;
       if ((await stat(theirs)).size > ourSize) await copyFile(theirs, ours);
     }
   }
@@ -48,8 +71,9 @@ export class FileJournal implements Journal {
     const names = await journalFiles(this.folder);
     const entries: DatedEntry[] = [];
     for (const name of names.filter((name) => name >= from.slice(0, 10))) {
-      for (const line of (await readFile(path.join(this.folder, name), 'utf8')).split('\n')) {
-        if (line.endsWith('}')) entries.push(JSON.parse(line) as DatedEntry);
+      const file = path.join(this.folder, name);
+      for (const line of (await readFile(file, 'utf8')).split('\n')) {
+        if (line.endsWith('}')) entries.push(parseLine(line, file));
       }
     }
     return entries.filter(({ at }) => at >= from).sort((a, b) => a.at.localeCompare(b.at));

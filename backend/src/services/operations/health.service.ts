@@ -2,6 +2,7 @@ import type { HealthReport } from '@school-family/contract';
 import pTimeout from 'p-timeout';
 import type { Context } from '../../context.ts';
 import { AppError, found } from '../../lib/app-error.ts';
+import { countOverduePurges } from '../deletion/receipt.service.ts';
 
 const PATIENCE = { milliseconds: 5000 };
 const STALLED_QUEUE_SEC = 300;
@@ -42,8 +43,6 @@ async function readDatabase(ctx: Context): Promise<Pick<HealthReport, 'queue' | 
   const { rows } = await ctx.pool.query<HealthReport['queue']>(QUEUE_SQL);
   return {
     queue: found(rows[0]),
-    overduePurges: await ctx.prisma.user.count({
-      where: { deletionRequestedAt: { lt: new Date(ctx.clock.now().getTime() - 600_000) } },
-    }),
+    overduePurges: await countOverduePurges(ctx),
   };
 }

@@ -5,6 +5,7 @@ import type pg from 'pg';
 import type { ConnectedConfig } from '../../../config/config.ts';
 import { OperatorError } from '../../../config/operator-error.ts';
 import { migrator } from '../../../db/migrate.ts';
+import { FileJournal } from '../../../gateways/journal/file.journal.ts';
 import { MissingFileError, type StorageGateway } from '../../../gateways/storage/storage.gateway.ts';
 import { fileKey } from '../../media/files.ts';
 import { fingerprintOf } from '../installation.service.ts';
@@ -62,6 +63,7 @@ export function backUp(source: BackupSource, shelf: string): Promise<string> {
       absentMediaIds = await saveMedia(source, archive, files, previous);
       await sealArchive(archive, { ...snapshot, absentMediaIds, journalDir: config.journalDir });
       await verifyArchive(await openArchive(archive.folder), report);
+      await new FileJournal(config.journalDir).markBackup(snapshot.takenAt);
       await rename(archive.folder, folder);
     } finally {
       await rm(archive.folder, { recursive: true, force: true });

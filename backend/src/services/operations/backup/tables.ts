@@ -1,7 +1,6 @@
 // The embedded database comes without pg_dump, so tables go in and out through COPY.
 import { createReadStream } from 'node:fs';
 import path from 'node:path';
-import { compose } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 import { createGunzip, createGzip } from 'node:zlib';
 import pg from 'pg';
@@ -34,7 +33,7 @@ export async function holdsRows(client: pg.Client): Promise<boolean> {
 
 export async function saveTable(client: pg.Client, archive: Archive, table: Table): Promise<void> {
   const rows = client.query(copyStreams.to(`COPY ${copyTarget(table)} TO STDOUT`));
-  await addFile(archive, tableFile(table.name), compose(rows, createGzip()));
+  await addFile(archive, tableFile(table.name), rows.compose(createGzip()));
 }
 
 /** Tables refer to each other in a circle, so the foreign keys come off first, and are checked as they go back. */

@@ -1,0 +1,50 @@
+import type { Context } from '../../../context.ts';
+import type { JournalEntry } from '../../../gateways/journal/journal.gateway.ts';
+import { releaseNumber } from '../../auth/number.service.ts';
+import { transact, type Change } from '../../change.ts';
+import { deleteAccount } from '../../deletion/account.service.ts';
+import { eraseChild } from '../../deletion/child.service.ts';
+import { revokeInvitation } from '../../invitations/revoke.ts';
+import { eraseMedia } from '../../media/erase.ts';
+import { hideComment } from '../../posts/comment.service.ts';
+import { hidePost } from '../../posts/publish.service.ts';
+import { markWithdrawn } from '../../requests/request.service.ts';
+import { removeChild, removeMember, unlinkGuardian } from '../../roster/removal.ts';
+import { progressOf, type Report } from '../maintenance.ts';
+
+function replay(change: Change, entry: JournalEntry): Promise<unknown> {
+  switch (entry.kind) {
+    case 'account_deleted':
+      return deleteAccount(change, entry.userId);
+    case 'child_erased':
+      return eraseChild(change, entry.childId);
+    case 'guardian_unlinked':
+      return unlinkGuardian(change, entry);
+    case 'member_removed':
+      return removeMember(change, entry.membershipId);
+    case 'child_removed':
+      return removeChild(change, entry.childId);
+    case 'invitation_revoked':
+      return revokeInvitation(change, entry.invitationId);
+    // The journal holds no numbers, so an account that changed its number is left with none.
+    case 'number_released':
+      return releaseNumber(change, entry.userId);
+    case 'post_deleted':
+      return hidePost(change, entry.postId);
+    case 'media_erased':
+      return eraseMedia(change, [entry.mediaId]);
+    case 'comment_deleted':
+      return hideComment(change, entry.commentId);
+    case 'request_withdrawn':
+      return markWithdrawn(change, entry.requestId);
+  }
+}
+
+/** Each entry goes through the rule that made it, and does nothing if its subject is not in the backup. */
+export async function replayJournal(ctx: Context, entries: JournalEntry[], report: Report): Promise<void> {
+  const entryDone = progressOf('Journal entries replayed', entries.length, report);
+  for (const entry of entries) {
+    await transact(ctx, (change) => replay(change, entry));
+    entryDone();
+  }
+}

@@ -1,0 +1,205 @@
+import { readdir, rm, writeFile } from 'node:fs/promises';
+import path from 'node:path';
+import { api } from '@school-family/contract';
+import { describe, expect, inject, it, onTestFinished } from 'vitest';
+import { loadSecret } from '../../src/config/secret.ts';
+import { claimInstallation } from '../../src/services/operations/installation.service.ts';
+import type { Client } from '../support/client.ts';
+import { runCommand, type Settings } from '../support/command.ts';
+import { createDatabase } from '../support/database.ts';
+import {
+  createClass,
+  download,
+  invite,
+  inviteAndJoin,
+  postNotice,
+  uploadPhoto,
+} from '../support/everyday.ts';
+import { World } from '../support/world.ts';
+import { embeddedIn, filesHolding, privateFolder, query } from './scratch.ts';
+
+async function open(env: Settings) {
+  const world = await new World().start({ env });
+  await claimInstallation(env.DATABASE_URL!, await loadSecret(world.ctx.config));
+  const stop = world.stop.bind(world);
+  let stopped: Promise<void> | undefined;
+  world.stop = () => (stopped ??= stop());
+  onTestFinished(world.stop);
+  return world;
+}
+
+async function school() {
+  const env = { DATA_DIR: await privateFolder(), DATABASE_URL: await createDatabase(inject('databaseUrl')) };
+  const [world, shelf] = [await open(env), await privateFolder()];
+  const teacher = await world.signIn('Teacher');
+  const classId = await createClass(teacher);
+  const photo = await uploadPhoto(teacher);
+  const post = await postNotice(teacher, classId, '소풍\t안내 \\N', [photo.id]);
+  async function family(childName: string, displayName = 'Parent') {
+    const parent = await world.signIn(displayName);
+    return Object.assign(parent, { childId: (await inviteAndJoin(teacher, classId, parent, childName)).id });
+  }
+  return { env, world, shelf, teacher, classId, params: { id: classId }, photo, post, family };
+}
+
+async function succeed(args: string[], env: Settings) {
+  const { exitCode, output } = await runCommand(args, env);
+  expect(exitCode, output).toBe(0);
+  return output;
+}
+
+async function refusal(args: string[], env: Settings) {
+  const { exitCode, output } = await runCommand(args, { PORT: '0', ...env });
+  expect(exitCode, output).toBe(1);
+  return output;
+}
+
+const openEmbedded = async (DATA_DIR: string) =>
+  open({ DATA_DIR, DATABASE_URL: (await embeddedIn(DATA_DIR)).url });
+
+describe('restore', () => {
+  it('brings back posts, photos, the secret and waiting jobs after a lost disk, and no sign-in', async () => {
+    const { env, world, shelf, teacher, classId, params, photo, post } = await school();
+    const [invited, bytes] = [world.newPhone(), await download(world.url, photo.url)];
+    await invite(teacher, classId, invited);
+    await succeed(['backup', shelf], env);
+    const secret = await loadSecret(world.ctx.config);
+    await world.stop();
+    await rm(env.DATA_DIR, { recursive: true });
+
+    const DATA_DIR = await privateFolder();
+    expect(await succeed(['restore', shelf], { DATA_DIR })).toContain('WARNING: there is no journal');
+    const restored = await openEmbedded(DATA_DIR);
+    teacher.url = restored.url;
+    expect((await teacher.attempt(api.getMe)).status).toBe(401);
+    const again = await restored.signIn('Teacher', teacher.phone);
+    const [found] = (await again.call(api.listPosts, { params })).data;
+    expect(found).toMatchObject({ id: post.id, title: post.title, createdAt: post.createdAt });
+    expect(await download(restored.url, found!.media[0]!.url)).toEqual(bytes);
+    expect(await loadSecret({ dataDir: DATA_DIR })).toEqual(secret);
+    await restored.drainJobs();
+    expect(restored.textsTo(invited)).toHaveLength(1);
+  });
+
+  it('keeps every deletion, removal and number change since the backup in force', async () => {
+    const { env, world, shelf, teacher, classId, params, post, family } = await school();
+    const [stayer, earlyMover, mover] = [
+      await family('김하늘'),
+      await family('한별'),
+      await family('이바다'),
+    ];
+    const [deleter, eraser] = [await family('Zqchild', 'Zqparent'), await family('Zqerased')];
+    const [removed, graduated, unlinked] = [
+      await family('박구름'),
+      await family('최나무'),
+      await family('정가람'),
+    ];
+    const [revoked, lateJoiner] = [await world.signIn(), await world.signIn()];
+    const invitationId = await invite(teacher, classId, revoked.phone);
+    await invite(teacher, classId, lateJoiner.phone);
+    const doomed = await postNotice(teacher, classId, 'Sent by mistake');
+    const comment = await stayer.call(api.createComment, { params: { id: post.id }, body: { body: 'Oops' } });
+    const request = await stayer.call(api.createRequest, {
+      params,
+      body: { type: 'home', childId: stayer.childId, notes: 'Late' },
+    });
+    async function changeNumber(person: Client) {
+      const phone = world.newPhone();
+      await person.call(api.changeNumber, { body: { phone, code: await world.codeFor(phone) } });
+      return phone;
+    }
+    const earlyNumber = await changeNumber(earlyMover);
+    await succeed(['backup', shelf], env);
+
+    await inviteAndJoin(teacher, classId, lateJoiner, '오늦음');
+    for (const member of [removed, lateJoiner]) {
+      const { membershipId } = await member.call(api.getClass, { params });
+      await teacher.call(api.removeMembership, { params: { ...params, membershipId } });
+    }
+    await teacher.call(api.removeChild, { params: { ...params, childId: graduated.childId } });
+    await teacher.call(api.removeGuardian, {
+      params: { ...params, childId: unlinked.childId, userId: unlinked.id },
+    });
+    await teacher.call(api.revokeInvitation, { params: { ...params, invitationId } });
+    await teacher.call(api.deletePost, { params: { id: doomed.id } });
+    await teacher.call(api.editPost, { params: { id: post.id }, body: { mediaIds: [] } });
+    await stayer.call(api.deleteComment, { params: { id: post.id, commentId: comment.id } });
+    await stayer.call(api.withdrawRequest, { params: { id: request.id } });
+    await eraser.call(api.deleteChildData, { params: { childId: eraser.childId } });
+    const { receiptId } = await deleter.call(api.deleteMe);
+    await changeNumber(mover);
+    expect(await filesHolding(path.join(env.DATA_DIR, 'journal'), '+8210')).toEqual([]);
+
+    const DATA_DIR = await privateFolder();
+    expect(await succeed(['restore', shelf], { DATA_DIR })).not.toContain('WARNING');
+    expect(await filesHolding(DATA_DIR, 'Zqparent')).toEqual([]);
+    expect(await filesHolding(DATA_DIR, 'Zqchild')).toEqual([]);
+    expect(await filesHolding(DATA_DIR, 'Zqerased')).toEqual([]);
+    expect(await filesHolding(path.join(DATA_DIR, 'media'), '')).toEqual([]);
+
+    const restored = await openEmbedded(DATA_DIR);
+    for (const { phone } of [deleter, eraser, removed, graduated, unlinked, revoked, lateJoiner, mover]) {
+      const person = await restored.signIn('Back', phone);
+      expect(
+        [...(await person.call(api.listClasses)), ...(await person.call(api.listPendingInvitations))],
+        phone,
+      ).toEqual([]);
+    }
+    expect((await restored.signIn('Back', earlyNumber)).id).toBe(earlyMover.id);
+    const parent = await restored.signIn('Back', stayer.phone);
+    expect((await parent.call(api.listPosts, { params })).data).toMatchObject([
+      { id: post.id, media: [], commentCount: 0 },
+    ]);
+    expect((await parent.call(api.getRequest, { params: { id: request.id } })).withdrawnAt).toBeTruthy();
+    expect(await parent.call(api.getDeletionReceipt, { params: { receiptId } })).toMatchObject({
+      state: 'purged',
+    });
+  });
+
+  it('touches nothing in use, nothing without --replace, and nothing for a damaged backup', async () => {
+    const { env, world, shelf, teacher, classId, post } = await school();
+    await succeed(['backup', shelf], env);
+    const later = await uploadPhoto(teacher);
+    await postNotice(teacher, classId, 'After the backup', [later.id]);
+    const posts = () => query(env.DATABASE_URL, 'SELECT id FROM "Post"');
+
+    expect(await refusal(['restore', shelf, '--replace'], env)).toContain('Stop every server');
+    await world.stop();
+    expect(await refusal(['restore', shelf], env)).toContain('--replace');
+    expect(await posts()).toHaveLength(2);
+
+    await succeed(['restore', shelf, '--replace'], env);
+    expect(await posts()).toEqual([{ id: post.id }]);
+    expect(
+      (await readdir(env.DATA_DIR, { recursive: true })).filter((name) => name.includes(later.id)),
+    ).toEqual([]);
+
+    await writeFile(path.join(shelf, (await readdir(shelf))[0]!, 'tables/Post.gz'), 'rot');
+    expect(await refusal(['restore', shelf, '--replace'], env)).toContain('damaged');
+    expect(await posts()).toEqual([{ id: post.id }]);
+  });
+
+  it('lets no server start until the journal has been replayed', async () => {
+    const { env, world, shelf } = await school();
+    await succeed(['backup', shelf], env);
+    await world.stop();
+    const rotten = path.join(env.DATA_DIR, 'journal/2999-01-01.writer.jsonl');
+    await writeFile(rotten, '{rot}');
+    expect(await refusal(['restore', shelf, '--replace'], env)).toContain(rotten);
+    expect(await refusal(['serve'], env)).toContain('A restore has not finished');
+  });
+});
+
+describe('erase', () => {
+  it('shows what would go, and erases only with --yes', async () => {
+    const { env, teacher, params, family } = await school();
+    const parent = await family('김하늘');
+    const typed = parent.phone.replace('+82', '0');
+    expect(await refusal(['erase', typed], env)).toMatch(/child "김하늘" will be erased[^]*--yes/);
+    expect((await parent.attempt(api.getMe)).status).toBe(200);
+    expect(await succeed(['erase', parent.id, '--yes'], env)).toContain('Purged');
+    expect((await parent.attempt(api.getMe)).status).toBe(401);
+    expect(await teacher.call(api.listChildren, { params })).toEqual([]);
+    expect(await refusal(['erase', typed, '--yes'], env)).toContain('No account has this number');
+  });
+});
