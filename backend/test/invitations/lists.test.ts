@@ -167,11 +167,12 @@ describe('a later list', () => {
   });
 
   it("moves a pending number from one namesake's row to the other's, in either order", async () => {
-    for (const order of [1, -1]) {
+    for (const reversed of [false, true]) {
       const { invite, families } = await school(world);
       const [a, b, misplaced] = numbers(3);
       await invite(row('김민준', a, misplaced), row('김민준', b));
-      await invite(...[row('김민준', a), row('김민준', b, misplaced)].sort(() => order));
+      const mended = [row('김민준', a), row('김민준', b, misplaced)];
+      await invite(...(reversed ? mended.toReversed() : mended));
       expect(await families()).toEqual([
         ['김민준', a],
         ['김민준', b, misplaced],

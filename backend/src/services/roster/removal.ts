@@ -1,6 +1,7 @@
 // Ending a place in a class. These need no caller, take the class's lock themselves, and do nothing the second
 // time, so account deletion and the replay after a restore use them too.
 
+import type { Membership } from '../../db/generated/client.ts';
 import { membersOfClass } from '../access/recipients.ts';
 import { hold, type Change } from '../change.ts';
 import { revokeWhere } from '../invitations/revoke.ts';
@@ -56,6 +57,12 @@ async function endGuardianship(change: Change, place: Required<Place>, how: Depa
   await endInvitations(change, place, how);
 }
 
+async function dropMembership(change: Change, { id, classId, userId }: Membership): Promise<void> {
+  await change.tx.membership.delete({ where: { id } });
+  await change.tx.notification.deleteMany({ where: { classId, userId, kind: { not: 'invitation' } } });
+  change.journal({ kind: 'member_removed', membershipId: id });
+}
+
 /** A class that this leaves without a teacher is archived. */
 export async function removeMember(
   change: Change,
@@ -67,8 +74,7 @@ export async function removeMember(
   if (!membership) return;
   const { classId, userId, role } = membership;
   await hold(change, classId);
-  const { count } = await tx.membership.deleteMany({ where: { id: membershipId } });
-  if (count === 0) return;
+  if ((await tx.membership.count({ where: { id: membershipId } })) === 0) return;
 
   for (const { childId } of await tx.guardian.findMany({ where: { classId, userId } }))
     await endGuardianship(change, { classId, userId, childId }, how);
@@ -78,13 +84,12 @@ export async function removeMember(
     // One of these may be to a second number of their own.
     await revokeWhere(change, { classId, invitedBy: userId, role, state: 'pending' });
   }
-  await tx.notification.deleteMany({ where: { classId, userId } });
-  change.journal({ kind: 'member_removed', membershipId });
+  await dropMembership(change, membership);
   await refreshClass(change, classId, [userId]);
   if ((await membersOfClass(tx, classId, 'teacher')).length === 0) await archiveClass(change, classId);
 }
 
-/** The guardian stays in the class only if they have another child there. */
+/** The guardian stays in the class only if they have another child there. A sibling's invitation stands. */
 export async function unlinkGuardian(
   change: Change,
   { childId, userId }: { childId: string; userId: string },
@@ -98,14 +103,10 @@ export async function unlinkGuardian(
   const own = await tx.guardian.findMany({ where: { classId, userId } });
   if (!own.some((guardian) => guardian.childId === childId)) return;
 
-  change.journal({ kind: 'guardian_unlinked', childId, userId });
-  if (own.length === 1) {
-    const membership = await tx.membership.findUniqueOrThrow({
-      where: { classId_userId: { classId, userId } },
-    });
-    return removeMember(change, membership.id, how);
-  }
   await endGuardianship(change, { classId, userId, childId }, how);
+  change.journal({ kind: 'guardian_unlinked', childId, userId });
+  const membership = await tx.membership.findFirst({ where: { classId, userId, role: 'parent' } });
+  if (membership && own.length === 1) await dropMembership(change, membership);
   await refreshClass(change, classId, [userId]);
 }
 

@@ -58,7 +58,7 @@ export function AnswerForm({ invitation, busy, error, onAnswer }: AnswerFormProp
             control={form.control}
             name="childName"
             icon="user"
-            label={t(isParent ? 'roster.join.childName' : 'roster.join.ownName')}
+            label={t(isParent ? 'roster.fields.childName' : 'roster.join.ownName')}
             error={miss}
             autoFocus={own.length === 0}
             autoCorrect={false}
