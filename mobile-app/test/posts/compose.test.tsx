@@ -1,0 +1,112 @@
+import { api } from '@school-family/contract';
+import { onlineManager } from '@tanstack/react-query';
+import { act, cleanup, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Text } from '@/components';
+import { ComposeScreen } from '@/features/compose/ComposeScreen';
+import { draftSlot } from '@/features/compose/drafts';
+import { blankValues } from '@/features/compose/postForm';
+import { me, renderRoutes, signIn } from '../support/render';
+import { fakeServer, noReply, refusal } from '../support/server';
+import { children, CLASS_ID, postNumber, serveClass, uuid } from './fixtures';
+
+const press = async (role: string, name: string) => {
+  const target = await screen.findByRole(role, { name });
+  await act(async () => fireEvent.press(target));
+};
+const type = async (label: string, text: string) =>
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+const keysSent = () => fakeServer.calls(api.createPost).map(({ headers }) => headers['Idempotency-Key']);
+const slot = draftSlot(me.id, CLASS_ID);
+
+async function openCompose() {
+  await renderRoutes(
+    { index: () => <Text>Home</Text>, compose: () => <ComposeScreen classId={CLASS_ID} /> },
+    '/compose',
+  );
+  await screen.findByLabelText('Message');
+}
+
+beforeEach(() => void serveClass());
+
+it('keeps the text, the audience and the key through a failed send and a restart', async () => {
+  fakeServer.on(api.createPost, () => Promise.reject(noReply('ETIMEDOUT')));
+  await openCompose();
+  await type('Message', 'Minjun had a mild fever.');
+  await press('radio', 'Chosen children');
+  await press('checkbox', 'Minjun');
+  await press('button', 'Send');
+  await screen.findByText('The server took too long to answer. Try again.');
+
+  cleanup();
+  fakeServer.on(api.createPost, () => postNumber(1));
+  await openCompose();
+  await press('button', 'Send');
+  await screen.findByText('Home');
+
+  const [first, second] = fakeServer.calls(api.createPost);
+  expect(second?.body).toEqual(first?.body);
+  expect(second?.body).toMatchObject({
+    body: 'Minjun had a mild fever.',
+    wholeClass: false,
+    audienceChildIds: [children[0]!.id],
+  });
+  expect(keysSent()).toEqual([expect.any(String), keysSent()[0]]);
+  expect(await slot.load()).toBeNull();
+});
+
+it('refuses a draft whose only chosen child has left, and does not send it to everyone', async () => {
+  await signIn();
+  const values = {
+    ...blankValues('news'),
+    body: 'Private',
+    wholeClass: false,
+    audienceChildIds: [uuid(999)],
+  };
+  await slot.save({ idempotencyKey: 'key', values, media: [] });
+  await openCompose();
+  await screen.findByRole('checkbox', { name: 'Minjun' });
+  await press('button', 'Send');
+  await screen.findByText('Choose at least one child.');
+  expect(keysSent()).toEqual([]);
+});
+
+it('does not offer a draft to another class or account', async () => {
+  await openCompose();
+  await type('Message', 'Mine');
+  await waitFor(async () => expect((await slot.load())?.values.body).toBe('Mine'));
+  expect(await draftSlot(me.id, uuid(7)).load()).toBeNull();
+  expect(await draftSlot(uuid(7), CLASS_ID).load()).toBeNull();
+});
+
+it('cannot send offline', async () => {
+  await openCompose();
+  act(() => onlineManager.setOnline(false));
+  expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
+});
+
+it("explains the day's urgent limit, and sends the same notice as an ordinary one", async () => {
+  fakeServer.on(api.createPost, ({ body }) =>
+    (body as { urgent: boolean }).urgent
+      ? Promise.reject(refusal('urgent_limit', { retryAfterSec: 600 }))
+      : postNumber(1),
+  );
+  await openCompose();
+  await press('radio', 'Notice');
+  await type('Title', 'Snow day');
+  await press('checkbox', 'Urgent');
+  await press('button', 'Send');
+  await screen.findByText(/used today's urgent notices/);
+  await press('checkbox', 'Urgent');
+  await press('button', 'Send');
+  await screen.findByText('Home');
+});
+
+it('takes the form away after a 403, and keeps the draft', async () => {
+  await openCompose();
+  await type('Message', 'Hello');
+  serveClass({ role: 'parent' });
+  fakeServer.on(api.createPost, () => Promise.reject(refusal('forbidden')));
+  await press('button', 'Send');
+  await screen.findByText('Only a teacher of this class can post here');
+  expect((await slot.load())?.values.body).toBe('Hello');
+});
