@@ -22,6 +22,11 @@
       #root {
         display: flex;
       }
+      /* A covered screen stays laid out, so that its list keeps its measurements and its place. */
+      [aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
     </style>
   </head>
   <body>

@@ -14,11 +14,11 @@ export function confirmDiscard(): Promise<boolean> {
 }
 
 /** Asks before leaving a screen with unsaved text. Call the returned function before navigating after a save. */
-export function useDiscardGuard(dirty: boolean): () => void {
+export function useDiscardGuard(dirty: boolean, ask = confirmDiscard): () => void {
   const navigation = useNavigation();
   const allowed = useRef(false);
   usePreventRemove(dirty, async ({ data }) => {
-    if (allowed.current || (await confirmDiscard())) navigation.dispatch(data.action);
+    if (allowed.current || (await ask())) navigation.dispatch(data.action);
   });
   return () => {
     allowed.current = true;

@@ -1,7 +1,6 @@
 import { onlineManager, QueryClientProvider } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { StyleSheet, View } from 'react-native';
 import { Overlays } from '@/components';
 import { watchConnectivity } from '@/lib/connectivity';
 import { queryClient } from '@/lib/queries';
@@ -12,14 +11,14 @@ onlineManager.setEventListener(watchConnectivity);
 
 export function AppProviders({ children }: { children: ReactNode }): ReactElement {
   return (
-    <GestureHandlerRootView style={styles.root}>
+    <View style={styles.root}>
       <QueryClientProvider client={queryClient}>
         <SessionProvider>
           {children}
           <Overlays />
         </SessionProvider>
       </QueryClientProvider>
-    </GestureHandlerRootView>
+    </View>
   );
 }
 

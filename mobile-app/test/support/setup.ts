@@ -4,6 +4,7 @@ import { act, cleanup, configure } from '@testing-library/react-native';
 import { i18n } from '@/i18n';
 import { queryClient } from '@/lib/queries';
 import { forgetInMemory } from '@/lib/wipe';
+import { resetPhone } from './device';
 import { fakeServer } from './server';
 
 configure({ asyncUtilTimeout: 10_000 });
@@ -22,4 +23,5 @@ afterEach(async () => {
   await i18n.changeLanguage('en');
   onlineManager.setOnline(true);
   fakeServer.reset();
+  resetPhone();
 });

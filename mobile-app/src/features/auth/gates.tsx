@@ -6,7 +6,7 @@ import { useDestination, withDestination } from './destination';
 /** The address changes while the redirect runs, so only the first target counts. */
 export function Leave({ to }: { to: string }): ReactElement {
   const [href] = useState(to);
-  return <Redirect href={href} withAnchor />;
+  return <Redirect href={href} />;
 }
 
 export function SignedOutOnly({ children }: { children: ReactNode }): ReactNode {

@@ -1,6 +1,7 @@
 import { useQueries } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useClasses } from '@/features/classes/queries';
+import { prefetchViewer } from '@/features/navigation/LazyViewer';
 import { useServerMessage } from '@/lib/serverMessages';
 import { keepAppShell } from './appShell';
 import { evictWhatIsGone, syncThumbnails } from './eviction';
@@ -17,7 +18,13 @@ export function useOfflineCopy(userId: string): void {
   useEffect(evictWhatIsGone, []);
   useEffect(() => {
     // It fails without a network, when the copy from an earlier launch is in use.
-    void keepAppShell().then(syncThumbnails, () => {});
+    void keepAppShell().then(
+      () => {
+        syncThumbnails();
+        prefetchViewer();
+      },
+      () => {},
+    );
   }, []);
 
   useServerMessage(({ type }) => {

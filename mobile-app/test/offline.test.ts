@@ -1,0 +1,121 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { api, type Post } from '@school-family/contract';
+import { waitFor } from '@testing-library/react-native';
+import { File } from 'expo-file-system';
+import { evictWhatIsGone } from '@/features/offline/eviction';
+import { keepQueriesSaved, restoreQueries } from '@/features/offline/persistence';
+import { flushReadOutbox, recordRead, restoreReadOutbox } from '@/features/offline/readOutbox';
+import { allSavedPosts, savedPostsQuery, savedTimeline } from '@/features/offline/savedPosts';
+import { thumbnailStore } from '@/features/offline/thumbnailStore';
+import { thumbnailUri } from '@/features/offline/thumbnails';
+import { classKey, classListKey, queryClient } from '@/lib/queries';
+import { publishServerMessage } from '@/lib/serverMessages';
+import { restoreSession } from '@/lib/session';
+import { forgetInMemory } from '@/lib/wipe';
+import { me, signIn } from './support/render';
+import { fakeServer, refusal } from './support/server';
+
+const post = (id: string, more = {}) =>
+  ({
+    id,
+    classId: 'a',
+    kind: 'notice',
+    body: `Post ${id}`,
+    read: false,
+    media: [],
+    ...more,
+  }) as unknown as Post;
+const photo = (id: string) => ({ id, thumbUrl: `/media/${id}/thumb?t=signed` });
+const rows = async () =>
+  (await AsyncStorage.multiGet(await AsyncStorage.getAllKeys())).map(([, value]) => value ?? '');
+const stored = async () => (await rows()).join('');
+
+function fetchPosts(classId: string, data: Post[]) {
+  fakeServer.on(api.listPosts, () => ({ data, nextCursor: null }));
+  return queryClient.fetchQuery(savedPostsQuery(classId));
+}
+
+let running: (() => void)[] = [];
+const stop = () => running.splice(0).forEach((each) => each());
+
+async function restart(userId = me.id) {
+  stop();
+  await forgetInMemory();
+  await restoreSession();
+  await Promise.all([restoreQueries(userId), restoreReadOutbox()]);
+}
+
+beforeEach(async () => {
+  await signIn();
+  running = [keepQueriesSaved(me.id), evictWhatIsGone()];
+});
+afterEach(stop);
+
+test('posts come back after a restart, for their account only, and requests never reach the disk', async () => {
+  queryClient.setQueryData(classKey('a', 'requests'), [{ medicineName: 'Amoxicillin' }]);
+  await fetchPosts('a', [post('1'), post('2', { kind: 'news' })]);
+  await waitFor(async () => expect(await stored()).toContain('Post 2'));
+  expect(await stored()).not.toContain('Amoxicillin');
+
+  await restart();
+  expect(savedTimeline('a', 'notice').initialData()?.pages[0]?.data).toEqual([post('1')]);
+  await restart('someone-else');
+  expect(allSavedPosts()).toEqual([]);
+  expect(await stored()).not.toContain('Post 2');
+});
+
+test("the longest posts stay inside Android's limits, and each class keeps its newest", async () => {
+  const body = '가😀'.repeat(2500);
+  for (const classId of ['a', 'b', 'c', 'd'])
+    await fetchPosts(
+      classId,
+      Array.from({ length: 100 }, (_, n) => post(`${classId}${n}`, { body })),
+    );
+  await waitFor(async () => expect((await stored()).includes('"d0"')).toBe(true));
+
+  const bytes = (await rows()).map((row) => Buffer.byteLength(row));
+  expect(Math.max(...bytes)).toBeLessThan(2e6);
+  expect(bytes.reduce((sum, size) => sum + size)).toBeLessThan(5e6);
+  expect((await rows()).every((row) => Buffer.from(row).toString() === row)).toBe(true);
+  await restart();
+  expect(allSavedPosts()).toHaveLength(160);
+  expect(
+    allSavedPosts()
+      .filter(({ id }) => /^.0$/.test(id))
+      .map((kept) => kept.body === body),
+  ).toEqual([true, true, true, true]);
+});
+
+test('thumbnails are kept by id, and go with a deleted post and with a lost class', async () => {
+  jest.spyOn(File, 'downloadFileAsync').mockImplementation(async (url, file) => {
+    (file as File).write(url);
+    return file as File;
+  });
+  await fetchPosts('a', [post('1', { media: [photo('m1')] }), post('2', { media: [photo('m2')] })]);
+  await waitFor(() => expect(thumbnailUri(photo('m2'))).toMatch(/^file:/));
+  expect(await new File(thumbnailUri({ id: 'm1', thumbUrl: '/expired' })!).text()).toBe(
+    'http://server.test/media/m1/thumb?t=signed',
+  );
+
+  publishServerMessage({ type: 'post_deleted', classId: 'a', targetId: '1' });
+  await waitFor(async () => expect(await thumbnailStore.list()).toEqual(['m2']));
+  queryClient.setQueryData(classListKey, []);
+  await waitFor(async () => expect(await thumbnailStore.list()).toEqual([]));
+  expect(allSavedPosts()).toEqual([]);
+});
+
+test('a notice opened offline outlasts a restart, and is sent once', async () => {
+  await fetchPosts('a', [post('1')]);
+  await recordRead(post('1'));
+  await recordRead(post('deleted'));
+  expect(allSavedPosts()[0]?.read).toBe(true);
+  await restart();
+
+  fakeServer.on(api.markPostRead, ({ params }) => {
+    if (params.id === 'deleted') throw refusal('not_found');
+  });
+  await flushReadOutbox();
+  await restart();
+  await flushReadOutbox();
+  expect(fakeServer.calls(api.markPostRead).map(({ params }) => params.id)).toEqual(['1', 'deleted']);
+});

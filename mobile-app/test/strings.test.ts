@@ -1,0 +1,77 @@
+import { errors, fieldProblems, phoneProblems } from '@school-family/contract';
+import { getLocales } from 'expo-localization';
+import { deviceLanguage, i18n } from '@/i18n';
+import { formatDate, formatWait, formatWhen } from '@/i18n/dates';
+import { errorText, findText, problemText } from '@/i18n/messages';
+import { stringsIn } from '@/i18n/strings';
+import { apiErrorFrom } from '@/lib/apiError';
+
+function flatten(strings: object, prefix = ''): [string, string][] {
+  return Object.entries(strings).flatMap(([key, value]) =>
+    typeof value === 'string' ? [[prefix + key, value]] : flatten(value, `${prefix}${key}.`),
+  );
+}
+
+const english = Object.fromEntries(flatten(stringsIn('en')));
+const korean = Object.fromEntries(flatten(stringsIn('ko')));
+const placeholders = (text = '') => [...new Set(text.match(/{{\w+}}/g))].sort().join();
+const hasWords = (text: string) => /[a-z]{2}/i.test(text.replace(/{{\w+}}|https?:\S*/g, ''));
+
+test('both languages have the same strings, with the same placeholders', () => {
+  expect(Object.keys(korean).sort()).toEqual(Object.keys(english).sort());
+  // English may spell "one" out.
+  const keys = Object.keys(english).filter((key) => !key.endsWith('_one'));
+  expect(keys.filter((key) => placeholders(english[key]) !== placeholders(korean[key]))).toEqual([]);
+});
+
+test('no Korean string is empty or was left in English', () => {
+  const untranslated = Object.entries(korean).filter(
+    ([, text]) => !text || (hasWords(text) && !/[가-힣]/.test(text)),
+  );
+  expect(untranslated).toEqual([]);
+});
+
+describe.each(['en', 'ko'])('in %s', (language) => {
+  beforeEach(() => i18n.changeLanguage(language));
+
+  test('every error code and field problem has a finished text', () => {
+    const unfinished = (text?: string) => !text || text.includes('{{');
+    expect(Object.keys(errors).filter((code) => unfinished(findText('errors', code, { wait: '1' })))).toEqual(
+      [],
+    );
+    const problems = [...fieldProblems, ...phoneProblems];
+    expect(problems.filter((code) => unfinished(findText('problems', code, { max: 1 })))).toEqual([]);
+  });
+});
+
+test('a refusal is worded by its code, with its wait, and an unknown one plainly', () => {
+  const refused = (code: string) => apiErrorFrom(429, { error: { code, message: 'x', retryAfterSec: 841 } });
+  expect(errorText(refused('code_locked'))).toBe('Too many wrong codes. Try again in 15 minutes.');
+  expect(errorText(refused('from_a_newer_server'))).toBe('Something went wrong. Try again.');
+  expect(problemText('Invalid input: expected string')).toBe('This is not valid.');
+});
+
+test.each([
+  [['ko', 'en'], 'ko'],
+  [['vi', 'ko'], 'ko'],
+  [['en', 'ko'], 'en'],
+  [['fr'], 'en'],
+])('a device set to %j gets %s', (codes, expected) => {
+  jest.mocked(getLocales).mockReturnValueOnce(codes.map((languageCode) => ({ languageCode })) as never);
+  expect(deviceLanguage()).toBe(expected);
+});
+
+test('dates and waits read naturally in both languages', async () => {
+  jest.useFakeTimers({ now: new Date(2026, 2, 4, 15, 0) });
+  const samples = () => [
+    formatWhen(new Date(2026, 2, 4, 14, 55)),
+    formatWhen(new Date(2026, 2, 3, 9, 5)),
+    formatDate('2026-03-02'),
+    formatDate('2025-12-31'),
+    formatWait(1),
+  ];
+  expect(samples()).toEqual(['5 min ago', 'Yesterday, 9:05 AM', 'Mon, Mar 2', 'Dec 31, 2025', '1 second']);
+  await i18n.changeLanguage('ko');
+  expect(samples()).toEqual(['5분 전', '어제 오전 9:05', '3월 2일 (월)', '2025년 12월 31일', '1초']);
+  jest.useRealTimers();
+});
