@@ -8,7 +8,7 @@ const LONGEST_NAME = 30;
  * such as CON, a dot name, or another class's name in different case.
  */
 export function classFolder(place: number, className: string): string {
-  const plain = className.replace(/[<>:"/\\|?*\p{Cc}\p{Cf}\p{Cs}\p{Cn}]/gu, '_');
+  const plain = className.replace(/[<>:"/\\|?*\p{C}]/gu, '_');
   const name = Array.from(plain).slice(0, LONGEST_NAME).join('');
   return `classes/${place + 1} ${name}`.replace(/[\s.]+$/, '');
 }
