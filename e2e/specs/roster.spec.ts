@@ -26,7 +26,7 @@ test('the roster shows who is missing, and its invitations are mended in place',
   await button(page, 'Members').click();
   await expect(shown(page, '1 of 3 families joined')).toBeVisible();
 
-  await page.getByRole('radio', { name: 'Not joined 2' }).click();
+  await page.getByRole('radio', { name: 'Not joined (2)' }).click();
   await expect(family(page, 'Minjun')).toBeHidden();
   await field(page, 'Search by name or number').pressSequentially(formatPhone(wrong).slice(-6));
   await expect(family(page, 'Jiho')).toBeHidden();

@@ -91,7 +91,7 @@ export const en = {
     merge: 'Merge with another entry',
     mergeHint: 'For one child who joined twice',
     mergePick: 'Which entry is the same child as {{name}}?',
-    mergeTitle: 'Merge these two as {{name}}?',
+    mergeTitle: 'Merge {{duplicate}} into {{name}}?',
     mergeMessage:
       '{{guardians}} will see the same posts, comments, medication requests and recordings, earlier ones too. This cannot be undone.',
     mergeConfirm: 'Merge',
@@ -281,7 +281,7 @@ export const ko: typeof en = {
     merge: '중복된 아이와 합치기',
     mergeHint: '한 아이가 두 번 등록되었을 때',
     mergePick: '{{name}} 어린이와 같은 아이를 골라 주세요.',
-    mergeTitle: '{{name}} 한 명으로 합칠까요?',
+    mergeTitle: '{{duplicate}} 어린이를 {{name}} 어린이와 합칠까요?',
     mergeMessage:
       '{{guardians}} 님이 지난 내용을 포함해 같은 글과 댓글, 투약 의뢰, 녹음을 보게 돼요. 되돌릴 수 없어요.',
     mergeConfirm: '합치기',

@@ -18,28 +18,24 @@ import { loadTies, type Tie } from './ties.ts';
 
 type NewInvitations = BodyOf<typeof api.createInvitations>;
 
-async function create(change: Change, teacher: Member, ties: Tie[], childIds: Set<string>): Promise<void> {
+/** One statement with one JSON value: for 500 rows, Prisma's `createMany` spends longer compiling than running. */
+async function create(change: Change, teacher: Member, ties: Tie[]): Promise<void> {
   const { now } = change;
   const textIds = await queueTexts(
     change,
     teacher.userId,
     ties.map(({ phone }) => phone),
   );
-  const rows = ties.map(({ invitationId, phone, familyId, role, names }) => ({
-    id: found(invitationId),
-    classId: teacher.classId,
-    familyId,
-    childId: childIds.has(familyId) ? familyId : null,
-    phone,
-    listedPhone: phone,
-    role,
-    childName: names[0] ?? null,
-    invitedBy: teacher.userId,
-    textId: textIds.get(phone),
-    createdAt: now,
-    expiresAt: expiryFrom(now),
-  }));
-  await change.tx.invitation.createMany({ data: rows });
+  const given = ties.map((tie) => ({ ...tie, name: tie.names[0], textId: textIds.get(tie.phone) }));
+  const rows = await change.tx.$queryRaw<Addressed[]>`
+    INSERT INTO "Invitation" (id, "classId", "familyId", "childId", phone, "listedPhone", role, "childName",
+      "invitedBy", "textId", "createdAt", "expiresAt")
+    SELECT "invitationId", ${teacher.classId}::uuid, "familyId", (SELECT id FROM "Child" WHERE id = "familyId"),
+      phone, phone, role, given.name, ${teacher.userId}::uuid, "textId", ${now}::timestamptz,
+      ${expiryFrom(now)}::timestamptz
+    FROM jsonb_to_recordset(${JSON.stringify(given)}::jsonb)
+      AS given("invitationId" uuid, "familyId" uuid, phone text, role "Role", name text, "textId" uuid)
+    RETURNING id, "classId", phone, "invitedBy"`;
   await pushInvitations(change, rows);
 }
 
@@ -62,7 +58,7 @@ async function update(change: Change, ties: Tie[]): Promise<void> {
 export async function inviteList(change: Change, teacher: Member, list: List): Promise<Verdict[][]> {
   const known = await loadTies(change.tx, teacher, change.now);
   const { verdicts, created, changed } = planInvitations(known, list);
-  if (created.length > 0) await create(change, teacher, created, known.childIds);
+  if (created.length > 0) await create(change, teacher, created);
   if (changed.length > 0) await update(change, changed);
   if (created.length + changed.length > 0) await tellTeachers(change, teacher.classId);
   return verdicts;

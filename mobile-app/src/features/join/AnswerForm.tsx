@@ -75,15 +75,15 @@ export function AnswerForm({ invitation, busy, error, onAnswer }: AnswerFormProp
       </Stack>
       {!!lock && <Banner tone="danger" icon="lock" message={lock} />}
       <ErrorCard error={isExplained ? null : error} onRetry={submit} />
-      {isParent && <Text color="secondary">{t('roster.join.consent')}</Text>}
       <Stack gap="xxs">
+        {isParent && <Text color="secondary">{t('roster.join.consent')}</Text>}
+        <PrivacyLink />
         <Button
           accessibilityLabel={t('roster.join.submit')}
           busy={busy}
           disabled={invitation.needsResend}
           onPress={submit}
         />
-        <PrivacyLink />
       </Stack>
     </>
   );

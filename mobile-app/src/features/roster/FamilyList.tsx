@@ -32,7 +32,7 @@ export function FamilyList({ roster, schoolClass, banners }: FamilyListProps): R
 
   const options = (Object.keys(filters) as Filter[]).flatMap((value) => {
     const count = families.filter(filters[value]).length;
-    return count > 0 || value === filter ? { value, label: `${t(`roster.filter.${value}`)} ${count}` } : [];
+    return count > 0 || value === filter ? { value, label: `${t(`roster.filter.${value}`)} (${count})` } : [];
   });
   const teachersCard = (
     <Card role="group" aria-label={t('roster.teachers.title')}>

@@ -134,7 +134,7 @@ export function MergePanel(props: Props): ReactElement {
   const merge = (duplicate: Family): Promise<void> =>
     run({
       question: {
-        title: t('roster.family.mergeTitle', { name }),
+        title: t('roster.family.mergeTitle', { name, duplicate: duplicate.name }),
         message: t('roster.family.mergeMessage', { guardians: guardiansOf(family, duplicate) }),
         confirmLabel: t('roster.family.mergeConfirm'),
         destructive: true,
