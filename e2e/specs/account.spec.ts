@@ -1,23 +1,8 @@
 import { api, formatPhone } from '@school-family/contract';
-import { Client } from '../../backend/test/support/client.ts';
 import { signUp } from '../../demo/actors.ts';
-import { withConnection } from '../../backend/src/db/connection.ts';
-import { startEmbeddedDatabase } from '../../backend/src/db/embedded.ts';
-import type { Server } from '../support/server.ts';
+import { leaveUnused } from '../support/dormancy.ts';
 import { button, expect, field, shown, signIn, tab, test } from '../support/test.ts';
 import { deviceTraces, NO_TRACES } from '../support/traces.ts';
-
-/** Moves an account's last use, and the codes that were sent to it, into the past. */
-async function leaveUnused(server: Server, account: Client, days: number) {
-  const database = await startEmbeddedDatabase(server.dataDir);
-  await withConnection(database.url, async (sql) => {
-    await sql.query(`UPDATE "User" SET "lastSeenAt" = now() - make_interval(days => $2) WHERE id = $1`, [
-      account.id,
-      days,
-    ]);
-    await sql.query('DELETE FROM "RateLimit"');
-  }).finally(database.stop);
-}
 
 test('the inbox counts, opens its targets and marks all read', async ({ devices, scenes }) => {
   const { parents, post } = await scenes.classroom('Minjun');

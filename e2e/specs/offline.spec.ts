@@ -63,7 +63,9 @@ test('a restart with no network shows the posts, and a notice opened then is cou
     await button(page, 'Picnic').last().click();
     await expect(page).toHaveURL(new RegExp(notice.id));
     await expect.poll(() => page.evaluate(() => localStorage['opened-posts'])).toContain(notice.id);
-    await page.goto('');
+    await page.goto('settings');
+    await tab(page, 'Classes').click();
+    await page.reload();
     await expect(button(page, /^Sunflower 5/)).toBeVisible();
   } finally {
     await server.start();

@@ -76,9 +76,16 @@ test('a wrong code says so, and too many show the wait', async ({ devices, scene
 
   expect(await tryWrong(1)).toBe(400);
   await expect(shown(page, 'The code is wrong or has expired.')).toBeVisible();
-  for (let offset = 2; (await tryWrong(offset)) === 400; offset++) expect(offset).toBeLessThan(6);
-  await expect(shown(page, /^Too many wrong codes\. Try again in 1[45] minutes\.$/)).toBeVisible();
+  for (const offset of [2, 3, 4, 5]) await tryWrong(offset);
+  const locked = shown(page, /^Too many wrong codes\. Try again in 1[45] minutes\.$/);
+  await expect(locked).toBeVisible();
   await expect(button(page, 'Verify')).toBeDisabled();
+
+  // The screen forgets the lock, and the server does not.
+  await button(page, 'Back').click();
+  await button(page, 'Send code').click();
+  expect(await tryWrong(0)).toBe(429);
+  await expect(locked).toBeVisible();
 });
 
 test('a link outlasts sign-in, a reload on the way and Profile setup', async ({

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { absoluteUrl } from '@/lib/server';
 import { accents, radius, size as sizes } from '@/theme';
+import { Icon } from './Icon';
 import { Text } from './Text';
 
 interface AvatarProps {
@@ -23,7 +24,7 @@ export function Avatar({ name, url, size = sizes.disc }: AvatarProps): ReactElem
         allowFontScaling={false}
         style={{ color: accent.text, fontSize: size * 0.4, lineHeight: size * 0.6 }}
       >
-        {letters[0]?.toUpperCase()}
+        {letters[0]?.toUpperCase() ?? <Icon name="user" size={size * 0.4} color={accent.text} />}
       </Text>
       {!!url && (
         <Image

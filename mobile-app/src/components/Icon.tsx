@@ -1,6 +1,6 @@
 import Feather from '@expo/vector-icons/Feather';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, Text, View } from 'react-native';
 import { colors, radius, size as sizes, tones, type Accent, type ColorName, type Tone } from '@/theme';
 
 export type IconName = keyof typeof Feather.glyphMap;
@@ -12,8 +12,14 @@ interface IconProps {
   color?: ColorName | (string & {});
 }
 
+/** A plain glyph. The library's own component waits for its font, and then renders every icon a second time. */
 export function Icon({ name, size = sizes.icon, color = 'secondary' }: IconProps): ReactElement {
-  return <Feather name={name} size={size} color={colors[color as ColorName] ?? color} aria-hidden />;
+  const look = { fontSize: size, color: colors[color as ColorName] ?? color };
+  return (
+    <Text aria-hidden allowFontScaling={false} style={[styles.glyph, look]}>
+      {String.fromCodePoint(Number(Feather.glyphMap[name]))}
+    </Text>
+  );
 }
 
 interface IconDiscProps {
@@ -37,5 +43,6 @@ export function IconDisc({
 }
 
 const styles = StyleSheet.create({
+  glyph: { fontFamily: Feather.getFontFamily(), fontWeight: 'normal', userSelect: 'none' },
   disc: { borderRadius: radius.pill, alignItems: 'center', justifyContent: 'center' },
 });

@@ -52,9 +52,8 @@ export function CurrentToast(): ReactElement | null {
     dismiss(message);
     message.onPress?.();
   };
-  // Below the header, so that it never covers Back or a screen's actions.
   return (
-    <View role="status" style={[styles.layer, { top: top + size.header }]}>
+    <View role="status" style={[styles.layer, { top: top + space.sm }]}>
       <Card tone={message.tone} onPress={press} style={styles.toast}>
         <Row gap="md">
           <Icon name={icons[message.tone]} color={tones[message.tone].text} />

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, Switch, View } from 'react-native';
+import { Pressable, StyleSheet, Switch, View } from 'react-native';
 import { colors, radius, size, space } from '@/theme';
 import { FieldError } from './Field';
 import { Icon } from './Icon';
@@ -67,8 +67,17 @@ export function SwitchRow({
   disabled,
 }: ToggleProps & { value: boolean }): ReactElement {
   return (
-    <View style={styles.row}>
-      <Caption label={label} hint={hint} />
+    <View style={styles.switchRow}>
+      {/* The words are a target too, as the switch alone is smaller than a thumb. */}
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        disabled={disabled}
+        onPress={() => onChange(!value)}
+        style={[styles.row, styles.words]}
+      >
+        <Caption label={label} hint={hint} />
+      </Pressable>
       <Switch
         {...webThumb}
         aria-label={label}
@@ -91,6 +100,8 @@ const styles = StyleSheet.create({
     minHeight: size.touch,
     paddingVertical: space.xs,
   },
+  switchRow: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  words: { flex: 1 },
   tick: {
     width: size.iconLarge,
     height: size.iconLarge,

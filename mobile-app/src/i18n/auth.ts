@@ -1,6 +1,6 @@
 export const en = {
   welcome: {
-    headline: 'From the classroom,\nstraight home',
+    headline: 'Class news,\nstraight home',
     subline: 'Notices, photos and news from your child’s class, all in one place.',
     invited: 'To see your invitation, sign in with the number that you gave the teacher.',
     start: 'Get started',

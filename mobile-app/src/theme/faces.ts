@@ -1,3 +1,4 @@
+import Feather from '@expo/vector-icons/Feather';
 import * as Font from 'expo-font';
 
 /** Each weight is a family of its own, which is the only form that Expo Go can load. */
@@ -9,6 +10,7 @@ export const faces = {
 
 export function loadFaces(): Promise<void> {
   return Font.loadAsync({
+    ...Feather.font,
     [faces.regular.fontFamily]: require('../assets/fonts/Pretendard-Regular.otf'),
     [faces.semibold.fontFamily]: require('../assets/fonts/Pretendard-SemiBold.otf'),
     [faces.bold.fontFamily]: require('../assets/fonts/Pretendard-Bold.otf'),

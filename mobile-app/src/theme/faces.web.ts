@@ -1,3 +1,4 @@
+import Feather from '@expo/vector-icons/Feather';
 import { Asset } from 'expo-asset';
 
 const fontFamily = 'Pretendard, system-ui, "Apple SD Gothic Neo", "Malgun Gothic", sans-serif';
@@ -8,16 +9,20 @@ export const faces = {
   bold: { fontFamily, fontWeight: '700' },
 } as const;
 
-// Bold stands in for semibold, which saves a first visit 270 kB.
-const files = {
-  '400': require('../assets/fonts/Pretendard-Regular.subset.woff2'),
-  '600 700': require('../assets/fonts/Pretendard-Bold.subset.woff2'),
-};
+function addFace(family: string, file: string, descriptors: FontFaceDescriptors): void {
+  document.fonts.add(new FontFace(family, `url("${Asset.fromModule(file).uri}")`, descriptors));
+}
 
 /** Waits for no download: text shows in the system font until Pretendard arrives. */
 export async function loadFaces(): Promise<void> {
-  for (const [weight, file] of Object.entries(files)) {
-    const source = `url("${Asset.fromModule(file).uri}")`;
-    document.fonts.add(new FontFace('Pretendard', source, { weight, display: 'swap' }));
-  }
+  addFace('Pretendard', require('../assets/fonts/Pretendard-Regular.subset.woff2'), {
+    weight: '400',
+    display: 'swap',
+  });
+  // Bold stands in for semibold, which saves a first visit 270 kB.
+  addFace('Pretendard', require('../assets/fonts/Pretendard-Bold.subset.woff2'), {
+    weight: '600 700',
+    display: 'swap',
+  });
+  addFace(Feather.getFontFamily(), Feather.font[Feather.getFontFamily()], { display: 'block' });
 }
