@@ -69,7 +69,8 @@ export function formatPhone(phone: string): string {
 export function formatPhoneAsTyped(input: string): string {
   const parsed = parsePhone(input);
   if (parsed.ok) return formatPhone(parsed.phone);
-  const groups = /^(01\d)(\d{1,4})?(\d{1,4})?$/.exec(input.replaceAll('-', ''));
+  // A gap in the middle stays: regrouping would move the cursor, and the next digit would land at the end.
+  const groups = /^(01\d)-?(?:(\d{4})-?(\d{0,4})|(\d{0,3}))$/.exec(input);
   return groups ? groups.slice(1).filter(Boolean).join('-') : input;
 }
 

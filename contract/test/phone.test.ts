@@ -115,6 +115,11 @@ describe('formatting', () => {
     );
   });
 
+  it('leaves a number alone while its middle is corrected', () => {
+    for (const text of ['010-200-0001', '01-2000-0001', '010--0001'])
+      expect(formatPhoneAsTyped(text)).toBe(text);
+  });
+
   it('lets backspace pass a dash', () => {
     expect(['010-2', '010-', '010-2000-'].map(formatPhoneAsTyped)).toEqual(['010-2', '010', '010-2000']);
   });

@@ -12,7 +12,7 @@ export const en = {
   paste: {
     title: 'Paste a list',
     label: 'Names and numbers',
-    example: 'Kim Minjun 010-1234-5678 / 010-2345-6789\nLee Seoyeon 010-3456-7890',
+    example: 'Kim Minjun 010-1234-5678\nLee Seoyeon 010-3456-7890',
     hint: 'Copy a table with its header row, or any text with one child to a line.',
     read: 'Read the list',
   },
@@ -32,7 +32,7 @@ export const en = {
   entry: { title: 'Type a number', add: 'Add to list' },
   row: {
     childName: "Child's name",
-    whyName: 'A parent must give this name to join, so a wrong number stays out. You may leave it empty.',
+    whyName: "Parents must give the child's name to join, which keeps a wrong number out. It is optional.",
     phone: 'Phone number',
     furtherPhone: 'Phone number {{position}}',
     addNumber: 'Guardian',
@@ -64,6 +64,7 @@ export const en = {
     toMend: '{{count}} to fix',
     toCheck: '{{count}} to check',
     unnamed: '{{count}} without a name',
+    onlyMarked: 'Show only these',
     clear: 'Clear',
     clearTitle: 'Clear the list?',
     clearMessage: 'Invitations that were already sent stay as they are.',
@@ -152,7 +153,7 @@ export const ko: typeof en = {
   paste: {
     title: '명단 붙여넣기',
     label: '이름과 번호',
-    example: '김민준 010-1234-5678 / 010-2345-6789\n이서연 010-3456-7890',
+    example: '김민준 010-1234-5678\n이서연 010-3456-7890',
     hint: '표는 제목 줄까지 함께 복사해 주세요. 한 줄에 한 아이씩 적은 글도 괜찮아요.',
     read: '명단 읽기',
   },
@@ -172,7 +173,8 @@ export const ko: typeof en = {
   entry: { title: '직접 입력', add: '명단에 추가' },
   row: {
     childName: '아이 이름',
-    whyName: '보호자가 이 이름을 맞혀야 들어올 수 있어서, 번호가 틀려도 안전해요. 비워 두어도 돼요.',
+    whyName:
+      '아이 이름을 적어 두면 이름을 아는 분만 들어올 수 있어 번호가 틀려도 안심이에요. 비워 두어도 돼요.',
     phone: '보호자 번호',
     furtherPhone: '보호자 번호 {{position}}',
     addNumber: '보호자',
@@ -204,6 +206,7 @@ export const ko: typeof en = {
     toMend: '수정 필요 {{count}}',
     toCheck: '확인 필요 {{count}}',
     unnamed: '이름 없음 {{count}}',
+    onlyMarked: '이것만 보기',
     clear: '비우기',
     clearTitle: '명단을 비울까요?',
     clearMessage: '이미 보낸 초대는 그대로 남아요.',

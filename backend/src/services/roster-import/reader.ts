@@ -11,29 +11,29 @@ const SHORT_TEXT = 32_000;
 const READ_LIMIT_MS = 30 * SECOND;
 const MOST_WAITING = 20;
 
-const worker = new URL('./reader.worker.ts', import.meta.url);
+const fromSource = import.meta.url.endsWith('.ts');
 
 // A workbook can keep its library busy for seconds, so files get a thread whose time and memory are bounded.
 const thread = new Piscina<ListInput, Reading>({
-  filename: worker.href,
   minThreads: 0,
   maxThreads: 1,
   idleTimeout: 10 * MINUTE,
   resourceLimits: { maxOldGenerationSizeMb: 512 },
-  execArgv: worker.pathname.endsWith('.ts') ? ['--import', import.meta.resolve('tsx')] : [],
+  execArgv: fromSource ? ['--import', import.meta.resolve('tsx')] : [],
 });
 // Waiting here, not in the pool, keeps the wait out of a list's time limit.
 const inTurn = pLimit(1);
 
 async function readInThread(input: ListInput): Promise<ClassList> {
+  const { filename } = await import('./reader.worker.ts');
   if (inTurn.pendingCount >= MOST_WAITING) throw new AppError('unavailable');
-  const reading = await inTurn(() => thread.run(input, { signal: AbortSignal.timeout(READ_LIMIT_MS) })).catch(
-    (error: NodeJS.ErrnoException): Reading => {
-      if (error.name === 'AbortError' || error.code === 'ERR_WORKER_OUT_OF_MEMORY')
-        return { refusal: 'list_too_large' };
-      throw error;
-    },
-  );
+  const reading = await inTurn(() =>
+    thread.run(input, { filename, signal: AbortSignal.timeout(READ_LIMIT_MS) }),
+  ).catch((error: NodeJS.ErrnoException): Reading => {
+    if (error.name === 'AbortError' || error.code === 'ERR_WORKER_OUT_OF_MEMORY')
+      return { refusal: 'list_too_large' };
+    throw error;
+  });
   if ('refusal' in reading) throw new AppError(reading.refusal);
   return reading.list;
 }

@@ -6,7 +6,7 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { Button, OfflineBanner, Screen, Stack, Text, useContentStyle } from '@/components';
 import { space } from '@/theme';
 import type { Draft, SetAside } from './draft/draft';
-import { needsMending, outgoingRows, review, tally, type ReviewedRow } from './draft/review';
+import { isMarked, needsMending, outgoingRows, review, tally, type ReviewedRow } from './draft/review';
 import type { EditDraft } from './draft/useDraft';
 import { EntryCard } from './EntryCard';
 import { ListSummary } from './ListSummary';
@@ -14,7 +14,7 @@ import { QrSheet } from './QrSheet';
 import { useStandings } from './queries';
 import { RowCard } from './RowCard';
 import { SendBar } from './SendBar';
-import { SendResult } from './SendResult';
+import { RosterButton, SendResult } from './SendResult';
 import { SetAsideCard } from './SetAsideCard';
 import { Sources } from './Sources';
 import { useSend } from './useSend';
@@ -43,7 +43,13 @@ export function InviteParents({ schoolClass, draft, edit }: InviteParentsProps):
   );
   const reviewed = useMemo(() => review(all, standings), [all, standings]);
   const [rows, entry] = [reviewed.slice(0, -1), reviewed.at(-1)];
-  const items = [...rows, ...draft.setAside];
+
+  // The filter remembers the rows that it hid, so that a row does not vanish as it is being mended.
+  const [hidden, setHidden] = useState<Set<string>>();
+  const items = [...rows.filter(({ key }) => !hidden?.has(key)), ...draft.setAside];
+  const unmarked = rows.filter((row) => !isMarked(row)).map(({ key }) => key);
+  const filter = { on: !!hidden, toggle: () => setHidden(hidden ? undefined : new Set(unmarked)) };
+  const canFilter = !!hidden || (unmarked.length > 0 && unmarked.length < rows.length);
 
   // A list that was just brought in starts below the fold.
   const [imports, setImports] = useState(0);
@@ -59,11 +65,13 @@ export function InviteParents({ schoolClass, draft, edit }: InviteParentsProps):
 
   const sendAll = (): void => {
     Keyboard.dismiss();
+    setHidden(undefined);
     send.mutate(draft, { onSuccess: () => list.current?.scrollToOffset({ offset: 0 }) });
   };
   const showQr = (): void => setShowsQr(true);
   const onAdded = (): void => {
     if (!send.isPending) send.reset();
+    setHidden(undefined);
     setImports(imports + 1);
   };
 
@@ -73,10 +81,12 @@ export function InviteParents({ schoolClass, draft, edit }: InviteParentsProps):
       {send.data && <SendResult classId={classId} results={send.data} onShowQr={showQr} />}
       <Sources classId={classId} pasted={draft.pasted} edit={edit} onAdded={onAdded} />
       {entry && <EntryCard row={entry} edit={edit} />}
-      {items.length > 0 && (
+      {rows.length + draft.setAside.length > 0 ? (
         <View onLayout={({ nativeEvent }) => void (summaryTop.current = nativeEvent.layout.y)}>
-          <ListSummary tally={tally(rows)} edit={edit} />
+          <ListSummary tally={tally(rows)} edit={edit} filter={canFilter ? filter : undefined} />
         </View>
+      ) : (
+        !send.data && <RosterButton classId={classId} variant="quiet" />
       )}
     </Stack>
   );

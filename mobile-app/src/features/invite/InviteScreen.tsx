@@ -1,8 +1,9 @@
 import type { SchoolClass } from '@school-family/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Empty, Loading, QueryState, Screen } from '@/components';
-import { canPostIn, useClass } from '@/features/classes/queries';
+import { Empty, Loading, Screen } from '@/components';
+import { ClassGate } from '@/features/classes/ClassGate';
+import { canPostIn } from '@/features/classes/queries';
 import { useDraft } from './draft/useDraft';
 import { InviteParents } from './InviteParents';
 import { InviteTeacher } from './InviteTeacher';
@@ -20,25 +21,26 @@ function WithDraft({ schoolClass }: { schoolClass: SchoolClass }): ReactElement 
 
 export function InviteScreen({ classId, role }: { classId: string; role?: string }): ReactElement {
   const { t } = useTranslation();
-  const query = useClass(classId);
-  const schoolClass = query.data;
-  if (schoolClass && canPostIn(schoolClass)) {
+  const render = (schoolClass: SchoolClass): ReactElement => {
+    if (!canPostIn(schoolClass)) {
+      return (
+        <Screen title={t('invite.title')}>
+          <Empty
+            icon="lock"
+            title={t(schoolClass.archived ? 'common.errors.class_archived' : 'common.errors.forbidden')}
+          />
+        </Screen>
+      );
+    }
     return role === 'teacher' ? (
       <InviteTeacher schoolClass={schoolClass} />
     ) : (
       <WithDraft key={classId} schoolClass={schoolClass} />
     );
-  }
+  };
   return (
-    <Screen title={t('invite.title')}>
-      <QueryState query={query}>
-        {({ archived }) => (
-          <Empty
-            icon="lock"
-            title={t(archived ? 'common.errors.class_archived' : 'common.errors.forbidden')}
-          />
-        )}
-      </QueryState>
-    </Screen>
+    <ClassGate classId={classId} title={t('invite.title')}>
+      {render}
+    </ClassGate>
   );
 }

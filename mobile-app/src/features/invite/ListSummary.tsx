@@ -1,10 +1,17 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Badge, Button, confirm, Grow, Row, Stack, Text } from '@/components';
+import { Badge, Button, Chip, confirm, Grow, Row, Stack, Text } from '@/components';
 import type { Tally } from './draft/review';
 import type { EditDraft } from './draft/useDraft';
 
-export function ListSummary({ tally, edit }: { tally: Tally; edit: EditDraft }): ReactElement {
+interface ListSummaryProps {
+  tally: Tally;
+  edit: EditDraft;
+  /** Missing where a filter would hide nothing or everything. */
+  filter?: { on: boolean; toggle: () => void };
+}
+
+export function ListSummary({ tally, edit, filter }: ListSummaryProps): ReactElement {
   const { t } = useTranslation();
   const clear = async (): Promise<void> => {
     const sure = await confirm({
@@ -34,6 +41,14 @@ export function ListSummary({ tally, edit }: { tally: Tally; edit: EditDraft }):
         )}
         {tally.unnamed > 0 && (
           <Badge tone="neutral" label={t('invite.list.unnamed', { count: tally.unnamed })} />
+        )}
+        {filter && (
+          <Chip
+            icon="filter"
+            label={t('invite.list.onlyMarked')}
+            selected={filter.on}
+            onPress={filter.toggle}
+          />
         )}
       </Row>
       {tally.unnamed > 0 && (

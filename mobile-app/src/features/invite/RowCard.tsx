@@ -138,7 +138,7 @@ export function RowCard({ row, edit }: RowCardProps): ReactElement {
 
 const styles = StyleSheet.create({
   broken: { borderColor: tones.danger.text },
-  top: { marginTop: -space.sm, marginBottom: -space.md, marginRight: -space.sm },
+  top: { marginTop: -space.sm, marginBottom: -space.xs, marginRight: -space.sm },
   edge: { marginRight: -space.sm },
   name: { flexShrink: 1 },
 });

@@ -39,6 +39,7 @@ export function SendBar({
       )}
       <Button
         icon="send"
+        variant={onlyUpdates ? 'secondary' : 'primary'}
         accessibilityLabel={toInvite > 0 ? t('invite.send.action', { count: toInvite }) : idle}
         disabled={numbers === 0 || tooMany}
         busy={sending}

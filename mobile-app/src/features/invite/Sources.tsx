@@ -96,7 +96,13 @@ export function Sources({ classId, pasted, edit, onAdded }: SourcesProps): React
       <Sheet visible={!!file.sheets} title={t('invite.sources.whichSheet')} onClose={file.cancel}>
         <Text color="secondary">{t('invite.sources.whichSheetHint')}</Text>
         {file.sheets?.map((name) => (
-          <ListRow key={name} icon="grid" title={name} onPress={() => file.chooseSheet(name)} />
+          <ListRow
+            key={name}
+            icon="grid"
+            title={name}
+            accessibilityLabel={name}
+            onPress={() => file.chooseSheet(name)}
+          />
         ))}
       </Sheet>
     </Stack>

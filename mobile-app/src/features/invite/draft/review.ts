@@ -93,6 +93,22 @@ export function outgoingRows(rows: ReviewedRow[]): ListRow[] {
   });
 }
 
+function needsChecking({ unsure, namesake, numbers }: ReviewedRow): boolean {
+  return (
+    !!unsure ||
+    !!namesake ||
+    numbers.some(({ siblings, standing }) => siblings.length > 0 || standing === 'removed')
+  );
+}
+
+function isUnnamed(row: ReviewedRow): boolean {
+  return row.childName.trim() === '' && row.numbers.some(willBeInvited);
+}
+
+export function isMarked(row: ReviewedRow): boolean {
+  return needsMending(row) || needsChecking(row) || isUnnamed(row);
+}
+
 export interface Tally {
   children: number;
   numbers: number;
@@ -110,9 +126,7 @@ export function tally(rows: ReviewedRow[]): Tally {
     numbers: numbers.length,
     toInvite: numbers.filter(willBeInvited).length,
     toMend: count(needsMending),
-    toCheck: count(
-      (row) => !!row.unsure || !!row.namesake || row.numbers.some(({ siblings }) => siblings.length > 0),
-    ),
-    unnamed: count((row) => row.childName.trim() === '' && row.numbers.some(willBeInvited)),
+    toCheck: count(needsChecking),
+    unnamed: count(isUnnamed),
   };
 }
