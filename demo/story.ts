@@ -41,8 +41,8 @@ export const posts: StoryPost[] = [
   },
   {
     kind: 'news',
-    body: '미술 시간에 색종이로 무지개와 바닷속을 꾸몄어요. 완성한 작품은 금요일에 가정으로 보내 드릴게요.',
-    pictures: ['rainbow', 'sea'],
+    body: '미술 시간에 색종이로 무지개와 바닷속, 노란 버스를 꾸몄어요. 완성한 작품은 금요일에 가정으로 보내 드릴게요.',
+    pictures: ['rainbow', 'sea', 'bus'],
     comments: [[3, '지우가 물고기 만들었다고 하루 종일 자랑했어요.']],
   },
   {
@@ -64,7 +64,6 @@ export const posts: StoryPost[] = [
     kind: 'notice',
     title: '금요일 숲 체험 안내',
     body: '이번 주 금요일에 어린이 숲 놀이터로 체험 학습을 갑니다.\n\n· 등원: 오전 9시까지\n· 옷차림: 원복 체육복, 운동화\n· 준비물: 도시락, 물, 모자, 돗자리\n\n멀미약이 필요하면 목요일까지 투약 의뢰를 보내 주세요.',
-    pictures: ['bus'],
     readBy: [1, 2, 3, 5, 6, 8, 9],
     comments: [
       [1, '비가 와도 가나요?'],

@@ -73,6 +73,17 @@ test('news leaves the unread count once the timeline is seen, and a notice once 
   await expect(button(page, 'Sunflower 5, Parent')).toBeVisible();
 });
 
+test('the header tells a teacher how many requests are waiting', async ({ scenes, devices }) => {
+  const { teacher, parents, childIds, classId, params } = await scenes.classroom('Minjun');
+  const page = await devices.signedIn(teacher, `classes/${classId}`);
+  await expect(shown(page, 'No posts yet')).toBeVisible();
+  const body = { type: 'home', childId: childIds[0]!, notes: 'Grandma picks him up.' } as const;
+  const { id } = await parents[0]!.call(api.createRequest, { params, body });
+  await expect(button(page, 'Requests')).toContainText('1');
+  await teacher.call(api.moveRequest, { params: { id }, body: { state: 'acknowledged' } });
+  await expect(button(page, 'Requests')).not.toContainText('1');
+});
+
 test('each tab has its own address, and Back leaves the class from any of them', async ({
   scenes,
   devices,

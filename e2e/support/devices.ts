@@ -19,9 +19,9 @@ export class Devices {
   pageErrors: string[] = [];
   private contexts: BrowserContext[] = [];
   private browser: Browser;
-  private server: Server;
+  private server: Pick<Server, 'url'>;
 
-  constructor(browser: Browser, server: Server) {
+  constructor(browser: Browser, server: Pick<Server, 'url'>) {
     this.browser = browser;
     this.server = server;
   }

@@ -1,46 +1,24 @@
-import { once } from 'node:events';
-import { createServer } from 'node:http';
-import type { AddressInfo } from 'node:net';
-import { json } from 'node:stream/consumers';
 import { expect } from '@playwright/test';
+import { SmsSink } from '../../backend/test/support/sms-sink.ts';
 
-interface Text {
-  to: string;
-  text: string;
-}
+const CODE = /\b\d{6}\b/;
 
-const CODE = /(?<![\d:/.])\d{6}(?!\d)/;
-
-/** Stands where the operator's SMS gateway would, and keeps what it is sent. */
+/** The phones of everyone in a test. */
 export class SmsInbox {
-  private texts: Text[] = [];
-  private used = new Set<Text>();
-  private listener = createServer(async (request, response) => {
-    this.texts.push((await json(request)) as Text);
-    response.end();
-  });
-
-  async open() {
-    await once(this.listener.listen(0, '127.0.0.1'), 'listening');
-    return `http://127.0.0.1:${(this.listener.address() as AddressInfo).port}/`;
-  }
-
-  close() {
-    this.listener.close();
-    this.listener.closeAllConnections();
-  }
+  readonly gateway = new SmsSink();
+  private taken = new Set<object>();
 
   textsTo(phone: string) {
-    return this.texts.filter(({ to }) => to === phone).map(({ text }) => text);
+    return this.gateway.texts.filter(({ to }) => to === phone).map(({ text }) => text);
   }
 
   /** Waits for a code that has not been taken yet. */
   async codeFor(phone: string) {
     const fresh = () =>
-      this.texts.findLast((sms) => sms.to === phone && CODE.test(sms.text) && !this.used.has(sms));
+      this.gateway.texts.findLast((sms) => sms.to === phone && CODE.test(sms.text) && !this.taken.has(sms));
     await expect.poll(fresh, `a sign-in code for ${phone}`).toBeDefined();
     const sms = fresh()!;
-    this.used.add(sms);
+    this.taken.add(sms);
     return CODE.exec(sms.text)![0];
   }
 }

@@ -1,8 +1,11 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { api } from '@school-family/contract';
 import { onlineManager } from '@tanstack/react-query';
 import { act, cleanup, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { Text } from '@/components';
 import { ComposeScreen } from '@/features/compose/ComposeScreen';
+import { EditPostScreen } from '@/features/compose/EditPostScreen';
 import { draftSlot } from '@/features/compose/drafts';
 import { blankValues } from '@/features/compose/postForm';
 import { me, renderRoutes, signIn } from '../support/render';
@@ -76,6 +79,30 @@ it('does not offer a draft to another class or account', async () => {
   await waitFor(async () => expect((await slot.load())?.values.body).toBe('Mine'));
   expect(await draftSlot(me.id, uuid(7)).load()).toBeNull();
   expect(await draftSlot(uuid(7), CLASS_ID).load()).toBeNull();
+});
+
+it('asks before leaving when the device could not keep the draft', async () => {
+  await renderRoutes({ index: () => <Text>Home</Text>, compose: () => <ComposeScreen classId={CLASS_ID} /> });
+  act(() => router.push('/compose'));
+  const message = await screen.findByLabelText('Message');
+  jest.mocked(AsyncStorage.setItem).mockRejectedValueOnce(new Error('The disk is full'));
+  await act(async () => fireEvent.changeText(message, 'Hello'));
+  await press('button', 'Back');
+  expect(await screen.findByText('Discard what you wrote?')).toBeOnTheScreen();
+});
+
+it('an edit sends only what was changed', async () => {
+  const post = postNumber(1, { body: 'Bring a hat.' });
+  fakeServer.on(api.getPost, () => post);
+  fakeServer.on(api.editPost, () => post);
+  await renderRoutes(
+    { index: () => <Text>Home</Text>, edit: () => <EditPostScreen postId={post.id} /> },
+    '/edit',
+  );
+  await type('Message', '');
+  await press('button', 'Save');
+  await screen.findByText('Home');
+  expect(fakeServer.calls(api.editPost).map(({ body }) => body)).toEqual([{ body: '', askToReread: false }]);
 });
 
 it('cannot send offline', async () => {

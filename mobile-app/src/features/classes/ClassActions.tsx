@@ -2,35 +2,52 @@ import type { SchoolClass } from '@school-family/contract';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { Icon, Row, Text, Touchable, type IconName } from '@/components';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { CountBadge, Icon, Text, Touchable, type IconName } from '@/components';
 import { size, space } from '@/theme';
-import { canPostIn } from './queries';
+import { canPostIn, useWaitingRequestCount } from './queries';
 
 interface ActionProps {
   icon: IconName;
   caption: string;
   label?: string;
   href: string;
+  waiting?: number;
 }
 
-function Action({ icon, caption, label = caption, href }: ActionProps): ReactElement {
+function Action({ icon, caption, label = caption, href, waiting = 0 }: ActionProps): ReactElement {
+  const { t } = useTranslation();
+  // On the smallest phones, and with large text, the class's name needs the room.
+  const { width, fontScale } = useWindowDimensions();
+  const captioned = width / fontScale >= size.narrow;
+  const hint = waiting > 0 ? t('classes.home.waiting', { number: waiting }) : undefined;
   return (
-    <Touchable aria-label={label} onPress={() => router.push(href)} style={styles.action}>
-      <Icon name={icon} color="navy" />
-      <Text variant="caption" color="secondary" maxFontSizeMultiplier={1.2}>
-        {caption}
-      </Text>
+    <Touchable
+      aria-label={label}
+      accessibilityHint={hint}
+      onPress={() => router.push(href)}
+      style={styles.action}
+    >
+      <Icon name={icon} color="navy" size={captioned ? size.icon : size.iconLarge} />
+      {captioned && (
+        <Text variant="caption" color="secondary">
+          {caption}
+        </Text>
+      )}
+      <View style={styles.count}>
+        <CountBadge count={waiting} />
+      </View>
     </Touchable>
   );
 }
 
 export function ClassActions({ schoolClass }: { schoolClass: SchoolClass }): ReactElement {
   const { t } = useTranslation();
+  const waiting = useWaitingRequestCount(schoolClass);
   const base = `/classes/${schoolClass.id}`;
   return (
-    <Row gap="xxs">
-      <Action icon="inbox" caption={t('classes.home.requests')} href={`${base}/requests`} />
+    <View style={styles.actions}>
+      <Action icon="inbox" caption={t('classes.home.requests')} href={`${base}/requests`} waiting={waiting} />
       {canPostIn(schoolClass) && (
         <Action
           icon="user-plus"
@@ -40,16 +57,19 @@ export function ClassActions({ schoolClass }: { schoolClass: SchoolClass }): Rea
         />
       )}
       <Action icon="users" caption={t('classes.home.members')} href={`${base}/roster`} />
-    </Row>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  actions: { flexDirection: 'row' },
   action: {
     minWidth: size.touch,
     minHeight: size.touch,
     alignItems: 'center',
     justifyContent: 'center',
     gap: space.xxs,
+    paddingHorizontal: space.xs,
   },
+  count: { position: 'absolute', top: -space.xs, left: '50%', marginLeft: space.xs },
 });

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Icon, Text, Touchable } from '@/components';
@@ -21,9 +21,20 @@ interface ClassTabBarProps {
 export function ClassTabBar({ current, onSelect }: ClassTabBarProps): ReactElement {
   const { t } = useTranslation();
   // It scrolls only when large text makes the four too wide.
+  const scroller = useRef<ScrollView>(null);
+  const inLaterHalf = classTabs.findIndex(({ route }) => route === current) >= classTabs.length / 2;
+  const revealCurrent = (): void =>
+    inLaterHalf ? scroller.current?.scrollToEnd() : scroller.current?.scrollTo({ x: 0 });
+  useEffect(() => void revealCurrent());
   return (
     <View style={styles.bar}>
-      <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.grow}>
+      <ScrollView
+        ref={scroller}
+        onContentSizeChange={revealCurrent}
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={styles.grow}
+      >
         <View role="tablist" style={styles.tabs}>
           {classTabs.map(({ route, label, icon }) => {
             const selected = route === current;
@@ -54,7 +65,7 @@ const { fontSize, lineHeight } = typography.bodyStrong;
 const styles = StyleSheet.create({
   bar: { borderBottomWidth: size.hairline, borderColor: colors.divider },
   grow: { flexGrow: 1 },
-  tabs: { flexGrow: 1, flexDirection: 'row', paddingHorizontal: space.sm },
+  tabs: { flexGrow: 1, flexDirection: 'row', paddingHorizontal: space.xs },
   tab: {
     flexGrow: 1,
     flexDirection: 'row',
@@ -62,7 +73,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: space.xs,
     minHeight: size.touch,
-    paddingHorizontal: space.xxs,
+    paddingHorizontal: space.xs,
     borderBottomWidth: size.line,
     borderColor: colors.transparent,
   },

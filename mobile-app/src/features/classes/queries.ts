@@ -47,6 +47,20 @@ export function useChildren(classId: string, { enabled = true } = {}): UseQueryR
   });
 }
 
+/** For a teacher. Only the number is kept, since requests hold health details. */
+export function useWaitingRequestCount({ id, role }: SchoolClass): number {
+  const { data = 0 } = useQuery({
+    queryKey: classKey(id, 'requests', 'waiting'),
+    async queryFn({ signal }) {
+      const page = await call(api.listRequests, { params: { id }, signal });
+      return page.data.filter(({ state }) => state === 'sent').length;
+    },
+    enabled: role === 'teacher',
+    meta: { refreshOn: ['request_updated'] },
+  });
+  return data;
+}
+
 export function canPostIn({ role, archived }: SchoolClass): boolean {
   return role === 'teacher' && !archived;
 }

@@ -82,7 +82,7 @@ export function CommentBox({
 
   function whoSeesIt(): string {
     if (post.wholeClass) return t('posts.comments.seenByClass');
-    if (childId === undefined) return t('posts.comments.chooseFirst');
+    if (childId === undefined) return t('posts.comments.field');
     if (childId === null) return t('posts.comments.seenByChosen');
     const name = names.childName(childId);
     if (schoolClass.role === 'parent') return t('posts.comments.seenByFamily');
@@ -100,7 +100,7 @@ export function CommentBox({
             pill
             variant="secondary"
             icon="chevron-down"
-            accessibilityLabel={childId === undefined ? t('posts.comments.to') : names.label(childId)}
+            accessibilityLabel={childId === undefined ? t('posts.comments.choose') : names.label(childId)}
             disabled={!names.ready}
             onPress={() => setChoosing(true)}
           />

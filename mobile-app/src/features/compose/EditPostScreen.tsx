@@ -19,12 +19,20 @@ function Editor({ post, schoolClass }: PostInClass): ReactElement {
   const attachments = useAttachments(post.media);
   const form = usePostForm(valuesOf(post), attachments.count > 0);
   const [askToReread, setAskToReread] = useState(false);
-  const changed = form.formState.isDirty || attachments.changed;
+  const { isDirty, dirtyFields } = form.formState;
+  const changed = isDirty || attachments.changed;
   const allowLeaving = useDiscardGuard(changed);
 
   const saving = useMutation({
     async mutationFn({ title, body, learningContentUrl }: NewPost) {
-      const edit = { title, body, learningContentUrl, askToReread, mediaIds: await attachments.finish() };
+      // Only what was changed, since the form may have started from an older copy on the device.
+      const edit = {
+        ...(dirtyFields.title && { title }),
+        ...(dirtyFields.body && { body }),
+        ...(dirtyFields.learningContentUrl && { learningContentUrl }),
+        ...(attachments.changed && { mediaIds: await attachments.finish() }),
+        askToReread,
+      };
       return call(api.editPost, { params: { id: post.id }, body: edit });
     },
     onSuccess(saved) {

@@ -35,12 +35,17 @@ export function useSendDraft({ classId, slot, firstKey, form, attachments }: Dra
   const isSent = useRef(false);
   const isOpen = useRef(true);
   const media = attachments.uploaded;
-  // Files that are still on their way are not in the draft yet.
-  const allowLeaving = useDiscardGuard(attachments.count > media.length);
+  const [isKept, setKept] = useState(true);
+  // Leaving loses nothing, unless the device is full or files are still on their way.
+  const allowLeaving = useDiscardGuard(!isKept || attachments.count > media.length);
 
   useEffect(() => {
     const keep = (): void => {
-      if (!isSent.current) void slot.save({ idempotencyKey, values: form.getValues(), media });
+      if (isSent.current) return;
+      slot.save({ idempotencyKey, values: form.getValues(), media }).then(
+        () => setKept(true),
+        () => setKept(false),
+      );
     };
     keep();
     return form.subscribe({ formState: { values: true }, callback: keep });

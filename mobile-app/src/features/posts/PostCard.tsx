@@ -49,7 +49,7 @@ export const PostCard = memo(function PostCard({ post }: { post: Post }): ReactE
   const comments = t('posts.comments.count', { count: post.commentCount });
   const preview = !!post.body && (
     <Text variant="post" color={post.title ? 'secondary' : 'text'} numberOfLines={PREVIEW_LINES[post.kind]}>
-      {post.body.replace(/\n\s*\n/g, '\n')}
+      {post.body.replace(/\s+/g, ' ')}
     </Text>
   );
   return (

@@ -11,7 +11,7 @@ import { kindLooks } from './kinds';
 
 interface PartProps {
   post: Post;
-  /** On the post's own screen, where there is room for everything. */
+  /** On the post's own screen, which has room for everything and the kind as its title. */
   full?: boolean;
 }
 
@@ -29,19 +29,15 @@ export function PostByline({ post, full }: PartProps): ReactElement {
           {post.editedAt ? t('posts.edited', { time }) : time}
         </Text>
       </Grow>
-      <Row wrap gap="xs" style={styles.badges}>
-        {post.urgent && <Badge label={t('posts.urgent')} tone="danger" />}
-        <Badge label={t(`posts.kind.${post.kind}`)} {...kindLooks[post.kind]} />
-      </Row>
+      {!full && <Badge label={t(`posts.kind.${post.kind}`)} {...kindLooks[post.kind]} />}
     </Row>
   );
 }
 
 /** Says who a post for chosen children is for. The server tells a parent of their own children only. */
-export function PostAudience({ post, full }: PartProps): ReactElement | null {
+function ChosenChildren({ post, full }: PartProps): ReactElement {
   const { t } = useTranslation();
-  const children = useChildren(post.classId, { enabled: !post.wholeClass }).data;
-  if (post.wholeClass) return null;
+  const children = useChildren(post.classId).data;
   const names = childNames(children, post.audienceChildIds, full ? Infinity : undefined);
   return (
     <Row gap="xs" style={styles.audience}>
@@ -53,10 +49,20 @@ export function PostAudience({ post, full }: PartProps): ReactElement | null {
   );
 }
 
+/** Whom a post went to and how urgently, unless it is an ordinary one to the whole class. */
+export function PostAudience({ post, full }: PartProps): ReactElement | null {
+  const { t } = useTranslation();
+  if (post.wholeClass && !post.urgent) return null;
+  return (
+    <Row wrap gap="xs">
+      {post.urgent && <Badge label={t('posts.urgent')} tone="danger" icon="alert-triangle" />}
+      {!post.wholeClass && <ChosenChildren post={post} full={full} />}
+    </Row>
+  );
+}
+
 const styles = StyleSheet.create({
-  badges: { maxWidth: '50%', justifyContent: 'flex-end' },
   audience: {
-    alignSelf: 'flex-start',
     maxWidth: '100%',
     paddingHorizontal: space.sm,
     paddingVertical: space.xxs,
