@@ -79,6 +79,9 @@ describe('the connection', () => {
 });
 
 describe('events', () => {
+  const watchers: (() => void)[] = [];
+  afterEach(() => watchers.splice(0).forEach((stop) => stop()));
+
   function watch(
     queryKey: QueryKey,
     queryFn = jest.fn(async () => 'fresh'),
@@ -90,7 +93,7 @@ describe('events', () => {
       initialData: initialData ?? undefined,
       meta: { refreshOn: ['comment'] as const },
     };
-    new QueryObserver(queryClient, options).subscribe(() => {});
+    watchers.push(new QueryObserver(queryClient, options).subscribe(() => {}));
     return () => queryClient.getQueryData(queryKey);
   }
 

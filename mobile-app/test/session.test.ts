@@ -1,11 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { api } from '@school-family/contract';
-import Constants from 'expo-constants';
 import { Directory, File, Paths } from 'expo-file-system';
 import { Image } from 'expo-image';
 import * as Notifications from 'expo-notifications';
 import * as SecureStore from 'expo-secure-store';
-import { serverAddress } from '@/config/serverAddress';
 import { signOut } from '@/features/auth/signOut';
 import { call } from '@/lib/api';
 import { deviceStore } from '@/lib/deviceStore';
@@ -14,12 +12,6 @@ import { currentSession, endSession, restoreSession } from '@/lib/session';
 import { onWipe } from '@/lib/wipe';
 import { me, signIn } from './support/render';
 import { fakeServer, foreignReply, noReply, refusal } from './support/server';
-
-jest.mock('expo-constants', () => ({
-  ...jest.requireActual('expo-constants'),
-  __esModule: true,
-  default: { expoConfig: {} },
-}));
 
 const renewed = { accessToken: 'access-2', refreshToken: 'refresh-2' };
 const keychain = () => SecureStore.getItemAsync('tokens');
@@ -92,10 +84,14 @@ describe('launch', () => {
 
   test('Expo Go finds the server on the machine that serves the bundle', () => {
     jest.replaceProperty(process.env, 'EXPO_PUBLIC_SERVER_URL', '');
-    Object.assign(Constants, { expoConfig: { hostUri: 'laptop.test:8081' } });
-    expect(serverAddress()).toBe('http://laptop.test:3000');
-    Object.assign(Constants, { expoConfig: {} });
-    expect(serverAddress).toThrow('EXPO_PUBLIC_SERVER_URL');
+    const expoConfig: { hostUri?: string } = { hostUri: 'laptop.test:8081' };
+    jest.isolateModules(() => {
+      jest.doMock('expo-constants', () => ({ expoConfig }));
+      const { serverAddress } = jest.requireActual('@/config/serverAddress');
+      expect(serverAddress()).toBe('http://laptop.test:3000');
+      delete expoConfig.hostUri;
+      expect(serverAddress).toThrow('EXPO_PUBLIC_SERVER_URL');
+    });
   });
 });
 

@@ -56,7 +56,7 @@ function Header({ title, subtitle, back = true, actions }: HeaderProps): ReactEl
       style={[
         styles.column,
         styles.header,
-        { paddingLeft: back ? iconGutter : gutter, paddingRight: iconGutter },
+        { paddingLeft: back ? iconGutter : gutter, paddingRight: actions ? iconGutter : gutter },
       ]}
     >
       {back && <IconButton icon="arrow-left" accessibilityLabel={t('common.back')} onPress={goBack} />}

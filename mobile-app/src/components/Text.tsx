@@ -26,6 +26,7 @@ export function Text({
       {...(level && { role: 'heading', 'aria-level': level })}
       {...rest}
       style={[
+        styles.text,
         typography[variant],
         { color: tone ? tones[tone].text : colors[color] },
         center && styles.center,
@@ -35,4 +36,8 @@ export function Text({
   );
 }
 
-const styles = StyleSheet.create({ center: { textAlign: 'center' } });
+const styles = StyleSheet.create({
+  // In a browser, text in a row would otherwise not shrink below its longest word.
+  text: { minWidth: 0 },
+  center: { textAlign: 'center' },
+});

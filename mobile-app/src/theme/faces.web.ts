@@ -9,7 +9,7 @@ export const faces = {
   bold: { fontFamily, fontWeight: '700' },
 } as const;
 
-function addFace(family: string, file: string, descriptors: FontFaceDescriptors): void {
+function addFace(family: string, file: string | number, descriptors: FontFaceDescriptors): void {
   document.fonts.add(new FontFace(family, `url("${Asset.fromModule(file).uri}")`, descriptors));
 }
 
