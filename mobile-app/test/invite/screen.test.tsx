@@ -1,4 +1,3 @@
-import './phoneFormData';
 import { api, limits } from '@school-family/contract';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
@@ -21,12 +20,10 @@ async function paste(list: ReturnType<typeof listOf>) {
 function chooseFile(size: number) {
   const copy = new File(Paths.cache, 'list.xlsx');
   copy.write('cells');
-  jest
-    .mocked(getDocumentAsync)
-    .mockResolvedValueOnce({
-      canceled: false,
-      assets: [{ uri: copy.uri, name: '1반.xlsx', size, lastModified: 0 }],
-    });
+  jest.mocked(getDocumentAsync).mockResolvedValueOnce({
+    canceled: false,
+    assets: [{ uri: copy.uri, name: '1반.xlsx', size, lastModified: 0 }],
+  });
   return copy;
 }
 

@@ -11,7 +11,11 @@ const SHORT_TEXT = 32_000;
 const READ_LIMIT_MS = 30 * SECOND;
 const MOST_WAITING = 20;
 
-const fromSource = import.meta.url.endsWith('.ts');
+/** Tests and development run the TypeScript source, and on Node 20 a thread does not inherit its loader. */
+function sourceLoader(): string[] {
+  const script = `import { register } from '${import.meta.resolve('tsx/esm/api')}'; register();`;
+  return ['--import', `data:text/javascript,${encodeURIComponent(script)}`];
+}
 
 // A workbook can keep its library busy for seconds, so files get a thread whose time and memory are bounded.
 const thread = new Piscina<ListInput, Reading>({
@@ -19,7 +23,7 @@ const thread = new Piscina<ListInput, Reading>({
   maxThreads: 1,
   idleTimeout: 10 * MINUTE,
   resourceLimits: { maxOldGenerationSizeMb: 512 },
-  execArgv: fromSource ? ['--import', import.meta.resolve('tsx')] : [],
+  execArgv: import.meta.url.endsWith('.ts') ? sourceLoader() : [],
 });
 // Waiting here, not in the pool, keeps the wait out of a list's time limit.
 const inTurn = pLimit(1);
