@@ -1,1 +1,1 @@
-export { ViewerScreen as default } from '@/features/media/viewer/ViewerScreen';
+export { LazyViewer as default } from '@/features/navigation/LazyViewer';
