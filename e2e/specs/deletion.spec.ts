@@ -54,6 +54,7 @@ test('Acceptance 12: a parent deletes, is signed out, and their number lists no 
   await button(page, 'Delete my account and data').click();
   await expect(count(page, 'Children: 1')).toBeVisible();
   await expect(count(page, 'Comments: 1')).toBeVisible();
+  await expect(button(page, 'Keep my account and sign out')).toBeHidden();
   await expect(shown(page, '1 medication request is still open')).toBeVisible();
   await expect(shown(page, 'This cannot be undone')).toBeVisible();
   await field(page, 'Type DELETE to confirm').fill('delet');
@@ -159,6 +160,7 @@ test('/delete-account asks for no profile from a number that was only ever invit
   await teacher.call(api.createInvitations, { params, body: { phones: [phone] } });
   const page = await devices.signedOut('/delete-account');
   await enterNumberAndCode(page, server, phone);
+  await expect(button(page, 'Keep my account and sign out')).toBeVisible();
   await confirmDeletion(page);
   await expectReceiptAndNoTraces(page);
   expect(await teacher.call(api.listInvitations, { params })).toEqual([]);

@@ -94,7 +94,8 @@ test('with no reply and no network, the receipt comes once the app learns that t
   await screen.findByText(/^We could not confirm/);
   expect(await SecureStore.getItemAsync('tokens')).not.toBeNull();
   await act(endSession);
-  expect(await screen.findByText(receiptId)).toBeVisible();
+  await screen.findByText(/^Could not reach the server/, {}, { timeout: 15_000 });
+  expect(screen.getByText(receiptId)).toBeVisible();
 });
 
 test('a second try after a lost reply ends on the receipt', async () => {

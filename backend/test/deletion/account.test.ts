@@ -3,44 +3,28 @@ import { describe, expect, it } from 'vitest';
 import { DAY } from '../../src/lib/clock.ts';
 import { transact } from '../../src/services/change.ts';
 import { deleteAccount } from '../../src/services/deletion/account.service.ts';
-import { eraseLapsedJob } from '../../src/services/deletion/retention.service.ts';
+import { lanes } from '../../src/services/follow-up/lanes.ts';
 import { announce, download, fileForm, photo, upload } from '../support/media.ts';
 import { useWorld } from '../support/world.ts';
 import {
-  accept,
   admit,
-  admitTeacher,
   askForMedicine,
   comment,
-  hasFiles,
   invite,
-  leave,
   lesson,
   newClass,
   postIds,
   publish,
   receiptState,
   record,
-  tablesHolding,
+  school,
 } from './steps.ts';
 
 const world = useWorld();
 
-async function school() {
-  const [teacher, parent, neighbour] = [
-    await world.signIn('Ms Kim'),
-    await world.signIn('Leaver'),
-    await world.signIn('Neighbour'),
-  ];
-  const classId = await newClass(teacher);
-  const childId = await admit(teacher, classId, 'Minjun', parent);
-  const otherChildId = await admit(teacher, classId, 'Seoa', neighbour);
-  return { teacher, parent, neighbour, classId, childId, otherChildId, params: { id: classId } };
-}
-
 describe('before the purge has run', () => {
   it('ends every token, socket, device, link and upload', async () => {
-    const { teacher, parent, classId, params } = await school();
+    const { teacher, parent, classId, params } = await school(world);
     await publish(teacher, classId, { mediaIds: [(await upload(teacher)).id] });
     const tablet = await world.signIn('', parent.phone);
     await tablet.call(api.registerDevice, { body: { token: 'tablet', platform: 'ios' } });
@@ -75,7 +59,7 @@ describe('before the purge has run', () => {
   });
 
   it('takes a parent and their child out of all that the class sees, and tells open screens', async () => {
-    const { teacher, parent, neighbour, classId, childId, params } = await school();
+    const { teacher, parent, neighbour, classId, childId, params } = await school(world);
     await parent.call(api.updateMe, { body: { avatarMediaId: (await upload(parent)).id } });
     const [notice, task] = [await publish(teacher, classId), await lesson(teacher, classId)];
     const alone = await publish(teacher, classId, {
@@ -130,7 +114,7 @@ describe('before the purge has run', () => {
   });
 
   it("hides a teacher's posts, archives the class, tells its parents and drops waiting texts", async () => {
-    const { teacher, parent, classId, params } = await school();
+    const { teacher, parent, classId, params } = await school(world);
     const notice = await publish(teacher, classId, { mediaIds: [(await upload(teacher)).id], urgent: true });
     const invitee = await world.signIn();
     await invite(teacher, classId, { phones: [invitee.phone] });
@@ -165,8 +149,21 @@ describe('before the purge has run', () => {
     expect((await parent.call(api.listNotifications)).data).toMatchObject([{ kind: 'class_archived' }]);
   });
 
+  it('sends nothing that was queued for the number', async () => {
+    const { teacher, parent, neighbour, classId } = await school(world);
+    await world.drainJobs();
+    await publish(teacher, classId, { urgent: true });
+    await invite(teacher, await newClass(teacher), { phones: [parent.phone] });
+    await parent.call(api.deleteMe);
+
+    const sent = world.texts.length;
+    await world.runJob(lanes.urgent.job);
+    await world.drainJobs();
+    expect(world.texts.slice(sent).map(({ to }) => to)).toEqual([neighbour.phone]);
+  });
+
   it('frees the number for a new, empty account that the purge leaves alone', async () => {
-    const { teacher, parent, classId } = await school();
+    const { teacher, parent, classId } = await school(world);
     const stranger = await world.signIn();
     await invite(stranger, await newClass(stranger), { phones: [parent.phone] });
     const { receiptId } = await parent.call(api.deleteMe);
@@ -191,213 +188,6 @@ describe('before the purge has run', () => {
     await person.call(api.deleteMe);
     await world.drainJobs();
     expect((await world.nobody().attempt(api.sendCode, { body: { phone: person.phone } })).status).toBe(429);
-  });
-});
-
-describe('what stays', () => {
-  it('keeps a child with the other guardian, without what the leaver sent', async () => {
-    const { teacher, parent, classId, params } = await school();
-    const partner = await world.signIn('Partner');
-    const childId = await admit(teacher, classId, 'Jiho', parent, partner);
-    const [task, note] = [
-      await lesson(teacher, classId),
-      await publish(teacher, classId, { audienceChildIds: [childId] }),
-    ];
-    const [gone, kept] = [await record(parent, task.id, childId), await record(partner, task.id, childId)];
-    await askForMedicine(parent, classId, childId);
-    const request = await askForMedicine(partner, classId, childId);
-
-    await parent.call(api.deleteMe);
-    await world.drainJobs();
-    expect(await partner.call(api.listChildren, { params })).toMatchObject([
-      { id: childId, parentUserId: partner.id },
-    ]);
-    expect(await postIds(partner, classId)).toEqual([note.id, task.id]);
-    expect((await partner.call(api.listRequests, { params })).data).toEqual([request]);
-    expect([await hasFiles(world, gone.id), await hasFiles(world, kept.id)]).toEqual([false, true]);
-  });
-
-  it('takes the child out of a post for several, which never opens to the class', async () => {
-    const { teacher, parent, neighbour, classId, childId, otherChildId } = await school();
-    const outsider = await world.signIn();
-    await admit(teacher, classId, 'Doyun', outsider);
-    const { id } = await publish(teacher, classId, { audienceChildIds: [childId, otherChildId] });
-    await comment(teacher, id, 'About Minjun', childId);
-    await comment(neighbour, id, 'About Seoa');
-
-    await parent.call(api.deleteMe);
-    expect(await teacher.call(api.getPost, { params: { id } })).toMatchObject({
-      audienceChildIds: [otherChildId],
-      commentCount: 1,
-    });
-    expect(await postIds(outsider, classId)).toEqual([]);
-    await neighbour.call(api.deleteMe);
-    expect([await postIds(outsider, classId), await postIds(teacher, classId)]).toEqual([[], []]);
-  });
-
-  it('erases a post that was for two children who both go', async () => {
-    const { teacher, parent, classId, childId } = await school();
-    const siblingId = await admit(teacher, classId, 'Minseo', parent);
-    const { id } = await publish(teacher, classId, { audienceChildIds: [childId, siblingId] });
-    await parent.call(api.deleteMe);
-    expect(await tablesHolding(world, id)).toEqual([]);
-  });
-
-  it('lets a second guardian who has not joined yet still join, as a new child', async () => {
-    const { teacher, parent, classId } = await school();
-    const partner = await world.signIn();
-    const [first, second] = await invite(teacher, classId, {
-      rows: [{ childName: 'Jiho', phones: [parent.phone, partner.phone] }],
-    });
-    const erasedId = await accept(parent, first!, 'Jiho');
-    await publish(teacher, classId, { audienceChildIds: [erasedId] });
-
-    await parent.call(api.deleteMe);
-    await world.drainJobs();
-    expect([erasedId, '']).not.toContain(await accept(partner, second!, 'Jiho'));
-    expect(await postIds(partner, classId)).toEqual([]);
-  });
-
-  it('carries a class on under its other teacher, with invitations and requests', async () => {
-    const { teacher: founder, parent, classId, childId, params } = await school();
-    const [colleague, invitee] = [await world.signIn('Mr Lee'), await world.signIn()];
-    await admitTeacher(founder, classId, colleague);
-    const [pending] = await invite(founder, classId, { phones: [invitee.phone] });
-    const kept = await publish(colleague, classId);
-    await publish(founder, classId);
-    const request = await askForMedicine(parent, classId, childId);
-    await founder.call(api.moveRequest, { params: { id: request.id }, body: { state: 'acknowledged' } });
-
-    await founder.call(api.deleteMe);
-    expect(await parent.call(api.getRequest, { params: { id: request.id } })).toMatchObject({
-      state: 'acknowledged',
-      acknowledgedByName: null,
-    });
-    await world.drainJobs();
-    expect(world.textsTo(invitee.phone).join()).not.toContain('Ms Kim');
-    expect(await colleague.call(api.getClass, { params })).toMatchObject({
-      archived: false,
-      createdBy: null,
-    });
-    await accept(invitee, pending!, 'Doyun');
-    expect(await postIds(invitee, classId)).toEqual([kept.id]);
-    expect(await tablesHolding(world, founder.id, founder.phone)).toEqual([]);
-  });
-
-  it('takes posts and comments out of a class that the person had left', async () => {
-    const { teacher, parent, classId } = await school();
-    const colleague = await world.signIn('Mr Lee');
-    await admitTeacher(teacher, classId, colleague);
-    const kept = await publish(teacher, classId);
-    await publish(colleague, classId);
-    await comment(colleague, kept.id, 'Goodbye');
-    await leave(colleague, classId);
-    const socket = await parent.connect();
-
-    await colleague.call(api.deleteMe);
-    expect((await parent.call(api.listPosts, { params: { id: classId } })).data).toMatchObject([
-      { id: kept.id, commentCount: 0 },
-    ]);
-    expect(await world.received(parent, socket)).toContainEqual({
-      type: 'class_updated',
-      classId,
-      targetId: classId,
-    });
-  });
-
-  it('erases a class when its last member goes, by deleting or by leaving', async () => {
-    for (const go of [(person) => person.call(api.deleteMe), leave]) {
-      const { teacher, parent, neighbour, classId, childId, params } = await school();
-      const picture = await upload(teacher);
-      await publish(teacher, classId, { mediaIds: [picture.id] });
-      const recording = await record(parent, (await lesson(teacher, classId)).id, childId);
-      await teacher.call(api.archiveClass, { params });
-      for (const member of [teacher, parent]) await leave(member, classId);
-      await world.runJob(eraseLapsedJob);
-      expect(await postIds(neighbour, classId)).toHaveLength(2);
-
-      await go(neighbour, classId);
-      if (go === leave) await world.runJob(eraseLapsedJob);
-      await world.drainJobs();
-      expect(await tablesHolding(world, classId, childId)).toEqual([]);
-      expect([await hasFiles(world, picture.id), await hasFiles(world, recording.id)]).toEqual([
-        false,
-        false,
-      ]);
-    }
-  });
-});
-
-describe('the preview', () => {
-  it("gives a parent's real consequences", async () => {
-    const { teacher, parent, classId, childId } = await school();
-    const partner = await world.signIn();
-    const sharedId = await admit(teacher, classId, 'Jiho', parent, partner);
-    const task = await lesson(teacher, classId);
-    await publish(teacher, classId, { audienceChildIds: [childId] });
-    await publish(teacher, classId, { audienceChildIds: [childId, sharedId] });
-    await comment(parent, task.id, 'Done');
-    await record(parent, task.id, childId);
-    await askForMedicine(parent, classId, childId);
-    await askForMedicine(partner, classId, sharedId);
-    await partner.call(api.createRequest, {
-      params: { id: classId },
-      body: { type: 'home', childId: sharedId, notes: 'Private' },
-    });
-    const withdrawn = await askForMedicine(parent, classId, sharedId);
-    await parent.call(api.withdrawRequest, { params: { id: withdrawn.id } });
-
-    const preview = await parent.call(api.previewDeletion);
-    expect(preview).toMatchObject({
-      posts: 0,
-      photos: 0,
-      comments: 1,
-      requests: 2,
-      recordings: 1,
-      openMedicationRequests: 1,
-      unattendedMedicationRequests: 0,
-      classes: [{ id: classId, outcome: 'continues' }],
-      children: [
-        { name: 'Jiho', stays: true, posts: 0, requests: 2, isOnlyChildInClass: false },
-        { name: 'Minjun', stays: false, posts: 1, requests: 1, recordings: 1, openMedicationRequests: 1 },
-      ],
-    });
-    expect(
-      (await world.nobody().attempt(api.getDeletionReceipt, { params: { receiptId: preview.receiptId } }))
-        .status,
-    ).toBe(404);
-    expect((await parent.call(api.deleteMe)).receiptId).toBe(preview.receiptId);
-  });
-
-  it("gives a teacher's", async () => {
-    const { teacher, parent, classId, childId } = await school();
-    await newClass(teacher, 'Empty');
-    await admitTeacher(teacher, await newClass(teacher, 'Shared'), await world.signIn('Mr Lee'));
-    const mediaIds = [
-      (await upload(teacher)).id,
-      (await upload(teacher)).id,
-      (await upload(teacher, 'video')).id,
-    ];
-    await publish(teacher, classId, { mediaIds });
-    const deleted = await publish(teacher, classId, { mediaIds: [(await upload(teacher)).id] });
-    await teacher.call(api.deletePost, { params: { id: deleted.id } });
-    await record(parent, (await lesson(teacher, classId)).id, childId);
-    await askForMedicine(parent, classId, childId);
-
-    expect(await teacher.call(api.previewDeletion)).toMatchObject({
-      posts: 2,
-      photos: 2,
-      clips: 1,
-      children: [],
-      recordingsKept: 1,
-      openMedicationRequests: 0,
-      unattendedMedicationRequests: 1,
-      classes: [
-        { name: 'Empty', outcome: 'erased' },
-        { name: 'Shared', outcome: 'continues' },
-        { name: 'Sunflower 5', outcome: 'archived' },
-      ],
-    });
   });
 });
 

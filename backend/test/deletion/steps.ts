@@ -117,3 +117,16 @@ export async function tablesHolding(world: World, ...texts: string[]) {
   );
   return [...new Set(rows.map(({ table }) => table))];
 }
+
+/** A class with two families, all made through the API. */
+export async function school(world: World) {
+  const [teacher, parent, neighbour] = [
+    await world.signIn('Ms Kim'),
+    await world.signIn('Leaver'),
+    await world.signIn('Neighbour'),
+  ];
+  const classId = await newClass(teacher);
+  const childId = await admit(teacher, classId, 'Minjun', parent);
+  const otherChildId = await admit(teacher, classId, 'Seoa', neighbour);
+  return { teacher, parent, neighbour, classId, childId, otherChildId, params: { id: classId } };
+}

@@ -74,7 +74,7 @@ export const en = {
     erased: '{{name}} is erased from {{className}}, with everything counted here. Your account stays.',
     postsAlone: 'Posts to them alone',
     unlinked:
-      '{{name}} has another guardian, who keeps all of this. You are only unlinked, and no longer see posts, requests or recordings for {{name}}.',
+      '{{name}} has another guardian, who keeps their data. You are only unlinked, and no longer see posts, requests or recordings for {{name}}.',
     leavesClass: 'You also leave {{className}}, since you have no other child there.',
     unlink: 'Unlink me',
     unlinkedToast: 'You are no longer linked to {{name}}.',
@@ -101,7 +101,7 @@ export const en = {
 
 export const ko: typeof en = {
   privacy: '개인정보 처리방침',
-  title: '계정 및 데이터 삭제',
+  title: '계정과 데이터 삭제',
   noUndo: {
     title: '삭제하면 되돌릴 수 없어요',
     message: '삭제하는 즉시 아무도 볼 수 없게 되고, 곧바로 완전히 지워져요.',
@@ -118,7 +118,7 @@ export const ko: typeof en = {
   },
   goes: {
     title: '삭제되는 것',
-    always: '프로필, 전화번호, 읽음 기록, 알림도 삭제되고 모든 반에서 나가게 돼요.',
+    always: '프로필, 휴대폰 번호, 읽음 기록, 알림도 삭제되고 모든 반에서 나가게 돼요.',
     underPosts: '내 게시글에 달린 댓글도 함께 삭제돼요.',
     child: '{{className}} · 요청, 녹음과 함께 삭제돼요.',
     childWithPosts_one: '{{className}} · 요청, 녹음, 이 아이에게만 보낸 게시글 1개와 함께 삭제돼요.',
@@ -166,7 +166,7 @@ export const ko: typeof en = {
   },
   signIn: {
     title: '계정 삭제',
-    hint: '가입한 전화번호를 입력해 주세요. 삭제하기 전에 무엇이 지워지는지 먼저 보여 드려요.',
+    hint: '가입한 휴대폰 번호를 입력해 주세요. 삭제하기 전에 무엇이 지워지는지 먼저 보여 드려요.',
     other: '계정은 그대로 두고 로그아웃',
   },
   child: {

@@ -1,5 +1,5 @@
 import path from 'node:path';
-import type { Language } from '@school-family/contract';
+import { formatPhone, type Language } from '@school-family/contract';
 import { html, pageStart, type Markup } from '../../lib/html.ts';
 import { linkTo } from './file-names.ts';
 import type { ExportedClass, ExportedMedia, ExportedPost, ExportedRequest, Records } from './records.ts';
@@ -88,7 +88,7 @@ export async function* indexPage(records: Records, language: Language): AsyncGen
   yield html`${pageStart(language, words.title)}
     <header>
       <h1>${words.title}</h1>
-      <p>${dotted(displayName, phone)}</p>
+      <p>${dotted(displayName, formatPhone(phone))}</p>
       <small>${words.about}</small>
     </header>`.source;
   yield* list(words.classes, records.classes(), (schoolClass) => classCard(words, schoolClass));

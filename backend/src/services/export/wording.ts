@@ -41,7 +41,7 @@ const ko: Wording = {
   roles: { teacher: '선생님', parent: '보호자', left: '나간 반' },
   postKinds: { news: '소식', notice: '알림장', learning: '학습' },
   requestTypes: { medication: '투약 의뢰', home: '가정 메시지' },
-  requestStates: { sent: '보냄', acknowledged: '확인됨', completed: '완료', withdrawn: '취소됨' },
+  requestStates: { sent: '보냄', acknowledged: '확인됨', completed: '완료', withdrawn: '철회됨' },
   missing: '다음 파일은 서버에 없어 담지 못했습니다. 내려받는 동안 삭제되었을 수 있습니다.',
 };
 

@@ -75,12 +75,15 @@ function Review({ user, onAttempt }: { user: User; onAttempt: (receiptId: string
           </>
         )}
       </QueryState>
-      <Button
-        variant="quiet"
-        accessibilityLabel={t('deletion.signIn.other')}
-        disabled={deletion.isPending}
-        onPress={signOut}
-      />
+      {/* For someone who signed in only to get here, perhaps on a borrowed computer. */}
+      {!router.canGoBack() && (
+        <Button
+          variant="quiet"
+          accessibilityLabel={t('deletion.signIn.other')}
+          disabled={deletion.isPending}
+          onPress={signOut}
+        />
+      )}
       <PrivacyLink />
     </Screen>
   );
