@@ -47,6 +47,17 @@ test('a restart with no network shows the posts, and a notice opened then is cou
   const context = before.context();
   await savedCopyHolds(before, 'Picnic');
   await expect.poll(() => savedThumbnails(before)).toBe(1);
+  const savedScripts = () =>
+    before.evaluate(async () => {
+      const lists = await Promise.all(
+        (await caches.keys()).map(async (name) => (await caches.open(name)).keys()),
+      );
+      return lists
+        .flat()
+        .map(({ url }) => url)
+        .join();
+    });
+  await expect.poll(savedScripts).toContain('ViewerScreen');
   // Only the service worker's copy may answer.
   await (await context.newCDPSession(before)).send('Network.clearBrowserCache');
   await context.setOffline(true);
@@ -59,6 +70,8 @@ test('a restart with no network shows the posts, and a notice opened then is cou
     await button(page, /^Sunflower 5/).click();
     await expect(shown(page, 'You are offline')).toBeVisible();
     await expect.poll(() => loadedPictures(page)).toBe(1);
+    await button(page, /^Photo/).click();
+    await button(page, 'Close').click();
     await tab(page, 'Notices').click();
     await button(page, 'Picnic').last().click();
     await expect(page).toHaveURL(new RegExp(notice.id));
