@@ -18,6 +18,8 @@ export async function serve(settings: Config): Promise<void> {
 }
 
 async function serveUntil(ctx: Context, stopAsked: Promise<unknown>): Promise<void> {
+  // pg-boss does not await its record of a job's outcome, so losing the database just then would end the process.
+  process.on('unhandledRejection', (err) => ctx.log.error({ err }, 'a background task failed'));
   await ctx.storage.probe().catch((error: Error) => {
     const setting = ctx.config.s3 ? 'S3_ENDPOINT, S3_BUCKET and their keys' : 'DATA_DIR';
     throw new OperatorError(`Cannot reach media storage. Check ${setting}. (${error.message})`);

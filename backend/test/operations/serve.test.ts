@@ -8,8 +8,8 @@ import { clusterPid } from '../../src/db/embedded-cluster.ts';
 import { Client } from '../support/client.ts';
 import { runCommand } from '../support/command.ts';
 import { createDatabase } from '../support/database.ts';
-import { createClass } from '../support/everyday.ts';
-import { embeddedIn, privateFolder, serving, smsSink } from './scratch.ts';
+import { createClass, invite } from '../support/everyday.ts';
+import { embeddedIn, privateFolder, query, serving, smsSink } from './scratch.ts';
 
 describe('the command', () => {
   it('lists its commands and gives its version', async () => {
@@ -94,6 +94,27 @@ describe('serve', () => {
     const [response] = await once(slow.end(JSON.stringify({ name: 'Tulip' })), 'response');
     expect(response.resume().statusCode).toBe(201);
     expect(await server.exitCode).toBe(0);
+  });
+
+  it('outlives a database that goes away in the middle of a job', async () => {
+    const [DATA_DIR, sms] = [await privateFolder(), await smsSink()];
+    const database = await embeddedIn(DATA_DIR);
+    const server = await serving({ DATA_DIR, DATABASE_URL: database.url, SMS_URL: sms.url });
+    const teacher = await sms.signIn(server.url);
+    sms.behaviour = 'hang';
+    await invite(teacher, await createClass(teacher), sms.newPhone());
+    const activeJobs = `SELECT FROM pgboss.job WHERE state = 'active' AND name LIKE '%invitation%'`;
+    await expect.poll(() => query(database.url, activeJobs), { interval: 10 }).not.toEqual([]);
+
+    await database.stop();
+    sms.stop();
+    await server.printed(/a background task failed/);
+    expect(await teacher.attempt(api.listClasses)).toMatchObject({
+      status: 503,
+      error: { code: 'unavailable' },
+    });
+    await embeddedIn(DATA_DIR);
+    expect(await teacher.call(api.listClasses)).toHaveLength(1);
   });
 
   it('refuses a database that was set up with another secret', async () => {
