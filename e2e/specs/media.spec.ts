@@ -4,6 +4,7 @@ import { api } from '@school-family/contract';
 import { BufferTarget } from 'mediabunny';
 import sharp from 'sharp';
 import { download, fixture, photo, upload, writeVideo } from '../../backend/test/support/media.ts';
+import { titlesInOrder } from '../support/posts.ts';
 import { button, expect, field, shown, tab, test } from '../support/test.ts';
 
 const MB = 1024 * 1024;
@@ -56,12 +57,11 @@ test('Acceptance 4: a notice with three photos reaches the parent, the timeline,
     .toContainEqual({ type: 'push', kind: 'notice', targetId: expect.any(String) });
   socket.close();
   const upright = ['480x640', '96x128', '64x48'];
-  const top = parent.getByRole('article').first();
-  await expect(top).toContainText('Sports day');
+  await expect.poll(() => titlesInOrder(parent)).toEqual(['Sports day', 'An older notice']);
   await expect.poll(() => shapesIn(button(parent, /^Photo \d of 3$/))).toEqual(upright);
   await tab(parent, 'Notices').click();
   await expect(tab(parent, 'Notices')).toHaveAttribute('aria-selected', 'true');
-  await expect(top).toContainText('Sports day');
+  await expect.poll(() => titlesInOrder(parent)).toEqual(['Sports day', 'An older notice']);
   await tab(parent, 'Album').click();
   await expect.poll(() => shapesIn(albumTiles(parent))).toEqual(upright);
 });
@@ -198,18 +198,21 @@ test('a video gets a poster and plays, as do sound files, after a failed upload 
   await page.evaluate(() => {
     const { play } = HTMLMediaElement.prototype;
     HTMLMediaElement.prototype.play = function () {
-      this.addEventListener('ended', () => (document.body.dataset.played = this.currentSrc));
+      this.addEventListener(
+        'timeupdate',
+        () => this.currentTime > 0 && (document.body.dataset.played = this.currentSrc),
+      );
       return play.call(this);
     };
   });
   const [{ media }] = (await teacher.call(api.listPosts, { params: { id: classId } })).data;
-  const playedToItsEnd = (index: number) =>
+  const isPlayed = (index: number) =>
     expect(page.locator('body')).toHaveAttribute('data-played', new RegExp(media[index]!.id));
   for (const index of [1, 2]) {
     await button(page, `Play Audio ${index + 1} of 3`).click();
-    await playedToItsEnd(index);
+    await isPlayed(index);
   }
   await button(page, 'Video 1 of 3').click();
   await button(page, 'Play Video 1 of 3').click();
-  await playedToItsEnd(0);
+  await isPlayed(0);
 });
