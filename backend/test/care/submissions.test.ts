@@ -1,4 +1,5 @@
 import { api } from '@school-family/contract';
+import JSZip from 'jszip';
 import { expect, it } from 'vitest';
 import { DAY } from '../../src/lib/clock.ts';
 import { sweepMediaJob } from '../../src/services/media/sweep.service.ts';
@@ -82,6 +83,7 @@ it('leaves a recording with its family when the post is deleted and swept', asyn
   await world.drainJobs();
   expect(await world.ctx.prisma.post.count({ where: params })).toBe(0);
   await parent.refresh();
-  const archive = Buffer.from(await (await parent.fetch(api.exportMyData)).arrayBuffer());
-  expect(archive.includes(`${data.media.id}.wav`)).toBe(true);
+  const archive = await JSZip.loadAsync(await (await parent.fetch(api.exportMyData)).arrayBuffer());
+  const saved = await Promise.all(archive.file(/\.wav$/).map((file) => file.async('uint8array')));
+  expect(saved.map(({ length }) => length)).toEqual([data.media.sizeBytes]);
 });

@@ -4,19 +4,7 @@ import type { Client } from '../support/client.ts';
 import { upload, wave } from '../support/media.ts';
 import type { World } from '../support/world.ts';
 
-export const medication = {
-  type: 'medication' as const,
-  medicineName: 'Amoxicillin',
-  dose: '7.5 ml',
-  times: ['13:00'],
-  notes: 'Ear infection',
-  consent: true,
-};
-export const homeMessage = { type: 'home' as const, notes: 'Grandmother collects today' };
-
-export function ask(parent: Client, classId: string, childId: string, body: object = medication) {
-  return parent.call(api.createRequest, { params: { id: classId }, body: { ...body, childId } as never });
-}
+export * from './requests.ts';
 
 export async function recording(parent: Client) {
   return (await upload(parent, 'audio', wave(2))).id;

@@ -10,7 +10,7 @@ import { useReadOnOpen } from '@/features/posts/useReadOnOpen';
 import { Material } from './Material';
 import { RecorderBar } from './RecorderBar';
 import { Submissions } from './Submissions';
-import { useRecorder } from './useRecorder';
+import { confirmDiscardTake, useRecorder } from './useRecorder';
 
 function Player({ post, schoolClass }: PostInClass): ReactElement {
   const { t } = useTranslation();
@@ -20,7 +20,7 @@ function Player({ post, schoolClass }: PostInClass): ReactElement {
   // On an iPhone, starting one of the app's players ends the recording and loses it.
   const mayPlay = phase === 'idle' || phase === 'recorded';
   const media = mayPlay ? post.media : post.media.filter(({ type }) => type !== 'audio');
-  useDiscardGuard(phase !== 'idle' && phase !== 'starting');
+  useDiscardGuard(phase !== 'idle' && phase !== 'starting', confirmDiscardTake);
   useReadOnOpen(post);
 
   return (

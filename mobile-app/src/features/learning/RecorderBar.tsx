@@ -2,7 +2,7 @@ import { api, type Post } from '@school-family/contract';
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, confirm, ErrorCard, Grow, Icon, ProgressBar, Row, Text, toast } from '@/components';
+import { Button, ErrorCard, Grow, Icon, ProgressBar, Row, Text, toast } from '@/components';
 import { useChildren } from '@/features/classes/queries';
 import { AudioPlayer } from '@/features/media/AudioPlayer';
 import { clockTime } from '@/features/media/labels';
@@ -12,7 +12,7 @@ import { call } from '@/lib/api';
 import { ApiError } from '@/lib/apiError';
 import { useIdempotencyKey } from '@/lib/idempotency';
 import { refreshSubmissions } from './queries';
-import type { Recorder, Take } from './useRecorder';
+import { confirmDiscardTake, type Recorder, type Take } from './useRecorder';
 
 interface ReviewProps {
   post: Post;
@@ -52,16 +52,6 @@ function Review({ post, take, onDone }: ReviewProps): ReactElement {
     if (childId || !family.data) submit.mutate();
   }
 
-  async function discard(): Promise<void> {
-    const sure = await confirm({
-      title: t('learning.recorder.discardTitle'),
-      message: t('learning.recorder.discardMessage'),
-      confirmLabel: t('learning.recorder.discard'),
-      destructive: true,
-    });
-    if (sure) onDone();
-  }
-
   return (
     <>
       <ErrorCard error={submit.error} />
@@ -80,7 +70,7 @@ function Review({ post, take, onDone }: ReviewProps): ReactElement {
           variant="secondary"
           accessibilityLabel={t('learning.recorder.discard')}
           disabled={submit.isPending}
-          onPress={discard}
+          onPress={async () => (await confirmDiscardTake()) && onDone()}
         />
         <Button
           grow

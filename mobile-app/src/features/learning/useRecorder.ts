@@ -1,6 +1,6 @@
 import { RecordingPresets, setAudioModeAsync, useAudioRecorder } from 'expo-audio';
 import { useEffect, useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
-import { toast } from '@/components';
+import { confirm, toast } from '@/components';
 import { deleteLocalFile } from '@/features/media/device/localFiles';
 import { useIsWatched } from '@/features/posts/useIsWatched';
 import { t } from '@/i18n';
@@ -29,6 +29,15 @@ const LONGEST_SEC = 30 * 60;
 /** Android leaves a broken file when it is stopped before any sound came in. */
 const SHORTEST_SEC = 0.5;
 const TICK_MS = 250;
+
+export function confirmDiscardTake(): Promise<boolean> {
+  return confirm({
+    title: t('learning.recorder.discardTitle'),
+    message: t('learning.recorder.discardMessage'),
+    confirmLabel: t('learning.recorder.discard'),
+    destructive: true,
+  });
+}
 
 /** One take at a time. It is kept until it is discarded or the screen closes. */
 export function useRecorder(): Recorder {
