@@ -79,6 +79,20 @@ describe('photos', () => {
     expect(await redCorners((await download(world, item.url)).bytes)).toBe('NW SW');
   });
 
+  it.each(['p3', 'cmyk'])('keep their colours from a %s profile', async (profile) => {
+    const green = sharp({
+      create: { width: 16, height: 16, channels: 3, background: { r: 80, g: 160, b: 90 } },
+    });
+    const item = await upload(teacher, 'photo', await green.withIccProfile(profile).jpeg().toBuffer());
+    for (const link of [item.url, item.thumbUrl]) {
+      const pixel = await sharp((await download(world, link)).bytes)
+        .raw()
+        .toBuffer();
+      for (const [channel, value] of [80, 160, 90].entries())
+        expect(Math.abs(pixel[channel] - value)).toBeLessThan(10);
+    }
+  });
+
   it('get a white ground where they were transparent', async () => {
     const clear = await sharp({ create: { width: 8, height: 8, channels: 4, background: '#0000' } })
       .png()

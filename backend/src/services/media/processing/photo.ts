@@ -69,8 +69,10 @@ async function inspect(bytes: Buffer): Promise<Metadata> {
 }
 
 async function renderCommon(bytes: Buffer): Promise<PreparedPhoto> {
-  const { autoOrient } = await inspect(bytes);
-  return render(sharp(bytes, DECODING).autoOrient(), autoOrient);
+  const { autoOrient, space } = await inspect(bytes);
+  const image = sharp(bytes, DECODING).autoOrient();
+  // Converting a phone's colour profile would double the work, and narrow its colours.
+  return render(space === 'srgb' ? image.keepIccProfile() : image, autoOrient);
 }
 
 async function renderHeic(bytes: Buffer): Promise<PreparedPhoto> {
