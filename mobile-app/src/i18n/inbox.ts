@@ -56,7 +56,7 @@ export const en = {
 
 export const ko: typeof en = {
   empty: '아직 알림이 없어요',
-  emptyHint: '새 가정통신문, 댓글, 요청이 여기에 모여요.',
+  emptyHint: '새 알림장, 댓글, 요청이 여기에 모여요.',
   unread: '안 읽음',
   unreadCount: '안 읽은 알림 {{number}}개',
   allRead: '모두 확인했어요',
@@ -66,15 +66,15 @@ export const ko: typeof en = {
   channel: '우리 반 알림',
   permission: {
     title: '알림이 꺼져 있어요',
-    message: '가정통신문과 요청을 놓치지 않도록 알림을 켜 주세요.',
-    inBrowser: '가정통신문과 요청을 놓치지 않도록 브라우저 설정에서 이 사이트의 알림을 허용해 주세요.',
+    message: '알림장과 요청을 놓치지 않도록 알림을 켜 주세요.',
+    inBrowser: '알림장과 요청을 놓치지 않도록 브라우저 설정에서 이 사이트의 알림을 허용해 주세요.',
     turnOn: '알림 켜기',
   },
   kinds: {
     news: '새 소식',
-    notice: '새 가정통신문',
+    notice: '새 알림장',
     learning: '새 학습 자료',
-    reminder: '가정통신문 확인 요청',
+    reminder: '알림장 확인 요청',
     comment: '새 댓글',
     submission: '새 녹음',
     medication_request: '투약 의뢰',
@@ -88,9 +88,9 @@ export const ko: typeof en = {
   },
   push: {
     news: '우리 반에 새 소식이 올라왔어요.',
-    notice: '새 가정통신문이 도착했어요.',
+    notice: '새 알림장이 도착했어요.',
     learning: '새 학습 자료가 도착했어요.',
-    reminder: '아직 읽지 않은 가정통신문이 있어요.',
+    reminder: '아직 읽지 않은 알림장이 있어요.',
     comment: '새 댓글이 달렸어요.',
     submission: '가정에서 녹음을 보냈어요.',
     medication_request: '투약 의뢰가 도착했어요.',

@@ -110,7 +110,7 @@ export const en = {
 };
 
 export const ko: typeof en = {
-  kind: { news: '소식', notice: '가정통신문', learning: '학습' },
+  kind: { news: '소식', notice: '알림장', learning: '학습' },
   title: '글',
   urgent: '긴급',
   read: '읽음',
@@ -150,7 +150,7 @@ export const ko: typeof en = {
     length: '{{length}} / {{max}}자',
     link: '학습 자료 링크',
     linkHint: '학습 노트에 있는 자료의 주소를 붙여 넣어 주세요.',
-    urgent: '긴급 가정통신문',
+    urgent: '긴급 알림장',
     urgentHint: '밤에도 바로 문자를 보내요. 하루에 보낼 수 있는 횟수가 정해져 있어요.',
     fixFields: '빨간색으로 표시된 항목을 확인해 주세요.',
     uploading: '첨부 파일을 올리는 중',
@@ -215,6 +215,6 @@ export const ko: typeof en = {
   },
   errors: {
     urgent_limit:
-      '오늘 보낼 수 있는 긴급 가정통신문을 모두 썼어요. 긴급을 해제하면 일반 가정통신문으로 보낼 수 있어요.',
+      '오늘 보낼 수 있는 긴급 알림장을 모두 썼어요. 긴급을 해제하면 일반 알림장으로 보낼 수 있어요.',
   },
 };

@@ -38,7 +38,7 @@ export const ko: typeof en = {
   pushHint: '알림을 꺼도 알림 탭에서는 볼 수 있어요.',
   pushes: {
     news: '반 소식',
-    notice: '가정통신문과 확인 요청',
+    notice: '알림장과 확인 요청',
     learning: '학습 자료와 녹음',
     comment: '댓글',
     request: '투약 의뢰와 가정 메시지',
@@ -46,7 +46,7 @@ export const ko: typeof en = {
   },
   followUp: '놓친 소식 문자로 받기',
   followUpHint:
-    '읽지 않은 가정통신문이나 메시지가 있으면 문자로 알려 드려요. 확인하지 않은 투약 의뢰는 선생님께 항상 문자가 가요.',
+    '읽지 않은 알림장이나 메시지가 있으면 문자로 알려 드려요. 확인하지 않은 투약 의뢰는 선생님께 항상 문자가 가요.',
   language: '언어',
   deviceLanguage: '기기 설정',
   languageHint: '문자도 이 언어로 보내 드려요.',
