@@ -83,13 +83,15 @@ describe('photos', () => {
     const green = sharp({
       create: { width: 16, height: 16, channels: 3, background: { r: 80, g: 160, b: 90 } },
     });
-    const item = await upload(teacher, 'photo', await green.withIccProfile(profile).jpeg().toBuffer());
+    const original = await green.withIccProfile(profile).jpeg().toBuffer();
+    const colour = (await sharp(original).raw().toBuffer()).subarray(0, 3);
+    const item = await upload(teacher, 'photo', original);
     for (const link of [item.url, item.thumbUrl]) {
       const pixel = await sharp((await download(world, link)).bytes)
         .raw()
         .toBuffer();
-      for (const [channel, value] of [80, 160, 90].entries())
-        expect(Math.abs(pixel[channel] - value)).toBeLessThan(10);
+      for (const [channel, value] of colour.entries())
+        expect(Math.abs(pixel[channel] - value)).toBeLessThan(5);
     }
   });
 

@@ -28,6 +28,7 @@ async function halfSent(client: Client) {
     'error',
     () => undefined,
   );
+  put.setHeader('Content-Length', body.length);
   put.write(body.subarray(0, body.length / 2));
   await expect.poll(spent).toBeGreaterThan(before);
   const finish = async () =>
