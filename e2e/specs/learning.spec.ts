@@ -115,7 +115,6 @@ test('the material runs in a frame that gets neither the tokens nor the micropho
   const attempts = await material.evaluate(() =>
     Promise.all(
       [
-        async () => localStorage.setItem('progress', '1'),
         async () => parent.localStorage.length,
         () => navigator.mediaDevices.getUserMedia({ audio: true }),
       ].map((attempt) =>
@@ -126,7 +125,8 @@ test('the material runs in a frame that gets neither the tokens nor the micropho
       ),
     ),
   );
-  expect(attempts).toEqual(['allowed', 'SecurityError', 'NotAllowedError']);
+  expect(attempts).toEqual(['SecurityError', 'NotAllowedError']);
+  expect(await material.evaluate(() => window.origin)).toBe(new URL(LINK).origin);
 });
 
 test('a page that refuses to be framed opens in the browser', async ({ scenes, devices }) => {

@@ -42,7 +42,7 @@ test("Acceptance 8: a medication request needs consent, is pushed to the teacher
   await button(desk, /medication request/i)
     .last()
     .click();
-  await expect(desk.getByRole('article')).toContainText(/Minjun.*Today.*1:00 PM.*Amoxicillin.*7\.5 ml/);
+  await expect(desk.getByRole('article')).toContainText(/Minjun.*Today.*1:00\sPM.*Amoxicillin.*7\.5 ml/);
   await button(desk, 'Acknowledge').click();
   await expect(shown(home, /^Acknowledged by Ms Kim/)).toBeVisible();
   await expect(shown(home, /No teacher has acknowledged this yet/)).toHaveCount(0);
@@ -87,7 +87,7 @@ test('takes times as people type them, a sibling and another day, and survives a
   await button(page, 'Send').click();
   await button(page, 'Retry').click();
 
-  await expect(page.getByRole('article')).toContainText(/Seoa.*Tomorrow.*9:00 AM, 1:30 PM/);
+  await expect(page.getByRole('article')).toContainText(/Seoa.*Tomorrow.*9:00\sAM, 1:30\sPM/);
   expect((await teacher.call(api.listRequests, { params })).data).toMatchObject([
     { times: ['09:00', '13:30'] },
   ]);

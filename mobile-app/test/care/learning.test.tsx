@@ -1,4 +1,5 @@
 import { api, type Post, type SchoolClass } from '@school-family/contract';
+import { notifyManager } from '@tanstack/react-query';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { setAudioModeAsync } from 'expo-audio';
 import { File } from 'expo-file-system';
@@ -12,6 +13,9 @@ import { renderRoutes } from '../support/render';
 import { fakeServer, noReply } from '../support/server';
 
 jest.mock('expo-linking', () => ({ ...jest.requireActual('expo-linking'), openSettings: jest.fn() }));
+
+// On a timer, a query's result would arrive after the act() that caused it.
+notifyManager.setScheduler(queueMicrotask);
 
 const LINK = 'https://notebook.example/item/7';
 const audio = mediaItem(1, { type: 'audio' });

@@ -21,5 +21,6 @@ export function dosingDayLabel(date: string): string {
 
 /** `HH:mm` as the language writes it. The day is one on which no time zone changes its clocks. */
 export function dosingTimeLabel(time: string): string {
-  return formatTime(`2001-01-10T${time}`);
+  // A line must not break between a time and its half of the day.
+  return formatTime(`2001-01-10T${time}`).replace(' ', '\u00a0');
 }
