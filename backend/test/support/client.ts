@@ -7,6 +7,7 @@ import {
   type Endpoint,
   type ReplyOf,
   type ServerMessage,
+  type User,
 } from '@school-family/contract';
 import { WebSocket } from 'ws';
 
@@ -31,7 +32,7 @@ export class Client {
   }
 
   /** Takes the reply of a sign-in. */
-  adopt({ user, accessToken, refreshToken }) {
+  adopt({ user, accessToken, refreshToken }: { user: User; accessToken: string; refreshToken: string }) {
     return Object.assign(this, { id: user.id, phone: user.phone, accessToken, refreshToken });
   }
 
@@ -76,7 +77,7 @@ export class Client {
     assert(status < 300, `${endpoint.method} ${endpoint.path} answered ${status}: ${text}`);
     const schema = endpoint.paged ? endpoint.reply?.array() : endpoint.reply;
     assert.deepEqual(data, schema ? schema.parse(data) : null);
-    return endpoint.paged ? ({ data, nextCursor } as ReplyOf<E>) : data;
+    return (endpoint.paged ? { data, nextCursor } : data) as ReplyOf<E>;
   }
 
   /** Opens /ws and waits until it is ready. */
