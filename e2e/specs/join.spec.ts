@@ -8,6 +8,9 @@ async function answer(page, name: string, label = "Child's name") {
   await button(page, 'Join class').click();
 }
 
+// A server of its own, since another file's acceptance check invites the same number.
+test.use({ settings: {} });
+
 test('Acceptance 3: an invited number signs in on another device, and Join opens the class with no approval', async ({
   scenes,
   devices,
