@@ -18,6 +18,12 @@ it('keeps files from other accounts on the machine', async () => {
   expect((await stat(path.join(root, 'ab/private.file'))).mode & 0o077).toBe(0);
 });
 
+it('leaves no half-written file when a body fails at once', async () => {
+  const puts = Array.from({ length: 300 }, (_, n) => storage.put(`ab/short-${n}`, Readable.from([]), 1));
+  expect((await Promise.allSettled(puts)).filter(({ status }) => status === 'fulfilled')).toEqual([]);
+  expect(await readdir(path.join(root, '.partial'))).toEqual([]);
+});
+
 it('hides the half-written file of a crash, and removes it with its key', async () => {
   await writeFile(path.join(root, '.partial', `${encodeURIComponent('ab/crashed.file')}~1`), 'half');
   expect((await listed(storage)).filter(({ key }) => key.includes('crashed'))).toEqual([]);

@@ -47,12 +47,16 @@ export class DiskStorage implements StorageGateway {
   async put(key: string, body: Readable, sizeBytes: number): Promise<void> {
     const target = this.pathOf(key);
     const partial = path.join(this.partials, `${encodeURIComponent(key)}~${randomUUID()}`);
+    const file = createWriteStream(partial, { mode: 0o600, flush: true });
+    const closed = new Promise<void>((resolve) => file.once('close', resolve));
     try {
-      await pipeline(exactly(sizeBytes, body), createWriteStream(partial, { mode: 0o600, flush: true }));
+      await pipeline(exactly(sizeBytes, body), file);
       await mkdir(path.dirname(target), PRIVATE_FOLDER);
       await rename(partial, target);
     } catch (error) {
       body.destroy();
+      // A failure can come before the file is created, which would then outlive its removal.
+      await closed;
       await rm(partial, { force: true });
       throw error;
     }
