@@ -5,6 +5,7 @@ import { Command } from 'commander';
 import type { Config } from '../config/config.ts';
 import { OperatorError } from '../config/operator-error.ts';
 import { packageRoot } from '../config/paths.ts';
+import type { RestoreChoices } from '../services/operations/backup/restore.service.ts';
 
 const manifest = readFileSync(path.join(packageRoot, 'package.json'), 'utf8');
 const { version, description } = JSON.parse(manifest) as { version: string; description: string };
@@ -40,8 +41,9 @@ program
   .description('verify a backup, restore it, and repeat the deletions made since; stop the servers first')
   .argument('<dir>', 'a backup, or the folder that holds them for the newest')
   .option('--replace', 'discard the data that is there now', false)
-  .action(async (dir: string, { replace }: { replace: boolean }) =>
-    (await import('./maintenance.ts')).restore(await settings(), dir, replace),
+  .option('--without-journal', 'go on though the journal is lost, which undoes the deletions since', false)
+  .action(async (dir: string, choices: RestoreChoices) =>
+    (await import('./maintenance.ts')).restore(await settings(), dir, choices),
   );
 
 program

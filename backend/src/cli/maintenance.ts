@@ -4,7 +4,11 @@ import { OperatorError } from '../config/operator-error.ts';
 import { loadSecret } from '../config/secret.ts';
 import { createStorage } from '../gateways/storage/index.ts';
 import { backUp } from '../services/operations/backup/backup.service.ts';
-import { restoreBackup, verifyBackup } from '../services/operations/backup/restore.service.ts';
+import {
+  restoreBackup,
+  verifyBackup,
+  type RestoreChoices,
+} from '../services/operations/backup/restore.service.ts';
 import { requireInstallation } from '../services/operations/installation.service.ts';
 import { scrubDatabase } from '../services/operations/scrub.service.ts';
 import { requireExistingData, withDatabase } from './database.ts';
@@ -24,10 +28,10 @@ export async function backup(settings: Config, shelf: string): Promise<void> {
   });
 }
 
-export async function restore(settings: Config, folder: string, replace: boolean): Promise<void> {
+export async function restore(settings: Config, folder: string, choices: RestoreChoices): Promise<void> {
   const verified = await verifyBackup(path.resolve(folder), report);
   await withDatabase(settings, async (config) => {
-    await restoreBackup(config, verified, { replace, report });
+    await restoreBackup(config, verified, choices, report);
     // What the replay deleted, and what was replaced, would stay readable until the night.
     if (config.isDatabaseEmbedded) await scrubDatabase(config.databaseUrl, config.dataDir, report);
   });

@@ -9,6 +9,7 @@ import { S3Storage, type S3Settings } from '../../src/gateways/storage/s3.storag
 import { DAY } from '../../src/lib/clock.ts';
 import { sweepMediaJob } from '../../src/services/media/sweep.service.ts';
 import { listed, storageSuite } from '../storage/storage-suite.ts';
+import { embeddedIn, openInstallation, privateFolder, succeed } from '../operations/scratch.ts';
 import { freePort } from '../support/command.ts';
 import { download, upload } from '../support/media.ts';
 import { World } from '../support/world.ts';
@@ -19,7 +20,14 @@ let settings: S3Settings;
 let folder: string;
 let seaweed: Awaited<ReturnType<typeof startDaemon>>;
 
-async function createBucket() {
+const envOf = ({ endpoint, bucket, accessKeyId, secretAccessKey }: S3Settings) => ({
+  S3_ENDPOINT: endpoint,
+  S3_BUCKET: bucket,
+  S3_ACCESS_KEY_ID: accessKeyId,
+  S3_SECRET_ACCESS_KEY: secretAccessKey,
+});
+
+async function createBucket(settings: S3Settings) {
   const url = new URL(`${settings.endpoint}/${settings.bucket}`);
   const { headers } = aws4.sign(
     { service: 's3', method: 'PUT', host: url.host, path: url.pathname },
@@ -47,7 +55,7 @@ beforeAll(async () => {
       '-ip.bind=127.0.0.1',
       '-master.telemetry=false',
       '-master.volumeSizeLimitMB=64',
-      '-volume.max=20',
+      '-volume.max=40',
     ],
     ...['-s3', `-s3.config=${folder}/s3.json`, '-s3.port.iceberg=0'],
     ...names.map((name, index) => `-${name}=${ports[index]}`),
@@ -58,7 +66,7 @@ beforeAll(async () => {
     region: 'us-east-1',
     ...credentials,
   };
-  await vi.waitFor(createBucket, { timeout: 100_000, interval: 500 });
+  await vi.waitFor(() => createBucket(settings), { timeout: 100_000, interval: 500 });
 });
 
 afterAll(async () => {
@@ -76,14 +84,7 @@ it('names a wrong secret and a missing bucket', async () => {
 });
 
 it('holds the media of a server that is set to use it, until the post is deleted', async () => {
-  const world = await new World().start({
-    env: {
-      S3_ENDPOINT: settings.endpoint,
-      S3_BUCKET: settings.bucket,
-      S3_ACCESS_KEY_ID: settings.accessKeyId,
-      S3_SECRET_ACCESS_KEY: settings.secretAccessKey,
-    },
-  });
+  const world = await new World().start({ env: envOf(settings) });
   onTestFinished(() => world.stop());
   const { teacher, post } = await world.classroom();
   const video = await upload(teacher, 'video');
@@ -98,4 +99,38 @@ it('holds the media of a server that is set to use it, until the post is deleted
   await world.advance(DAY);
   await world.runJob(sweepMediaJob);
   expect(await inBucket()).toEqual([]);
+});
+
+it('is backed up and restored into another bucket, and keeps no file of a deleted account', async () => {
+  const [live, spare] = [
+    { ...settings, bucket: 'live' },
+    { ...settings, bucket: 'spare' },
+  ];
+  for (const bucket of [live, spare]) await createBucket(bucket);
+  async function envIn(DATA_DIR: string, bucket: S3Settings) {
+    return { DATA_DIR, DATABASE_URL: (await embeddedIn(DATA_DIR)).url, ...envOf(bucket) };
+  }
+  const env = await envIn(await privateFolder(), live);
+  const [world, shelf] = [await openInstallation(env), await privateFolder()];
+  const [stayer, leaver] = [await world.classroom(), await world.classroom()];
+  const [kept, gone] = [await upload(stayer.teacher, 'photo'), await upload(leaver.teacher, 'photo')];
+  const { id } = await stayer.post({ mediaIds: [kept.id] });
+  await leaver.post({ mediaIds: [gone.id] });
+  const { bytes } = await download(world, kept.url);
+  const filesOf = async (media: { id: string }, bucket: S3Settings) =>
+    (await listed(new S3Storage(bucket))).filter(({ key }) => key.includes(media.id));
+  await succeed(['backup', shelf], env);
+
+  expect(await filesOf(gone, live)).toHaveLength(2);
+  await leaver.teacher.call(api.deleteMe);
+  await world.drainJobs();
+  expect(await filesOf(gone, live)).toEqual([]);
+
+  const DATA_DIR = await privateFolder();
+  await succeed(['restore', shelf], { DATA_DIR, ...envOf(spare) });
+  expect(await filesOf(gone, spare)).toEqual([]);
+  const restored = await openInstallation(await envIn(DATA_DIR, spare));
+  const teacher = await restored.signIn('Teacher', stayer.teacher.phone);
+  const { media } = await teacher.call(api.getPost, { params: { id } });
+  expect((await download(restored, media[0]!.url)).bytes).toEqual(bytes);
 });

@@ -1,11 +1,14 @@
 import { mkdtemp, readdir, readFile, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { onTestFinished } from 'vitest';
+import { expect, onTestFinished } from 'vitest';
+import { loadSecret } from '../../src/config/secret.ts';
 import { startEmbeddedDatabase } from '../../src/db/embedded.ts';
 import { withConnection } from '../../src/db/connection.ts';
-import { serve, type Settings } from '../support/command.ts';
+import { claimInstallation } from '../../src/services/operations/installation.service.ts';
+import { runCommand, serve, type Settings } from '../support/command.ts';
 import { SmsSink } from '../support/sms-sink.ts';
+import { World } from '../support/world.ts';
 
 // What these start lasts until the test ends.
 
@@ -26,6 +29,22 @@ export async function serving(settings: Settings, program?: string) {
   const server = await serve(settings, program);
   onTestFinished(async () => void (await server.stop()));
   return server;
+}
+
+export async function openInstallation(env: Settings) {
+  const world = await new World().start({ env });
+  await claimInstallation(env.DATABASE_URL!, await loadSecret(world.ctx.config));
+  const stop = world.stop.bind(world);
+  let stopped: Promise<void> | undefined;
+  world.stop = () => (stopped ??= stop());
+  onTestFinished(world.stop);
+  return world;
+}
+
+export async function succeed(args: string[], env: Settings) {
+  const { exitCode, output } = await runCommand(args, env);
+  expect(exitCode, output).toBe(0);
+  return output;
 }
 
 export async function smsSink() {

@@ -5,6 +5,8 @@ export type JournalEntry =
   | { kind: 'guardian_unlinked'; childId: string; userId: string }
   | { kind: 'member_removed'; membershipId: string }
   | { kind: 'child_removed'; childId: string }
+  | { kind: 'children_merged'; childId: string; duplicateId: string }
+  | { kind: 'class_archived'; classId: string }
   | { kind: 'invitation_revoked'; invitationId: string }
   | { kind: 'number_released'; userId: string }
   | { kind: 'post_deleted'; postId: string }

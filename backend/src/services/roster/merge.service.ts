@@ -21,6 +21,21 @@ async function moveEverything({ tx }: Change, from: string, childId: string): Pr
   await tx.invitation.updateMany({ where, data: { childId, familyId: childId } });
 }
 
+/** Journalled, since a later removal or erasure names only the child that was kept. */
+export async function absorbChild(
+  change: Change,
+  { childId, duplicateId }: { childId: string; duplicateId: string },
+): Promise<void> {
+  const { tx } = change;
+  const duplicate = await tx.child.findUnique({ where: { id: duplicateId } });
+  if (!duplicate) return;
+  // A backup can be older than the entry that was kept.
+  await tx.child.createMany({ data: { ...duplicate, id: childId }, skipDuplicates: true });
+  await moveEverything(change, duplicateId, childId);
+  await tx.child.delete({ where: { id: duplicateId } });
+  change.journal({ kind: 'children_merged', childId, duplicateId });
+}
+
 /** Afterwards the guardians of both see what either entry's did, but for each other's home messages. */
 export function mergeChildren(
   ctx: Context,
@@ -43,8 +58,7 @@ export function mergeChildren(
     });
     if (removedFromOne) throw new AppError('merge_restores_guardian');
 
-    await moveEverything(change, duplicateId, childId);
-    await tx.child.delete({ where: { id: duplicateId } });
+    await absorbChild(change, { childId, duplicateId });
     await tx.formerGuardian.deleteMany({ where: { childId, userId: { in: userIds } } });
     await refreshClass(change, classId, userIds);
   });

@@ -18,6 +18,7 @@ export async function archiveClass(change: Change, classId: string, actorId?: st
     data: { archived: true },
   });
   if (count === 0) return;
+  change.journal({ kind: 'class_archived', classId });
   await revokeWhere(change, { classId, state: 'pending' });
   const members = await membersOfClass(change.tx, classId);
   await notify(change, members, { kind: 'class_archived', targetId: classId, classId, actorId });

@@ -9,7 +9,8 @@ import { eraseMedia } from '../../media/erase.ts';
 import { hideComment } from '../../posts/comment.service.ts';
 import { hidePost } from '../../posts/publish.service.ts';
 import { markWithdrawn } from '../../requests/request.service.ts';
-import { removeChild, removeMember, unlinkGuardian } from '../../roster/removal.ts';
+import { absorbChild } from '../../roster/merge.service.ts';
+import { archiveClass, removeChild, removeMember, unlinkGuardian } from '../../roster/removal.ts';
 import { progressOf, type Report } from '../maintenance.ts';
 
 function replay(change: Change, entry: JournalEntry): Promise<unknown> {
@@ -24,6 +25,10 @@ function replay(change: Change, entry: JournalEntry): Promise<unknown> {
       return removeMember(change, entry.membershipId);
     case 'child_removed':
       return removeChild(change, entry.childId);
+    case 'children_merged':
+      return absorbChild(change, entry);
+    case 'class_archived':
+      return archiveClass(change, entry.classId);
     case 'invitation_revoked':
       return revokeInvitation(change, entry.invitationId);
     // The journal holds no numbers, so an account that changed its number is left with none.

@@ -36,6 +36,11 @@ export interface VerifiedBackup {
   secret: Buffer;
 }
 
+export interface RestoreChoices {
+  replace: boolean;
+  withoutJournal: boolean;
+}
+
 /** Takes one backup, or the folder that holds them, which means the newest. */
 export async function verifyBackup(folder: string, report: Report): Promise<VerifiedBackup> {
   const shelved = existsSync(folder) ? (await listBackups(folder)).filter(({ finished }) => finished) : [];
@@ -51,11 +56,13 @@ export async function verifyBackup(folder: string, report: Report): Promise<Veri
 export async function restoreBackup(
   config: ConnectedConfig,
   backup: VerifiedBackup,
-  { replace, report }: { replace: boolean; report: Report },
+  { replace, withoutJournal }: RestoreChoices,
+  report: Report,
 ): Promise<void> {
   const storage = createStorage(config);
   await withMaintenanceLock(config.databaseUrl, report, async (client) => {
     await requireRestorable(client, config, backup);
+    if (!withoutJournal) requireJournal(config, backup.manifest);
     if (!replace) await requireEmpty(client, storage);
     await restoreDatabase(client, backup);
     report('Tables restored');
@@ -66,7 +73,7 @@ export async function restoreBackup(
     const ctx = await openContext({ config, storage, journal: { append: async () => undefined } });
     try {
       await resumeWork(ctx, backup.manifest);
-      const journal = await gatherJournal(config, backup.manifest, report);
+      const journal = await gatherJournal(config, backup.manifest);
       await replayJournal(ctx, await journal.readSince(new Date(backup.manifest.takenAt)), report);
       await purgePending(ctx);
       await removeErasedFiles(ctx);
@@ -159,20 +166,19 @@ function resumeWork(ctx: Context, { absentMediaIds, jobs }: Manifest): Promise<v
   });
 }
 
+/** Without the journal, a restore would bring back whatever was deleted since. */
+function requireJournal({ journalDir }: Config, { takenAt, journalDir: writtenTo }: Manifest): void {
+  if ([journalDir, writtenTo].some((folder) => new FileJournal(folder).knowsBackup(takenAt))) return;
+  throw new OperatorError(
+    `${journalDir} has no journal for this backup, so whatever was deleted or removed after ${takenAt} would ` +
+      'come back. Set JOURNAL_DIR to the journal. If it is lost, add --without-journal.',
+  );
+}
+
 /** A restore into a new DATA_DIR brings along the journal that the backed-up server was writing. */
-async function gatherJournal(
-  { journalDir }: Config,
-  manifest: Manifest,
-  report: Report,
-): Promise<FileJournal> {
+async function gatherJournal({ journalDir }: Config, manifest: Manifest): Promise<FileJournal> {
   const journal = new FileJournal(journalDir);
   await mkdir(journalDir, { recursive: true, mode: 0o700 });
   if (existsSync(manifest.journalDir)) await journal.takeIn(manifest.journalDir);
-  if (!journal.knowsBackup(manifest.takenAt)) {
-    report(
-      `WARNING: there is no journal for this backup in ${journalDir}, so whatever was deleted or removed after ` +
-        `${manifest.takenAt} is back. If the journal survives, set JOURNAL_DIR and restore again with --replace.`,
-    );
-  }
   return journal;
 }
