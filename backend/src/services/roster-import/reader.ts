@@ -2,7 +2,7 @@ import type { ClassList } from '@school-family/contract';
 import pLimit from 'p-limit';
 import { Piscina } from 'piscina';
 import { AppError } from '../../lib/app-error.ts';
-import { MINUTE, SECOND } from '../../lib/clock.ts';
+import { SECOND } from '../../lib/clock.ts';
 import { readText } from './read-text.ts';
 import type { ListInput, Reading } from './reader.worker.ts';
 import { ListRefusal } from './refusal.ts';
@@ -18,15 +18,21 @@ function sourceLoader(): string[] {
 }
 
 // A workbook can keep its library busy for seconds, so files get a thread whose time and memory are bounded.
-const thread = new Piscina<ListInput, Reading>({
+const thread = new Piscina<ListInput | null, Reading>({
   minThreads: 0,
   maxThreads: 1,
-  idleTimeout: 10 * MINUTE,
+  idleTimeout: Infinity,
   resourceLimits: { maxOldGenerationSizeMb: 512 },
   execArgv: import.meta.url.endsWith('.ts') ? sourceLoader() : [],
 });
 // Waiting here, not in the pool, keeps the wait out of a list's time limit.
 const inTurn = pLimit(1);
+
+/** Starts the thread, which takes longer than any class list does to read. A failure shows with the first list. */
+export async function prepareReader(): Promise<void> {
+  const { filename } = await import('./reader.worker.ts');
+  await inTurn(() => thread.run(null, { filename, name: 'rehearse' })).catch(() => undefined);
+}
 
 async function readInThread(input: ListInput): Promise<ClassList> {
   const { filename } = await import('./reader.worker.ts');
@@ -34,9 +40,10 @@ async function readInThread(input: ListInput): Promise<ClassList> {
   const reading = await inTurn(() =>
     thread.run(input, { filename, signal: AbortSignal.timeout(READ_LIMIT_MS) }),
   ).catch((error: NodeJS.ErrnoException): Reading => {
-    if (error.name === 'AbortError' || error.code === 'ERR_WORKER_OUT_OF_MEMORY')
-      return { refusal: 'list_too_large' };
-    throw error;
+    if (error.name !== 'AbortError' && error.code !== 'ERR_WORKER_OUT_OF_MEMORY') throw error;
+    // Either one ends the thread.
+    void prepareReader();
+    return { refusal: 'list_too_large' };
   });
   if ('refusal' in reading) throw new AppError(reading.refusal);
   return reading.list;
