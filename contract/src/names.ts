@@ -20,5 +20,7 @@ export function acceptedAnswers(name: string): string[] {
 }
 
 export function nameMatches(answer: string, name: string): boolean {
-  return acceptedAnswers(name).includes(foldName(answer));
+  // A list made from "민준맘" has the given name alone, and the parent may well answer "김민준".
+  const isGivenName = /^[가-힣]{2}$/.test(foldName(name)) && acceptedAnswers(answer).includes(foldName(name));
+  return isGivenName || acceptedAnswers(name).includes(foldName(answer));
 }

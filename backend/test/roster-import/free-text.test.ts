@@ -52,7 +52,7 @@ describe('a line with a child and numbers', () => {
     ['민준 #1', '민준 1'],
     ['김하늘빛 #1', '김하늘빛 1'],
     ['김건모 #1', '김건모 1'],
-    ['저는 민준이 엄마예요 #1', '민준이* 1'],
+    ['저는 민준이 엄마예요 #1', '민준 1'],
     ['김민준A #1\n김민준(2) #2', '김민준A 1; 김민준(2) 2'],
     ['Emma Kim #1', 'Emma Kim 1'],
     ["1. Anne-Marie O'Neil (mom) #1", "Anne-Marie O'Neil 1"],

@@ -1,5 +1,14 @@
 import { childName, limits } from '@school-family/contract';
-import { CHILDREN, FIXED_LINES, PHONES, RELATIONS, SHORT_RELATIONS, STAFF, SURNAMES } from './vocabulary.ts';
+import {
+  CHILDREN,
+  FIXED_LINES,
+  NICKNAMES,
+  PHONES,
+  RELATIONS,
+  SHORT_RELATIONS,
+  STAFF,
+  SURNAMES,
+} from './vocabulary.ts';
 
 /** What the words beside a number say about whose it is. */
 export interface Naming {
@@ -10,6 +19,8 @@ export interface Naming {
   /** A word such as 엄마 is there. */
   related: boolean;
   unsure: boolean;
+  /** "이수진(모)" can be the mother, or the child whose mother it is. */
+  eitherWay: boolean;
 }
 
 interface Name {
@@ -18,6 +29,8 @@ interface Name {
   full: boolean;
   role?: 'child' | 'guardian';
   bracketed: boolean;
+  /** Marked as the child's, but perhaps not all of it or not the only one. */
+  doubtful?: boolean;
 }
 
 const ENDING = '(?:입니다|이에요|예요|이고요?|이구요|께서|[은는이가요])?';
@@ -25,7 +38,19 @@ const RELATION = new RegExp(
   `^(?:${RELATIONS}|${SHORT_RELATIONS})(?:명|성명|이름|성함|번호|폰|연락처)?\\d?$`,
   'i',
 );
-const ENDS_IN_RELATION = new RegExp(`^(.*?)(?:이?네)?(${RELATIONS}|맘|(?<=.{3})[부모])${ENDING}$`);
+const ENDS_IN_RELATION = new RegExp(
+  `^(.*?)(?:이?네)?(${RELATIONS}|${NICKNAMES}|(?<=.{2})[이고]모|(?<=.{3})[부모])${ENDING}$`,
+);
+const STARTS_WITH_RELATION = new RegExp(`^(${RELATIONS})([${SURNAMES}][가-힣]{2})$`);
+const LONE_RELATION = new RegExp(`^[^(]*[가-힣] ?\\((?:${RELATIONS}|[부모])\\)[^\\p{L}]*$`, 'u');
+// Only adults are addressed so.
+const HONORIFIC = /(?<![\p{L}])([가-힣]{3}) ?[님씨](?![가-힣])|\b(?:mrs?|ms|miss)\.? (?=\p{L})/giu;
+const ENGLISH_OWNER = /\b(mother|father|mom|mum|dad|parent|guardian) of ([\p{L}' -]+)/giu;
+const NAME_ENDING =
+  /(?<=.{3})(?:입니다|이에요|예요|학생|어린이)$|(?<=.{2})이네$|(?<=^.{2}[^세해어아에예네게구고려])이?요$/;
+const COMMONEST_SURNAMES = /^[김이박최]/;
+/** Stands between a name and a relation that was written onto it. */
+const JOINED = '+';
 const CHILD_LABEL = new RegExp(`^(?:${CHILDREN})(?:명|성명|이름)?${ENDING}$`, 'i');
 const STAFF_WORD = new RegExp(`(?:^|[^a-z])(?:${STAFF})(?![\\p{L}])|담임|선생님$`, 'iu');
 const NO_NAME =
@@ -33,7 +58,7 @@ const NO_NAME =
 const FILLER = new RegExp(
   [
     `${NO_NAME}|해당|동일|상동|인원|비고|기타|전입`,
-    '이름|성명|성함|번호[은는가]?|순번|연번|성별|관계|주소|생년월일|생일|남자?|여자?|남아|여아|쌍둥이|형제|자매|남매|동생|첫째|둘째',
+    '이름[과은을이]?|성명|성함|번호[은는가]?|순번|연번|성별|관계|주소|생년월일|생일|남자?|여자?|남아|여아|쌍둥이|형제|자매|남매|동생|첫째|둘째',
     '오전|오후|안내|공지|참고|주의|추가|변경|수정|확인|신입|재원|이상|우리|저희|그리고|저는|제가|이고|이며|또는|혹은|여기|사진|이모티콘|비상|긴급|기준|현재',
     `(?:${FIXED_LINES})(?:전화|번호)?|(?:${PHONES})(?:폰|전화|번호)?[은는가]?|${STAFF}`,
     'no|name|number|n|a|and|is|my|of|s|the|hi|hello|thanks|male|female|boy|girl|[mf]|[ap]m',
@@ -43,7 +68,7 @@ const FILLER = new RegExp(
   'i',
 );
 const EMPTY_NAME_CELL = new RegExp(`^(?:${NO_NAME})$`, 'i');
-const MENTIONS_RELATION = new RegExp(`${RELATIONS}|맘$| [부모]$`);
+const MENTIONS_RELATION = new RegExp(`${RELATIONS}|(?:${NICKNAMES})(?![가-힣])| [부모]$`);
 const HEADING =
   /.반$|학년|학기|학교|유치원|어린이집|학원|연락|명단|명렬|명부|목록|현황|요일$|^(?:class|list|roster|contacts?|grade|school|room|page|sheet)$/i;
 const SENTENCE_END = /(?:니다|[세해어아에예네게구고려]요|니까)$/;
@@ -81,13 +106,35 @@ function closeGaps(text: string): string {
   });
 }
 
+/** Rewrites the other ways to say whose a number is as "보호자 <guardian>" and "<child> <relation>". */
+function plainRelations(text: string): string {
+  return text
+    .replace(HONORIFIC, (whole, name = '') =>
+      !name || (isFullName(name) && !MENTIONS_RELATION.test(name + '님')) ? ` 보호자 ${name}` : whole,
+    )
+    .replace(ENGLISH_OWNER, '$2 $1')
+    .replace(/['’]s\b|\bh\.p\b/gi, '');
+}
+
 function tokensOf(text: string): string[] {
   const unnumbered = text.replace(/^[\s\-*•·]*(?:\d+번|[가나다라마바사아자차카타파하a-z][.)]\s)/, '');
-  return (closeGaps(unnumbered).match(TOKEN) ?? []).flatMap((token) => {
+  return (plainRelations(closeGaps(unnumbered)).match(TOKEN) ?? []).flatMap((token) => {
+    if (RELATION.test(token)) return [token];
     const [, name, relation] = ENDS_IN_RELATION.exec(token) ?? [];
-    if (relation && !RELATION.test(token)) return name ? [name, relation] : [relation];
-    return [token.replace(/(?<=.{3})(?:입니다|이에요|예요|학생|어린이)$/, '')];
+    if (relation) return name ? [name, JOINED, relation] : [relation];
+    return STARTS_WITH_RELATION.exec(token)?.slice(1) ?? [token.replace(NAME_ENDING, '')];
   });
+}
+
+/** "민준이 엄마" and "김민준의 엄마" are 민준's mother, but 김송이 is a whole name. */
+function markAsChild(name: Name): void {
+  name.role = 'child';
+  const [, stem = '', particle] = /^([가-힣]{2,})([이의])$/.exec(name.text) ?? [];
+  // 이 follows only a syllable that ends in a consonant.
+  const fits = particle === '의' || /[\u11a8-\u11c2]$/.test(stem.normalize('NFD'));
+  if (!fits || (stem.length === 2 && COMMONEST_SURNAMES.test(stem))) return;
+  name.text = stem;
+  name.doubtful = stem.length === 2 && SURNAMES.slice(0, 20).includes(stem.charAt(0));
 }
 
 function findNames(tokens: string[]): Name[] {
@@ -95,14 +142,21 @@ function findNames(tokens: string[]): Name[] {
   let depth = 0;
   let last: Name | undefined;
   let label: Name['role'];
-  for (const token of tokens) {
+  for (const [at, token] of tokens.entries()) {
     const before = last;
     last = undefined;
     if (/^[([]$/.test(token)) depth += 1;
-    else if (/^[)\]]$/.test(token)) [depth, label] = [0, undefined];
-    else if (RELATION.test(token)) {
+    // "(모) 이수진" names the mother; after "김민준 (모)" another child may follow.
+    else if (/^[)\]]$/.test(token)) [depth, label] = [0, names.length === 0 ? label : undefined];
+    else if (token === JOINED && before && before.role !== 'child') {
+      markAsChild(before);
+      // "민준, 서준맘" has two children.
+      before.doubtful ||= names.some(
+        (name) => name !== before && !name.role && name.text.length === before.text.length,
+      );
+    } else if (RELATION.test(token)) {
       // "김민준 엄마" says whose mother; "보호자 박성호" says who.
-      if (before && !before.role && (before === names[0] || before.bracketed)) before.role = 'child';
+      if (before && !before.role && (before === names[0] || before.bracketed)) markAsChild(before);
       label = 'guardian';
     } else if (CHILD_LABEL.test(token)) {
       if (before && !before.role && names.length === 1) before.role = 'child';
@@ -110,7 +164,7 @@ function findNames(tokens: string[]): Name[] {
     } else if (isWord(token)) {
       const full = FULL_NAME.test(token) && /^[가-힣]{3,4}(?![가-힣])/.test(token);
       const sameScript = /[가-힣]/.test(token) === /[가-힣]/.test(before?.text ?? '');
-      if (before && sameScript && !full && mayGoOn(before)) {
+      if (before && sameScript && !full && mayGoOn(before) && tokens[at + 1] !== JOINED) {
         before.text += ` ${token}`;
         last = before;
       } else {
@@ -146,16 +200,17 @@ export function readNaming(text: string): Naming {
     names: likely.map((name) => name.text),
     nameCount: all.length,
     related: tokens.some((token) => RELATION.test(token)),
-    // "민준이 엄마" is the mother of 민준, unless the child really is 민준이.
     unsure:
       names.length > 1 ||
       names.some(({ text }) => text.split(' ').length > 3) ||
-      names.some((name) => (name.role ? name.text.endsWith('이') : chatty)),
+      names.some((name) => (name.role ? name.doubtful : chatty)),
+    eitherWay: all.length === 1 && LONE_RELATION.test(text),
   };
 }
 
 /** The name in a cell that is known to hold the child's, whatever its shape; null for a filler or a note. */
 export function readNameCell(cell: string): string | null {
+  if (MENTIONS_RELATION.test(cell)) return readNaming(cell).names[0] ?? null;
   const text = cell
     .replace(/\s+/g, ' ')
     .replace(/^\d{1,3}(?:[.)번]\s*|\s+)(?=\p{L})|^[^\p{L}\d]+|[^\p{L}\p{M}\d).]+$/gu, '')

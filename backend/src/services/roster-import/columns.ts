@@ -34,7 +34,7 @@ function childColumns(headings: Heading[]): number[] {
   return candidates.filter((column) => headings[column]?.label === headings[candidates[0] ?? 0]?.label);
 }
 
-function mayHoldPhones({ owner, kind }: Heading): boolean {
+export function mayHoldPhones({ owner, kind }: Heading): boolean {
   return kind === 'phone' || (owner === 'guardian' && (kind === undefined || kind === 'index'));
 }
 

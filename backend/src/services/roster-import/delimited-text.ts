@@ -2,7 +2,7 @@ import { parse } from 'csv-parse/sync';
 import { headerScore } from './headers.ts';
 import { hasPhone } from './numbers.ts';
 import { ListRefusal } from './refusal.ts';
-import { LINE_BREAK, MAX_ROWS, type SheetRow } from './sheet.ts';
+import { MAX_ROWS, type SheetRow } from './sheet.ts';
 
 const DELIMITERS = ['\t', ',', ';', '|', '/', ':'];
 const LINES_BEFORE_HEADER = 40;
@@ -35,8 +35,7 @@ function swallowsRows(cell: string, delimiter: string): boolean {
 }
 
 /** Cuts pasted text or a CSV file into cells. */
-export function splitText(input: string): SheetRow[] {
-  const all = input.split(LINE_BREAK);
+export function splitText(all: string[]): SheetRow[] {
   // Excel may write separators for every row that was ever formatted.
   const lines = all.slice(0, all.findLastIndex((line) => /[^\s,;]/.test(line)) + 1);
   if (lines.length > MAX_ROWS) throw new ListRefusal('list_too_large');

@@ -1,3 +1,4 @@
+import { senderOf, withoutSender } from './chat.ts';
 import { couldBeName, isFullName, namesStaff, readNaming, type Naming } from './child-name.ts';
 import { startFamily, type Entry, type Family } from './families.ts';
 import { cutAtNumbers, type NumberedText } from './numbers.ts';
@@ -9,19 +10,21 @@ interface Line extends NumberedText {
   text: string;
   /** What each of `words` says. */
   namings: Naming[];
-  /** Follows the line above with no blank line or new chat message between. */
+  /** Follows the line above with no blank line or change of sender between. */
   adjacent: boolean;
+  /** In a chat, who wrote it. */
+  sender?: string;
 }
 
 /** What a heading such as "보호자 학생 연락처 집전화" says of the lines below it. */
 interface Layout {
-  guardianFirst: boolean;
+  /** Where two names stand beside a number, whose comes first. */
+  first?: 'child' | 'guardian';
+  /** The names may all be guardians'. */
+  ofGuardians: boolean;
   homePhones: boolean;
 }
 
-// KakaoTalk's copied and exported messages. The sender is a contact, so that name is never the child's.
-const CHAT_SENDER =
-  /^\[[^\]]{1,40}\] ?\[[^\]]{0,6}\d:\d\d[^\]]{0,6}\]|^(?:20\d\d|[A-Z][a-z]+ \d)[^:]{4,24}\d:\d\d(?: ?[AP]M)?[,\s][^:]{1,40} :/;
 const HOME_BEFORE = new RegExp(`(?<![\\p{L}])(?:${FIXED_LINES}) ?(?:전화|번호|phone)?[\\s:)\\]]*$`, 'iu');
 const HOME_AFTER = new RegExp(`^ ?\\((?:${FIXED_LINES})`, 'i');
 const HOME_HEADING = new RegExp(`(?<![\\p{L}])(?:${FIXED_LINES})`, 'iu');
@@ -31,6 +34,19 @@ const GUARDIAN_FIRST = new RegExp(
   'i',
 );
 
+const CHILD_FIRST = new RegExp(`(?:${CHILDREN}|이름|성명|name).+(?:${RELATIONS}|parent|guardian)`, 'i');
+const GUARDIANS_NAMES = new RegExp(`^(?!.*(?:${CHILDREN})).*(?:${RELATIONS}) ?(?:명|이름|성[명함])`, 'i');
+
+function layoutUnder(heading: string): Layout {
+  const childFirst = CHILD_FIRST.test(heading) ? 'child' : undefined;
+  const first = GUARDIAN_FIRST.test(heading) ? 'guardian' : childFirst;
+  return {
+    first,
+    ofGuardians: !first && GUARDIANS_NAMES.test(heading),
+    homePhones: HOME_HEADING.test(heading),
+  };
+}
+
 /** The numbers of a text, without those that it calls a home or work phone. */
 export function labelledEntries({ words, numbers }: NumberedText, line: number): Entry[] {
   return numbers.map((number, i) => {
@@ -39,19 +55,29 @@ export function labelledEntries({ words, numbers }: NumberedText, line: number):
   });
 }
 
-function toLine(row: SheetRow, above: SheetRow | undefined): Line {
+function toLine(row: SheetRow, above: Line | undefined): Line {
   const text = row.cells.join('\t').trim();
-  const message = text.replace(CHAT_SENDER, '');
+  const message = withoutSender(text);
   const { words, numbers } = cutAtNumbers(message);
   // A bracket right after a number is about that number: "010-…(엄마) 이서연 010-…".
   const namings = words.map((part, i) =>
     readNaming(i > 0 && i < numbers.length ? part.replace(/^ ?\([^)]*\)/, '') : part),
   );
-  return { row, text, words, numbers, namings, adjacent: message === text && above?.line === row.line - 1 };
+  const sender = senderOf(text) ?? above?.sender;
+  const adjacent = sender === above?.sender && above?.row.line === row.line - 1;
+  return { row, text, words, numbers, namings, adjacent, sender };
 }
 
 function isNamed(line: Line): boolean {
   return line.namings.some((naming) => naming.names.length > 0);
+}
+
+/** True when every child stands on a line of their own, above lines such as "이수진(모) 010-…". */
+function listsGuardiansBelow(lines: Line[]): boolean {
+  const content = lines.filter((line) => line.numbers.length > 0 || loneName(line));
+  const children = content.filter(loneName).length;
+  const guardians = content.filter((line) => !loneName(line) && line.namings[0]?.eitherWay).length;
+  return !!loneName(content[0]) && children + guardians === content.length && guardians <= 3 * children;
 }
 
 /** A child's name on a line of its own, as opposed to a title or chatter. */
@@ -59,10 +85,16 @@ function loneName(line: Line | undefined): string | undefined {
   const [naming] = line?.numbers.length === 0 && !line.row.leftOut ? line.namings : [];
   const name = naming?.names[0];
   if (!line || !name || namesStaff(line.text)) return undefined;
+  // A chat is full of short words that are nobody's name.
+  if (line.sender && (naming.unsure || !(naming.related || isFullName(name)))) return undefined;
   const numbered = /^\d{1,3}[.)번\s]/.test(line.text) && !naming.unsure && couldBeName(name);
   const words = line.words.join('').match(/\p{L}+/gu) ?? [];
   const alone = words.join(' ') === name && /^(?:[A-Z]\S+(?: [A-Z]\S+)?|[가-힣]{2})$/.test(name);
-  return numbered || alone || (isFullName(name.slice(0, 3)) && words.length <= 4) ? name : undefined;
+  // "민준맘", as a shared contact is headed.
+  const contact = naming.related && words.filter((word) => word !== '이름').length <= 2;
+  return numbered || alone || contact || (isFullName(name.slice(0, 3)) && words.length <= 4)
+    ? name
+    : undefined;
 }
 
 /** True when names stand on lines of their own, each above its numbers. */
@@ -75,7 +107,12 @@ function isStacked(lines: Line[]): boolean {
 }
 
 function childIn(naming: Naming | undefined, layout: Layout): string | null {
-  return naming?.names.at(layout.guardianFirst ? -1 : 0) ?? null;
+  return naming?.names.at(layout.first === 'guardian' ? -1 : 0) ?? null;
+}
+
+function isUnsure(naming: Naming | undefined, { first, ofGuardians }: Layout): boolean {
+  if (!naming || naming.names.length === 0 || first) return false;
+  return naming.unsure || naming.eitherWay || (ofGuardians && !naming.related);
 }
 
 /** The children of one line. A name between two numbers starts another child, unless it is a guardian's. */
@@ -97,7 +134,7 @@ function familiesOn(line: Line, layout: Layout): Family[] {
     const guardian = !namesFollow && (naming?.nameCount ?? 0) < width && naming?.related === false;
     const another = name !== null && name !== current?.childName && !guardian;
     if (!current || (namesFollow ? current.childName !== null : another)) {
-      current = startFamily(row.line, text, name, naming?.unsure === true && !layout.guardianFirst);
+      current = startFamily(row.line, text, name, isUnsure(naming, layout));
       families.push(current);
       width = naming?.nameCount ?? 0;
     }
@@ -119,22 +156,25 @@ function belongsAbove(line: Line, above: Family, stacked: boolean): boolean {
   if (isDitto(line.row.cells.find(Boolean) ?? '')) return true;
   if (isNamed(line) || above.childName === null || /^\d{1,3}[.)번]\s/.test(line.text)) return false;
   if (line.namings.some((naming) => naming.related)) return line.adjacent;
+  if (line.sender) return line.adjacent && above.entries.length === 0;
   return stacked && (above.entries.length === 0 || (line.adjacent && above.entries.length < 2));
 }
 
 /** Reads lines that have no header: typed, numbered, or pasted from a chat. */
 export function readLines(rows: SheetRow[]): Family[] {
-  const lines = rows.map((row, i) => toLine(row, rows[i - 1]));
+  const lines: Line[] = [];
+  for (const row of rows) lines.push(toLine(row, lines.at(-1)));
   const stacked = isStacked(lines);
+  const guardiansBelow = listsGuardiansBelow(lines);
   const families: Family[] = [];
-  let layout: Layout = { guardianFirst: false, homePhones: false };
+  let layout: Layout = layoutUnder('');
   let open: Family | undefined;
   for (const [i, line] of lines.entries()) {
     const name = loneName(line);
     if (line.numbers.length === 0) {
-      if (!name && PHONE_HEADING.test(line.text)) {
-        layout = { guardianFirst: GUARDIAN_FIRST.test(line.text), homePhones: HOME_HEADING.test(line.text) };
-      }
+      const isHeading = PHONE_HEADING.test(line.text) || GUARDIANS_NAMES.test(line.text);
+      // A chat message asks for things in an order that nobody need keep.
+      if (!name && isHeading && !line.sender) layout = layoutUnder(line.text);
       // "엄마: 이영희" between a child's name and number keeps that child open.
       if (name || !line.namings[0]?.related) open = undefined;
       if (!name) continue;
@@ -153,7 +193,7 @@ export function readLines(rows: SheetRow[]): Family[] {
         ...found.map((family) => (leftOut === 'staff' ? { ...family, childName: null } : family)),
       );
       open = undefined;
-    } else if (open && belongsAbove(line, open, stacked)) {
+    } else if (open && (guardiansBelow || belongsAbove(line, open, stacked))) {
       open.entries.push(...found.flatMap((family) => family.entries));
     } else {
       families.push(...found);

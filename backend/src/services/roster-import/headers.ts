@@ -15,6 +15,11 @@ export interface Heading {
 }
 
 const OWNERS: [Owner, RegExp][] = [
+  // Whoever fills in a form is a guardian.
+  [
+    'guardian',
+    /^(?:\d\. )?(?:작성자|응답자|신청자) ?(?:성[명함]|이름|연락처|전화|휴대)|^your (?:full )?name/,
+  ],
   ['staff', new RegExp(STAFF)],
   [
     'guardian',
@@ -25,7 +30,7 @@ const OWNERS: [Owner, RegExp][] = [
   [
     'child',
     new RegExp(
-      `^[남여]?(?:${CHILDREN}|본인)(?:(?![가-힣]| 수)|[의명]|정보|번호|${PHONES})|(?:${CHILDREN})[의 ]*(?:이름|성[명함])`,
+      `^[남여]?(?:${CHILDREN}|본인)(?:(?![가-힣]| 수)|[의명]|정보|번호|${PHONES})|(?:${CHILDREN})[의 ]*(?:이름|성[명함])|(?:${CHILDREN})(?:['’]s)? (?:full |first )?name|name of (?:the |your )?(?:${CHILDREN})`,
     ),
   ],
 ];

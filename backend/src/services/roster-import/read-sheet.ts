@@ -4,6 +4,7 @@ import type { Family } from './families.ts';
 import { readLines } from './free-lines.ts';
 import { findHeader } from './headers.ts';
 import { ListRefusal } from './refusal.ts';
+import { reshape } from './reshape.ts';
 import { MAX_CHARACTERS, MAX_ROWS, type SheetRow } from './sheet.ts';
 import { readTable } from './table-rows.ts';
 
@@ -13,7 +14,7 @@ function tidyCell(cell: string): string {
     .trim();
 }
 
-function tidy(rows: SheetRow[]): SheetRow[] {
+export function tidy(rows: SheetRow[]): SheetRow[] {
   const filled = rows.filter((row) => row.cells.some((cell) => cell.trim() !== ''));
   const characters = filled.reduce((sum, row) => sum + row.cells.join('').trim().length, 0);
   if (filled.length > MAX_ROWS || characters > MAX_CHARACTERS) throw new ListRefusal('list_too_large');
@@ -22,7 +23,7 @@ function tidy(rows: SheetRow[]): SheetRow[] {
 
 /** Reads each table under its header, and whatever stands above the first header as free lines. */
 export function readSheet(sheetRows: SheetRow[]): { families: Family[]; hasHeader: boolean } {
-  const rows = tidy(sheetRows);
+  const rows = reshape(tidy(sheetRows));
   const loose: SheetRow[] = [];
   const sections: { tables: Table[]; rows: SheetRow[] }[] = [];
   let bodyStart = 0;

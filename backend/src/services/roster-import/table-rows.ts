@@ -1,4 +1,4 @@
-import { couldBeName, namesStaff, readNameCell } from './child-name.ts';
+import { couldBeName, namesStaff, readNameCell, readNaming } from './child-name.ts';
 import type { ColumnUse, Table } from './columns.ts';
 import { startFamily, type Entry, type Family } from './families.ts';
 import { labelledEntries, readLines } from './free-lines.ts';
@@ -42,6 +42,16 @@ function continues(row: SheetRow, above: SheetRow, table: Table): boolean {
   return cellAt(above, table.index) !== '' || table.guardians.some((column) => cellAt(row, column) !== '');
 }
 
+/** A word processor does not quote a cell with two lines, so its second number starts a line of its own. */
+function runsOn(row: SheetRow, above: SheetRow, table: Table): boolean {
+  const { words, numbers } = cutAtNumbers(cellAt(row, 0));
+  const brokeOff = above.cells.length - 1;
+  if (numbers.length === 0 || row.line !== above.line + 1 || table.uses[0] === 'phones') return false;
+  if (table.uses[brokeOff] !== 'phones' || !hasPhone(cellAt(above, brokeOff))) return false;
+  const { names, related } = readNaming(words.join(' '));
+  return names.length === 0 && (related || (row.cells.length > 1 && brokeOff < table.uses.length - 1));
+}
+
 /** Reads the rows under one header. */
 export function readTable(sheetRows: SheetRow[], table: Table): Family[] {
   const families: Family[] = [];
@@ -51,6 +61,13 @@ export function readTable(sheetRows: SheetRow[], table: Table): Family[] {
     const written = { ...sheetRow, cells: sheetRow.cells.slice(table.start, table.end) };
     const [first, second] = filledCells(written);
     if (first === undefined) continue;
+    if (current && above && runsOn(written, above, table)) {
+      current.entries.push(
+        ...written.cells.flatMap((cell, i) => entriesIn(cell, i === 0 ? 'phones' : 'ignored', written.line)),
+      );
+      above = { ...above, line: written.line };
+      continue;
+    }
     // A line added below the table in another form, such as "정도윤 엄마 010-…".
     if (second === undefined && written.cells[0] === first && table.uses[0] !== 'phones' && hasPhone(first)) {
       families.push(...readLines([written]));

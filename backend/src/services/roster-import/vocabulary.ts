@@ -2,9 +2,10 @@
 
 export const RELATIONS =
   '어머[니님]|아버[지님]|엄마|아빠|학부모님?|부모님?|보호자|양육자|[외친]?할머[니님]|[외친]?할아버[지님]|외?조부모|외?조[부모]|[부모]친';
+/** Short for a relation, and written onto the child's name: 민준맘. */
+export const NICKNAMES = '맘|마미|파파|대디|이모님|고모님';
 /** Too short to be told from a syllable of a name unless they stand alone. */
-export const SHORT_RELATIONS =
-  '[부모父母맘]|이모|고모|외?삼촌|(?:grand)?(?:mother|father|mom|mum|dad|parent)s?|mommy|daddy|grand[mp]a|guardians?|aunt|uncle';
+export const SHORT_RELATIONS = `${NICKNAMES}|[부모父母]|이모|고모|외?삼촌|(?:grand)?(?:mother|father|mom|mum|dad|parent)s?|mommy|daddy|grand[mp]a|guardians?|aunt|uncle`;
 export const CHILDREN = '학생|원아|유아|아동|자녀|원생|영아|어린이|아이|student|child|pupil|kid';
 export const STAFF =
   '담임|교사|선생님?|원장님?|원감|교장|교감|교무실|행정실|사무실|문의|담당자?|작성자|teacher|principal|office';
