@@ -105,9 +105,9 @@ describe('codes', () => {
 });
 
 describe('when the capacity runs out', () => {
-  const tight = useWorld({ env: { CODES_PER_DAY: '3', CODES_PER_ADDRESS_PER_HOUR: '5' } });
+  const tight = useWorld({ env: { CODES_PER_DAY: '3', CODES_PER_ADDRESS_PER_HOUR: '6' } });
 
-  it('still serves known and invited numbers, up to the limit for an address', async () => {
+  it('texts only known and invited numbers but answers all alike, up to the limit for an address', async () => {
     const { teacher, classId } = await tight.classroom();
     const invited = tight.newPhone();
     const now = tight.ctx.clock.now();
@@ -115,10 +115,13 @@ describe('when the capacity runs out', () => {
       data: { classId, familyId: classId, phone: invited, createdAt: now, expiresAt: new Date(+now + DAY) },
     });
     await tight.advance(MINUTE);
-    const statuses: number[] = [];
-    for (const phone of [tight.newPhone(), tight.newPhone(), tight.newPhone(), teacher.phone, invited])
-      statuses.push((await send(phone, tight)).status);
-    expect(statuses).toEqual([200, 200, 429, 200, 200]);
+    const outcomes: string[] = [];
+    for (const phone of [tight.newPhone(), tight.newPhone(), tight.newPhone(), teacher.phone, invited]) {
+      const before = tight.textsTo(phone).length;
+      const { data } = await send(phone, tight);
+      outcomes.push(`${data.knownOnly ? 'reserve' : 'common'}: ${tight.textsTo(phone).length - before}`);
+    }
+    expect(outcomes).toEqual(['common: 1', 'common: 1', 'reserve: 0', 'reserve: 1', 'reserve: 1']);
     await tight.advance(MINUTE);
     expect((await send(invited, tight)).status).toBe(429);
   });

@@ -58,7 +58,12 @@ export const accountApi = {
     path: '/auth/otp',
     summary: 'Text a code to a number, to sign in or to move an account to it',
     body: z.object({ phone: phoneNumber, language: language.default('ko') }),
-    reply: z.object({ expiresInSec: z.number(), resendAfterSec: z.number() }),
+    reply: z.object({
+      expiresInSec: z.number(),
+      resendAfterSec: z.number(),
+      /** The day's common capacity is used up: only a number with an account or an invitation is texted. */
+      knownOnly: z.boolean(),
+    }),
   }),
   verifyCode: endpoint({
     method: 'post',

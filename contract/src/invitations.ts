@@ -9,6 +9,7 @@ import { phoneNumber, phoneProblems } from './phone.ts';
 export const invitationErrors = {
   wrong_name: [400, 'That name does not match the invitation.'],
   invitation_ended: [409, 'This invitation is no longer pending.'],
+  removed_from_class: [409, 'You were removed from this class. Its teachers can invite you back.'],
   other_role: [409, 'You already have another role in this class.'],
   invitation_blocked: [409, 'This number has blocked your invitations.'],
   number_in_class: [409, 'This number is already invited to the class, or has joined it.'],
@@ -55,6 +56,8 @@ export const invitation = sharedFields.extend({
   textState: z.enum(['queued', 'sent', 'failed', 'capped']),
   misses: z.number(),
   firstMiss: z.string().nullable(),
+  /** Revoked at Join, because the number now belongs to someone who was removed from the class. */
+  turnedAway: z.boolean(),
 });
 export type Invitation = z.output<typeof invitation>;
 

@@ -17,7 +17,7 @@ const type = async (label: string, text: string) =>
 test('the whole app signs in from a link, keeps its tokens in the keychain, and is wiped when the sign-in dies', async () => {
   FakeSocket.install();
   const tokens = { accessToken: 'access-1', refreshToken: 'refresh-1' };
-  fakeServer.on(api.sendCode, () => ({ expiresInSec: 300, resendAfterSec: 30 }));
+  fakeServer.on(api.sendCode, () => ({ expiresInSec: 300, resendAfterSec: 30, knownOnly: false }));
   fakeServer.on(api.verifyCode, () => ({ ...tokens, user: { ...me, displayName: '' }, needsProfile: true }));
   fakeServer.on(api.updateMe, () => me);
   fakeServer.on(api.listNotifications, () => ({ data: [], nextCursor: null }));

@@ -93,6 +93,8 @@ CREATE TABLE "Invitation" (
     "joinedBy" UUID,
     "state" "InvitationState" NOT NULL DEFAULT 'pending',
     "skipInLists" BOOLEAN NOT NULL DEFAULT false,
+    "invitedBack" BOOLEAN NOT NULL DEFAULT false,
+    "turnedAway" BOOLEAN NOT NULL DEFAULT false,
     "textId" UUID,
     "textState" "TextState" NOT NULL DEFAULT 'queued',
     "misses" INTEGER NOT NULL DEFAULT 0,
@@ -123,9 +125,20 @@ CREATE TABLE "FormerGuardian" (
     "userId" UUID NOT NULL,
     "childId" UUID,
     "removedByTeacher" BOOLEAN NOT NULL,
+    "silent" BOOLEAN NOT NULL DEFAULT false,
     "endedAt" TIMESTAMPTZ(3) NOT NULL,
 
     CONSTRAINT "FormerGuardian_pkey" PRIMARY KEY ("id")
+);
+
+-- CreateTable
+CREATE TABLE "TextedNames" (
+    "id" UUID NOT NULL,
+    "phone" TEXT NOT NULL,
+    "hashes" INTEGER[],
+    "narrowAt" TIMESTAMPTZ(3),
+
+    CONSTRAINT "TextedNames_pkey" PRIMARY KEY ("id")
 );
 
 -- CreateTable
@@ -424,6 +437,12 @@ CREATE INDEX "FormerGuardian_userId_idx" ON "FormerGuardian"("userId");
 
 -- CreateIndex
 CREATE INDEX "FormerGuardian_childId_idx" ON "FormerGuardian"("childId");
+
+-- CreateIndex
+CREATE INDEX "TextedNames_phone_idx" ON "TextedNames"("phone");
+
+-- CreateIndex
+CREATE INDEX "TextedNames_narrowAt_idx" ON "TextedNames"("narrowAt");
 
 -- CreateIndex
 CREATE INDEX "Media_postId_position_idx" ON "Media"("postId", "position");

@@ -34,6 +34,10 @@ model Invitation {
   state       InvitationState @default(pending)
   /// Revoked as a wrong number, or with a removal: a later list does not bring it back by itself.
   skipInLists Boolean         @default(false)
+  /// Sent by a teacher who was told that the number had been removed.
+  invitedBack Boolean         @default(false)
+  /// Revoked at Join, because its holder turned out to be someone who had been removed.
+  turnedAway  Boolean         @default(false)
   /// The latest text, which siblings' invitations share.
   textId      String?         @db.Uuid
   textState   TextState       @default(queued)
@@ -80,6 +84,8 @@ model FormerGuardian {
   userId           String   @db.Uuid
   childId          String?  @db.Uuid
   removedByTeacher Boolean
+  /// Set while they have a number that the teachers never knew: "removed" would give it away.
+  silent           Boolean  @default(false)
   endedAt          DateTime @db.Timestamptz(3)
 
   class Class  @relation(fields: [classId], references: [id], onDelete: Cascade)
@@ -89,4 +95,16 @@ model FormerGuardian {
   @@index([classId])
   @@index([userId])
   @@index([childId])
+}
+
+/// Keyed hashes of every piece of the names in one invitation text. None of them opens a dormant account.
+model TextedNames {
+  id       String    @id @default(uuid()) @db.Uuid
+  phone    String
+  hashes   Int[]
+  /// When to forget all but the pieces of the account's own names. Null once that is done.
+  narrowAt DateTime? @db.Timestamptz(3)
+
+  @@index([phone])
+  @@index([narrowAt])
 }

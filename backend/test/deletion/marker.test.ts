@@ -94,6 +94,7 @@ it('leaves no trace of a person, and all of everyone else', { timeout: 300_000 }
     kept.recording.id,
     kept.requestId,
     kept.invitationId,
+    kept.phone,
   ];
   expect(added.filter(({ json }) => !keptIds.some((id) => json.includes(id)))).toEqual([]);
   expect(keptIds.filter((id) => !added.some(({ json }) => json.includes(id)))).toEqual([]);

@@ -31,7 +31,7 @@ function mayPointAtPerson({ column, type, target }) {
 async function undeclared(db: pg.Pool | pg.PoolClient) {
   const gaps = (await liveColumns(db)).flatMap((live) => {
     const { account, child, number, goesWith, stays, covered } = rules[live.table] ?? {};
-    if (!(account || child || goesWith || stays)) return [live.table];
+    if (!(account || child || number || goesWith || stays)) return [live.table];
     const named = live.column in { ...account, ...child, ...covered } || live.column === number;
     return mayPointAtPerson(live) && !named ? [`${live.table}.${live.column}`] : [];
   });

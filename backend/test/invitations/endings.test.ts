@@ -3,17 +3,11 @@ import { describe, expect, it } from 'vitest';
 import { DAY } from '../../src/lib/clock.ts';
 import { sweepInvitationsJob } from '../../src/services/invitations/sweep.service.ts';
 import { useWorld } from '../support/world.ts';
-import { manyAccounts, outcomes, people, refusal, row, school } from './school.ts';
+import { manyAccounts, moveToNewNumber, outcomes, people, refusal, row, school } from './school.ts';
 
 const world = useWorld(manyAccounts);
 const invitationTexts = (phone: string) =>
   world.textsTo(phone).filter((text) => text.includes('/app/invitations'));
-
-async function moveToNewNumber(person) {
-  const phone = world.newPhone();
-  await person.call(api.changeNumber, { body: { phone, code: await world.codeFor(phone) } });
-  return phone;
-}
 
 describe('time', () => {
   it('ends an invitation after 30 days, with no sweep, unless a resend renewed it', async () => {
@@ -96,7 +90,7 @@ describe('a change of number', () => {
     const [parent] = await people(world, 1);
     await inviteOne('김민준', parent);
     const before = await roster();
-    const phone = await moveToNewNumber(parent);
+    const phone = await moveToNewNumber(world, parent);
     expect(await roster()).toEqual(before);
     expect(await pendingOf(await world.signIn('Next owner', parent.phone))).toEqual([]);
 
@@ -109,7 +103,7 @@ describe('a change of number', () => {
     const [person] = await people(world, 1);
     const { id } = await inviteOne(null, person);
     await person.call(api.declineInvitation, { params: { id }, body: { block: true } });
-    const phone = await moveToNewNumber(person);
+    const phone = await moveToNewNumber(world, person);
     const connection = await person.connect();
 
     const [{ outcome, invitation }] = await invite(row(null, phone));
@@ -122,18 +116,6 @@ describe('a change of number', () => {
       await world.received(person, connection),
     ]).toEqual([[], [], []]);
     expect((await answer(person, invitation!.id, 'Any')).status).toBe(409);
-  });
-
-  it('does not get a removed guardian past a later list', async () => {
-    const { teacher, enrol, invite, leaving } = await school(world);
-    const [parent] = await people(world, 1);
-    await enrol('김민준', parent);
-    await teacher.call(api.removeMembership, await leaving(parent));
-    const phone = await moveToNewNumber(parent);
-    expect(outcomes(await invite(row('김민준', parent.phone, phone)))).toEqual([
-      'blocked: removed',
-      'blocked: removed',
-    ]);
   });
 });
 

@@ -23,6 +23,12 @@ export async function people(world: World, count: number) {
   return accounts;
 }
 
+export async function moveToNewNumber(world: World, person: Client) {
+  const phone = world.newPhone();
+  await person.call(api.changeNumber, { body: { phone, code: await world.codeFor(phone) } });
+  return phone;
+}
+
 /** An empty class, with short ways to do what its teacher and its invitees do. */
 export async function school(world: World, teacher?: Client) {
   teacher ??= await world.signIn('Teacher');

@@ -20,6 +20,8 @@ export const en = {
     resend: 'Send a new code',
     resendIn: 'Send a new code in {{wait}}',
     resent: 'We sent a new code.',
+    knownOnly:
+      'We are very busy, so today codes go only to numbers that have an account or an invitation. If none comes, try again tomorrow.',
   },
   challenge: {
     title: 'Is this your account?',
@@ -91,6 +93,8 @@ export const ko: typeof en = {
     resend: '인증번호 다시 받기',
     resendIn: '{{wait}} 후 다시 받기',
     resent: '인증번호를 다시 보냈어요.',
+    knownOnly:
+      '요청이 많아 오늘은 계정이 있거나 초대받은 번호에만 인증번호를 보내요. 문자가 오지 않으면 내일 다시 시도해 주세요.',
   },
   challenge: {
     title: '본인 계정이 맞나요?',

@@ -31,13 +31,22 @@ async function isKnownNumber(ctx: Context, phone: string): Promise<boolean> {
   return accounts + invitations > 0;
 }
 
-/** A flood of made-up numbers can use up the common capacity, but not the reserve. */
-async function spendDailyCapacity(ctx: Context, phone: string): Promise<void> {
+/**
+ * A flood of made-up numbers can use up the common capacity, but not the reserve. An unknown number then gets no
+ * text, yet the same reply as a known one, so that the reserve tells nobody which numbers have an account.
+ */
+async function spendDailyCapacity(
+  ctx: Context,
+  phone: string,
+): Promise<{ knownOnly: boolean; texts: boolean }> {
   const { codesPerDay, reservedCodesPerDay } = ctx.config.caps;
   const retryAfterSec = await spend(ctx, { name: 'code-day', points: codesPerDay, windowMs: DAY }, 'all');
-  if (retryAfterSec === 0) return;
-  if (!(await isKnownNumber(ctx, phone))) throw new AppError('rate_limited', { retryAfterSec });
-  await spendOrRefuse(ctx, { name: 'code-reserve', points: reservedCodesPerDay, windowMs: DAY }, 'all');
+  if (retryAfterSec === 0) return { knownOnly: false, texts: true };
+  const reserve = { name: 'code-reserve', points: reservedCodesPerDay, windowMs: DAY };
+  await spendOrRefuse(ctx, reserve, 'all');
+  const texts = await isKnownNumber(ctx, phone);
+  if (!texts) await refund(ctx, reserve, 'all');
+  return { knownOnly: true, texts };
 }
 
 export async function sendCode(
@@ -56,21 +65,22 @@ export async function sendCode(
       await spendOrRefuse(ctx, limit, subject);
       spent.push([limit, subject]);
     }
-    await spendDailyCapacity(ctx, phone);
-    await issueCode(ctx, phone, language);
+    const { knownOnly, texts } = await spendDailyCapacity(ctx, phone);
+    const code = await issueCode(ctx, phone);
+    if (texts) await textCode(ctx, phone, codeTexts[language](code));
+    return { expiresInSec: CODE_LIFETIME / SECOND, resendAfterSec: RESEND_GAP.windowMs / SECOND, knownOnly };
   } catch (error) {
     // A code that was never sent costs the person nothing.
     await Promise.all(spent.map(([limit, subject]) => refund(ctx, limit, subject)));
     throw error;
   }
-  return { expiresInSec: CODE_LIFETIME / SECOND, resendAfterSec: RESEND_GAP.windowMs / SECOND };
 }
 
 function hashCode(ctx: Context, phone: string, code: string): string {
   return ctx.keys.hash('code', `${phone} ${code}`);
 }
 
-async function issueCode(ctx: Context, phone: string, language: Language): Promise<void> {
+async function issueCode(ctx: Context, phone: string): Promise<string> {
   const code = String(randomInt(10 ** limits.codeDigits)).padStart(limits.codeDigits, '0');
   const phoneKey = ctx.keys.hash('phone', phone);
   const now = ctx.clock.now();
@@ -80,8 +90,12 @@ async function issueCode(ctx: Context, phone: string, language: Language): Promi
     forgetAt: after(now, LONGEST_LOCK + DAY),
   };
   await ctx.prisma.signInCode.upsert({ where: { phoneKey }, create: { phoneKey, ...fresh }, update: fresh });
+  return code;
+}
+
+async function textCode(ctx: Context, phone: string, text: string): Promise<void> {
   try {
-    await ctx.sms.send(phone, codeTexts[language](code));
+    await ctx.sms.send(phone, text);
   } catch (err) {
     ctx.log.error({ err }, 'the SMS gateway did not take a sign-in code');
     throw new AppError('sms_failed');

@@ -7,12 +7,14 @@ import { followNumberChange } from '../invitations/number-change.ts';
 import { presentUser } from '../profile.service.ts';
 import { redeemCode, type CodeAttempt } from './code.service.ts';
 import { endSessions } from './session.service.ts';
+import { forgetTexted } from './texted-names.ts';
 
 async function setNumber(change: Change, userId: string, to: string | null): Promise<void> {
   const { tx, now } = change;
   const before = await tx.user.findUnique({ where: { id: userId } });
   if (!before?.phone) return;
   await followNumberChange(change, { userId, from: before.phone, to });
+  await forgetTexted(change, before.phone, { keepRecent: to === null });
   await tx.user.update({ where: { id: userId }, data: { phone: to, phoneLostAt: to ? null : now } });
   await tx.signInChallenge.deleteMany({ where: { userId } });
   change.journal({ kind: 'number_released', userId });

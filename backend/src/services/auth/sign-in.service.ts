@@ -73,7 +73,7 @@ export function answerChallenge(ctx: Context, reply: BodyOf<typeof api.answerCha
       return signUp(change, user.phone);
     }
     await spendOrRefuse(ctx, CHALLENGE_TRIES, user.id, 'challenge_locked');
-    const answers = await challengeAnswers(change.tx, user);
+    const answers = await challengeAnswers(change, user, user.phone);
     if (!answers.includes(foldName(reply.answer))) throw new AppError('wrong_answer');
     return signInAgain(change, user.id);
   });

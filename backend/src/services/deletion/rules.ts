@@ -60,6 +60,7 @@ export const tableRules: { [T in Table]: TableRule<T> } = {
       textId: 'Names a text message.',
     },
   },
+  TextedNames: { number: 'phone' },
   InvitationBlock: { account: { userId: 'delete', teacherId: 'delete' } },
 
   Notification: {

@@ -29,12 +29,13 @@ async function create(change: Change, teacher: Member, ties: Tie[]): Promise<voi
   const given = ties.map((tie) => ({ ...tie, name: tie.names[0], textId: textIds.get(tie.phone) }));
   const rows = await change.tx.$queryRaw<Addressed[]>`
     INSERT INTO "Invitation" (id, "classId", "familyId", "childId", phone, "listedPhone", role, "childName",
-      "invitedBy", "textId", "createdAt", "expiresAt")
+      "invitedBy", "invitedBack", "textId", "createdAt", "expiresAt")
     SELECT "invitationId", ${teacher.classId}::uuid, "familyId", (SELECT id FROM "Child" WHERE id = "familyId"),
-      phone, phone, role, given.name, ${teacher.userId}::uuid, "textId", ${now}::timestamptz,
+      phone, phone, role, given.name, ${teacher.userId}::uuid, "invitedBack", "textId", ${now}::timestamptz,
       ${expiryFrom(now)}::timestamptz
     FROM jsonb_to_recordset(${JSON.stringify(given)}::jsonb)
-      AS given("invitationId" uuid, "familyId" uuid, phone text, role "Role", name text, "textId" uuid)
+      AS given("invitationId" uuid, "familyId" uuid, phone text, role "Role", name text,
+        "invitedBack" boolean, "textId" uuid)
     RETURNING id, "classId", phone, "invitedBy"`;
   await pushInvitations(change, rows);
 }

@@ -11,6 +11,7 @@ import { writeOnce } from '../write.ts';
 import { checkName } from './name-check.ts';
 import { enterInvitation, openTo } from './pending.service.ts';
 import { knownNames, sameName, UNLOCKED } from './state.ts';
+import { turnAwayIfRemoved } from './turn-away.ts';
 
 type Answer = BodyOf<typeof api.joinInvitation>;
 
@@ -83,6 +84,7 @@ async function accept(
       ...UNLOCKED,
     },
   });
+  await tx.formerGuardian.updateMany({ where: { classId, userId }, data: { silent: false } });
   await tx.notification.updateMany({ where: { invitationId: id, readAt: null }, data: { readAt: now } });
   await refreshClass(change, classId, [userId]);
   change.emit([userId], { type: 'invitation', classId, targetId: id });
@@ -94,19 +96,21 @@ export async function join(
   id: string,
   body: Answer,
 ): Promise<ReplyOf<typeof api.joinInvitation>> {
-  const { classId, joined } = await writeOnce(ctx, caller, async (change) => {
+  const { classId, refusal } = await writeOnce(ctx, caller, async (change) => {
     const asked = await enterInvitation(change, caller, id);
     const answer = await nameGiven(change, caller, body);
     const pending = await change.tx.invitation.findMany({
       where: { classId: asked.classId, ...(await openTo(change.tx, caller, change.now)) },
       orderBy: [{ createdAt: 'asc' }, { id: 'asc' }],
     });
+    if (await turnAwayIfRemoved(change, caller.userId, pending))
+      return { classId: asked.classId, refusal: 'removed_from_class' as const };
     const invitation = await checkName(change, asked, pending, answer);
     if (invitation) await accept(change, caller, invitation, answer);
-    return { classId: asked.classId, joined: invitation !== null };
+    return { classId: asked.classId, refusal: invitation ? null : ('wrong_name' as const) };
   });
-  // Only now, since the miss has to be committed.
-  if (!joined) throw new AppError('wrong_name');
+  // Only now, since a miss or a revocation has to be committed.
+  if (refusal) throw new AppError(refusal);
   return {
     class: await getClass(ctx, caller, classId),
     children: await listChildren(ctx, { ...caller, classId, role: 'parent' }),

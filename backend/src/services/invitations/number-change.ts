@@ -10,11 +10,17 @@ export async function followNumberChange(
   { userId, from, to }: { userId: string; from: string; to: string | null },
 ): Promise<void> {
   const { tx } = change;
-  // With the account gone from a number, what was sent to that number may be meant for its next owner.
-  const sentToThem = to ? { phone: from } : { phone: from, listedPhone: { not: from } };
-  await tx.invitation.updateMany({ where: { OR: [sentToThem, { joinedBy: userId }] }, data: { phone: to } });
+  await tx.invitation.updateMany({ where: { joinedBy: userId }, data: { phone: to } });
   await tx.invitation.updateMany({ where: { joinedBy: userId, state: 'joined' }, data: { listedPhone: to } });
+  // With no account to follow, an invitation is for whoever holds the number that the teacher typed.
+  await tx.$executeRaw`
+    UPDATE "Invitation" SET phone = coalesce(${to}::text, "listedPhone") WHERE phone = ${from}`;
   await tx.invitationBlock.updateMany({ where: { userId }, data: { silent: true } });
-  for (const { classId } of await tx.membership.findMany({ where: { userId } }))
-    await tellTeachers(change, classId);
+
+  const classIds = (await tx.membership.findMany({ where: { userId } })).map(({ classId }) => classId);
+  await tx.formerGuardian.updateMany({
+    where: { userId, classId: { notIn: classIds } },
+    data: { silent: true },
+  });
+  for (const classId of classIds) await tellTeachers(change, classId);
 }

@@ -140,14 +140,23 @@ class Planner {
     const same = role === 'teacher' ? live[0] : tieFor(live, row);
     if (same) return { outcome: standing(same), invitationId: same.invitationId };
     if (this.known.blockers.has(phone)) return { outcome: 'blocked', reason: 'blocked_by_invitee' };
-    if (this.tiesOf(phone, 'removed').length > 0 && !this.overridden.has(phone))
-      return { outcome: 'blocked', reason: 'removed' };
+    const invitedBack = this.tiesOf(phone, 'removed').length > 0;
+    if (invitedBack && !this.overridden.has(phone)) return { outcome: 'blocked', reason: 'removed' };
     if (live.length >= invitationRules.childrenPerGuardian)
       return { outcome: 'invalid', reason: 'too_many_children' };
 
     const invitationId = randomUUID();
     const names = row.childName === null ? [] : [row.childName];
-    const tie: Tie = { phone, familyId, role, kind: 'pending', names, formerNames: [], invitationId };
+    const tie: Tie = {
+      phone,
+      familyId,
+      role,
+      kind: 'pending',
+      names,
+      formerNames: [],
+      invitationId,
+      invitedBack,
+    };
     this.created.add(tie);
     addTo(this.byPhone, phone, tie);
     addTo(this.byFamily, familyId, tie);

@@ -61,6 +61,6 @@ export function presentShared(
 }
 
 export function presentToTeacher(row: InvitationRow, now: Date): Invitation {
-  const { familyId, childName, textState, misses, firstMiss } = row;
-  return { ...presentShared(row, now), familyId, childName, textState, misses, firstMiss };
+  const { familyId, childName, textState, misses, firstMiss, turnedAway } = row;
+  return { ...presentShared(row, now), familyId, childName, textState, misses, firstMiss, turnedAway };
 }

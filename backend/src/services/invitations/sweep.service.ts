@@ -1,6 +1,7 @@
 import type { Context } from '../../context.ts';
 import { jobKind } from '../../db/queue.ts';
 import { after, DAY } from '../../lib/clock.ts';
+import { narrowTextedNames } from '../auth/texted-names.ts';
 import { transact } from '../change.ts';
 import { tellInvitees, tellTeachers, type Addressed } from './announce.ts';
 
@@ -9,8 +10,9 @@ const KEPT_AFTER_ENDING = 30 * DAY;
 export const sweepInvitationsJob = jobKind('sweep-invitations', { cron: '7 * * * *', timeoutSec: 600 });
 
 /** Marks what has expired, and erases each invitation, number and name included, 30 days after it ended. */
-export function sweepInvitations(ctx: Context): Promise<void> {
-  return transact(ctx, async (change) => {
+export async function sweepInvitations(ctx: Context): Promise<void> {
+  await narrowTextedNames(ctx);
+  await transact(ctx, async (change) => {
     const { tx, now } = change;
     const expired = await tx.$queryRaw<Addressed[]>`
       UPDATE "Invitation" SET state = 'expired', "endedAt" = "expiresAt"

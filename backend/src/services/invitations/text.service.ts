@@ -5,6 +5,7 @@ import type { Language, Role, TextState } from '../../db/generated/client.ts';
 import { AppError } from '../../lib/app-error.ts';
 import { DAY } from '../../lib/clock.ts';
 import { nameForSms } from '../../lib/sms-name.ts';
+import { rememberTexted } from '../auth/texted-names.ts';
 import { transact, type Change } from '../change.ts';
 import { refund, spend, type Limit } from '../rate-limit.ts';
 import { tellTeachers } from './announce.ts';
@@ -59,7 +60,11 @@ function compose({ language, role, teacher, place, link }: Wording): string {
 }
 
 /** Sends within the recipient's cap and the overall one. A text that is not sent uses up neither. */
-async function sendWithinCaps(ctx: Context, phone: string, text: string): Promise<'sent' | 'capped'> {
+async function sendWithinCaps(
+  ctx: Context,
+  phone: string,
+  send: () => Promise<void>,
+): Promise<'sent' | 'capped'> {
   const { invitationTextsPerRecipientPerDay, invitationTextsPerDay } = ctx.config.caps;
   const perRecipient = daily('invitations-to', invitationTextsPerRecipientPerDay);
   const overall = daily('invitations', invitationTextsPerDay);
@@ -69,7 +74,7 @@ async function sendWithinCaps(ctx: Context, phone: string, text: string): Promis
     return 'capped';
   }
   try {
-    await ctx.sms.send(phone, text);
+    await send();
     return 'sent';
   } catch (error) {
     await refund(ctx, perRecipient, phone);
@@ -85,7 +90,8 @@ export async function sendInvitationText(ctx: Context, { textId }: TextJob): Pro
     include: { class: true, inviter: true },
   });
   if (!invitation?.phone) return;
-  const { phone, role, inviter, classId } = invitation;
+  const { id, phone, role, inviter, classId } = invitation;
+  const { name: className, institutionName } = invitation.class;
 
   async function record(textState: TextState): Promise<void> {
     await transact(ctx, async (change) => {
@@ -95,20 +101,21 @@ export async function sendInvitationText(ctx: Context, { textId }: TextJob): Pro
     });
   }
 
-  // To the teacher, a number that blocked them from an earlier one must look like any other.
-  const blocks =
-    inviter &&
-    (await ctx.prisma.invitationBlock.count({ where: { teacherId: inviter.id, user: { phone } } }));
-  if (blocks) return record('sent');
+  async function deliver(): Promise<void> {
+    // To the teacher, a number that blocked them from an earlier one must look like any other, caps included.
+    const block = inviter && { teacherId: inviter.id, user: { phone } };
+    if (block && (await ctx.prisma.invitationBlock.count({ where: block }))) return;
+    const teacher = nameForSms(inviter?.displayName ?? '');
+    const places = knownNames(institutionName, className).map(nameForSms);
+    await rememberTexted(ctx, { id, phone }, [teacher, ...places]);
+    const language = inviter?.language ?? 'ko';
+    await ctx.sms.send(
+      phone,
+      compose({ language, role, teacher, place: places.join(', '), link: invitationLink(ctx) }),
+    );
+  }
 
-  const text = compose({
-    language: inviter?.language ?? 'ko',
-    role,
-    teacher: nameForSms(inviter?.displayName ?? ''),
-    place: knownNames(invitation.class.institutionName, invitation.class.name).map(nameForSms).join(', '),
-    link: invitationLink(ctx),
-  });
-  const outcome = await sendWithinCaps(ctx, phone, text).catch(async (error: unknown) => {
+  const outcome = await sendWithinCaps(ctx, phone, deliver).catch(async (error: unknown) => {
     await record('failed');
     throw error;
   });

@@ -15,6 +15,8 @@ export interface Tie {
   /** Names that a teacher has corrected since. They identify the invitation, but not the child. */
   formerNames: string[];
   invitationId?: string;
+  /** Of a new invitation: the teacher overrode a removal. */
+  invitedBack?: boolean;
 }
 
 export interface ClassTies {
@@ -44,7 +46,7 @@ export async function loadTies(
   const guardians = await db.guardian.findMany({ where: { classId }, include: { user } });
   const teachers = await db.membership.findMany({ where: { classId, role: 'teacher' }, include: { user } });
   const removed = await db.formerGuardian.findMany({
-    where: { classId, removedByTeacher: true },
+    where: { classId, removedByTeacher: true, silent: false },
     include: { user },
   });
   const blocks = await db.invitationBlock.findMany({

@@ -3,7 +3,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet } from 'react-native';
-import { Button, ErrorCard, Field, toast } from '@/components';
+import { Banner, Button, ErrorCard, Field, toast } from '@/components';
 import { formatWait } from '@/i18n/dates';
 import { errorText, problemText } from '@/i18n/messages';
 import { ApiError, hasCode } from '@/lib/apiError';
@@ -76,6 +76,7 @@ export function CodeForm({ sent, submit }: CodeFormProps): ReactElement {
 
   return (
     <>
+      {sent.knownOnly && <Banner tone="warning" icon="alert-triangle" message={t('auth.code.knownOnly')} />}
       <Field
         label={t('auth.code.label')}
         value={code}

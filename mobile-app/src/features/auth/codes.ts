@@ -7,6 +7,8 @@ import { onWipe } from '@/lib/wipe';
 export interface SentCode {
   phone: string;
   resendAt: number;
+  /** The server texts only numbers with an account or an invitation just now, and does not say if this is one. */
+  knownOnly: boolean;
 }
 
 /** In memory only: a number belongs in no address bar and on no disk before it has signed in. */
@@ -20,8 +22,10 @@ export function forgetCode(): void {
 onWipe(forgetCode);
 
 export async function sendCode(phone: string): Promise<void> {
-  const { resendAfterSec } = await call(api.sendCode, { body: { phone, language: currentLanguage() } });
-  sentCode.set({ phone, resendAt: Date.now() + resendAfterSec * 1000 });
+  const { resendAfterSec, knownOnly } = await call(api.sendCode, {
+    body: { phone, language: currentLanguage() },
+  });
+  sentCode.set({ phone, resendAt: Date.now() + resendAfterSec * 1000, knownOnly });
 }
 
 /** Someone who went back to check their number still has the first code, and a second would be refused. */

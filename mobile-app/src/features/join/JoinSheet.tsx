@@ -5,7 +5,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner, Button, Sheet, Text, toast } from '@/components';
 import { call } from '@/lib/api';
-import { isRetryable } from '@/lib/apiError';
+import { hasCode, isRetryable } from '@/lib/apiError';
 import { newKey } from '@/lib/idempotency';
 import { queryClient } from '@/lib/queries';
 import { AnswerForm, type Answer } from './AnswerForm';
@@ -58,10 +58,11 @@ export function JoinSheet({ offer, onClose }: { offer: Offer; onClose: () => voi
   }
 
   const hasEnded = !live && !joining.isPending && !gotNoAnswer;
+  const whyEnded = hasCode(joining.error, 'removed_from_class') ? 'removed_from_class' : 'invitation_ended';
   return (
     <Sheet visible title={className} onClose={onClose}>
       {hasEnded ? (
-        <Banner tone="warning" icon="slash" message={t('roster.errors.invitation_ended')} />
+        <Banner tone="warning" icon="slash" message={t(`roster.errors.${whyEnded}`)} />
       ) : (
         <>
           {answered > 0 && (

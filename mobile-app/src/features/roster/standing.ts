@@ -39,9 +39,10 @@ export function familyLabel({ name, invitations }: Family): string {
   return name ?? shownPhone(invitations[0]?.phone ?? null);
 }
 
-/** What keeps a pending invitation from being joined. */
+/** What keeps an invitation from being joined. */
 export function troublesOf(invitation: Invitation): string[] {
   const { state, textState, firstMiss, lockedUntil, needsResend } = invitation;
+  if (invitation.turnedAway) return [t('roster.notes.turnedAway')];
   if (state !== 'pending') return [];
   const lock = lockedUntil && t('roster.notes.locked', { time: formatTime(lockedUntil) });
   return [

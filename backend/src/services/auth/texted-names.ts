@@ -1,0 +1,82 @@
+// Whoever holds a number now may have read our texts to it, long after their invitation was erased or their
+// sender renamed. So each text leaves hashes of the names in it, which an answer can be checked against.
+
+import { acceptedAnswers, foldName, invitationRules, limits } from '@school-family/contract';
+import type { Context } from '../../context.ts';
+import { after, DAY } from '../../lib/clock.ts';
+import type { Change } from '../change.ts';
+
+const LONGEST_ANSWER = Math.max(limits.childName, limits.displayName);
+const NARROWED_AT_ONCE = 1000;
+
+function hashOf(ctx: Context, phone: string, piece: string): number {
+  return Buffer.from(ctx.keys.hash('texted-name', `${phone} ${piece}`), 'base64url').readInt32BE();
+}
+
+/** "하늘반" gives away "하늘", so every run of letters counts. */
+function piecesOf(name: string): string[] {
+  const letters = Array.from(foldName(name));
+  return letters.flatMap((_, start) =>
+    letters.slice(start, start + LONGEST_ANSWER).map((_, i) => letters.slice(start, start + i + 1).join('')),
+  );
+}
+
+/** Locks the invitation, so that a deletion of the number's account either comes first or finds the new row. */
+export async function rememberTexted(
+  ctx: Context,
+  { id, phone }: { id: string; phone: string },
+  names: string[],
+): Promise<void> {
+  const hashes = [...new Set(names.flatMap(piecesOf))].map((piece) => hashOf(ctx, phone, piece));
+  const narrowAt = after(ctx.clock.now(), invitationRules.lifetimeDays * DAY);
+  await ctx.prisma.$executeRaw`
+    INSERT INTO "TextedNames" (id, phone, hashes, "narrowAt")
+    SELECT gen_random_uuid(), phone, ${hashes.toSorted((a, b) => a - b)}::int[], ${narrowAt}::timestamptz
+    FROM "Invitation" WHERE id = ${id}::uuid AND phone = ${phone} FOR KEY SHARE`;
+}
+
+export async function neverTexted({ ctx, tx }: Change, phone: string, answers: string[]): Promise<string[]> {
+  const texted = new Set(
+    (await tx.textedNames.findMany({ where: { phone } })).flatMap(({ hashes }) => hashes),
+  );
+  return answers.filter((answer) => !texted.has(hashOf(ctx, phone, answer)));
+}
+
+/**
+ * Once a text can no longer lead to a Join, only what it said of its recipient's own names is worth keeping. For
+ * nearly every text that is nothing, and the row goes.
+ */
+export async function narrowTextedNames(ctx: Context): Promise<void> {
+  const { prisma } = ctx;
+  const where = { narrowAt: { lte: ctx.clock.now() } };
+  const due = await prisma.textedNames.findMany({ where, take: NARROWED_AT_ONCE });
+  const users = await prisma.user.findMany({
+    where: { phone: { in: due.map(({ phone }) => phone) } },
+    include: { guardianships: { include: { child: true } } },
+  });
+  const ownNames = new Map(
+    users.map((user) => [
+      user.phone,
+      [user.displayName, ...user.guardianships.map(({ child }) => child.name)],
+    ]),
+  );
+  for (const { id, phone, hashes } of due) {
+    const own = (ownNames.get(phone) ?? [])
+      .flatMap(acceptedAnswers)
+      .map((answer) => hashOf(ctx, phone, answer));
+    const kept = hashes.filter((hash) => own.includes(hash));
+    if (kept.length > 0)
+      await prisma.textedNames.updateMany({ where: { id }, data: { hashes: kept, narrowAt: null } });
+  }
+  await prisma.textedNames.deleteMany({ where: { ...where, id: { in: due.map(({ id }) => id) } } });
+  if (due.length === NARROWED_AT_ONCE) await narrowTextedNames(ctx);
+}
+
+/** When an account leaves a number. Recent texts still count for an account that starts fresh on it. */
+export async function forgetTexted(
+  { tx }: Change,
+  phone: string,
+  { keepRecent }: { keepRecent: boolean },
+): Promise<void> {
+  await tx.textedNames.deleteMany({ where: { phone, ...(keepRecent && { narrowAt: null }) } });
+}
