@@ -1,6 +1,7 @@
 import { api } from '@school-family/contract';
 import { describe, expect, it } from 'vitest';
 import { DAY, HOUR, MINUTE, SECOND } from '../src/lib/clock.ts';
+import { Client } from './support/client.ts';
 import { useWorld } from './support/world.ts';
 
 const world = useWorld();
@@ -174,5 +175,28 @@ describe('tokens', () => {
     expect((await phone.attempt(api.getMe)).status).toBe(401);
     expect(await world.ctx.prisma.deviceToken.count({ where: { userId: phone.id } })).toBe(0);
     expect(await world.received(tablet, tabletLive)).toEqual([]);
+  });
+
+  it('ends one sign-in for its sign-out token, which opens nothing and cannot be made up', async () => {
+    const phone = await world.signIn();
+    const tablet = await world.signIn('Someone', phone.phone);
+    const nobody = new Client(phone.url);
+    const finish = (signOutToken: string) => nobody.call(api.finishSignOut, { body: { signOutToken } });
+    const { signOutToken } = phone;
+    const [sessionId] = signOutToken.split('.');
+    for (const madeUp of ['x', `${sessionId}.`, `${sessionId}.${tablet.signOutToken.split('.')[1]}`])
+      await finish(madeUp);
+    expect((await phone.attempt(api.getMe)).status).toBe(200);
+    expect((await nobody.attempt(api.refreshTokens, { body: { refreshToken: signOutToken } })).status).toBe(
+      401,
+    );
+
+    await phone.refresh();
+    const live = await phone.connect();
+    await finish(signOutToken);
+    await finish(signOutToken);
+    expect(await live.closed).toBe(4401);
+    expect((await phone.attempt(api.getMe)).status).toBe(401);
+    expect((await tablet.attempt(api.getMe)).status).toBe(200);
   });
 });

@@ -45,7 +45,12 @@ export const signInCode = z
   .overwrite((value) => value.normalize('NFKC').replace(/[\s\p{Pd}\p{Cf}]/gu, ''))
   .regex(/^\d{6}$/, 'six_digits');
 
-export const tokenPair = z.object({ accessToken: z.string(), refreshToken: z.string() });
+export const tokenPair = z.object({
+  accessToken: z.string(),
+  refreshToken: z.string(),
+  /** Ends this sign-in, and can do nothing else. */
+  signOutToken: z.string(),
+});
 export type TokenPair = z.output<typeof tokenPair>;
 export const signedIn = tokenPair.extend({ user, needsProfile: z.boolean() });
 export type SignedIn = z.output<typeof signedIn>;
@@ -95,6 +100,12 @@ export const accountApi = {
     reply: tokenPair,
   }),
   signOut: endpoint({ method: 'post', path: '/auth/sign-out', summary: 'End this sign-in' }),
+  finishSignOut: endpoint({
+    method: 'post',
+    path: '/auth/finish-sign-out',
+    summary: 'End a sign-in that its device gave up while offline',
+    body: z.object({ signOutToken: opaqueToken }),
+  }),
   signOutOthers: endpoint({
     method: 'post',
     path: '/auth/sign-out-others',

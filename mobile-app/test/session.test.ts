@@ -1,5 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { api } from '@school-family/contract';
+import { onlineManager } from '@tanstack/react-query';
+import { waitFor } from '@testing-library/react-native';
 import { Directory, File, Paths } from 'expo-file-system';
 import { Image } from 'expo-image';
 import * as Notifications from 'expo-notifications';
@@ -10,6 +12,8 @@ import { deviceStore } from '@/lib/deviceStore';
 import { queryClient } from '@/lib/queries';
 import { currentSession, endSession, restoreSession } from '@/lib/session';
 import { onWipe } from '@/lib/wipe';
+import { flushSignOuts } from '@/lib/signOutOutbox';
+import { signOutVault } from '@/lib/tokenVault';
 import { me, signIn } from './support/render';
 import { fakeServer, foreignReply, noReply, refusal } from './support/server';
 
@@ -20,6 +24,7 @@ beforeEach(async () => {
   jest.spyOn(Image, 'clearDiskCache').mockResolvedValue(true);
   jest.spyOn(Image, 'clearMemoryCache').mockResolvedValue(true);
   jest.clearAllMocks();
+  await signOutVault.clear();
   await signIn();
   fakeServer.on(api.getMe, ({ headers }) => {
     if (headers.Authorization !== 'Bearer access-2') throw refusal('unauthenticated');
@@ -95,8 +100,29 @@ describe('launch', () => {
   });
 });
 
+describe('signing out', () => {
+  test('with no server, only a token that can end the sign-in stays, until the server has it', async () => {
+    await signOut();
+    await restoreSession();
+    await flushSignOuts();
+    expect([await keychain(), await signOutVault.read()]).toEqual([null, '["sign-out-1"]']);
+
+    fakeServer.on(api.finishSignOut, () => null);
+    onlineManager.setOnline(false);
+    onlineManager.setOnline(true);
+    await waitFor(async () => expect(await signOutVault.read()).toBeNull());
+    expect(fakeServer.calls(api.finishSignOut).at(-1)?.body).toEqual({ signOutToken: 'sign-out-1' });
+  });
+
+  test('nothing stays when the server was told', async () => {
+    fakeServer.on(api.signOut, () => null);
+    await signOut();
+    expect(await signOutVault.read()).toBeNull();
+  });
+});
+
 describe('wipe', () => {
-  test('signing out leaves nothing, even with no server and a step that fails', async () => {
+  test('signing out leaves no data, even with no server and a step that fails', async () => {
     const warn = jest.spyOn(console, 'warn').mockImplementation(() => {});
     const forget = onWipe(() => Promise.reject(new Error('A feature broke')));
     await deviceStore.set('draft', 'Minjun has a fever');

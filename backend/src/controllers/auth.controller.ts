@@ -23,6 +23,9 @@ export const refreshTokens: Controller<typeof api.refreshTokens> = ({ ctx, body 
 export const signOut: Controller<typeof api.signOut, Caller> = ({ ctx, caller }) =>
   sessions.signOut(ctx, caller);
 
+export const finishSignOut: Controller<typeof api.finishSignOut> = ({ ctx, body }) =>
+  sessions.finishSignOut(ctx, body.signOutToken);
+
 export const signOutOthers: Controller<typeof api.signOutOthers, Caller> = ({ ctx, caller }) =>
   sessions.signOutOthers(ctx, caller);
 

@@ -9,6 +9,7 @@ export const authRoutes: Route[] = [
   route(api.answerChallenge, open, auth.answerChallenge),
   route(api.refreshTokens, open, auth.refreshTokens),
   route(api.signOut, signedIn, auth.signOut),
+  route(api.finishSignOut, open, auth.finishSignOut),
   route(api.signOutOthers, signedIn, auth.signOutOthers),
   route(api.getMe, signedIn, auth.getMe),
   route(api.updateMe, signedIn, auth.updateMe),

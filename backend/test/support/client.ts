@@ -7,6 +7,7 @@ import {
   type Endpoint,
   type ReplyOf,
   type ServerMessage,
+  type TokenPair,
   type User,
 } from '@school-family/contract';
 import { WebSocket } from 'ws';
@@ -25,6 +26,7 @@ export class Client {
   phone = '';
   accessToken = '';
   refreshToken = '';
+  signOutToken = '';
   url: string;
 
   constructor(url: string) {
@@ -32,8 +34,8 @@ export class Client {
   }
 
   /** Takes the reply of a sign-in. */
-  adopt({ user, accessToken, refreshToken }: { user: User; accessToken: string; refreshToken: string }) {
-    return Object.assign(this, { id: user.id, phone: user.phone, accessToken, refreshToken });
+  adopt({ user, accessToken, refreshToken, signOutToken }: TokenPair & { user: User }) {
+    return Object.assign(this, { id: user.id, phone: user.phone, accessToken, refreshToken, signOutToken });
   }
 
   /** One request, exactly as given. */

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { ApiError } from './apiError';
 import { acceptWrites, deviceStore } from './deviceStore';
 import { send } from './http';
+import { flushSignOuts } from './signOutOutbox';
 import { createStore, useStore } from './store';
 import { onVaultChangedElsewhere, tokenVault } from './tokenVault';
 import { forgetInMemory, wipeDevice } from './wipe';
@@ -46,6 +47,7 @@ async function storedSession(): Promise<Session | null> {
  * tokens that the iOS keychain keeps through an uninstall.
  */
 export async function restoreSession(): Promise<void> {
+  void flushSignOuts();
   // Android cannot decrypt the tokens once their key is lost.
   const stored = await storedSession().catch(() => null);
   if (!stored) return endSession();
@@ -53,9 +55,9 @@ export async function restoreSession(): Promise<void> {
   session.set(stored);
 }
 
-export async function startSession({ user, accessToken, refreshToken }: SignedIn): Promise<void> {
+export async function startSession({ user, needsProfile, ...tokens }: SignedIn): Promise<void> {
   await wiping;
-  const tokens = { accessToken, refreshToken };
+  void flushSignOuts();
   acceptWrites(true);
   await deviceStore.set(USER_KEY, user);
   await tokenVault.write(JSON.stringify(tokens));

@@ -1,10 +1,18 @@
+import { SIGN_OUTS_KEY } from './deviceStore';
+import type { Vault } from './tokenVault';
+
 const KEY = 'tokens';
 
-export const tokenVault = {
-  read: async (): Promise<string | null> => localStorage.getItem(KEY),
-  write: async (value: string): Promise<void> => localStorage.setItem(KEY, value),
-  clear: async (): Promise<void> => localStorage.removeItem(KEY),
-};
+function vault(key: string): Vault {
+  return {
+    read: async () => localStorage.getItem(key),
+    write: async (value) => localStorage.setItem(key, value),
+    clear: async () => localStorage.removeItem(key),
+  };
+}
+
+export const tokenVault = vault(KEY);
+export const signOutVault = vault(SIGN_OUTS_KEY);
 
 export function onVaultChangedElsewhere(listener: () => void): () => void {
   const notify = (event: StorageEvent): void => {

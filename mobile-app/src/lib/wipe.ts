@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { acceptWrites } from './deviceStore';
+import { acceptWrites, SIGN_OUTS_KEY } from './deviceStore';
 import { platformTraces } from './platformTraces';
 import { tokenVault } from './tokenVault';
 
@@ -19,12 +19,17 @@ async function runEach(steps: Step[]): Promise<void> {
     if (outcome.status === 'rejected') console.warn('Part of the wipe failed', outcome.reason);
 }
 
+async function emptyStorage(): Promise<void> {
+  // In a browser, the vaults are in this storage too.
+  await AsyncStorage.multiRemove((await AsyncStorage.getAllKeys()).filter((key) => key !== SIGN_OUTS_KEY));
+}
+
 export function forgetInMemory(): Promise<void> {
   acceptWrites(false);
   return runEach([...featureSteps]);
 }
 
 export async function wipeDevice(): Promise<void> {
-  await Promise.all([forgetInMemory(), runEach([tokenVault.clear, () => AsyncStorage.clear()])]);
+  await Promise.all([forgetInMemory(), runEach([tokenVault.clear, emptyStorage])]);
   await runEach(platformTraces);
 }

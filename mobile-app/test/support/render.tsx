@@ -26,6 +26,7 @@ export function signIn(user = me) {
     user,
     accessToken: 'access-1',
     refreshToken: 'refresh-1',
+    signOutToken: 'sign-out-1',
     needsProfile: !user.displayName,
   });
 }

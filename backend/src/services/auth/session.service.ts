@@ -1,3 +1,4 @@
+import { timingSafeEqual } from 'node:crypto';
 import type { SignedIn, TokenPair } from '@school-family/contract';
 import type { Context } from '../../context.ts';
 import type { Prisma } from '../../db/generated/client.ts';
@@ -12,12 +13,20 @@ import { signAccessToken } from './access-token.ts';
 /** How long a spent token is still taken for a slow request or a second tab, and not for a thief. */
 const REUSE_GRACE = 2 * MINUTE;
 
+function signOutTokenOf(ctx: Context, sessionId: string): string {
+  return `${sessionId}.${ctx.keys.hash('sign-out', sessionId)}`;
+}
+
 async function issueTokens({ ctx, tx }: Change, caller: Caller, parentHash?: string): Promise<TokenPair> {
   const refreshToken = randomToken();
   await tx.refreshToken.create({
     data: { hash: ctx.keys.hash('refresh-token', refreshToken), sessionId: caller.sessionId, parentHash },
   });
-  return { accessToken: signAccessToken(ctx, caller), refreshToken };
+  return {
+    accessToken: signAccessToken(ctx, caller),
+    refreshToken,
+    signOutToken: signOutTokenOf(ctx, caller.sessionId),
+  };
 }
 
 export async function openSession(change: Change, userId: string): Promise<SignedIn> {
@@ -44,6 +53,15 @@ export async function endSessions(
 
 export function signOut(ctx: Context, caller: Caller): Promise<void> {
   return transact(ctx, (change) => endSessions(change, caller.userId, caller.sessionId));
+}
+
+/** Answers alike whether or not there was a sign-in to end, so that a device can always let go of the token. */
+export async function finishSignOut(ctx: Context, signOutToken: string): Promise<void> {
+  const [sessionId = ''] = signOutToken.split('.');
+  const [given, signed] = [Buffer.from(signOutToken), Buffer.from(signOutTokenOf(ctx, sessionId))];
+  if (given.length !== signed.length || !timingSafeEqual(given, signed)) return;
+  const session = await ctx.prisma.session.findUnique({ where: { id: sessionId } });
+  if (session) await signOut(ctx, { userId: session.userId, sessionId });
 }
 
 export function signOutOthers(ctx: Context, caller: Caller): Promise<void> {

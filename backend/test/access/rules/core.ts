@@ -39,6 +39,7 @@ export const rules: Rules = {
     request: ({ teacher }) => ({ body: { refreshToken: teacher.refreshToken } }),
   },
   signOut: { expect: anyAccount },
+  finishSignOut: { expect: anyone, request: () => ({ body: { signOutToken: 'ended.long-ago' } }) },
   signOutOthers: { expect: anyAccount },
   getMe: { expect: anyAccount },
   updateMe: { expect: anyAccount, request: () => ({ body: { displayName: 'New name' } }) },

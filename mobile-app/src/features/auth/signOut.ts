@@ -4,7 +4,8 @@ import { flushReadOutbox } from '@/features/offline/readOutbox';
 import { pushGateway } from '@/features/push/pushGateway';
 import { t } from '@/i18n';
 import { call } from '@/lib/api';
-import { endSession } from '@/lib/session';
+import { currentSession, endSession } from '@/lib/session';
+import { keepSignOut } from '@/lib/signOutOutbox';
 
 const PATIENCE_MS = 5000;
 
@@ -13,12 +14,17 @@ async function tellServer(): Promise<void> {
   await call(api.signOut);
 }
 
-/** Wipes the device even when the server cannot be told; the tokens then exist nowhere, and expire unused. */
+/** Wipes the device even when the server cannot be told; it is then told as soon as it can be reached. */
 export async function signOut(): Promise<void> {
-  await new Promise<void>((resolve) => {
-    const timer = setTimeout(resolve, PATIENCE_MS);
-    void Promise.allSettled([tellServer()]).then(() => resolve(clearTimeout(timer)));
+  const wasTold = await new Promise<boolean>((resolve) => {
+    const timer = setTimeout(resolve, PATIENCE_MS, false);
+    void Promise.allSettled([tellServer()]).then(([{ status }]) => {
+      clearTimeout(timer);
+      resolve(status === 'fulfilled');
+    });
   });
+  const signOutToken = currentSession()?.tokens.signOutToken;
+  if (!wasTold && signOutToken) await Promise.allSettled([keepSignOut(signOutToken)]);
   await endSession();
 }
 
