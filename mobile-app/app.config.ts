@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import { withEntitlementsPlist } from 'expo/config-plugins';
 
 // Expo loads this file by itself, without the theme.
 const NAVY = '#1f3f8f';
@@ -87,4 +88,9 @@ const config: ExpoConfig = {
   ],
 };
 
-export default config;
+// expo-notifications always asks for remote pushes, which need a paid account's profile. Ours are all local.
+// Changes run from the last added to the first, so this one follows the plugins above.
+export default withEntitlementsPlist(config, (ios) => {
+  delete ios.modResults['aps-environment'];
+  return ios;
+});

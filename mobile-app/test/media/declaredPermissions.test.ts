@@ -29,6 +29,10 @@ it('declares four purposes on iOS, each in English and Korean, and no background
   expect(ios.infoPlist.UIBackgroundModes ?? []).toEqual([]);
 });
 
+it('asks Apple for no entitlement, since its notifications are local', () => {
+  expect(ios.entitlements).toEqual({});
+});
+
 it("asks Android only for what the app uses, and strikes out the libraries' other requests", () => {
   const entries: { $: Record<string, string> }[] = android.manifest.manifest['uses-permission'];
   const names = (removed: boolean) =>
