@@ -2,6 +2,7 @@ import { readdirSync } from 'node:fs';
 import path from 'node:path';
 import type { Page } from '@playwright/test';
 import { stringsIn } from '../support/wording.ts';
+import { chromiumWith } from '../support/chromium.ts';
 import { checkout } from '../support/copy-build.ts';
 import { settle } from '../support/settle.ts';
 import { expect, test, viewports } from '../support/test.ts';
@@ -9,10 +10,14 @@ import { crowdedClass, type CrowdedClass } from '../support/sweep/crowded-class.
 import { accessFaults, enlargeText, overflowFaults, wordingFaults } from '../support/sweep/faults.ts';
 import { stops } from '../support/sweep/stops.ts';
 
+test.use({ launchOptions: chromiumWith('--use-fake-device-for-media-stream') });
+
 /** The largest of iOS's ordinary text sizes. */
 const LARGE_TEXT = 1.35;
 /** Set this to a folder to keep a picture of every screen. */
 const pictures = process.env.SWEEP_PICTURES;
+/** Shows in a picture what would have to be scrolled to. */
+const TALL = { ...viewports.small, height: 2000 };
 
 const sizes: Record<string, (page: Page) => Promise<unknown>> = {
   desktop: (page) => page.setViewportSize(viewports.desktop),
@@ -64,7 +69,14 @@ for (const language of ['ko', 'en'] as const) {
           ])
             await expect(page.getByText(deadEnd, { exact: true })).toHaveCount(0);
 
-        const faults = [...(await wordingFaults(page, language)), ...(await accessFaults(page))];
+        async function picture(size: string) {
+          await settle(page, language);
+          await page.screenshot({
+            path: path.join(pictures!, language, size, `${title.replace(/\W+/g, '-')}.png`),
+          });
+        }
+
+        expect.soft(await wordingFaults(page, language)).toEqual([]);
         for (const [size, change] of Object.entries(sizes)) {
           await change(page);
           // Lists lay themselves out again a moment after the window.
@@ -72,13 +84,12 @@ for (const language of ['ko', 'en'] as const) {
             .configure({ soft: true })
             .poll(() => overflowFaults(page), size)
             .toEqual([]);
-          if (!pictures) continue;
-          await settle(page, language);
-          await page.screenshot({
-            path: path.join(pictures, language, size, `${title.replace(/\W+/g, '-')}.png`),
-          });
+          expect.soft(await accessFaults(page), size).toEqual([]);
+          if (pictures) await picture(size);
         }
-        expect(faults).toEqual([]);
+        if (!pictures) return;
+        await page.setViewportSize(TALL);
+        await picture('small-large-text-tall');
       });
     }
   });

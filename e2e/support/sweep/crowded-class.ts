@@ -1,7 +1,10 @@
 import { api, limits, type Language } from '@school-family/contract';
+import { upload } from '../../../backend/test/support/media.ts';
 import { enrol, uploadPhoto } from '../../../demo/actors.ts';
 import { drawPicture } from '../../../demo/pictures.ts';
 import type { Scenes } from '../scenes.ts';
+
+export const MATERIAL_URL = 'https://notebook.example/item/7';
 
 // One script for each language, so that a word in the other can only be the app's own.
 const WORDS = {
@@ -43,6 +46,10 @@ export async function crowdedClass(scenes: Scenes, language: Language) {
     mediaIds.push(await uploadPhoto(teacher, await drawPicture(name)));
   const content = { title: long(limits.postTitle), body: `${long(120)}\n${long(80, 'unbroken')}` };
   const learning = await teacher.call(api.createPost, { params, body: { ...content, kind: 'learning' } });
+  const material = await teacher.call(api.createPost, {
+    params,
+    body: { kind: 'learning', title: long(12), learningContentUrl: MATERIAL_URL },
+  });
   const news = await teacher.call(api.createPost, {
     params,
     body: { kind: 'news', body: long(40), mediaIds },
@@ -69,9 +76,14 @@ export async function crowdedClass(scenes: Scenes, language: Language) {
       consent: true,
     },
   });
+  await parent.call(api.createRequest, { params, body: { type: 'home', childId, notes: long(90) } });
+  await parent.call(api.createSubmission, {
+    params: { id: learning.id },
+    body: { childId, mediaId: (await upload(parent, 'audio')).id },
+  });
   const { receiptId } = await (await person(long(3))).call(api.deleteMe);
 
   const people = { teacher, parent, invited };
-  return { people, classId, className, childName, learning, news, notice, request, receiptId };
+  return { people, classId, className, childName, learning, material, news, notice, request, receiptId };
 }
 export type CrowdedClass = Awaited<ReturnType<typeof crowdedClass>>;

@@ -4,7 +4,9 @@ import type { Page } from '@playwright/test';
 import { features } from '../wording.ts';
 
 export async function accessFaults(page: Page) {
-  const { violations } = await new AxeBuilder({ page })
+  // Loading axe takes longer than running it, so a page gets it once.
+  const axeSource = (await page.evaluate(() => 'axe' in window)) ? ';' : undefined;
+  const { violations } = await new AxeBuilder({ page, axeSource })
     .setLegacyMode()
     .options({ resultTypes: ['violations'] })
     .analyze();

@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 import type { Strings } from '../wording.ts';
 import { button, field } from '../screens.ts';
 import type { Server } from '../server.ts';
-import type { CrowdedClass } from './crowded-class.ts';
+import { MATERIAL_URL, type CrowdedClass } from './crowded-class.ts';
 
 export interface Visit {
   page: Page;
@@ -41,6 +41,7 @@ async function enterCode(visit: Visit, nextField: string) {
 }
 
 const signIn = () => 'sign-in';
+const lesson = ({ learning }: CrowdedClass) => `learning/${learning.id}`;
 const notice = (suffix: string) => (scene: CrowdedClass) => `posts/${scene.notice.id}${suffix}`;
 
 export const stops: Stop[] = [
@@ -92,16 +93,46 @@ export const stops: Stop[] = [
   { route: 'classes/[id]/learning', as: 'parent' },
   { route: 'classes/[id]/roster', as: 'parent' },
   { route: 'classes/[id]/requests', as: 'parent' },
-  { route: 'classes/[id]/request-new', as: 'parent' },
+  {
+    route: 'classes/[id]/request-new',
+    as: 'parent',
+    state: 'refused',
+    act: ({ page, words }) => button(page, words.common.send).click(),
+  },
   { route: 'posts/[id]', as: 'parent', path: ({ news }) => `posts/${news.id}` },
   {
     route: 'viewer',
     as: 'parent',
     path: ({ news }) => `viewer?postId=${news.id}&mediaId=${news.media[0]!.id}`,
   },
-  { route: 'learning/[id]', as: 'parent', path: ({ learning }) => `learning/${learning.id}` },
+  { route: 'learning/[id]', as: 'parent', path: lesson },
+  {
+    route: 'learning/[id]',
+    as: 'parent',
+    state: 'recorded',
+    path: lesson,
+    async act({ page, words }) {
+      await page.context().grantPermissions(['microphone']);
+      await button(page, words.learning.recorder.record).click();
+      await page
+        .getByRole('timer')
+        .filter({ hasText: /0:(?!00)/ })
+        .waitFor();
+      await button(page, words.learning.recorder.stop).click();
+      await button(page, words.learning.recorder.send).waitFor();
+    },
+  },
 
   { route: 'classes/[id]/notices', as: 'teacher' },
+  {
+    route: 'classes/[id]',
+    as: 'teacher',
+    state: 'offline',
+    async act({ page, words }) {
+      await page.context().setOffline(true);
+      await page.getByText(words.common.offline.title).filter({ visible: true }).waitFor();
+    },
+  },
   {
     route: 'classes/[id]/compose',
     as: 'teacher',
@@ -137,6 +168,17 @@ export const stops: Stop[] = [
     state: 'deleting',
     path: notice(''),
     act: ({ page, words }) => button(page, words.posts.detail.delete).click(),
+  },
+  {
+    route: 'learning/[id]',
+    as: 'teacher',
+    path: () => '',
+    async act({ page, scene }) {
+      await page.route(MATERIAL_URL, (route) =>
+        route.fulfill({ body: '<title>7</title>', contentType: 'text/html' }),
+      );
+      await page.goto(`learning/${scene.material.id}`);
+    },
   },
   { route: 'posts/[id]/edit', as: 'teacher', path: ({ news }) => `posts/${news.id}/edit` },
   { route: 'posts/[id]/reads', as: 'teacher', path: notice('/reads') },
