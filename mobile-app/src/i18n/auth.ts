@@ -74,7 +74,7 @@ export const en = {
 export const ko: typeof en = {
   welcome: {
     headline: '교실 소식을\n집에서 바로',
-    subline: '가정통신문부터 사진까지, 우리 아이 반 소식을 한곳에서 받아 보세요.',
+    subline: '알림장부터 사진까지, 우리 아이 반 소식을 한곳에서 받아 보세요.',
     invited: '선생님께 알려 드린 번호로 로그인하면 초대를 확인할 수 있어요.',
     start: '시작하기',
     noPassword: '휴대폰 번호만 있으면 돼요.',

@@ -34,6 +34,9 @@ export const en = {
     recordings_one: '1 recording made for your posts',
     recordings_other: '{{count}} recordings made for your posts',
     recordingsWhy: 'A recording belongs to the family that made it.',
+    invitation: 'Any invitation that another guardian has yet to answer',
+    invitationWhy:
+      'It keeps the child’s name from the teacher’s list so that they can join, and is erased 30 days after it ends.',
     receipt: 'A receipt with no personal data',
     receiptWhy: 'It lets you check that the erasure has finished.',
     copies: 'Backups, for up to 30 days',
@@ -134,6 +137,9 @@ export const ko: typeof en = {
     recordings_one: '내 게시글에 제출된 녹음 1개',
     recordings_other: '내 게시글에 제출된 녹음 {{count}}개',
     recordingsWhy: '녹음은 만든 가정의 것이에요.',
+    invitation: '다른 보호자가 아직 답하지 않은 초대',
+    invitationWhy:
+      '그분이 참여할 수 있도록 선생님 명단의 아이 이름이 남고, 초대가 끝난 지 30일 뒤에 지워져요.',
     receipt: '개인정보가 없는 삭제 확인서',
     receiptWhy: '삭제가 끝났는지 확인할 수 있도록 남겨요.',
     copies: '백업 (최대 30일)',

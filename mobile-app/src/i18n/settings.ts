@@ -24,7 +24,8 @@ export const en = {
   account: 'Account',
   signOut: 'Sign out',
   signOutTitle: 'Sign out?',
-  signOutMessage: 'Saved posts and unsent drafts are erased from this device. Your account stays as it is.',
+  signOutMessage:
+    'Saved posts, and drafts and recordings not yet sent, are erased from this device. Your account stays as it is.',
   signOutOthers: 'Sign out other devices',
   deleteAccount: 'Delete my account and data',
 };
@@ -53,7 +54,7 @@ export const ko: typeof en = {
   account: '계정',
   signOut: '로그아웃',
   signOutTitle: '로그아웃할까요?',
-  signOutMessage: '이 기기에 저장된 게시글과 작성 중인 글이 지워져요. 계정은 그대로 남아요.',
+  signOutMessage: '이 기기에 저장된 게시글과 보내지 않은 글, 녹음이 지워져요. 계정은 그대로 남아요.',
   signOutOthers: '다른 기기에서 로그아웃',
   deleteAccount: '계정과 데이터 삭제',
 };

@@ -41,6 +41,9 @@ export function AudienceFields({ classId, form: { control }, locked }: AudienceF
       />
       {!wholeClass.value && (
         <>
+          <Text variant="label" color="secondary">
+            {t('posts.compose.whichChildren')}
+          </Text>
           <QueryState query={children}>
             {(list) => (
               <Row wrap role="group" aria-label={t('posts.compose.chosen')}>

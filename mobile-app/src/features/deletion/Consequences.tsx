@@ -84,6 +84,13 @@ function WhatStays({ preview }: { preview: DeletionPreview }): ReactElement {
           subtitle={t('deletion.stays.recordingsWhy')}
         />
       )}
+      {preview.children.some(({ stays }) => !stays) && (
+        <ListRow
+          icon="mail"
+          title={t('deletion.stays.invitation')}
+          subtitle={t('deletion.stays.invitationWhy')}
+        />
+      )}
       <ListRow
         icon="file-text"
         title={t('deletion.stays.receipt')}

@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { useMutation } from '@tanstack/react-query';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Button,
@@ -16,6 +16,7 @@ import {
   toast,
   useContentStyle,
 } from '@/components';
+import { usePullToRefresh } from '@/features/posts/usePullToRefresh';
 import { PermissionBanner } from '@/features/push/PermissionBanner';
 import { InboxRow } from './InboxRow';
 import { markRead, useInbox, useUnreadCount } from './queries';
@@ -47,7 +48,7 @@ function UnreadSummary(): ReactElement {
 export function InboxScreen(): ReactElement {
   const { t } = useTranslation();
   const inbox = useInbox();
-  const [pulled, setPulled] = useState(false);
+  const pull = usePullToRefresh(inbox.refetch);
   const rows = inbox.data?.pages.flatMap((page) => page.data) ?? [];
   const header = (
     <Stack gap="sm">
@@ -76,11 +77,7 @@ export function InboxScreen(): ReactElement {
         onEndReached={() => {
           if (inbox.hasNextPage && !inbox.isFetching) void inbox.fetchNextPage();
         }}
-        refreshing={pulled && inbox.isRefetching}
-        onRefresh={() => {
-          setPulled(true);
-          void inbox.refetch().then(() => setPulled(false));
-        }}
+        {...pull}
       />
     </Screen>
   );
