@@ -2,6 +2,7 @@ import { api } from '@school-family/contract';
 import type { Page } from '@playwright/test';
 import { chromiumWith } from '../support/chromium.ts';
 import { button, expect, shown, tab, test } from '../support/test.ts';
+import { deviceTraces } from '../support/traces.ts';
 
 test.use({ launchOptions: chromiumWith('--use-fake-device-for-media-stream') });
 
@@ -56,7 +57,7 @@ test('Acceptance 10: a refused microphone is explained, and once it is allowed t
   await expect(shown(neighbour, /^Record together with your child/)).toBeVisible();
 });
 
-test('a failed upload keeps the recording', async ({ scenes, devices }) => {
+test('a failed upload keeps the recording, also through a restart', async ({ scenes, devices }) => {
   const { teacher, parents, post } = await scenes.classroom('Minjun');
   const { id } = await post({ ...lesson, learningContentUrl: undefined });
   const page = await devices.signedIn(parents[0]!, `learning/${id}`, { permissions: ['microphone'] });
@@ -67,9 +68,13 @@ test('a failed upload keeps the recording', async ({ scenes, devices }) => {
   await expect(shown(page, /^Could not reach the server/)).toBeVisible();
 
   await page.context().setOffline(false);
+  await page.reload();
+  await expect(shown(page, 'This recording has not been sent yet.')).toBeVisible();
+  await expectToPlay(page, 'Your recording');
   await button(page, 'Send recording').click();
   await expect(button(page, 'Play Minjun')).toBeVisible();
   expect(await teacher.call(api.listSubmissions, { params: { id } })).toHaveLength(1);
+  expect((await deviceTraces(page)).caches.join()).not.toContain('recording');
 });
 
 test('leaving in the middle of a recording asks, then closes the microphone', async ({ scenes, devices }) => {

@@ -13,8 +13,12 @@ export function deviceTraces(page: Page) {
   }));
 }
 
+/** With the saved posts, also once they have outgrown their row. */
 export function storedText(page: Page) {
-  return page.evaluate(() => Object.values(localStorage).join());
+  return page.evaluate(async () => {
+    const file = await caches.match('/kept-file', { cacheName: 'kept-queries' });
+    return [...Object.values(localStorage), await file?.text()].join();
+  });
 }
 
 export function savedThumbnails(page: Page) {

@@ -1,8 +1,8 @@
 import { api, type Post, type SchoolClass } from '@school-family/contract';
 import { notifyManager } from '@tanstack/react-query';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, cleanup, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { setAudioModeAsync } from 'expo-audio';
-import { File } from 'expo-file-system';
+import { File, Paths } from 'expo-file-system';
 import { openSettings } from 'expo-linking';
 import { router } from 'expo-router';
 import { Platform } from 'react-native';
@@ -10,7 +10,7 @@ import { PlayerScreen } from '@/features/learning/PlayerScreen';
 import { children, postNumber, serveClass } from '../posts/fixtures';
 import { mediaItem, phone } from '../support/device';
 import { renderRoutes } from '../support/render';
-import { fakeServer, noReply } from '../support/server';
+import { fakeServer, noReply, refusal } from '../support/server';
 
 jest.mock('expo-linking', () => ({ ...jest.requireActual('expo-linking'), openSettings: jest.fn() }));
 
@@ -26,6 +26,7 @@ async function press(name: string, role = 'button') {
   const found = (await screen.findAllByRole(role, { name })).at(-1)!;
   await act(async () => void fireEvent.press(found));
 }
+const recordings = () => Paths.cache.list().filter(({ name }) => name.includes('recording'));
 const page = () => screen.getByLabelText('Learning material').props;
 
 async function openPlayer(changes: Partial<Post> = {}, schoolClass: Partial<SchoolClass> = {}) {
@@ -133,6 +134,24 @@ describe('recording', () => {
     expect(first!.headers['Idempotency-Key']).toBeTruthy();
   });
 
+  it('keeps the recording through a restart, and does not send it a second time', async () => {
+    await openPlayer();
+    await record();
+    fakeServer.on(api.createSubmission, () => Promise.reject(noReply('ETIMEDOUT')));
+    await press('Send recording');
+    await screen.findByText(/took too long/);
+
+    cleanup();
+    await openPlayer();
+    await screen.findByText('This recording has not been sent yet.');
+    fakeServer.on(api.createSubmission, () => Promise.reject(refusal('already_sent')));
+    await press('Send recording');
+    await screen.findByText('Recording sent to the teacher');
+    const keys = fakeServer.calls(api.createSubmission).map(({ headers }) => headers['Idempotency-Key']);
+    expect(keys).toEqual([expect.any(String), keys[0]]);
+    expect(recordings()).toEqual([]);
+  });
+
   it('asks whose it is when the material is for two siblings', async () => {
     await openPlayer({ wholeClass: true });
     await record();
@@ -158,7 +177,7 @@ describe('recording', () => {
     expect(screen.getByText('Discard this recording?')).toBeTruthy();
     expect(new File(uri!).exists).toBe(true);
     await press('Discard');
-    await waitFor(() => expect(new File(uri!).exists).toBe(false));
+    await waitFor(() => expect(recordings()).toEqual([]));
   });
 
   it('gives the microphone back when the screen is left in the middle of it', async () => {

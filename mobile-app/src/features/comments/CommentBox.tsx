@@ -4,27 +4,17 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import {
-  Button,
-  Choice,
-  ErrorCard,
-  FormField,
-  Grow,
-  IconButton,
-  Row,
-  Sheet,
-  useDiscardGuard,
-} from '@/components';
+import { Button, Choice, ErrorCard, FormField, Grow, IconButton, Row, Sheet } from '@/components';
 import type { PostInClass } from '@/features/posts/PostGate';
 import { call } from '@/lib/api';
 import { hasCode } from '@/lib/apiError';
 import { showFieldErrors, useSchemaForm } from '@/lib/forms';
-import { useIdempotencyKey } from '@/lib/idempotency';
 import { useOnline } from '@/lib/network';
 import { size, space } from '@/theme';
 import { growsWithText } from '@/theme/posts';
 import { changeComments, useFamilyNames } from './queries';
 import { addresseeOf, familiesOpenTo, type Family } from './threads';
+import { useCommentDraft } from './useCommentDraft';
 
 interface CommentBoxProps extends PostInClass {
   chosen: Family | undefined;
@@ -43,10 +33,9 @@ export function CommentBox({
   const online = useOnline();
   const names = useFamilyNames(post);
   const [choosing, setChoosing] = useState(false);
-  const key = useIdempotencyKey();
   const form = useSchemaForm(api.createComment.body, { body: '' });
-  const hasText = useWatch({ control: form.control, name: 'body' }).trim() !== '';
-  useDiscardGuard(hasText);
+  const text = useWatch({ control: form.control, name: 'body' });
+  const key = useCommentDraft(post.id, text, (body) => form.setValue('body', body));
 
   const open = familiesOpenTo(schoolClass.role, post);
   const childId = addresseeOf(open, chosen);
@@ -124,7 +113,7 @@ export function CommentBox({
             icon="send"
             color="action"
             accessibilityLabel={t('posts.comments.send')}
-            disabled={!online || !hasText || sending.isPending}
+            disabled={!online || !text.trim() || sending.isPending}
             onPress={send}
           />
         </View>

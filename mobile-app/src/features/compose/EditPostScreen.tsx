@@ -2,7 +2,18 @@ import { api } from '@school-family/contract';
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, Checkbox, Empty, goBack, OfflineBanner, Screen, toast, useDiscardGuard } from '@/components';
+import {
+  Card,
+  Checkbox,
+  confirmDiscard,
+  Empty,
+  goBack,
+  OfflineBanner,
+  Screen,
+  Text,
+  toast,
+  useDiscardGuard,
+} from '@/components';
 import { useAttachments } from '@/features/media/useAttachments';
 import { storePost } from '@/features/posts/cache';
 import { useCanEdit } from '@/features/posts/PostActions';
@@ -13,6 +24,7 @@ import { showFieldErrors } from '@/lib/forms';
 import { ContentFields } from './ContentFields';
 import { usePostForm, valuesOf, type NewPost } from './postForm';
 import { SubmitBar } from './SubmitBar';
+import { useEditDraft } from './useEditDraft';
 
 function Editor({ post, schoolClass }: PostInClass): ReactElement {
   const { t } = useTranslation();
@@ -21,7 +33,8 @@ function Editor({ post, schoolClass }: PostInClass): ReactElement {
   const [askToReread, setAskToReread] = useState(false);
   const { isDirty, dirtyFields } = form.formState;
   const changed = isDirty || attachments.changed;
-  const allowLeaving = useDiscardGuard(changed);
+  const draft = useEditDraft(post.id, form);
+  const allowLeaving = useDiscardGuard(changed, () => draft.dropIf(confirmDiscard()));
 
   const saving = useMutation({
     async mutationFn({ title, body, learningContentUrl }: NewPost) {
@@ -36,6 +49,7 @@ function Editor({ post, schoolClass }: PostInClass): ReactElement {
       return call(api.editPost, { params: { id: post.id }, body: edit });
     },
     onSuccess(saved) {
+      draft.drop();
       storePost(saved);
       toast.success(t('common.saved'));
     },
@@ -67,6 +81,7 @@ function Editor({ post, schoolClass }: PostInClass): ReactElement {
       }
     >
       <OfflineBanner />
+      {draft.restored && <Text color="secondary">{t('posts.compose.restored')}</Text>}
       <PostAudience post={post} full />
       <ContentFields form={form} attachments={attachments} locked={busy} />
       {post.kind === 'notice' && (

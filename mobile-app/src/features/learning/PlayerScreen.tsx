@@ -10,17 +10,17 @@ import { useReadOnOpen } from '@/features/posts/useReadOnOpen';
 import { Material } from './Material';
 import { RecorderBar } from './RecorderBar';
 import { Submissions } from './Submissions';
-import { confirmDiscardTake, useRecorder } from './useRecorder';
+import { useRecorder } from './useRecorder';
 
 function Player({ post, schoolClass }: PostInClass): ReactElement {
   const { t } = useTranslation();
-  const recorder = useRecorder();
+  const recorder = useRecorder(post.id);
   const { phase } = recorder.state;
   const mayRecord = post.kind === 'learning' && schoolClass.role === 'parent' && !schoolClass.archived;
   // On an iPhone, starting one of the app's players ends the recording and loses it.
   const mayPlay = phase === 'idle' || phase === 'recorded';
   const media = mayPlay ? post.media : post.media.filter(({ type }) => type !== 'audio');
-  useDiscardGuard(phase !== 'idle' && phase !== 'starting', confirmDiscardTake);
+  useDiscardGuard(phase !== 'idle' && phase !== 'starting', recorder.askToDiscard);
   useReadOnOpen(post);
 
   return (

@@ -9,18 +9,18 @@ import { clockTime } from '@/features/media/labels';
 import { useUpload } from '@/features/media/useUpload';
 import { ChildChoice, chosenChildId } from '@/features/requests/ChildChoice';
 import { call } from '@/lib/api';
-import { ApiError } from '@/lib/apiError';
-import { useIdempotencyKey } from '@/lib/idempotency';
+import { ApiError, hasCode } from '@/lib/apiError';
 import { refreshSubmissions } from './queries';
-import { confirmDiscardTake, type Recorder, type Take } from './useRecorder';
+import type { Take } from './useKeptTake';
+import type { Recorder } from './useRecorder';
 
 interface ReviewProps {
   post: Post;
   take: Take;
-  onDone: () => void;
+  recorder: Recorder;
 }
 
-function Review({ post, take, onDone }: ReviewProps): ReactElement {
+function Review({ post, take, recorder }: ReviewProps): ReactElement {
   const { t } = useTranslation();
   const family = useChildren(post.classId);
   const children = (family.data ?? []).filter(
@@ -30,19 +30,24 @@ function Review({ post, take, onDone }: ReviewProps): ReactElement {
   const [asked, setAsked] = useState(false);
   const childId = chosenChildId(children, picked);
   const upload = useUpload();
-  const key = useIdempotencyKey();
 
   const submit = useMutation({
     async mutationFn() {
       if (!childId) throw family.error ?? new ApiError('network', 0);
-      const { id: mediaId } = await upload.start({ type: 'audio', ...take });
+      const { uri, durationSec, idempotencyKey } = take;
+      const { id: mediaId } = await upload.start({ type: 'audio', uri, durationSec });
       const body = { childId, mediaId };
-      await call(api.createSubmission, { params: { id: post.id }, body, idempotencyKey: key.current() });
+      await call(api.createSubmission, { params: { id: post.id }, body, idempotencyKey }).catch(
+        (error: unknown) => {
+          // An earlier try got through although its answer did not.
+          if (!hasCode(error, 'already_sent')) throw error;
+        },
+      );
     },
     onSuccess() {
       toast.success(t('learning.recorder.sent'));
       void refreshSubmissions(post.id);
-      onDone();
+      recorder.discard();
     },
   });
 
@@ -55,22 +60,25 @@ function Review({ post, take, onDone }: ReviewProps): ReactElement {
   return (
     <>
       <ErrorCard error={submit.error} />
+      {recorder.restored && <Text color="secondary">{t('learning.recorder.restored')}</Text>}
       <AudioPlayer url={take.uri} durationSec={take.durationSec} label={t('learning.recorder.take')} />
-      <ChildChoice
-        label={t('learning.recorder.forChild')}
-        options={children}
-        value={childId}
-        onChange={setPicked}
-        missing={asked && !childId && !!family.data}
-        disabled={submit.isPending}
-      />
+      {children.length > 0 && (
+        <ChildChoice
+          label={t('learning.recorder.forChild')}
+          options={children}
+          value={childId}
+          onChange={setPicked}
+          missing={asked && !childId && !!family.data}
+          disabled={submit.isPending}
+        />
+      )}
       {upload.uploading && <ProgressBar value={upload.progress} label={t('learning.recorder.sending')} />}
       <Row>
         <Button
           variant="secondary"
           accessibilityLabel={t('learning.recorder.discard')}
           disabled={submit.isPending}
-          onPress={async () => (await confirmDiscardTake()) && onDone()}
+          onPress={recorder.askToDiscard}
         />
         <Button
           grow
@@ -86,7 +94,7 @@ function Review({ post, take, onDone }: ReviewProps): ReactElement {
 export function RecorderBar({ post, recorder }: { post: Post; recorder: Recorder }): ReactElement {
   const { t } = useTranslation();
   const { state } = recorder;
-  if (state.phase === 'recorded') return <Review post={post} take={state.take} onDone={recorder.discard} />;
+  if (state.phase === 'recorded') return <Review post={post} take={state.take} recorder={recorder} />;
   if ('durationSec' in state)
     return (
       <Row>

@@ -4,12 +4,9 @@ import { confirm, toast } from '@/components';
 import { deleteLocalFile } from '@/features/media/device/localFiles';
 import { useIsWatched } from '@/features/posts/useIsWatched';
 import { t } from '@/i18n';
+import { newKey } from '@/lib/idempotency';
 import { ensurePermission } from '@/lib/permissions';
-
-export interface Take {
-  uri: string;
-  durationSec: number;
-}
+import { useKeptTake, type Take } from './useKeptTake';
 
 type RecorderState =
   | { phase: 'idle' | 'starting' }
@@ -18,9 +15,12 @@ type RecorderState =
 
 export interface Recorder {
   state: RecorderState;
+  restored: boolean;
   start(): Promise<void>;
   stop(): Promise<void>;
   discard(): void;
+  /** Asks first, and tells whether they agreed. */
+  askToDiscard(): Promise<boolean>;
 }
 
 const FORMAT = RecordingPresets.HIGH_QUALITY;
@@ -30,7 +30,7 @@ const LONGEST_SEC = 30 * 60;
 const SHORTEST_SEC = 0.5;
 const TICK_MS = 250;
 
-export function confirmDiscardTake(): Promise<boolean> {
+function confirmDiscardTake(): Promise<boolean> {
   return confirm({
     title: t('learning.recorder.discardTitle'),
     message: t('learning.recorder.discardMessage'),
@@ -39,10 +39,13 @@ export function confirmDiscardTake(): Promise<boolean> {
   });
 }
 
-/** One take at a time. It is kept until it is discarded or the screen closes. */
-export function useRecorder(): Recorder {
+/** One take at a time. It is kept until it is sent or discarded. */
+export function useRecorder(postId: string): Recorder {
   const device = useAudioRecorder(FORMAT);
   const [state, setState] = useState<RecorderState>({ phase: 'idle' });
+  const kept = useKeptTake(postId, (take) =>
+    setState((now) => (now.phase === 'idle' ? { phase: 'recorded', take } : now)),
+  );
   const microphoneOpen = useRef(false);
   const mounted = useRef(true);
   const elapsedSec = (): number => device.getStatus().durationMillis / 1000;
@@ -79,8 +82,11 @@ export function useRecorder(): Recorder {
       // While it may record, an iPhone plays through the earpiece.
       await setAudioModeAsync({ allowsRecording: false, playsInSilentMode: true });
       const { uri } = device;
-      if (uri && mounted.current && durationSec >= SHORTEST_SEC)
-        return setState({ phase: 'recorded', take: { uri, durationSec } });
+      if (uri && mounted.current && durationSec >= SHORTEST_SEC) {
+        const take = { uri, durationSec, idempotencyKey: newKey() };
+        await kept.keep(take);
+        return setState({ phase: 'recorded', take });
+      }
       if (uri) deleteLocalFile(uri);
       fail(t('learning.recorder.tooShort'));
     } catch {
@@ -117,5 +123,16 @@ export function useRecorder(): Recorder {
   const takeUri = state.phase === 'recorded' ? state.take.uri : undefined;
   useEffect(() => (takeUri ? () => deleteLocalFile(takeUri) : undefined), [takeUri]);
 
-  return { state, start, stop, discard: () => setState({ phase: 'idle' }) };
+  function discard(): void {
+    kept.drop();
+    setState({ phase: 'idle' });
+  }
+
+  async function askToDiscard(): Promise<boolean> {
+    const agreed = await confirmDiscardTake();
+    if (agreed) discard();
+    return agreed;
+  }
+
+  return { state, restored: kept.restored, start, stop, discard, askToDiscard };
 }

@@ -1,27 +1,39 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import type { Query } from '@tanstack/react-query';
-import { persistQueryClientRestore, persistQueryClientSave } from '@tanstack/react-query-persist-client';
+import type { Query, QueryCacheNotifyEvent } from '@tanstack/react-query';
+import {
+  persistQueryClientRestore,
+  persistQueryClientSave,
+  type PersistedClient,
+} from '@tanstack/react-query-persist-client';
 import { queryClient } from '@/lib/queries';
 import { currentSession } from '@/lib/session';
-import { chunkedStorage } from './chunkedStorage';
-import { serializeWithinBudget } from './storageBudget';
+import { rowOrFile } from './rowOrFile';
 
 // Raise it when a kept reply changes shape.
 const FORMAT = 1;
 // Nothing outlives the 30 days within which deleted data must be gone.
 const MAX_AGE_MS = 30 * 24 * 3600 * 1000;
+const SAVE_AFTER_MS = 300;
 
 function owner(userId: string | undefined): string {
   return `${FORMAT}:${userId}`;
 }
 
+/** The next launch shows each reply, whatever became of its last refetch, and asks again. */
+function serialize(client: PersistedClient): string {
+  const queries = client.clientState.queries.map((query) => ({
+    ...query,
+    state: { ...query.state, status: 'success', error: null, fetchFailureReason: null, isInvalidated: true },
+  }));
+  return JSON.stringify({ ...client, clientState: { ...client.clientState, queries } });
+}
+
 const persister = createAsyncStoragePersister({
   key: 'queries',
-  storage: chunkedStorage,
-  throttleTime: 300,
-  // Writes are throttled, so one can come due after its account has gone.
-  serialize: (client) =>
-    client.buster === owner(currentSession()?.user.id) ? serializeWithinBudget(client) : '',
+  storage: rowOrFile,
+  throttleTime: 0,
+  // Writes are delayed, so one can come due after its account has gone.
+  serialize: (client) => (client.buster === owner(currentSession()?.user.id) ? serialize(client) : ''),
 });
 
 function isKept(query: Query): boolean {
@@ -38,18 +50,35 @@ export async function restoreQueries(userId: string): Promise<void> {
   });
 }
 
-export function keepQueriesSaved(userId: string): () => void {
-  return queryClient.getQueryCache().subscribe((event) => {
-    const changed = event.type === 'removed' || (event.type === 'updated' && event.action.type !== 'fetch');
-    if (!changed || !isKept(event.query)) return;
-    void persistQueryClientSave({
-      queryClient,
-      persister,
-      buster: owner(userId),
-      dehydrateOptions: {
-        shouldDehydrateQuery: (query) => isKept(query) && query.state.data !== undefined,
-        shouldDehydrateMutation: () => false,
-      },
-    });
+function save(userId: string): void {
+  void persistQueryClientSave({
+    queryClient,
+    persister,
+    buster: owner(userId),
+    dehydrateOptions: {
+      shouldDehydrateQuery: (query) => isKept(query) && query.state.data !== undefined,
+      shouldDehydrateMutation: () => false,
+    },
   });
+}
+
+function changesData(event: QueryCacheNotifyEvent): boolean {
+  if (event.type === 'updated') return event.action.type === 'success' || event.action.type === 'setState';
+  return event.type === 'removed';
+}
+
+/** Saves a moment after a change, so that a tap never waits for it and a burst is written once. */
+export function keepQueriesSaved(userId: string): () => void {
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  const stopWatching = queryClient.getQueryCache().subscribe((event) => {
+    if (!changesData(event) || !isKept(event.query)) return;
+    timer ??= setTimeout(() => {
+      timer = undefined;
+      save(userId);
+    }, SAVE_AFTER_MS);
+  });
+  return () => {
+    stopWatching();
+    clearTimeout(timer);
+  };
 }

@@ -8,6 +8,7 @@ import { evictWhatIsGone, syncThumbnails } from './eviction';
 import { keepQueriesSaved } from './persistence';
 import { flushReadOutbox } from './readOutbox';
 import { savedPostsQuery } from './savedPosts';
+import { dropOrphanedWork } from './unsent';
 
 /** Keeps every class's latest posts on the device and up to date, whether or not the class is opened. */
 export function useOfflineCopy(userId: string): void {
@@ -29,5 +30,6 @@ export function useOfflineCopy(userId: string): void {
 
   useServerMessage(({ type }) => {
     if (type === 'ready' || type === 'pong') void flushReadOutbox();
+    if (type === 'ready' || type === 'post_deleted' || type === 'class_updated') void dropOrphanedWork();
   });
 }

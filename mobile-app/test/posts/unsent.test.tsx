@@ -1,0 +1,84 @@
+import { api } from '@school-family/contract';
+import { act, cleanup, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { draftSlot } from '@/features/compose/drafts';
+import { blankValues } from '@/features/compose/postForm';
+import { EditPostScreen } from '@/features/compose/EditPostScreen';
+import { dropOrphanedWork } from '@/features/offline/unsent';
+import { PostScreen } from '@/features/posts/PostScreen';
+import { deviceStore } from '@/lib/deviceStore';
+import { forgetInMemory } from '@/lib/wipe';
+import { me, renderScreen, signIn } from '../support/render';
+import { fakeServer, noReply, refusal } from '../support/server';
+import { CLASS_ID, postNumber, serveClass, uuid } from './fixtures';
+
+const post = postNumber(1);
+const unsent = () => deviceStore.keys(/^unsent:/);
+const press = (name: string) => act(async () => fireEvent.press(screen.getByRole('button', { name })));
+const type = async (label: string, text: string) =>
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+
+async function launch(Screen: typeof PostScreen) {
+  cleanup();
+  await forgetInMemory();
+  await renderScreen(<Screen postId={post.id} />);
+}
+
+beforeEach(() => {
+  serveClass();
+  fakeServer.on(api.getPost, () => post);
+  fakeServer.on(api.listComments, () => []);
+  fakeServer.on(api.markPostRead, () => null);
+});
+
+it('brings a comment back after a restart, with the key that keeps it from going twice', async () => {
+  fakeServer.on(api.createComment, () => Promise.reject(noReply('ETIMEDOUT')));
+  await launch(PostScreen);
+  await type('Comment', 'See you at nine');
+  await press('Send comment');
+  await screen.findByText(/took too long/);
+
+  await launch(PostScreen);
+  await screen.findByDisplayValue('See you at nine');
+  fakeServer.on(api.createComment, () => ({ ...post, id: uuid(5), childId: null }));
+  await press('Send comment');
+  await waitFor(async () => expect(await unsent()).toEqual([]));
+  const [first, second] = fakeServer.calls(api.createComment);
+  expect(second).toEqual(first);
+});
+
+it('brings an edit back, without undoing a change made elsewhere to another field', async () => {
+  await launch(EditPostScreen);
+  await type('Message', 'Bring two hats');
+
+  fakeServer.on(api.getPost, () => ({ ...post, title: 'Renamed' }));
+  fakeServer.on(api.editPost, () => post);
+  await launch(EditPostScreen);
+  await screen.findByDisplayValue('Bring two hats');
+  expect(screen.getByLabelText('Title')).toHaveDisplayValue('Renamed');
+  await press('Save');
+  await waitFor(async () => expect(await unsent()).toEqual([]));
+  expect(fakeServer.calls(api.editPost)[0]!.body).toEqual({ body: 'Bring two hats', askToReread: false });
+});
+
+it('drops what was begun on a post once the server says that the post is gone, and not before', async () => {
+  await launch(EditPostScreen);
+  await type('Message', 'Bring two hats');
+  fakeServer.on(api.getPost, () => Promise.reject(noReply()));
+  await dropOrphanedWork();
+  expect(await unsent()).toHaveLength(1);
+  fakeServer.on(api.getPost, () => Promise.reject(refusal('not_found')));
+  await dropOrphanedWork();
+  expect(await unsent()).toEqual([]);
+});
+
+it('drops the draft of a lost class, and keeps that of another', async () => {
+  await signIn();
+  const draft = { idempotencyKey: 'key', values: { ...blankValues('news'), body: 'Snow' }, media: [] };
+  const slots = [CLASS_ID, uuid(77)].map((classId) => draftSlot(me.id, classId));
+  for (const slot of slots) await slot.save(draft);
+  fakeServer.on(api.getClass, ({ params }) =>
+    params.id === CLASS_ID ? {} : Promise.reject(refusal('not_found')),
+  );
+  await dropOrphanedWork();
+  expect(await Promise.all(slots.map((slot) => slot.load()))).toEqual([draft, null]);
+});
