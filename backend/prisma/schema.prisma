@@ -1,5 +1,6 @@
 // Accounts, classes and posts. The other features' tables are in models/.
 // After a change, `npm run db:migration` writes the SQL and the client.
+// Indexes that Prisma cannot describe are only in the migrations, with names that end in _by_hand.
 
 generator client {
   provider            = "prisma-client"
@@ -44,6 +45,8 @@ model User {
   lastFollowUpAt      DateTime? @db.Timestamptz(3)
   phoneLostAt         DateTime? @db.Timestamptz(3)
   deletionRequestedAt DateTime? @db.Timestamptz(3)
+  /// Seals a new number for the journal.
+  journalKey          String    @default(dbgenerated("(gen_random_uuid())::text"))
 
   avatar               Media?            @relation("avatar", fields: [avatarMediaId], references: [id], onDelete: SetNull)
   uploads              Media[]           @relation("owner")
@@ -224,7 +227,8 @@ model Guardian {
 }
 
 model Post {
-  id                 String    @id @default(uuid()) @db.Uuid
+  /// Ordered by time, so that what belongs to recent posts lies together in the other tables' indexes.
+  id                 String    @id @default(uuid(7)) @db.Uuid
   classId            String    @db.Uuid
   authorId           String    @db.Uuid
   kind               PostKind
@@ -272,8 +276,8 @@ model ReadReceipt {
   post Post @relation(fields: [postId], references: [id], onDelete: Cascade)
   user User @relation(fields: [userId], references: [id], onDelete: Cascade)
 
-  @@id([postId, userId])
-  @@index([userId])
+  /// A parent's receipts lie together, for their unread count.
+  @@id([userId, postId])
 }
 
 model Comment {
@@ -325,12 +329,7 @@ model Notification {
   invitation Invitation? @relation(fields: [invitationId], references: [id], onDelete: Cascade)
 
   @@index([userId, createdAt, id])
-  @@index([userId, readAt])
   @@index([postId, userId])
   @@index([classId])
   @@index([actorId])
-  @@index([commentId])
-  @@index([requestId])
-  @@index([invitationId])
-  @@index([textDueAt])
 }

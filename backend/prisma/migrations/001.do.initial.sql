@@ -182,6 +182,7 @@ CREATE TABLE "User" (
     "lastFollowUpAt" TIMESTAMPTZ(3),
     "phoneLostAt" TIMESTAMPTZ(3),
     "deletionRequestedAt" TIMESTAMPTZ(3),
+    "journalKey" TEXT NOT NULL DEFAULT (gen_random_uuid())::text,
 
     CONSTRAINT "User_pkey" PRIMARY KEY ("id")
 );
@@ -338,7 +339,7 @@ CREATE TABLE "ReadReceipt" (
     "userId" UUID NOT NULL,
     "readAt" TIMESTAMPTZ(3) NOT NULL,
 
-    CONSTRAINT "ReadReceipt_pkey" PRIMARY KEY ("postId","userId")
+    CONSTRAINT "ReadReceipt_pkey" PRIMARY KEY ("userId","postId")
 );
 
 -- CreateTable
@@ -499,9 +500,6 @@ CREATE INDEX "Post_authorId_idx" ON "Post"("authorId");
 CREATE INDEX "PostAudience_childId_idx" ON "PostAudience"("childId");
 
 -- CreateIndex
-CREATE INDEX "ReadReceipt_userId_idx" ON "ReadReceipt"("userId");
-
--- CreateIndex
 CREATE INDEX "Comment_postId_createdAt_idx" ON "Comment"("postId", "createdAt");
 
 -- CreateIndex
@@ -514,9 +512,6 @@ CREATE INDEX "Comment_childId_idx" ON "Comment"("childId");
 CREATE INDEX "Notification_userId_createdAt_id_idx" ON "Notification"("userId", "createdAt", "id");
 
 -- CreateIndex
-CREATE INDEX "Notification_userId_readAt_idx" ON "Notification"("userId", "readAt");
-
--- CreateIndex
 CREATE INDEX "Notification_postId_userId_idx" ON "Notification"("postId", "userId");
 
 -- CreateIndex
@@ -524,18 +519,6 @@ CREATE INDEX "Notification_classId_idx" ON "Notification"("classId");
 
 -- CreateIndex
 CREATE INDEX "Notification_actorId_idx" ON "Notification"("actorId");
-
--- CreateIndex
-CREATE INDEX "Notification_commentId_idx" ON "Notification"("commentId");
-
--- CreateIndex
-CREATE INDEX "Notification_requestId_idx" ON "Notification"("requestId");
-
--- CreateIndex
-CREATE INDEX "Notification_invitationId_idx" ON "Notification"("invitationId");
-
--- CreateIndex
-CREATE INDEX "Notification_textDueAt_idx" ON "Notification"("textDueAt");
 
 -- AddForeignKey
 ALTER TABLE "Request" ADD CONSTRAINT "Request_classId_fkey" FOREIGN KEY ("classId") REFERENCES "Class"("id") ON DELETE CASCADE ON UPDATE CASCADE;

@@ -14,8 +14,8 @@ async function shapeOf(url: string) {
      UNION SELECT conname || ' ' || pg_get_constraintdef(oid) FROM pg_constraint
        WHERE connamespace = 'public'::regnamespace AND contype IN ('p', 'f', 'u')
      UNION SELECT enumtypid::regtype || ' ' || enumlabel FROM pg_enum
-     -- Prisma cannot describe a partial index, so those are written by hand.
-     UNION SELECT indexdef FROM pg_indexes WHERE schemaname = 'public' AND indexdef NOT LIKE '% WHERE %'
+     -- Those that Prisma cannot describe are written by hand.
+     UNION SELECT indexdef FROM pg_indexes WHERE schemaname = 'public' AND indexname NOT LIKE '%_by_hand'
      ORDER BY 1`,
   );
   return rows.map(({ part }) => part);

@@ -111,6 +111,7 @@ describe('restore', () => {
     await eraser.call(api.deleteChildData, { params: { childId: eraser.childId } });
     const { receiptId } = await deleter.call(api.deleteMe);
     await changeNumber(mover);
+    const newNumber = await changeNumber(mover);
     expect(await filesHolding(path.join(env.DATA_DIR, 'journal'), '+8210')).toEqual([]);
 
     const DATA_DIR = await privateFolder();
@@ -129,6 +130,8 @@ describe('restore', () => {
       ).toEqual([]);
     }
     expect((await restored.signIn('Back', earlyNumber)).id).toBe(earlyMover.id);
+    const moved = await restored.signIn('Back', newNumber);
+    expect(await moved.call(api.listClasses)).toMatchObject([{ id: classId }]);
     const parent = await restored.signIn('Back', stayer.phone);
     expect((await parent.call(api.listPosts, { params })).data).toMatchObject([
       { id: post.id, media: [], commentCount: 0 },

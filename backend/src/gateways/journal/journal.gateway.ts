@@ -1,4 +1,4 @@
-/** A change that must stay in force when an older backup is restored. Ids only. */
+/** A change that must stay in force when an older backup is restored. It holds nothing readable but ids. */
 export type JournalEntry =
   | { kind: 'account_deleted'; userId: string }
   | { kind: 'child_erased'; childId: string }
@@ -8,6 +8,7 @@ export type JournalEntry =
   | { kind: 'children_merged'; childId: string; duplicateId: string }
   | { kind: 'class_archived'; classId: string }
   | { kind: 'invitation_revoked'; invitationId: string }
+  | { kind: 'number_changed'; userId: string; sealedNumber: string }
   | { kind: 'number_released'; userId: string }
   | { kind: 'post_deleted'; postId: string }
   | { kind: 'media_erased'; mediaId: string }

@@ -6,6 +6,7 @@ import { hold, type Change } from '../change.ts';
 import { followNumberChange } from '../invitations/number-change.ts';
 import { presentUser } from '../profile.service.ts';
 import { redeemCode, type CodeAttempt } from './code.service.ts';
+import { sealNumber, unsealNumber } from './sealed-number.ts';
 import { endSessions } from './session.service.ts';
 import { forgetTexted } from './texted-names.ts';
 
@@ -17,7 +18,24 @@ async function setNumber(change: Change, userId: string, to: string | null): Pro
   await forgetTexted(change, before.phone, { keepRecent: to === null });
   await tx.user.update({ where: { id: userId }, data: { phone: to, phoneLostAt: to ? null : now } });
   await tx.signInChallenge.deleteMany({ where: { userId } });
-  change.journal({ kind: 'number_released', userId });
+  change.journal(
+    to
+      ? { kind: 'number_changed', userId, sealedNumber: sealNumber(change.ctx, before, to) }
+      : { kind: 'number_released', userId },
+  );
+}
+
+/** After a restore. If the backup has that number on another account, this one is left with none. */
+export async function repeatNumberChange(
+  change: Change,
+  userId: string,
+  sealedNumber: string,
+): Promise<void> {
+  const user = await change.tx.user.findUnique({ where: { id: userId } });
+  if (!user) return;
+  const phone = unsealNumber(change.ctx, user, sealedNumber);
+  const holder = await change.tx.user.findUnique({ where: { phone } });
+  if (holder?.id !== userId) await setNumber(change, userId, holder ? null : phone);
 }
 
 /** The account loses its number and its sign-ins. It is erased 90 days later. */

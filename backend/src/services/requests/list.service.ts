@@ -20,6 +20,7 @@ const VISIBLE_REQUESTS = `"Request" r
   JOIN "User" sender ON sender.id = r."parentId" AND sender."deletionRequestedAt" IS NULL`;
 
 // Teachers seldom complete a message, so those must not bury a dose that is still to be given.
+// The index "Request_rank_by_hand" repeats RANK, and serves a page only while the two are the same.
 const TOP_RANK = 3;
 const RANK = `CASE WHEN r."withdrawnAt" IS NOT NULL OR r.state = 'completed' THEN 0
   WHEN r.state = 'sent' THEN ${TOP_RANK} WHEN r.type = 'medication' THEN 2 ELSE 1 END`;

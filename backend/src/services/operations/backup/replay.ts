@@ -1,6 +1,6 @@
 import type { Context } from '../../../context.ts';
 import type { JournalEntry } from '../../../gateways/journal/journal.gateway.ts';
-import { releaseNumber } from '../../auth/number.service.ts';
+import { releaseNumber, repeatNumberChange } from '../../auth/number.service.ts';
 import { transact, type Change } from '../../change.ts';
 import { deleteAccount } from '../../deletion/account.service.ts';
 import { eraseChild } from '../../deletion/child.service.ts';
@@ -31,7 +31,8 @@ function replay(change: Change, entry: JournalEntry): Promise<unknown> {
       return archiveClass(change, entry.classId);
     case 'invitation_revoked':
       return revokeInvitation(change, entry.invitationId);
-    // The journal holds no numbers, so an account that changed its number is left with none.
+    case 'number_changed':
+      return repeatNumberChange(change, entry.userId, entry.sealedNumber);
     case 'number_released':
       return releaseNumber(change, entry.userId);
     case 'post_deleted':
