@@ -4,11 +4,16 @@ import type { World } from '../support/world.ts';
 
 export const actors = ['teacher', 'parent', 'otherParent', 'otherTeacher', 'nobody'] as const;
 export type Actor = (typeof actors)[number];
+type Classroom = Omit<Awaited<ReturnType<World['classroom']>>, 'params'>;
 
 /** A class with a notice for one child: `parent` is in its audience, and `otherParent` is not. */
 export async function setScene(world: World) {
-  const { teacher, parents, childIds, classId, post } = await world.classroom('김민준', '이서연');
-  const { teacher: otherTeacher } = await world.classroom();
+  const classroom = await world.classroom('김민준', '이서연');
+  return sceneOf(world, classroom, (await world.classroom()).teacher);
+}
+
+export async function sceneOf(world: World, classroom: Classroom, otherTeacher: Client) {
+  const { teacher, parents, childIds, classId, post } = classroom;
   const [childId, otherChildId] = childIds;
   const { id: postId } = await post({ audienceChildIds: [childId] });
   const [parent, otherParent] = parents;

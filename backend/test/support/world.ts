@@ -175,13 +175,7 @@ export class World {
       parents.push(await this.signIn(`Parent ${parents.length + 1}`));
       childIds.push(await this.enrol(classId, parents.at(-1)!, name));
     }
-    const params = { id: classId };
-    const post = (body = {}) =>
-      teacher.call(api.createPost, {
-        params,
-        body: { kind: 'notice', title: 'Picnic', body: 'Bring a hat.', ...body },
-      });
-    return { teacher, classId, params, parents, childIds, post };
+    return { teacher, classId, params: { id: classId }, parents, childIds, post: posterIn(teacher, classId) };
   }
 
   /** All that a socket has been sent so far. Signals keep their order, so a marker shows when they are in. */
@@ -193,6 +187,15 @@ export class World {
     messages.splice(messages.findIndex(isMarker), 1);
     return messages.filter(({ type }) => type !== 'ready');
   }
+}
+
+/** Posts a notice, or whatever `body` makes of it. */
+export function posterIn(teacher: Client, classId: string) {
+  return (body = {}) =>
+    teacher.call(api.createPost, {
+      params: { id: classId },
+      body: { kind: 'notice', title: 'Picnic', body: 'Bring a hat.', ...body },
+    });
 }
 
 /** One world for the tests of a file. */
