@@ -57,7 +57,7 @@ export const ko: typeof en = {
     record: '녹음하기',
     stop: '녹음 끝내기',
     recording: '녹음 중 {{time}}',
-    take: '방금 한 녹음',
+    take: '내 녹음',
     restored: '아직 보내지 않은 녹음이 있어요.',
     forChild: '누구의 녹음인가요?',
     discard: '지우기',

@@ -2,7 +2,7 @@ import { useIsFocused } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking, StyleSheet, useWindowDimensions } from 'react-native';
-import { Button, Empty, Grow, Row, Stack, Text } from '@/components';
+import { Button, Empty, Row, Stack, Text } from '@/components';
 import { useOnline } from '@/lib/network';
 import { colors, radius, size } from '@/theme';
 import { materialFrame } from '@/theme/learning';
@@ -22,12 +22,10 @@ export function Material({ url }: { url: string }): ReactElement {
   return (
     <Stack gap="sm">
       {focused && <MaterialPage key={url} url={url} style={{ ...styles.frame, height }} />}
-      <Row>
-        <Grow>
-          <Text variant="hint" color="muted">
-            {t('learning.material.refusedHint')}
-          </Text>
-        </Grow>
+      <Row wrap between>
+        <Text variant="hint" color="muted" style={styles.hint}>
+          {t('learning.material.refusedHint')}
+        </Text>
         <Button
           compact
           variant="secondary"
@@ -41,6 +39,7 @@ export function Material({ url }: { url: string }): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  hint: { flexShrink: 1 },
   frame: {
     overflow: 'hidden',
     borderRadius: radius.card,

@@ -34,7 +34,8 @@ export function ChildReads({ title, rows }: { title: string; rows: ChildRead[] }
   const { t } = useTranslation();
   if (rows.length === 0) return null;
   return (
-    <Stack gap="sm" role="group" aria-label={title}>
+    // Nothing in the list takes the focus, so a keyboard could not otherwise scroll it.
+    <Stack gap="sm" role="group" aria-label={title} tabIndex={0}>
       <Row style={styles.heading}>
         <Text variant="card" role="heading" aria-level={2}>
           {title}
