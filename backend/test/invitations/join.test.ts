@@ -53,6 +53,13 @@ describe('joining', () => {
     expect((await join(parent, answer)).children[0].name).toBe(name);
   });
 
+  it('takes the full name where the list had the given name alone', async () => {
+    const { inviteOne, join } = await school(world);
+    const [parent] = await people(world, 1);
+    await inviteOne('민준', parent);
+    expect((await join(parent, '김민준')).children).toMatchObject([{ name: '김민준' }]);
+  });
+
   it('never shows or sends the name to the invitee', async () => {
     const { inviteOne, answer } = await school(world);
     const [stranger] = await people(world, 1);

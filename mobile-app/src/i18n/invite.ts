@@ -99,6 +99,7 @@ export const en = {
     notSent: '{{number}} was not invited. {{reason}}',
     roster: 'See who has joined',
   },
+  sent: { title: 'Invited', hint: 'Tap a number to resend or revoke it.' },
   qr: {
     title: 'QR code',
     show: 'Show QR code',
@@ -241,6 +242,7 @@ export const ko: typeof en = {
     notSent: '{{number}} 번호는 초대하지 못했어요. {{reason}}',
     roster: '참여 현황 보기',
   },
+  sent: { title: '초대한 번호', hint: '번호를 눌러 다시 보내거나 취소하세요.' },
   qr: {
     title: 'QR 코드',
     show: 'QR 코드 보기',

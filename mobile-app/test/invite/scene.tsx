@@ -20,6 +20,12 @@ type Rows = { rows: { phones: string[] }[] };
 
 export async function openInvite({ role = 'parent', schoolClass = sunflower, removed = '' } = {}) {
   fakeServer.on(api.listClasses, () => [schoolClass]);
+  fakeServer.on(api.getRoster, () => ({
+    families: [],
+    teachers: { members: [], invitations: [] },
+    joinedFamilies: 0,
+    expectedFamilies: 0,
+  }));
   fakeServer.on(api.checkInvitations, ({ body }) =>
     (body as Rows).rows.map(({ phones }) => phones.map((number) => (number === removed ? 'removed' : 'new'))),
   );

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type { api, BodyOf, ReplyOf } from '@school-family/contract';
+import { acceptedAnswers, foldName, type api, type BodyOf, type ReplyOf } from '@school-family/contract';
 import type { Context } from '../../context.ts';
 import type { Invitation } from '../../db/generated/client.ts';
 import { AppError, invalidField } from '../../lib/app-error.ts';
@@ -40,7 +40,8 @@ async function becomeGuardian(
   const familyName = invitation.childName ?? names.find((name) => sameName(name, answer));
   // A number alone takes any name, but shares a child only with someone who knows that child's.
   const belongs = familyName !== undefined || names.length === 0;
-  const name = familyName ?? answer;
+  // The teacher's spelling, unless their list had the given name alone and the guardian gave all of it.
+  const name = familyName && acceptedAnswers(familyName).includes(foldName(answer)) ? familyName : answer;
 
   const own = await tx.child.findMany({ where: { classId, guardians: { some: { userId } } } });
   const existing = (belongs && child) || own.find((sibling) => sameName(sibling.name, name));

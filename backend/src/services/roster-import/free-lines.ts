@@ -25,6 +25,8 @@ interface Layout {
   homePhones: boolean;
 }
 
+const MOTHER = /엄마|어머[니님]|맘|(?<![가-힣])모(?![가-힣])/;
+const FATHER = /아빠|아버[지님]|(?<![가-힣])부(?![가-힣])/;
 const HOME_BEFORE = new RegExp(`(?<![\\p{L}])(?:${FIXED_LINES}) ?(?:전화|번호|phone)?[\\s:)\\]]*$`, 'iu');
 const HOME_AFTER = new RegExp(`^ ?\\((?:${FIXED_LINES})`, 'i');
 const HOME_HEADING = new RegExp(`(?<![\\p{L}])(?:${FIXED_LINES})`, 'iu');
@@ -155,7 +157,10 @@ function familiesOn(line: Line, layout: Layout): Family[] {
 function belongsAbove(line: Line, above: Family, stacked: boolean): boolean {
   if (isDitto(line.row.cells.find(Boolean) ?? '')) return true;
   if (isNamed(line) || above.childName === null || /^\d{1,3}[.)번]\s/.test(line.text)) return false;
-  if (line.namings.some((naming) => naming.related)) return line.adjacent;
+  if (line.namings.some((naming) => naming.related))
+    return (
+      line.adjacent && ![MOTHER, FATHER].some((parent) => parent.test(above.text) && parent.test(line.text))
+    );
   if (line.sender) return line.adjacent && above.entries.length === 0;
   return stacked && (above.entries.length === 0 || (line.adjacent && above.entries.length < 2));
 }
@@ -194,6 +199,12 @@ export function readLines(rows: SheetRow[]): Family[] {
       );
       open = undefined;
     } else if (open && (guardiansBelow || belongsAbove(line, open, stacked))) {
+      // Under "김민준 010-…", "어머니 이수진 010-…" may as well be another family.
+      const namesGuardian = line.namings.some(({ nameCount }) => nameCount > 0);
+      if (namesGuardian && !stacked && !guardiansBelow && open.entries.length > 0) {
+        open.unsure = true;
+        open.text += ` / ${line.text}`;
+      }
       open.entries.push(...found.flatMap((family) => family.entries));
     } else {
       families.push(...found);

@@ -19,7 +19,10 @@ function entriesIn(cell: string, use: ColumnUse, line: number): Entry[] {
     return use === 'phones' ? entries : entries.filter(({ number }) => number.problem !== 'not_mobile');
   }
   const entries = labelledEntries(cutAtNumbers(cell), line);
-  if (use === 'unknown') return entries.filter(({ number }) => number.phone || /^01|e/i.test(number.input));
+  if (use === 'unknown')
+    return entries.filter(
+      ({ number }) => number.phone || number.problem === 'digits_lost' || number.input.startsWith('01'),
+    );
   // Without its zero, a number in such a column is more likely a pupil's id than a phone.
   const dialled = entries.filter(({ number }) => /^[0+]/.test(number.input));
   return dialled.map((entry) => ({ ...entry, leftOut: 'other_column' }));

@@ -1,13 +1,19 @@
-import { useRef, useState, type ReactElement } from 'react';
+import { memo, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
-import { Button, Card, Row, Text } from '@/components';
-import { addEntry, changeRow, isBlank, withAnotherNumber } from './draft/draft';
+import { Card, Text } from '@/components';
+import { addEntry, changeRow, isBlank } from './draft/draft';
 import { needsMending, type ReviewedRow } from './draft/review';
 import type { EditDraft } from './draft/useDraft';
 import { RowFields, type ChangeRow } from './RowFields';
 
-export function EntryCard({ row, edit }: { row: ReviewedRow; edit: EditDraft }): ReactElement {
+export const EntryCard = memo(function EntryCard({
+  row,
+  edit,
+}: {
+  row: ReviewedRow;
+  edit: EditDraft;
+}): ReactElement {
   const { t } = useTranslation();
   const name = useRef<TextInput>(null);
   const [refusedKey, setRefusedKey] = useState<string>();
@@ -26,25 +32,10 @@ export function EntryCard({ row, edit }: { row: ReviewedRow; edit: EditDraft }):
         strict={refusedKey === row.key}
         nameHint={t('invite.row.whyName')}
         nameRef={name}
+        submitLabel={t('invite.entry.add')}
+        canSubmit={!isBlank(row)}
         onSubmit={add}
       />
-      <Row wrap between>
-        <Button
-          compact
-          variant="quiet"
-          icon="plus"
-          label={t('invite.row.addNumber')}
-          accessibilityLabel={t('invite.row.addNumberLabel')}
-          onPress={() => change(withAnotherNumber)}
-        />
-        <Button
-          compact
-          variant="secondary"
-          accessibilityLabel={t('invite.entry.add')}
-          disabled={isBlank(row)}
-          onPress={add}
-        />
-      </Row>
     </Card>
   );
-}
+});

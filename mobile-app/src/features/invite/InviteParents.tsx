@@ -1,25 +1,28 @@
 import type { SchoolClass } from '@school-family/contract';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
+import { useCallback, useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import { Button, OfflineBanner, Screen, Stack, Text, useContentStyle } from '@/components';
+import { Button, ErrorCard, OfflineBanner, Screen, Stack, useContentStyle } from '@/components';
+import type { Panel } from '@/features/roster/panels/panel';
+import { RosterSheet } from '@/features/roster/panels/RosterSheet';
+import { useRoster } from '@/features/roster/queries';
 import { space } from '@/theme';
-import type { Draft, SetAside } from './draft/draft';
-import { isMarked, needsMending, outgoingRows, review, tally, type ReviewedRow } from './draft/review';
+import type { Draft } from './draft/draft';
+import { isMarked, needsMending, reviewToShow, tally } from './draft/review';
 import type { EditDraft } from './draft/useDraft';
 import { EntryCard } from './EntryCard';
+import { keyOf, kindOf, ListItem, type Item } from './ListItem';
 import { ListSummary } from './ListSummary';
 import { QrSheet } from './QrSheet';
 import { useStandings } from './queries';
-import { RowCard } from './RowCard';
 import { SendBar } from './SendBar';
-import { RosterButton, SendResult } from './SendResult';
-import { SetAsideCard } from './SetAsideCard';
+import { SendResult } from './SendResult';
 import { Sources } from './Sources';
 import { useSend } from './useSend';
 
 const LAYOUT_MS = 150;
+const KEEP_OFFSET = { disabled: true };
 
 interface InviteParentsProps {
   schoolClass: SchoolClass;
@@ -31,22 +34,29 @@ export function InviteParents({ schoolClass, draft, edit }: InviteParentsProps):
   const { t } = useTranslation();
   const classId = schoolClass.id;
   const contentStyle = useContentStyle();
-  const list = useRef<FlashListRef<ReviewedRow | SetAside>>(null);
+  const list = useRef<FlashListRef<Item>>(null);
   const [showsQr, setShowsQr] = useState(false);
   const send = useSend(classId, edit);
+  const roster = useRoster(classId);
+  const [panel, open] = useState<Panel>();
 
   // The row being typed comes last, so that it is the one marked when it repeats another.
   const all = useMemo(() => [...draft.rows, draft.entry], [draft.rows, draft.entry]);
-  const standings = useStandings(
-    classId,
-    useMemo(() => outgoingRows(review(all)), [all]),
-  );
-  const reviewed = useMemo(() => review(all, standings), [all, standings]);
+  const standings = useStandings(classId, all);
+  const reviewed = useMemo(() => reviewToShow(all, standings), [all, standings]);
   const [rows, entry] = [reviewed.slice(0, -1), reviewed.at(-1)];
 
   // The filter remembers the rows that it hid, so that a row does not vanish as it is being mended.
   const [hidden, setHidden] = useState<Set<string>>();
-  const items = [...rows.filter(({ key }) => !hidden?.has(key)), ...draft.setAside];
+  const items: Item[] = [
+    ...rows.filter(({ key }) => !hidden?.has(key)),
+    ...(draft.setAside.length > 0 ? ['leftOut' as const, ...draft.setAside] : []),
+    ...(roster.data?.families.length ? [roster.data, ...roster.data.families] : []),
+  ];
+  const renderItem = useCallback(
+    ({ item }: { item: Item }) => <ListItem item={item} edit={edit} open={open} />,
+    [edit],
+  );
   const unmarked = rows.filter((row) => !isMarked(row)).map(({ key }) => key);
   const filter = { on: !!hidden, toggle: () => setHidden(hidden ? undefined : new Set(unmarked)) };
   const canFilter = !!hidden || (unmarked.length > 0 && unmarked.length < rows.length);
@@ -69,24 +79,23 @@ export function InviteParents({ schoolClass, draft, edit }: InviteParentsProps):
     send.mutate(draft, { onSuccess: () => list.current?.scrollToOffset({ offset: 0 }) });
   };
   const showQr = (): void => setShowsQr(true);
-  const onAdded = (): void => {
-    if (!send.isPending) send.reset();
+  const { isPending: isSending, reset: forgetResult } = send;
+  const onAdded = useCallback(() => {
+    if (!isSending) forgetResult();
     setHidden(undefined);
-    setImports(imports + 1);
-  };
+    setImports((count) => count + 1);
+  }, [isSending, forgetResult]);
 
   const header = (
-    <Stack>
+    <Stack style={styles.header}>
       <OfflineBanner />
       {send.data && <SendResult classId={classId} results={send.data} onShowQr={showQr} />}
       <Sources classId={classId} pasted={draft.pasted} edit={edit} onAdded={onAdded} />
       {entry && <EntryCard row={entry} edit={edit} />}
-      {rows.length + draft.setAside.length > 0 ? (
+      {rows.length + draft.setAside.length > 0 && (
         <View onLayout={({ nativeEvent }) => void (summaryTop.current = nativeEvent.layout.y)}>
           <ListSummary tally={tally(rows)} edit={edit} filter={canFilter ? filter : undefined} />
         </View>
-      ) : (
-        !send.data && <RosterButton classId={classId} variant="quiet" />
       )}
     </Stack>
   );
@@ -111,7 +120,7 @@ export function InviteParents({ schoolClass, draft, edit }: InviteParentsProps):
         <SendBar
           tally={tally(reviewed)}
           heldBack={rows.filter(needsMending).length}
-          sending={send.isPending}
+          sending={isSending}
           error={send.error}
           onSend={sendAll}
         />
@@ -120,32 +129,27 @@ export function InviteParents({ schoolClass, draft, edit }: InviteParentsProps):
       <FlashList
         ref={list}
         data={items}
-        keyExtractor={({ key }) => key}
-        getItemType={(item) => ('numbers' in item ? 'row' : 'setAside')}
+        keyExtractor={keyOf}
+        getItemType={kindOf}
         keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
+        maintainVisibleContentPosition={KEEP_OFFSET}
         contentContainerStyle={contentStyle}
         ListHeaderComponent={header}
-        renderItem={({ item }) => (
-          <Stack gap="sm" style={styles.item}>
-            {item === draft.setAside[0] && (
-              <View style={styles.item}>
-                <Text variant="section">{t('invite.leftOut.title')}</Text>
-                <Text color="secondary">{t('invite.leftOut.hint')}</Text>
-              </View>
-            )}
-            {/* The key keeps a recycled cell from carrying its focused field over to another child. */}
-            {'numbers' in item ? (
-              <RowCard key={item.key} row={item} edit={edit} />
-            ) : (
-              <SetAsideCard item={item} edit={edit} />
-            )}
-          </Stack>
-        )}
+        ListFooterComponent={<ErrorCard error={roster.error} onRetry={roster.refetch} />}
+        renderItem={renderItem}
       />
+      {roster.data && (
+        <RosterSheet
+          panel={panel}
+          roster={roster.data}
+          schoolClass={schoolClass}
+          open={open}
+          close={() => open(undefined)}
+        />
+      )}
       {showsQr && <QrSheet classId={classId} onClose={() => setShowsQr(false)} />}
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ item: { paddingTop: space.sm } });
+const styles = StyleSheet.create({ header: { marginBottom: space.sm } });

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Badge, Button, Card, Divider, Grow, IconButton, Row, Stack, Text } from '@/components';
 import { space, tones } from '@/theme';
-import { changeNumber, changeRow, closeRow, mergeRows, removeRows, withAnotherNumber } from './draft/draft';
+import { changeNumber, changeRow, closeRow, mergeRows, removeRows } from './draft/draft';
 import { needsMending, type ReviewedRow } from './draft/review';
 import type { EditDraft } from './draft/useDraft';
 import { NumberBadges, OverrideBox } from './NumberNotes';
@@ -32,7 +32,7 @@ function Namesake({ row, edit }: RowCardProps): ReactElement | null {
     <>
       <Divider />
       <Text variant="hint" tone="warning">
-        {t('invite.row.namesake', { number: namesake.numbers[0]?.text || t('invite.row.noNumber') })}
+        {t('invite.row.namesake', { number: namesake.number || t('invite.row.noNumber') })}
       </Text>
       <Button
         compact
@@ -72,25 +72,10 @@ export function RowCard({ row, edit }: RowCardProps): ReactElement {
           strict
           row={row}
           onChange={(update) => change((before) => ({ ...update(before), open: true }))}
+          submitLabel={t('common.done')}
+          canSubmit={!broken}
           onSubmit={done}
         />
-        <Row wrap between>
-          <Button
-            compact
-            variant="quiet"
-            icon="plus"
-            label={t('invite.row.addNumber')}
-            accessibilityLabel={t('invite.row.addNumberLabel')}
-            onPress={() => change(withAnotherNumber)}
-          />
-          <Button
-            compact
-            variant="secondary"
-            accessibilityLabel={t('common.done')}
-            disabled={broken}
-            onPress={done}
-          />
-        </Row>
         <Namesake row={row} edit={edit} />
       </Card>
     );

@@ -2,10 +2,10 @@ import { formatPhoneAsTyped } from '@school-family/contract';
 import { useRef, useState, type ReactElement, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, type TextInput } from 'react-native';
-import { Field, Grow, IconButton, Row, Stack } from '@/components';
+import { Button, Field, Grow, IconButton, Row, Stack } from '@/components';
 import { problemText } from '@/i18n/messages';
 import { space, typography } from '@/theme';
-import { changeNumber, type DraftRow } from './draft/draft';
+import { changeNumber, withAnotherNumber, type DraftRow } from './draft/draft';
 import type { ReviewedRow } from './draft/review';
 import { NumberBadges, OverrideBox } from './NumberNotes';
 
@@ -18,6 +18,8 @@ interface RowFieldsProps {
   strict: boolean;
   nameHint?: string;
   nameRef?: Ref<TextInput>;
+  submitLabel: string;
+  canSubmit: boolean;
   onSubmit: () => void;
 }
 
@@ -27,6 +29,8 @@ export function RowFields({
   strict,
   nameHint,
   nameRef,
+  submitLabel,
+  canSubmit,
   onSubmit,
 }: RowFieldsProps): ReactElement {
   const { t } = useTranslation();
@@ -105,6 +109,23 @@ export function RowFields({
           </Stack>
         );
       })}
+      <Row wrap between>
+        <Button
+          compact
+          variant="quiet"
+          icon="plus"
+          label={t('invite.row.addNumber')}
+          accessibilityLabel={t('invite.row.addNumberLabel')}
+          onPress={() => onChange(withAnotherNumber)}
+        />
+        <Button
+          compact
+          variant="secondary"
+          accessibilityLabel={submitLabel}
+          disabled={!canSubmit}
+          onPress={onSubmit}
+        />
+      </Row>
     </Stack>
   );
 }

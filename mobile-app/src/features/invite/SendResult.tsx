@@ -6,21 +6,6 @@ import { Button, Card, Grow, IconDisc, Row, Stack, Text } from '@/components';
 import { problemText } from '@/i18n/messages';
 import { wasRefused } from './useSend';
 
-/** The roster has each number's state, and is where an invitation is resent or revoked. */
-export function RosterButton({ classId, variant }: { classId: string; variant?: 'quiet' }): ReactElement {
-  const { t } = useTranslation();
-  const open = (): void => router.dismissTo(`/classes/${classId}/roster`);
-  return (
-    <Button
-      compact
-      variant={variant}
-      icon="users"
-      accessibilityLabel={t('invite.result.roster')}
-      onPress={open}
-    />
-  );
-}
-
 interface SendResultProps {
   classId: string;
   results: InviteResult[];
@@ -58,7 +43,12 @@ export function SendResult({ classId, results, onShowQr }: SendResultProps): Rea
         </Text>
       ))}
       <Stack gap="sm">
-        <RosterButton classId={classId} />
+        <Button
+          compact
+          icon="users"
+          accessibilityLabel={t('invite.result.roster')}
+          onPress={() => router.dismissTo(`/classes/${classId}/roster`)}
+        />
         <Button
           compact
           variant="secondary"

@@ -1,5 +1,5 @@
 import type { ListPreview } from '@school-family/contract';
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import {
@@ -53,7 +53,7 @@ interface SourcesProps {
 }
 
 /** The ways to bring in a list that the teacher already has. */
-export function Sources({ classId, pasted, edit, onAdded }: SourcesProps): ReactElement {
+export const Sources = memo(function Sources({ classId, pasted, edit, onAdded }: SourcesProps): ReactElement {
   const { t } = useTranslation();
   const [sheet, setSheet] = useState<'paste' | 'contacts'>();
   const close = (): void => setSheet(undefined);
@@ -107,7 +107,7 @@ export function Sources({ classId, pasted, edit, onAdded }: SourcesProps): React
       </Sheet>
     </Stack>
   );
-}
+});
 
 const styles = StyleSheet.create({
   tile: { flex: 1, alignSelf: 'stretch', alignItems: 'center', gap: space.xs, paddingHorizontal: space.xs },

@@ -3,7 +3,8 @@ import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react
 import { useEffect, useState } from 'react';
 import { call } from '@/lib/api';
 import { classKey, queryClient } from '@/lib/queries';
-import { standingKey, type Standings } from './draft/review';
+import type { DraftRow } from './draft/draft';
+import { outgoingRows, review, standingKey, type Standings } from './draft/review';
 
 const TYPING_PAUSE_MS = 300;
 
@@ -25,14 +26,17 @@ async function fetchStandings(classId: string, rows: ListRow[], signal: AbortSig
   );
 }
 
+function questionAbout(rows: DraftRow[]): string {
+  return JSON.stringify(outgoingRows(review(rows)));
+}
+
 /** Which numbers are already invited, joined or removed. Sending does not depend on it: the server checks again. */
-export function useStandings(classId: string, rows: ListRow[]): Standings | undefined {
-  const asked = JSON.stringify(rows);
-  const [settled, setSettled] = useState(asked);
+export function useStandings(classId: string, rows: DraftRow[]): Standings | undefined {
+  const [settled, setSettled] = useState(() => questionAbout(rows));
   useEffect(() => {
-    const timer = setTimeout(() => setSettled(asked), TYPING_PAUSE_MS);
+    const timer = setTimeout(() => setSettled(questionAbout(rows)), TYPING_PAUSE_MS);
     return () => clearTimeout(timer);
-  }, [asked]);
+  }, [rows]);
   return useQuery({
     queryKey: classKey(classId, 'standings', settled),
     queryFn: ({ signal }) => fetchStandings(classId, JSON.parse(settled), signal),

@@ -1,4 +1,5 @@
 import { childName, foldName, parsePhone, type ListRow, type NumberStanding } from '@school-family/contract';
+import { replaceEqualDeep } from '@tanstack/react-query';
 import { isBlank, type DraftNumber, type DraftRow } from './draft';
 
 export interface ReviewedNumber extends DraftNumber {
@@ -14,30 +15,54 @@ export interface ReviewedRow extends DraftRow {
   numbers: ReviewedNumber[];
   nameProblem?: string;
   /** The first other row with this name. */
-  namesake?: DraftRow;
+  namesake?: { key: string; number?: string };
+}
+
+/** What a row says by itself. */
+interface ReadRow {
+  row: DraftRow;
+  /** Folded. */
+  name: string;
+  nameProblem?: string;
+  numbers: (DraftNumber & { phone?: string })[];
 }
 
 export type Standings = ReadonlyMap<string, NumberStanding>;
 
-export function standingKey(name: string | null, phone: string): string {
-  return `${phone} ${foldName(name ?? '')}`;
+function keyOf(foldedName: string, phone: string): string {
+  return `${phone} ${foldedName}`;
 }
 
-function readNumber(number: DraftNumber, needed: boolean): DraftNumber & { phone?: string } {
+export function standingKey(name: string | null, phone: string): string {
+  return keyOf(foldName(name ?? ''), phone);
+}
+
+function readNumber(number: DraftNumber, needed: boolean): ReadRow['numbers'][number] {
   if (number.problem || (number.text.trim() === '' && !needed)) return number;
   const parsed = parsePhone(number.text);
   return parsed.ok ? { ...number, phone: parsed.phone } : { ...number, problem: parsed.problem };
 }
 
-function readRow(row: DraftRow): ReviewedRow {
+function readAnew(row: DraftRow): ReadRow {
   const needsNumber = !isBlank(row) && row.numbers.every(({ text }) => text.trim() === '');
-  const numbers = row.numbers.map((number, i) => ({
-    ...readNumber(number, needsNumber && i === 0),
-    duplicate: false,
-    siblings: [],
-  }));
+  const numbers = row.numbers.map((number, i) => readNumber(number, needsNumber && i === 0));
   const problem = childName.safeParse(row.childName).error?.issues[0]?.message;
-  return { ...row, numbers, nameProblem: problem === 'required' ? undefined : problem };
+  return {
+    row,
+    numbers,
+    name: foldName(row.childName),
+    nameProblem: problem === 'required' ? undefined : problem,
+  };
+}
+
+// A key press changes one row of up to 500, and the others are the same objects as before.
+const alreadyRead = new WeakMap<DraftRow, ReadRow>();
+const lastShown = new WeakMap<DraftRow, ReviewedRow>();
+
+function readRow(row: DraftRow): ReadRow {
+  const read = alreadyRead.get(row) ?? readAnew(row);
+  alreadyRead.set(row, read);
+  return read;
 }
 
 function append<Value>(groups: Map<string, Value[]>, key: string, value: Value): void {
@@ -49,29 +74,40 @@ function append<Value>(groups: Map<string, Value[]>, key: string, value: Value):
 /** What is wrong with each row, and how the rows bear on one another. */
 export function review(draftRows: DraftRow[], standings: Standings = new Map()): ReviewedRow[] {
   const rows = draftRows.map(readRow);
-  const rowsByName = new Map<string, ReviewedRow[]>();
-  const namesByPhone = new Map<string, string[]>();
-  for (const row of rows.filter(({ childName }) => foldName(childName) !== '')) {
-    append(rowsByName, foldName(row.childName), row);
-    for (const { phone } of row.numbers) if (phone) append(namesByPhone, phone, row.childName.trim());
+  const rowsByName = new Map<string, ReadRow[]>();
+  const rowsByPhone = new Map<string, ReadRow[]>();
+  for (const read of rows.filter(({ name }) => name !== '')) {
+    append(rowsByName, read.name, read);
+    for (const { phone } of read.numbers) if (phone) append(rowsByPhone, phone, read);
   }
 
   const seen = new Set<string>();
-  for (const row of rows) {
-    const name = foldName(row.childName);
-    row.namesake = rowsByName.get(name)?.find((other) => other !== row);
-    for (const number of row.numbers) {
-      if (!number.phone) continue;
-      const key = standingKey(name, number.phone);
-      const others = [...new Set(namesByPhone.get(number.phone))].filter((other) => foldName(other) !== name);
-      // An invitation with no name would let this number in without the named one's check.
-      number.duplicate = seen.has(key) || (name === '' && others.length > 0);
-      number.siblings = name === '' ? [] : others;
-      number.standing = standings.get(key);
-      seen.add(key);
-    }
+  function reviewNumber(name: string, number: ReadRow['numbers'][number]): ReviewedNumber {
+    if (!number.phone) return { ...number, duplicate: false, siblings: [] };
+    const key = keyOf(name, number.phone);
+    const others = (rowsByPhone.get(number.phone) ?? []).filter((other) => other.name !== name);
+    // An invitation with no name would let this number in without the named one's check.
+    const duplicate = seen.has(key) || (name === '' && others.length > 0);
+    seen.add(key);
+    const siblings = name === '' ? [] : [...new Set(others.map(({ row }) => row.childName.trim()))];
+    return { ...number, duplicate, siblings, standing: standings.get(key) };
   }
-  return rows;
+
+  return rows.map(({ row, name, nameProblem, numbers }) => {
+    const twin = rowsByName.get(name)?.find((other) => other.row !== row)?.row;
+    const namesake = twin && { key: twin.key, number: twin.numbers[0]?.text };
+    return { ...row, nameProblem, namesake, numbers: numbers.map((number) => reviewNumber(name, number)) };
+  });
+}
+
+/** `review`, with a row that came out as before left the same object, so that its card need not render again. */
+export function reviewToShow(draftRows: DraftRow[], standings?: Standings): ReviewedRow[] {
+  return review(draftRows, standings).map((reviewed, i) => {
+    const row = draftRows[i] ?? reviewed;
+    const shown = replaceEqualDeep(lastShown.get(row), reviewed);
+    lastShown.set(row, shown);
+    return shown;
+  });
 }
 
 export function needsMending(row: ReviewedRow): boolean {
