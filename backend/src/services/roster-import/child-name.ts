@@ -151,9 +151,9 @@ function findNames(tokens: string[]): Name[] {
     else if (token === JOINED && before && before.role !== 'child') {
       markAsChild(before);
       // "민준, 서준맘" has two children.
-      before.doubtful ||= names.some(
-        (name) => name !== before && !name.role && name.text.length === before.text.length,
-      );
+      before.doubtful ||= names
+        .slice(-3)
+        .some((name) => name !== before && !name.role && name.text.length === before.text.length);
     } else if (RELATION.test(token)) {
       // "김민준 엄마" says whose mother; "보호자 박성호" says who.
       if (before && !before.role && (before === names[0] || before.bracketed)) markAsChild(before);

@@ -25,6 +25,7 @@ interface Layout {
   homePhones: boolean;
 }
 
+const LONGEST_HEADING = 200;
 const MOTHER = /엄마|어머[니님]|맘|(?<![가-힣])모(?![가-힣])/;
 const FATHER = /아빠|아버[지님]|(?<![가-힣])부(?![가-힣])/;
 const HOME_BEFORE = new RegExp(`(?<![\\p{L}])(?:${FIXED_LINES}) ?(?:전화|번호|phone)?[\\s:)\\]]*$`, 'iu');
@@ -177,7 +178,9 @@ export function readLines(rows: SheetRow[]): Family[] {
   for (const [i, line] of lines.entries()) {
     const name = loneName(line);
     if (line.numbers.length === 0) {
-      const isHeading = PHONE_HEADING.test(line.text) || GUARDIANS_NAMES.test(line.text);
+      const isHeading =
+        line.text.length <= LONGEST_HEADING &&
+        (PHONE_HEADING.test(line.text) || GUARDIANS_NAMES.test(line.text));
       // A chat message asks for things in an order that nobody need keep.
       if (!name && isHeading && !line.sender) layout = layoutUnder(line.text);
       // "엄마: 이영희" between a child's name and number keeps that child open.

@@ -21,7 +21,7 @@ export default async function read(input: ListInput): Promise<Reading> {
   }
 }
 
-/** Reads a small list of each kind, so that the libraries are loaded and compiled before a teacher waits on them. */
+/** Reads a list of each kind, so that the libraries are loaded and compiled before a teacher waits on them. */
 export async function rehearse(): Promise<void> {
   const { sampleFiles } = await import('./sample-files.ts');
   for (const file of await sampleFiles()) await read({ file });

@@ -8,6 +8,7 @@ import { filledCells, type SheetRow } from './sheet.ts';
 
 const WIDEST_TABLE = 20;
 const NAMES_IN_A_GRID = 3;
+const WIDEST_GRID = 100;
 
 function textOf(row: SheetRow): string {
   return filledCells(row).join(' ');
@@ -24,7 +25,8 @@ function cutAtIndexes(cells: SheetRow[]): SheetRow[][] {
   for (const [at, cell] of cells.entries()) {
     const step = /^\d{1,3}$/.test(textOf(cell)) ? Number(textOf(cell)) - index : 0;
     const open = records.at(-1);
-    const isComplete = open?.some((other) => /\d{4}|없음/.test(textOf(other)));
+    const isComplete =
+      step > 0 && open?.slice(-WIDEST_TABLE).some((other) => /\d{4}|없음/.test(textOf(other)));
     const beforeName = isFullName(cells[at + 1]?.cells[0] ?? '');
     if (
       !open ||
@@ -86,12 +88,17 @@ function fromCellLines(rows: SheetRow[]): SheetRow[] | undefined {
 
 function nameColumns(row: SheetRow): number[] {
   const columns = row.cells.flatMap((cell, column) => (isFullName(cell) ? column : []));
-  return columns.length >= NAMES_IN_A_GRID && !row.cells.some(hasPhone) ? columns : [];
+  return columns.length >= NAMES_IN_A_GRID && row.cells.length <= WIDEST_GRID && !row.cells.some(hasPhone)
+    ? columns
+    : [];
 }
 
 function holdsNumbersOnly(row: SheetRow | undefined): boolean {
   return (
-    !!row && row.cells.some(hasPhone) && readNaming(cutAtNumbers(textOf(row)).words.join(' ')).nameCount === 0
+    !!row &&
+    row.cells.length <= WIDEST_GRID &&
+    row.cells.some(hasPhone) &&
+    readNaming(cutAtNumbers(textOf(row)).words.join(' ')).nameCount === 0
   );
 }
 
