@@ -23,10 +23,7 @@ test('a draft, its photo too, outlives a failed send and a restart', async ({ sc
   const { teacher, classId, params } = await scenes.classroom('Minjun');
   const page = await devices.signedIn(teacher, `classes/${classId}`);
   await writeNotice(page, 'Forest trip', '첫째 줄\n둘째 줄');
-  const [chooser] = await Promise.all([
-    page.waitForEvent('filechooser'),
-    button(page, 'Photos and videos').click(),
-  ]);
+  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), button(page, 'Gallery').click()]);
   await chooser.setFiles({ name: 'bus.jpg', mimeType: 'image/jpeg', buffer: await drawPicture('bus') });
   await breakNextSend(page, 'request');
   await button(page, 'Send').click();

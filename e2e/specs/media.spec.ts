@@ -38,7 +38,7 @@ test('Acceptance 4: a notice with three photos reaches the parent, the timeline,
   await button(page, 'New post').click();
   await page.getByRole('radio', { name: 'Notice' }).click();
   await field(page, 'Title').fill('Sports day');
-  await attach(page, 'Photos and videos', [
+  await attach(page, 'Gallery', [
     asFile('운동회.jpg', 'image/jpeg', await photo({ width: 4032, height: 3024, orientation: 6 })),
     // Windows gives a HEIC file no media type.
     asFile('IMG_0001.HEIC', '', fixture('portrait.heic')),
@@ -82,11 +82,11 @@ test('Acceptance 6: a 400 MB video is refused with the size message before anyth
     'request',
     (request) => void (/^http.*\/media\//.test(request.url()) && mediaRequests.push(request.url())),
   );
-  await attach(page, 'Photos and videos', big);
+  await attach(page, 'Gallery', big);
   await expect(
     shown(page, 'concert.mp4: This video is too large. Videos can be up to 300 MB.'),
   ).toBeVisible();
-  await attach(page, 'Photos and videos', [asFile('play.mp4', 'video/mp4', long)]);
+  await attach(page, 'Gallery', [asFile('play.mp4', 'video/mp4', long)]);
   await expect(shown(page, /play.mp4: This video is too long/)).toBeVisible();
   await expect(shown(page, '0/20')).toBeVisible();
   expect(mediaRequests).toEqual([]);
@@ -180,7 +180,7 @@ test('a video gets a poster and plays, as do sound files, after a failed upload 
   const page = await devices.signedIn(teacher, `classes/${classId}`);
   await button(page, 'New post').click();
   await page.route('**/media/*-*-*', (route) => route.abort(), { times: 1 });
-  await attach(page, 'Photos and videos', [asFile('dance.mp4', 'video/mp4', fixture('video.mp4'))]);
+  await attach(page, 'Gallery', [asFile('dance.mp4', 'video/mp4', fixture('video.mp4'))]);
   await expect(button(page, 'Retry dance.mp4')).toBeVisible();
   await attach(page, 'Audio file', [
     asFile('song.mp3', 'audio/mpeg', fixture('sound.mp3')),

@@ -4,7 +4,7 @@ export const en = {
   unavailable: 'This could not be loaded. Check your connection and try again.',
   picker: {
     title: 'Attachments',
-    gallery: 'Photos and videos',
+    gallery: 'Gallery',
     takePhoto: 'Take photo',
     recordVideo: 'Record video',
     audioFile: 'Audio file',

@@ -64,7 +64,7 @@ it('uploads three at a time with progress, and keeps the order chosen', async ()
   const answer = holdUploads();
   await compose();
   await pick(
-    'Photos and videos',
+    'Gallery',
     ['a', 'b', 'c', 'd'].map((name) => picture(`${name}.heic`)),
   );
   await waitFor(() => expect(phone.uploads).toHaveLength(3));
@@ -98,7 +98,7 @@ it('Acceptance 6: refuses a 400 MB video, and one over five minutes, before send
     video('long.mov', MB, 301_000),
     picture('huge.jpg', 21 * MB),
   ];
-  await pick('Photos and videos', picks);
+  await pick('Gallery', picks);
   expect(
     await screen.findByText(/big.mov: This video is too large. Videos can be up to 300 MB./),
   ).toBeOnTheScreen();
@@ -113,7 +113,7 @@ it('Acceptance 6: refuses a 400 MB video, and one over five minutes, before send
 it('stops at twenty, counting those that the post already has', async () => {
   await compose(Array.from({ length: 19 }, (_, n) => mediaItem(100 + n)));
   expect(attachments.changed).toBe(false);
-  await pick('Photos and videos', [picture('a.jpg'), picture('b.jpg'), picture('c.jpg')]);
+  await pick('Gallery', [picture('a.jpg'), picture('b.jpg'), picture('c.jpg')]);
   expect(await screen.findByText(/up to 20 attachments, so 2 of these/)).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Take photo' })).toBeDisabled();
   expect([(await finish()).length, attachments.changed]).toEqual([20, true]);
@@ -125,7 +125,7 @@ it('holds the post back for a failed item, which can be retried or removed', asy
     return { status: 400, body: JSON.stringify({ error: { code: 'media_damaged', message: '' } }) };
   };
   await compose();
-  await pick('Photos and videos', [picture('offline.jpg'), picture('broken.jpg')]);
+  await pick('Gallery', [picture('offline.jpg'), picture('broken.jpg')]);
   expect(await screen.findByText(/empty, damaged or cut short/)).toBeOnTheScreen();
   expect(await finish()).toBe('media_not_ready');
 
@@ -174,7 +174,7 @@ it('on closing, cancels what is under way, keeps what is done, and leaves no cop
   const answer = holdUploads();
   const view = await compose();
   const picks = [picture('done.jpg'), picture('slow.jpg')];
-  await pick('Photos and videos', picks);
+  await pick('Gallery', picks);
   await waitFor(() => expect(phone.uploads).toHaveLength(2));
   await answer(0);
   await screen.findByText('Uploaded');
@@ -201,7 +201,7 @@ it.each([
     await press('Open settings');
     expect(Linking.openSettings).toHaveBeenCalledTimes(1);
     expect(launchCameraAsync).not.toHaveBeenCalled();
-    await press('Photos and videos');
+    await press('Gallery');
     expect(await finish()).toEqual(idsOf(1));
   },
 );
