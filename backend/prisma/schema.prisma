@@ -169,7 +169,6 @@ model Class {
   invitations     Invitation[]
   posts           Post[]
   requests        Request[]
-  notifications   Notification[]
 
   @@index([createdBy])
 }
@@ -306,7 +305,9 @@ model Notification {
   userId       String    @db.Uuid
   kind         String
   targetId     String    @db.Uuid
+  /// Has no key, whose check would slow a post to a large class. The row goes with its reader's membership.
   classId      String?   @db.Uuid
+  /// Null for a post itself, whose author it would repeat.
   actorId      String?   @db.Uuid
   postId       String?   @db.Uuid
   commentId    String?   @db.Uuid
@@ -322,7 +323,6 @@ model Notification {
 
   user       User        @relation("recipient", fields: [userId], references: [id], onDelete: Cascade)
   actor      User?       @relation("actor", fields: [actorId], references: [id], onDelete: Cascade)
-  class      Class?      @relation(fields: [classId], references: [id], onDelete: Cascade)
   post       Post?       @relation(fields: [postId], references: [id], onDelete: Cascade)
   comment    Comment?    @relation(fields: [commentId], references: [id], onDelete: Cascade)
   request    Request?    @relation(fields: [requestId], references: [id], onDelete: Cascade)
@@ -330,6 +330,4 @@ model Notification {
 
   @@index([userId, createdAt, id])
   @@index([postId, userId])
-  @@index([classId])
-  @@index([actorId])
 }

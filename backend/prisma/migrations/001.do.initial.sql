@@ -514,12 +514,6 @@ CREATE INDEX "Notification_userId_createdAt_id_idx" ON "Notification"("userId", 
 -- CreateIndex
 CREATE INDEX "Notification_postId_userId_idx" ON "Notification"("postId", "userId");
 
--- CreateIndex
-CREATE INDEX "Notification_classId_idx" ON "Notification"("classId");
-
--- CreateIndex
-CREATE INDEX "Notification_actorId_idx" ON "Notification"("actorId");
-
 -- AddForeignKey
 ALTER TABLE "Request" ADD CONSTRAINT "Request_classId_fkey" FOREIGN KEY ("classId") REFERENCES "Class"("id") ON DELETE CASCADE ON UPDATE CASCADE;
 
@@ -654,9 +648,6 @@ ALTER TABLE "Notification" ADD CONSTRAINT "Notification_userId_fkey" FOREIGN KEY
 
 -- AddForeignKey
 ALTER TABLE "Notification" ADD CONSTRAINT "Notification_actorId_fkey" FOREIGN KEY ("actorId") REFERENCES "User"("id") ON DELETE CASCADE ON UPDATE CASCADE;
-
--- AddForeignKey
-ALTER TABLE "Notification" ADD CONSTRAINT "Notification_classId_fkey" FOREIGN KEY ("classId") REFERENCES "Class"("id") ON DELETE CASCADE ON UPDATE CASCADE;
 
 -- AddForeignKey
 ALTER TABLE "Notification" ADD CONSTRAINT "Notification_postId_fkey" FOREIGN KEY ("postId") REFERENCES "Post"("id") ON DELETE CASCADE ON UPDATE CASCADE;

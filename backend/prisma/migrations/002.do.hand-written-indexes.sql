@@ -1,6 +1,7 @@
 -- Indexes that Prisma's schema cannot describe. Their names end in _by_hand.
 
 -- A post writes an inbox row for each parent, and most rows belong in none of these.
+CREATE INDEX "Notification_actorId_by_hand" ON "Notification"("actorId") WHERE "actorId" IS NOT NULL;
 CREATE INDEX "Notification_commentId_by_hand" ON "Notification"("commentId") WHERE "commentId" IS NOT NULL;
 CREATE INDEX "Notification_requestId_by_hand" ON "Notification"("requestId") WHERE "requestId" IS NOT NULL;
 CREATE INDEX "Notification_invitationId_by_hand" ON "Notification"("invitationId") WHERE "invitationId" IS NOT NULL;

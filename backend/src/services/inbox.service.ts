@@ -31,9 +31,9 @@ const inboxPage = statement<InboxItem>(`
   SELECT n.id, n.kind, n."targetId", n."classId",
     ${iso('n."createdAt"')} AS "createdAt", ${iso('n."readAt"')} AS "readAt",
     (SELECT name FROM "Class" WHERE id = n."classId") AS "className",
-    (SELECT "displayName" FROM "User" WHERE id = n."actorId") AS "actorName",
-    (SELECT title FROM "Post" WHERE id = n."postId") AS "postTitle"
-  FROM "Notification" n
+    (SELECT "displayName" FROM "User" WHERE id = coalesce(n."actorId", p."authorId")) AS "actorName",
+    p.title AS "postTitle"
+  FROM "Notification" n LEFT JOIN "Post" p ON p.id = n."postId"
   WHERE n."userId" = $1 AND (n."createdAt", n.id) < ($2, $3) AND ${IS_VISIBLE}
   ORDER BY n."createdAt" DESC, n.id DESC LIMIT $4`);
 

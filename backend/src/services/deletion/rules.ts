@@ -65,8 +65,8 @@ export const tableRules: { [T in Table]: TableRule<T> } = {
 
   Notification: {
     account: { userId: 'purge', actorId: 'purge' },
-    goesWith: ['Class', 'Post', 'Comment', 'Request', 'Invitation'],
-    covered: { targetId: 'Repeats one of the other keys.' },
+    goesWith: ['Post', 'Comment', 'Request', 'Invitation'],
+    covered: { targetId: 'Repeats one of the other keys.', classId: "Goes with its reader's membership." },
   },
   Request: {
     account: { parentId: 'delete', acknowledgedBy: 'clear', completedBy: 'clear' },

@@ -37,16 +37,11 @@ async function notifyViewers(
   viewers: Recipient[],
   urgent: boolean,
 ): Promise<void> {
-  const subject = {
-    kind: post.kind,
-    targetId: post.id,
-    postId: post.id,
-    classId: post.classId,
-    actorId: post.authorId,
-  };
+  const subject = { kind: post.kind, targetId: post.id, postId: post.id, classId: post.classId };
   const textDueAt = post.kind === 'notice' ? await scheduleNoticeText(change, urgent) : undefined;
-  await notify(change, userIdsOf(viewers, 'parent'), { ...subject, textDueAt });
-  await notify(change, userIdsOf(viewers, 'teacher'), subject);
+  const readers = viewers.filter(({ userId }) => userId !== post.authorId);
+  await notify(change, userIdsOf(readers, 'parent'), { ...subject, textDueAt });
+  await notify(change, userIdsOf(readers, 'teacher'), subject);
 }
 
 export async function publishPost(
