@@ -22,10 +22,18 @@
       #root {
         display: flex;
       }
-      /* A covered screen stays laid out, so that its list keeps its measurements and its place. */
-      [aria-hidden='true'][style*='display: none'] {
+      /* A covered screen or tab stays laid out, so that its list keeps its measurements and its place. */
+      [aria-hidden='true'][style*='display: none'],
+      [aria-hidden='true'] > [role='tabpanel'] {
         display: flex !important;
-        visibility: hidden;
+        /* Unlike visibility, this does not restyle every element inside. */
+        content-visibility: hidden;
+      }
+      @supports not (content-visibility: hidden) {
+        [aria-hidden='true'][style*='display: none'],
+        [aria-hidden='true'] > [role='tabpanel'] {
+          visibility: hidden;
+        }
       }
     </style>
   </head>

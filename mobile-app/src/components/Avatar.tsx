@@ -1,8 +1,8 @@
-import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { absoluteUrl } from '@/lib/server';
 import { accents, radius, size as sizes } from '@/theme';
+import { CoverImage } from './CoverImage';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
@@ -26,14 +26,7 @@ export function Avatar({ name, url, size = sizes.disc }: AvatarProps): ReactElem
       >
         {letters[0]?.toUpperCase() ?? <Icon name="user" size={size * 0.4} color={accent.text} />}
       </Text>
-      {!!url && (
-        <Image
-          source={{ uri: absoluteUrl(url) }}
-          accessibilityLabel=""
-          cachePolicy="memory"
-          style={StyleSheet.absoluteFill}
-        />
-      )}
+      {!!url && <CoverImage uri={absoluteUrl(url)} />}
     </View>
   );
 }

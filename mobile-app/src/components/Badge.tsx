@@ -2,6 +2,7 @@ import { limits } from '@school-family/contract';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, radius, size, space, tones, type Tone } from '@/theme';
+import { toneStyles } from './Card';
 import { Icon, type IconName } from './Icon';
 import { Row } from './Layout';
 import { Text } from './Text';
@@ -15,12 +16,11 @@ export function Badge({
   tone?: Tone;
   icon?: IconName;
 }): ReactElement {
-  const { fill, border, text } = tones[tone];
   // The outer row keeps the pill as wide as its text inside a column.
   return (
     <Row style={styles.holder}>
-      <Row gap="xs" style={[styles.badge, { backgroundColor: fill, borderColor: border }]}>
-        {icon && <Icon name={icon} size={size.skeleton} color={text} />}
+      <Row gap="xs" style={[styles.badge, toneStyles[tone]]}>
+        {icon && <Icon name={icon} size={size.skeleton} color={tones[tone].text} />}
         <Text variant="label" tone={tone} style={styles.label}>
           {label}
         </Text>

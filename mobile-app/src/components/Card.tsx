@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
-import { colors, radius, size, space, tones, type Tone } from '@/theme';
+import { colors, radius, size, space, styleEach, tones, type Tone } from '@/theme';
 import { Touchable } from './Touchable';
 
 interface CardProps extends ViewProps {
@@ -9,17 +9,18 @@ interface CardProps extends ViewProps {
 }
 
 export function Card({ tone, onPress, style, ...rest }: CardProps): ReactElement {
-  const look = [
-    styles.card,
-    tone && { backgroundColor: tones[tone].fill, borderColor: tones[tone].border },
-    style,
-  ];
+  const look = [styles.card, tone && toneStyles[tone], style];
   return onPress ? (
     <Touchable {...rest} onPress={() => onPress()} style={look} />
   ) : (
     <View {...rest} style={look} />
   );
 }
+
+export const toneStyles = styleEach(tones, ({ fill, border }) => ({
+  backgroundColor: fill,
+  borderColor: border,
+}));
 
 const styles = StyleSheet.create({
   card: {

@@ -1,7 +1,8 @@
 import Feather from '@expo/vector-icons/Feather';
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
-import { colors, radius, size as sizes, tones, type Accent, type ColorName, type Tone } from '@/theme';
+import { radius, size as sizes, tones, type Accent, type ColorName, type Tone } from '@/theme';
+import { colorStyles } from './Text';
 
 export type IconName = keyof typeof Feather.glyphMap;
 
@@ -14,7 +15,7 @@ interface IconProps {
 
 /** A plain glyph. The library's own component waits for its font, and then renders every icon a second time. */
 export function Icon({ name, size = sizes.icon, color = 'secondary' }: IconProps): ReactElement {
-  const look = { fontSize: size, color: colors[color as ColorName] ?? color };
+  const look = [{ fontSize: size }, colorStyles[color as ColorName] ?? { color }];
   return (
     <Text aria-hidden allowFontScaling={false} style={[styles.glyph, look]}>
       {String.fromCodePoint(Number(Feather.glyphMap[name]))}

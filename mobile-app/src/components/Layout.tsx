@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
-import { colors, size, space, type Space } from '@/theme';
+import { colors, size, space, styleEach, type Space } from '@/theme';
 
 interface StackProps extends ViewProps {
   gap?: Space;
 }
 
 export function Stack({ gap = 'md', style, ...rest }: StackProps): ReactElement {
-  return <View {...rest} style={[{ gap: space[gap] }, style]} />;
+  return <View {...rest} style={[gapStyles[gap], style]} />;
 }
 
 interface RowProps extends StackProps {
@@ -29,6 +29,8 @@ export function Grow({ style, ...rest }: ViewProps): ReactElement {
 export function Divider(): ReactElement {
   return <View style={styles.divider} />;
 }
+
+const gapStyles = styleEach(space, (gap) => ({ gap }));
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },

@@ -11,6 +11,7 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, size, space, useGutter } from '@/theme';
+import { AfterPaint } from './AfterPaint';
 import { IconButton } from './Button';
 import { Grow, Row } from './Layout';
 import { Text } from './Text';
@@ -88,6 +89,7 @@ interface ScreenProps extends HeaderProps {
   children?: ReactNode;
 }
 
+/** The header shows at once, and the rest a moment later. */
 export function Screen(props: ScreenProps): ReactElement {
   const { scroll = true, padded = true, footer, floating, onRefresh, refreshing = false, children } = props;
   const insets = useSafeAreaInsets();
@@ -105,39 +107,41 @@ export function Screen(props: ScreenProps): ReactElement {
         style={[styles.fill, { marginTop: insets.top, marginLeft: insets.left, marginRight: insets.right }]}
       >
         {props.title !== undefined && <Header {...props} />}
-        {scroll ? (
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[content, !!floating && { paddingBottom: bottom + size.fabClearance }]}
-            refreshControl={
-              onRefresh && <RefreshControl refreshing={refreshing} onRefresh={() => void onRefresh()} />
-            }
-          >
-            {children}
-          </ScrollView>
-        ) : (
-          <View style={[styles.fill, content]}>{children}</View>
-        )}
-        {!!floating && (
-          <View style={[styles.column, styles.anchor]}>
-            <View style={[styles.floating, { right: gutter, bottom: (footer ? 0 : bottom) + space.lg }]}>
-              {floating}
-            </View>
-          </View>
-        )}
-        {!!footer && (
-          <View style={styles.footer}>
-            <View
-              style={[
-                styles.column,
-                styles.footerContent,
-                { paddingHorizontal: gutter, paddingBottom: bottom + space.md },
-              ]}
+        <AfterPaint>
+          {scroll ? (
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={[content, !!floating && { paddingBottom: bottom + size.fabClearance }]}
+              refreshControl={
+                onRefresh && <RefreshControl refreshing={refreshing} onRefresh={() => void onRefresh()} />
+              }
             >
-              {footer}
+              {children}
+            </ScrollView>
+          ) : (
+            <View style={[styles.fill, content]}>{children}</View>
+          )}
+          {!!floating && (
+            <View style={[styles.column, styles.anchor]}>
+              <View style={[styles.floating, { right: gutter, bottom: (footer ? 0 : bottom) + space.lg }]}>
+                {floating}
+              </View>
             </View>
-          </View>
-        )}
+          )}
+          {!!footer && (
+            <View style={styles.footer}>
+              <View
+                style={[
+                  styles.column,
+                  styles.footerContent,
+                  { paddingHorizontal: gutter, paddingBottom: bottom + space.md },
+                ]}
+              >
+                {footer}
+              </View>
+            </View>
+          )}
+        </AfterPaint>{' '}
       </View>
     </KeyboardAvoidingView>
   );

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
-import { colors, tones, typography, type ColorName, type TextVariant, type Tone } from '@/theme';
+import { colors, styleEach, tones, typography, type ColorName, type TextVariant, type Tone } from '@/theme';
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -27,14 +27,18 @@ export function Text({
       {...rest}
       style={[
         styles.text,
-        typography[variant],
-        { color: tone ? tones[tone].text : colors[color] },
+        variantStyles[variant],
+        tone ? toneStyles[tone] : colorStyles[color],
         center && styles.center,
         style,
       ]}
     />
   );
 }
+
+export const colorStyles = styleEach(colors, (color) => ({ color }));
+const toneStyles = styleEach(tones, ({ text }) => ({ color: text }));
+const variantStyles = styleEach(typography, (variant) => variant);
 
 const styles = StyleSheet.create({
   // In a browser, text in a row would otherwise not shrink below its longest word.

@@ -10,7 +10,10 @@ export const faces = {
 } as const;
 
 function addFace(family: string, file: string | number, descriptors: FontFaceDescriptors): void {
-  document.fonts.add(new FontFace(family, `url("${Asset.fromModule(file).uri}")`, descriptors));
+  const face = new FontFace(family, `url("${Asset.fromModule(file).uri}")`, descriptors);
+  document.fonts.add(face);
+  // A font that is there before the first text saves laying that text out twice. Without it, the system's is used.
+  face.load().catch(() => {});
 }
 
 /** Waits for no download: text shows in the system font until Pretendard arrives. */

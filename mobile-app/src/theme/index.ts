@@ -1,3 +1,4 @@
 export * from './colors';
 export * from './metrics';
+export * from './styleEach';
 export * from './typography';

@@ -1,13 +1,12 @@
 import type { SchoolClass } from '@school-family/contract';
-import { router, useIsFocused, useSegments } from 'expo-router';
+import { router, useSegments } from 'expo-router';
 import { TopTabs, type MaterialTopTabBarProps } from 'expo-router/js-top-tabs';
 import { createContext, use, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
-import { Banner, Fab, OfflineBanner, Screen, Stack } from '@/components';
+import { AfterPaint, Banner, Fab, OfflineBanner, Screen, Stack } from '@/components';
 import { useOnline } from '@/lib/network';
 import { colors, space, useGutter } from '@/theme';
-import { outOfSight } from '@/theme/posts';
 import { ClassActions } from './ClassActions';
 import { ClassGate } from './ClassGate';
 import { ClassTabBar, classTabs } from './ClassTabBar';
@@ -31,9 +30,12 @@ export function ClassTab({
   children: (schoolClass: SchoolClass) => ReactElement;
 }): ReactElement {
   const schoolClass = use(OpenClass);
-  const focused = useIsFocused();
   if (!schoolClass) throw new Error('ClassTab belongs inside ClassHome');
-  return <View style={[styles.fill, !focused && outOfSight]}>{children(schoolClass)}</View>;
+  return (
+    <View role="tabpanel" style={styles.fill}>
+      <AfterPaint>{children(schoolClass)}</AfterPaint>
+    </View>
+  );
 }
 
 function NewPostButton({ classId }: { classId: string }): ReactElement {

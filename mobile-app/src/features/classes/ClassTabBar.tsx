@@ -1,4 +1,4 @@
-import { useEffect, useRef, type ReactElement } from 'react';
+import { useCallback, useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Icon, Text, Touchable } from '@/components';
@@ -23,9 +23,11 @@ export function ClassTabBar({ current, onSelect }: ClassTabBarProps): ReactEleme
   // It scrolls only when large text makes the four too wide.
   const scroller = useRef<ScrollView>(null);
   const inLaterHalf = classTabs.findIndex(({ route }) => route === current) >= classTabs.length / 2;
-  const revealCurrent = (): void =>
-    inLaterHalf ? scroller.current?.scrollToEnd() : scroller.current?.scrollTo({ x: 0 });
-  useEffect(() => void revealCurrent());
+  const revealCurrent = useCallback(
+    () => (inLaterHalf ? scroller.current?.scrollToEnd() : scroller.current?.scrollTo({ x: 0 })),
+    [inLaterHalf],
+  );
+  useEffect(() => void revealCurrent(), [revealCurrent]);
   return (
     <View style={styles.bar}>
       <ScrollView

@@ -1,6 +1,6 @@
 import { api, type SchoolClass } from '@school-family/contract';
 import { router } from 'expo-router';
-import { useEffect, type ReactElement } from 'react';
+import { useDeferredValue, useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Empty } from '@/components';
 import { PostList } from '@/features/posts/PostList';
@@ -10,10 +10,13 @@ import { call } from '@/lib/api';
 import { useOnline } from '@/lib/network';
 import { canPostIn, refreshClasses, useChildren } from './queries';
 
-/** Takes the news off the class's unread count while its timeline is in view. */
-function useMarkSeen(classId: string): void {
+/**
+ * Takes the news off the class's unread count while its timeline is in view.
+ * It is a component, so that a change of focus does not render the list.
+ */
+function MarkSeen({ classId }: { classId: string }): null {
   const { data, isFetchedAfterMount, isStale } = usePosts(classId);
-  const watched = useIsWatched();
+  const watched = useDeferredValue(useIsWatched());
   const online = useOnline();
   const newestId = isFetchedAfterMount || !isStale ? data?.[0]?.id : undefined;
   useEffect(() => {
@@ -21,6 +24,7 @@ function useMarkSeen(classId: string): void {
     if (watched && online && newestId)
       call(api.markClassSeen, { params: { id: classId } }).then(refreshClasses, () => {});
   }, [watched, online, newestId, classId]);
+  return null;
 }
 
 function FirstSteps({ classId }: { classId: string }): ReactElement {
@@ -45,7 +49,6 @@ function FirstSteps({ classId }: { classId: string }): ReactElement {
 export function TimelineTab({ schoolClass }: { schoolClass: SchoolClass }): ReactElement {
   const { t } = useTranslation();
   const { id, archived } = schoolClass;
-  useMarkSeen(id);
   const empty = canPostIn(schoolClass) ? (
     <FirstSteps classId={id} />
   ) : (
@@ -55,5 +58,10 @@ export function TimelineTab({ schoolClass }: { schoolClass: SchoolClass }): Reac
       hint={archived ? undefined : t('classes.timeline.parentHint')}
     />
   );
-  return <PostList classId={id} empty={empty} />;
+  return (
+    <>
+      <PostList classId={id} empty={empty} />
+      <MarkSeen classId={id} />
+    </>
+  );
 }

@@ -3,7 +3,7 @@ import { FlashList } from '@shopify/flash-list';
 import { memo, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Empty, Loading, QueryState, Row, Text, useContentStyle } from '@/components';
+import { Empty, Loading, QueryState, Row, Text, useContentStyle, useRowsInViewFirst } from '@/components';
 import { formatDate, formatMonth } from '@/i18n/dates';
 import { size, space } from '@/theme';
 import { mediaSize } from '@/theme/media';
@@ -83,6 +83,7 @@ export function AlbumScreen({ classId }: { classId: string }): ReactElement {
       maintainVisibleContentPosition={{ disabled: true }}
       onEndReached={() => loadMore(album)}
       onEndReachedThreshold={2}
+      {...useRowsInViewFirst()}
       refreshing={pulled}
       onRefresh={refresh}
     />

@@ -1,8 +1,7 @@
 import type { MediaItem } from '@school-family/contract';
-import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Icon, Text } from '@/components';
+import { CoverImage, Icon, Text } from '@/components';
 import { thumbnailUri } from '@/features/offline/thumbnails';
 import { colors, radius, size, space } from '@/theme';
 import { clockTime, mediaIcons } from './labels';
@@ -13,15 +12,7 @@ export function Thumbnail({ item, bare }: { item: MediaItem; bare?: boolean }): 
   return (
     <View style={styles.frame}>
       <Icon name={mediaIcons[item.type]} color="action" size={size.iconLarge} />
-      {!!uri && (
-        <Image
-          source={{ uri, cacheKey: `${item.id}.thumb` }}
-          recyclingKey={item.id}
-          cachePolicy="memory"
-          accessibilityLabel=""
-          style={StyleSheet.absoluteFill}
-        />
-      )}
+      {!!uri && <CoverImage uri={uri} cacheKey={`${item.id}.thumb`} />}
       {item.type === 'video' && !bare && (
         <View style={styles.duration}>
           <Icon name="play" color="onDark" size={size.iconSmall} />

@@ -3,7 +3,7 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { ErrorCard, QueryState, useContentStyle } from '@/components';
+import { ErrorCard, QueryState, useContentStyle, useRowsInViewFirst } from '@/components';
 import { useMe } from '@/lib/session';
 import { colors, size, space } from '@/theme';
 import { PostCard } from './PostCard';
@@ -64,6 +64,7 @@ export function PostList({ classId, kind, empty }: PostListProps): ReactElement 
       maintainVisibleContentPosition={STAY_IN_PLACE}
       onEndReached={loadMore}
       onEndReachedThreshold={1.5}
+      {...useRowsInViewFirst()}
       {...pull}
       ListHeaderComponent={
         <View style={[styles.header, !!error && !isFetchNextPageError && styles.item]}>

@@ -1,0 +1,22 @@
+import { Image } from 'expo-image';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+export interface CoverImageProps {
+  uri: string;
+  /** Names the picture, where its link changes. */
+  cacheKey?: string;
+}
+
+/** Covers its parent, and shows nothing until it has loaded. */
+export function CoverImage({ uri, cacheKey }: CoverImageProps): ReactElement {
+  return (
+    <Image
+      source={{ uri, cacheKey }}
+      recyclingKey={cacheKey}
+      cachePolicy="memory"
+      accessibilityLabel=""
+      style={StyleSheet.absoluteFill}
+    />
+  );
+}

@@ -1,0 +1,20 @@
+import { useState, type CSSProperties, type ReactElement } from 'react';
+import type { CoverImageProps } from './CoverImage';
+
+const cover: CSSProperties = {
+  position: 'absolute',
+  inset: 0,
+  width: '100%',
+  height: '100%',
+  objectFit: 'cover',
+};
+
+/** One element. expo-image wraps and measures each picture, which a screen of thumbnails pays for many times. */
+export function CoverImage({ uri, cacheKey = uri }: CoverImageProps): ReactElement | null {
+  const [brokenUri, setBrokenUri] = useState<string>();
+  if (uri === brokenUri) return null;
+  // The key keeps a recycled tile from showing its last picture while the next one loads.
+  return (
+    <img key={cacheKey} src={uri} alt="" decoding="async" style={cover} onError={() => setBrokenUri(uri)} />
+  );
+}
