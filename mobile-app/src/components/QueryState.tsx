@@ -15,7 +15,8 @@ interface QueryStateProps<Data> {
 export function QueryState<Data>({ query, gone, children }: QueryStateProps<Data>): ReactElement {
   const { t } = useTranslation();
   const { data, error } = query;
-  const paused = query.fetchStatus === 'paused';
+  // Read only where it matters, since reading it renders the screen again at every refetch.
+  const paused = (!!error || data === undefined) && query.fetchStatus === 'paused';
   if (isGone(error))
     return (
       <Empty

@@ -88,7 +88,8 @@ export function ClassHome({ classId }: { classId: string }): ReactElement {
                 <>
                   <ClassTabBar
                     current={state.routes[state.index].name}
-                    onSelect={(route) => navigation.navigate(route, { id: classId })}
+                    classId={classId}
+                    navigate={navigation.navigate}
                   />
                   <Notes {...schoolClass} />
                 </>

@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useRef, type ReactElement } from 'react';
+import { memo, useCallback, useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Icon, Text, Touchable } from '@/components';
@@ -14,11 +14,16 @@ export const classTabs = [
 ] as const;
 
 interface ClassTabBarProps {
+  classId: string;
   current: string;
-  onSelect: (route: string) => void;
+  navigate: (route: string, params: { id: string }) => void;
 }
 
-export function ClassTabBar({ current, onSelect }: ClassTabBarProps): ReactElement {
+export const ClassTabBar = memo(function ClassTabBar({
+  classId,
+  current,
+  navigate,
+}: ClassTabBarProps): ReactElement {
   const { t } = useTranslation();
   // It scrolls only when large text makes the four too wide.
   const scroller = useRef<ScrollView>(null);
@@ -46,7 +51,7 @@ export function ClassTabBar({ current, onSelect }: ClassTabBarProps): ReactEleme
                 key={route}
                 role="tab"
                 aria-selected={selected}
-                onPress={() => onSelect(route)}
+                onPress={() => navigate(route, { id: classId })}
                 style={[styles.tab, selected && styles.selected]}
               >
                 <Icon name={icon} size={size.iconSmall} color={color} />
@@ -60,7 +65,7 @@ export function ClassTabBar({ current, onSelect }: ClassTabBarProps): ReactEleme
       </ScrollView>
     </View>
   );
-}
+});
 
 const { fontSize, lineHeight } = typography.bodyStrong;
 

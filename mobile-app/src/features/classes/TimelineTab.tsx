@@ -1,6 +1,6 @@
 import { api, type SchoolClass } from '@school-family/contract';
 import { router } from 'expo-router';
-import { useDeferredValue, useEffect, type ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Empty } from '@/components';
 import { PostList } from '@/features/posts/PostList';
@@ -16,7 +16,7 @@ import { canPostIn, refreshClasses, useChildren } from './queries';
  */
 function MarkSeen({ classId }: { classId: string }): null {
   const { data, isFetchedAfterMount, isStale } = usePosts(classId);
-  const watched = useDeferredValue(useIsWatched());
+  const watched = useIsWatched();
   const online = useOnline();
   const newestId = isFetchedAfterMount || !isStale ? data?.[0]?.id : undefined;
   useEffect(() => {

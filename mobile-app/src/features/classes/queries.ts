@@ -26,15 +26,17 @@ const LOST = new ApiError('not_found', 404);
 
 /** One class out of the list. A class that is not in it counts as lost only once the server has been asked. */
 export function useClass(classId: string): ClassQuery {
-  const { data: classes, error, fetchStatus, refetch, dataUpdatedAt } = useClasses();
-  const [updatedAtFirst] = useState(dataUpdatedAt);
-  const data = classes?.find(({ id }) => id === classId);
-  const isFresh = dataUpdatedAt !== updatedAtFirst;
-  const unsure = !data && !isFresh;
+  const query = useClasses();
+  const { refetch } = query;
+  const [updatedAtFirst] = useState(() => queryClient.getQueryState(classListKey)?.dataUpdatedAt ?? 0);
+  const data = query.data?.find(({ id }) => id === classId);
+  const unsure = !data && query.dataUpdatedAt === updatedAtFirst;
   useEffect(() => {
     if (unsure) void refetch({ cancelRefetch: false });
   }, [unsure, refetch]);
-  return { data, error: !data && isFresh ? LOST : error, fetchStatus, refetch };
+  // Reading a query's field subscribes to it, and every refetch of the list would render each open screen twice.
+  if (data) return { data, error: null, fetchStatus: 'idle', refetch };
+  return { data, error: unsure ? query.error : LOST, fetchStatus: query.fetchStatus, refetch };
 }
 
 /** Every child for a teacher, and their own for a parent. */

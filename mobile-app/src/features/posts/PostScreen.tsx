@@ -63,6 +63,12 @@ function FullPost({ post }: Pick<PostInClass, 'post'>): ReactElement {
   );
 }
 
+/** A component, so that a change of focus does not render the whole post. */
+function Receipt({ post }: Pick<PostInClass, 'post'>): null {
+  useReadOnOpen(post);
+  return null;
+}
+
 function PostDetail(subject: PostInClass): ReactElement {
   const { t } = useTranslation();
   const { post, schoolClass } = subject;
@@ -71,7 +77,6 @@ function PostDetail(subject: PostInClass): ReactElement {
   const [family, setFamily] = useState<Family>();
   const scroller = useRef<ScrollView>(null);
   const justCommented = useRef(false);
-  useReadOnOpen(post);
 
   return (
     <Screen
@@ -105,6 +110,7 @@ function PostDetail(subject: PostInClass): ReactElement {
         <OfflineBanner />
         <ErrorCard error={error} onRetry={refetch} />
         <FullPost post={post} />
+        <Receipt post={post} />
         <Comments {...subject} onReply={setFamily} />
       </ScrollView>
     </Screen>

@@ -1,7 +1,8 @@
-import { api, type Post, type PostKind } from '@school-family/contract';
+import { api, limits, type Post, type PostKind } from '@school-family/contract';
 import {
   useInfiniteQuery,
   useQuery,
+  type QueryKey,
   type UseInfiniteQueryResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
@@ -15,11 +16,21 @@ import { postsIn, type PostPages } from './pages';
 
 onServerMessage(followPosts);
 
+/** A first page that came from the device holds up to 100 posts, and must not shrink under its reader. */
+function firstPageSize(queryKey: QueryKey): number {
+  const held = queryClient.getQueryData<PostPages>(queryKey)?.pages[0]?.data.length ?? 0;
+  return Math.min(Math.max(held, limits.pageSize), limits.maxPageSize);
+}
+
 export function usePosts(classId: string, kind?: PostKind): UseInfiniteQueryResult<Post[]> {
   return useInfiniteQuery({
     queryKey: postListKey(classId, kind),
-    queryFn: ({ pageParam: cursor, signal }) =>
-      call(api.listPosts, { params: { id: classId }, query: { kind, cursor }, signal }),
+    queryFn: ({ pageParam: cursor, signal, queryKey }) =>
+      call(api.listPosts, {
+        params: { id: classId },
+        query: { kind, cursor, limit: cursor ? undefined : firstPageSize(queryKey) },
+        signal,
+      }),
     ...nextPage,
     ...savedTimeline(classId, kind),
     select: postsIn,

@@ -1,5 +1,5 @@
 import { useIsFocused } from 'expo-router';
-import { useSyncExternalStore } from 'react';
+import { useDeferredValue, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 
 function onAppStateChange(listener: () => void): () => void {
@@ -10,5 +10,6 @@ function onAppStateChange(listener: () => void): () => void {
 /** Whether this screen is the top one, in an app that is not in a pocket or a hidden browser tab. */
 export function useIsWatched(): boolean {
   const inFront = useSyncExternalStore(onAppStateChange, () => AppState.currentState !== 'background');
-  return useIsFocused() && inFront;
+  // What follows from a change of screen can wait until that change is painted.
+  return useDeferredValue(useIsFocused()) && inFront;
 }
