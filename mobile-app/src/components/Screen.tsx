@@ -41,12 +41,13 @@ export function useContentStyle(): ViewStyle {
 
 interface HeaderProps {
   title?: string;
+  titleLines?: number;
   subtitle?: string | null;
   back?: boolean;
   actions?: ReactNode;
 }
 
-function Header({ title, subtitle, back = true, actions }: HeaderProps): ReactElement {
+function Header({ title, titleLines = 2, subtitle, back = true, actions }: HeaderProps): ReactElement {
   const { t } = useTranslation();
   const gutter = useGutter();
   // An icon sits in the middle of its touch target, so the target reaches into the gutter.
@@ -62,7 +63,7 @@ function Header({ title, subtitle, back = true, actions }: HeaderProps): ReactEl
     >
       {back && <IconButton icon="arrow-left" accessibilityLabel={t('common.back')} onPress={goBack} />}
       <Grow>
-        <Text variant="page" numberOfLines={2}>
+        <Text variant="page" numberOfLines={titleLines}>
           {title}
         </Text>
         {!!subtitle && (

@@ -25,7 +25,7 @@ export function Empty({ title, hint, icon, children }: EmptyProps): ReactElement
           {hint}
         </Text>
       )}
-      {children}
+      {!!children && <View style={styles.actions}>{children}</View>}
     </Card>
   );
 }
@@ -66,6 +66,7 @@ const styles = StyleSheet.create({
     borderStyle: 'dashed',
     borderColor: colors.controlBorder,
   },
+  actions: { alignSelf: 'stretch', alignItems: 'center', gap: space.sm, marginTop: space.sm },
   loading: { gap: space.md, paddingVertical: space.lg },
   bar: { height: size.skeleton, borderRadius: radius.pill, backgroundColor: colors.actionSoft },
   track: {

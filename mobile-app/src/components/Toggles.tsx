@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { Pressable, StyleSheet, Switch, View } from 'react-native';
-import { colors, radius, size, space } from '@/theme';
+import { Platform, Pressable, StyleSheet, Switch, View } from 'react-native';
+import { colors, radius, size, space, tones } from '@/theme';
 import { FieldError } from './Field';
 import { Icon } from './Icon';
 import { Grow } from './Layout';
@@ -56,8 +56,13 @@ export function Checkbox({
   );
 }
 
+// Off iOS the thumb overhangs a thin track, so a white one would vanish into the card.
+const switchColors =
+  Platform.OS === 'ios'
+    ? { thumbOn: colors.card, thumbOff: colors.card, trackOn: colors.action }
+    : { thumbOn: colors.action, thumbOff: colors.muted, trackOn: tones.info.border };
 // react-native-web colours the thumb of a switch that is on through this prop of its own.
-const webThumb = { activeThumbColor: colors.card };
+const webThumb = { activeThumbColor: switchColors.thumbOn };
 
 export function SwitchRow({
   label,
@@ -85,8 +90,8 @@ export function SwitchRow({
         disabled={disabled}
         hitSlop={space.md}
         onValueChange={(on) => void onChange(on)}
-        thumbColor={colors.card}
-        trackColor={{ false: colors.controlBorder, true: colors.action }}
+        thumbColor={value ? switchColors.thumbOn : switchColors.thumbOff}
+        trackColor={{ false: colors.controlBorder, true: switchColors.trackOn }}
       />
     </View>
   );

@@ -26,7 +26,9 @@ export function ClassCard({ schoolClass, index }: { schoolClass: SchoolClass; in
           size={size.discLarge}
         />
         <Grow>
-          <Text variant="card">{name}</Text>
+          <Text variant="card" numberOfLines={3}>
+            {name}
+          </Text>
           {!!institutionName && (
             <Text color="secondary" numberOfLines={1}>
               {institutionName}

@@ -73,6 +73,7 @@ export function ClassHome({ classId }: { classId: string }): ReactElement {
         <OpenClass key={classId} value={schoolClass}>
           <Screen
             title={schoolClass.name}
+            titleLines={1}
             subtitle={[t(`common.${schoolClass.role}`), schoolClass.institutionName]
               .filter(Boolean)
               .join(' · ')}

@@ -36,7 +36,9 @@ function Greeting(): ReactElement {
         <Text variant="label" color="secondary">
           {formatDate(new Date())}
         </Text>
-        <Text variant="page">{t('classes.list.greeting', { name: displayName })}</Text>
+        <Text variant="page" numberOfLines={2}>
+          {t('classes.list.greeting', { name: displayName })}
+        </Text>
       </Grow>
     </Row>
   );

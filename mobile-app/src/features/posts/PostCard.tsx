@@ -66,7 +66,13 @@ export const PostCard = memo(function PostCard({ post }: { post: Post }): ReactE
       {!!(post.title || post.body) && (
         <Stack gap="xs">
           <Touchable onPress={open}>
-            {post.title ? <Text variant="card">{post.title}</Text> : preview}
+            {post.title ? (
+              <Text variant="card" numberOfLines={3}>
+                {post.title}
+              </Text>
+            ) : (
+              preview
+            )}
           </Touchable>
           {!!post.title && preview}
         </Stack>
