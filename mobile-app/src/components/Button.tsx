@@ -89,7 +89,12 @@ export function Fab({
   ...rest
 }: Omit<IconButtonProps, 'color'>): ReactElement {
   return (
-    <Touchable {...rest} aria-label={accessibilityLabel} onPress={() => onPress()} style={styles.fab}>
+    <Touchable
+      {...rest}
+      aria-label={accessibilityLabel}
+      onPress={() => onPress()}
+      style={[styles.fab, rest.disabled && styles.fabDisabled]}
+    >
       <Icon name={icon} color="onDark" size={size.iconLarge} />
     </Touchable>
   );
@@ -123,4 +128,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.pill,
     backgroundColor: colors.action,
   },
+  // Opaque, or the list under it would show through.
+  fabDisabled: { opacity: 1, backgroundColor: colors.muted },
 });

@@ -46,7 +46,7 @@ function Controls({
           <Text variant="label" numberOfLines={1} style={styles.name}>
             {name}
           </Text>
-          <Text variant="label" color="secondary">
+          <Text variant="label" color="secondary" style={styles.time}>
             {onRestart
               ? `${clockTime(Math.min(positionSec, totalSec))} / ${clockTime(totalSec)}`
               : clockTime(totalSec)}
@@ -142,4 +142,5 @@ const styles = StyleSheet.create({
   },
   track: { gap: space.xs, paddingRight: space.sm },
   name: { flexShrink: 1 },
+  time: { flexShrink: 0 },
 });
