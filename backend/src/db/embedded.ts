@@ -118,14 +118,20 @@ async function createDatabase(client: pg.Client): Promise<void> {
   await client.query(`SELECT pg_advisory_unlock(${advisoryLocks.migration})`);
 }
 
-async function stopIfLast(client: pg.Client, dataDir: string): Promise<void> {
+async function isLastToLeave(client: pg.Client): Promise<boolean> {
   // Released first, so that of two users who leave together one finds itself the last.
   await client.query('SELECT pg_advisory_unlock_all()');
   const { rowCount } = await client.query(
     `SELECT WHERE pg_try_advisory_lock(${advisoryLocks.embeddedUsers})`,
   );
+  return rowCount === 1;
+}
+
+async function stopIfLast(client: pg.Client, dataDir: string): Promise<void> {
+  // Another user who is leaving may stop the database between those two queries.
+  const isLast = await isLastToLeave(client).catch(() => false);
   const pid = await clusterPid(dataDir);
-  if (rowCount === 0 || !pid) return;
+  if (!isLast || !pid) return;
   process.kill(pid, 'SIGINT');
   const deadline = Date.now() + 60_000;
   while ((await clusterPid(dataDir)) === pid && Date.now() < deadline) await sleep(25);

@@ -3,11 +3,8 @@ import pLimit from 'p-limit';
 import { Piscina } from 'piscina';
 import { AppError } from '../../lib/app-error.ts';
 import { SECOND } from '../../lib/clock.ts';
-import { readText } from './read-text.ts';
 import type { ListInput, Reading } from './reader.worker.ts';
-import { ListRefusal } from './refusal.ts';
 
-const SHORT_TEXT = 32_000;
 const READ_LIMIT_MS = 30 * SECOND;
 const MOST_WAITING = 20;
 
@@ -17,7 +14,7 @@ function sourceLoader(): string[] {
   return ['--import', `data:text/javascript,${encodeURIComponent(script)}`];
 }
 
-// A workbook can keep its library busy for seconds, so files get a thread whose time and memory are bounded.
+// An odd list can keep its reader busy for seconds, so lists get a thread whose time and memory are bounded.
 const thread = new Piscina<ListInput | null, Reading>({
   minThreads: 0,
   maxThreads: 1,
@@ -34,7 +31,7 @@ export async function prepareReader(): Promise<void> {
   await inTurn(() => thread.run(null, { filename, name: 'rehearse' })).catch(() => undefined);
 }
 
-async function readInThread(input: ListInput): Promise<ClassList> {
+export async function readList(input: ListInput): Promise<ClassList> {
   const { filename } = await import('./reader.worker.ts');
   if (inTurn.pendingCount >= MOST_WAITING) throw new AppError('unavailable');
   const reading = await inTurn(() =>
@@ -47,13 +44,4 @@ async function readInThread(input: ListInput): Promise<ClassList> {
   });
   if ('refusal' in reading) throw new AppError(reading.refusal);
   return reading.list;
-}
-
-export async function readList(input: ListInput): Promise<ClassList> {
-  if (!('text' in input) || input.text.length > SHORT_TEXT) return readInThread(input);
-  try {
-    return readText(input.text);
-  } catch (error) {
-    throw error instanceof ListRefusal ? new AppError(error.code) : error;
-  }
 }
