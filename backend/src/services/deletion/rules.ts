@@ -104,7 +104,7 @@ export const storageRules = {
     spool: 'Uploads in transit, in files that have no name and end with their request.',
     postgres: 'Deleted rows stay readable in its files until the next scrub.',
     'postgres.log': 'Holds no statements and no values.',
-    journal: 'Ids only, so that a restore does not bring deleted data back.',
+    journal: "Ids, and changed numbers sealed with a key that goes with the account's row.",
     secret: 'The signing key, with nothing about people.',
   },
 };
