@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 import { api, limits } from '@school-family/contract';
 import { uploadPhoto } from '../../demo/actors.ts';
 import { drawPicture } from '../../demo/pictures.ts';
+import { card } from '../support/posts.ts';
 import { button, expect, field, shown, tab, test } from '../support/test.ts';
 import { deviceTraces, NO_TRACES, savedCopyHolds, savedThumbnails, storedText } from '../support/traces.ts';
 
@@ -116,6 +117,27 @@ test('four classes of the longest posts keep all 100 each through a restart with
     await page.goto(`posts/${id}`);
     await expect(shown(page, title!)).toBeVisible();
   }
+});
+
+test('a list that was scrolled offline keeps its place on reconnecting', async ({ devices, scenes }) => {
+  const { parents, post } = await scenes.classroom('Minjun');
+  const oldest = await post({ kind: 'news', title: 'Day 1' });
+  for (let n = 2; n <= 50; n++) await post({ kind: 'news', title: `Day ${n}` });
+  const page = await devices.signedIn(parents[0]!);
+  await savedCopyHolds(page, oldest.id);
+  await page.context().setOffline(true);
+  await button(page, /^Sunflower 5/).click();
+  await card(page, 'Day 50').hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 2000);
+    await expect(card(page, 'Day 1')).toBeInViewport({ timeout: 300 });
+  }).toPass();
+
+  // Only the list's own refetch can bring this change.
+  await parents[0]!.call(api.createComment, { params: { id: oldest.id }, body: { body: 'Lovely' } });
+  await page.context().setOffline(false);
+  await expect(card(page, 'Day 1')).toContainText('1 comment');
+  await expect(card(page, 'Day 1')).toBeInViewport();
 });
 
 test('a comment and an edit that were never sent come back after a restart, until they are discarded', async ({
