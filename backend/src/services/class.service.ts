@@ -4,6 +4,7 @@ import { iso, statement } from '../db/statement.ts';
 import { found } from '../lib/app-error.ts';
 import type { Caller, Member } from './access/callers.ts';
 import { canSeePost } from './access/visibility.ts';
+import { hasRead } from './posts/read-counts.ts';
 import { writeOnce } from './write.ts';
 
 // Each part looks at a bounded number of rows, so an old class costs no more than a new one.
@@ -12,13 +13,12 @@ const UNREAD_COUNT = `least(${limits.unreadCount},
       SELECT p.id, p.kind, p."authorId" FROM "Post" p
       WHERE ${canSeePost('m', 'p')} AND p."createdAt" > coalesce(m."seenAt", m."joinedAt")
       ORDER BY p."createdAt" DESC LIMIT ${limits.unreadCount}) p
-    WHERE p."authorId" <> m."userId" AND (m.role = 'teacher' OR p.kind <> 'notice' AND NOT EXISTS (
-      SELECT FROM "ReadReceipt" r WHERE r."postId" = p.id AND r."userId" = m."userId")))
+    WHERE p."authorId" <> m."userId" AND (m.role = 'teacher' OR p.kind <> 'notice' AND NOT ${hasRead('m', 'p')}))
   + CASE m.role
     WHEN 'parent' THEN (SELECT count(*) FROM (
         SELECT p.id FROM "Post" p WHERE ${canSeePost('m', 'p')} AND p.kind = 'notice'
         ORDER BY p."createdAt" DESC LIMIT ${limits.unreadCount}) p
-      WHERE (SELECT true FROM "ReadReceipt" r WHERE r."postId" = p.id AND r."userId" = m."userId") IS NULL)
+      WHERE NOT ${hasRead('m', 'p')})
     ELSE (SELECT count(*) FROM "Request" r WHERE r."classId" = m."classId" AND r.state = 'sent' AND r."withdrawnAt" IS NULL)
   END)::int`;
 

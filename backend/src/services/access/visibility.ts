@@ -5,11 +5,12 @@ export function isGuardianOf(membership: string, childId: string): string {
   return `EXISTS (SELECT FROM "Guardian" own WHERE own."childId" = ${childId} AND own."userId" = ${membership}."userId")`;
 }
 
+/** OFFSET 0 keeps the planner from first loading every post that the child was ever chosen for. */
 export function canSeePost(membership: string, post: string): string {
   return `(${post}."classId" = ${membership}."classId" AND ${post}."deletedAt" IS NULL AND (
     ${post}."wholeClass" OR ${membership}.role = 'teacher' OR EXISTS (
       SELECT FROM "PostAudience" chosen
-      WHERE chosen."postId" = ${post}.id AND ${isGuardianOf(membership, 'chosen."childId"')})))`;
+      WHERE chosen."postId" = ${post}.id AND ${isGuardianOf(membership, 'chosen."childId"')} OFFSET 0)))`;
 }
 
 /** For a comment under a post that the viewer can see. */

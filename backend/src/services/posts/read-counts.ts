@@ -1,5 +1,10 @@
 import { isInAudience } from '../access/visibility.ts';
 
+/** Not EXISTS, for which the planner may load every receipt that the person ever wrote. */
+export function hasRead(membership: string, post: string): string {
+  return `((SELECT true FROM "ReadReceipt" r WHERE r."postId" = ${post}.id AND r."userId" = ${membership}."userId") IS NOT NULL)`;
+}
+
 // "12/18 read", as SQL. Both count children, and a child has read once any guardian has.
 
 export function audienceCountOf(post: string): string {

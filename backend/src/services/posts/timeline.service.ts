@@ -6,7 +6,7 @@ import { readCursor, toPage } from '../../lib/cursor.ts';
 import type { Member } from '../access/callers.ts';
 import { canSeeComment, canSeePost, isGuardianOf } from '../access/visibility.ts';
 import { mediaLinks, mediaOfPost, type MediaLinks, type MediaRow } from '../media/links.ts';
-import { audienceCountOf, readCountOf } from './read-counts.ts';
+import { audienceCountOf, hasRead, readCountOf } from './read-counts.ts';
 
 interface PostRow extends Omit<Post, 'author' | 'media' | 'audienceChildIds'> {
   authorName: string;
@@ -23,8 +23,7 @@ export function isDeletableBy(membership: string, post: string): string {
 }
 
 const ROLE_COLUMNS = {
-  parent: `false AS deletable,
-    (SELECT true FROM "ReadReceipt" r WHERE r."postId" = p.id AND r."userId" = m."userId") IS NOT NULL AS read`,
+  parent: `false AS deletable, ${hasRead('m', 'p')} AS read`,
   teacher: `${isDeletableBy('m', 'p')} AS deletable,
     ${readCountOf('p')} AS "readCount", ${audienceCountOf('p')} AS "audienceCount"`,
 };
