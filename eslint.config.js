@@ -35,6 +35,8 @@ const zones = [
   { target: 'mobile-app/src', from: 'backend' },
 ];
 
+const NOT_TEXT = 'JSXElement[openingElement.name.name!=/Text$/]';
+
 export default defineConfig(
   { ignores: ['**/dist*/', '**/.expo/', '**/generated/', 'data*/', '**/test-results/', '**/expo-env.d.ts'] },
   js.configs.recommended,
@@ -74,6 +76,13 @@ export default defineConfig(
     rules: {
       'react-hooks/rules-of-hooks': 'error',
       'react-hooks/exhaustive-deps': 'error',
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: `${NOT_TEXT} > JSXText[value=/\\S/], ${NOT_TEXT} > JSXExpressionContainer > Literal[raw=/^['"]/]`,
+          message: 'A browser shows a string outside <Text>, and a phone fails on it.',
+        },
+      ],
       // Metro takes assets, and Jest its mocks, through require.
       '@typescript-eslint/no-require-imports': 'off',
     },

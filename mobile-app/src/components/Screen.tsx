@@ -142,7 +142,7 @@ export function Screen(props: ScreenProps): ReactElement {
               </View>
             </View>
           )}
-        </AfterPaint>{' '}
+        </AfterPaint>
       </View>
     </KeyboardAvoidingView>
   );
