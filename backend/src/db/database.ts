@@ -23,11 +23,26 @@ export function connectionSettings(url: string, ...settings: string[]): pg.Clien
   };
 }
 
+/** Prisma never returns a connection that broke in a transaction, so the pool would run dry and could not end. */
+function reclaimBrokenConnections(pool: pg.Pool): void {
+  const lent = new WeakSet<pg.PoolClient>();
+  pool.on('acquire', (client) => lent.add(client));
+  pool.on('release', (_error, client) => lent.delete(client));
+  // Without a listener, a connection that breaks between two queries would also end the process.
+  pool.on('connect', (client) =>
+    client.on('error', (error) => {
+      if (!lent.has(client)) return;
+      client.release(error);
+      // A borrower that does return it would be refused the second release.
+      client.release = () => undefined;
+    }),
+  );
+}
+
 export function openPool(settings: pg.PoolConfig, log: Logger): pg.Pool {
   const pool = new pg.Pool({ idleTimeoutMillis: 60_000, ...settings });
   pool.on('error', (err) => log.warn({ err }, 'an idle database connection broke'));
-  // A connection that breaks between two queries of a transaction would otherwise end the process.
-  pool.on('connect', (client) => client.on('error', () => undefined));
+  reclaimBrokenConnections(pool);
   return pool;
 }
 
