@@ -56,7 +56,7 @@ const config: ExpoConfig = {
   web: { bundler: 'metro', output: 'single', favicon: './src/assets/favicon.png', themeColor: NAVY },
   experiments: { baseUrl: '/app' },
   plugins: [
-    'expo-router',
+    ['expo-router', { sitemap: false }],
     ['expo-localization', { supportedLocales: ['ko', 'en'] }],
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
     ['expo-notifications', { icon: './src/assets/notification-icon.png', color: NAVY }],

@@ -42,6 +42,22 @@ test('Acceptance 1: a new number signs in, sets up a profile and has no classes 
   await expect(page.locator('body')).toContainText(emptyState);
 });
 
+test('"Get started" focuses the number within the tap, which Safari needs to open the keyboard', async ({
+  devices,
+}) => {
+  const page = await devices.signedOut();
+  await page.locator('input[inputmode=tel]').waitFor({ state: 'attached' });
+  expect(await page.evaluate(() => document.activeElement?.tagName)).toBe('BODY');
+  // This listener runs straight after React's own.
+  await page.locator('#root').evaluate((root) =>
+    root.addEventListener('click', () => {
+      root.dataset.keypad = document.activeElement?.getAttribute('inputmode') ?? 'none';
+    }),
+  );
+  await button(page, 'Get started').click();
+  await expect(page.locator('#root')).toHaveAttribute('data-keypad', 'tel');
+});
+
 test('an unreachable server keeps the number, and a pasted text message signs in', async ({
   devices,
   scenes,

@@ -1,1 +1,11 @@
-export { DeleteAccountScreen as default } from '@/features/deletion/DeleteAccountScreen';
+import type { ReactElement } from 'react';
+import { FrameFirst } from '@/components';
+import { DeleteAccountScreen } from '@/features/deletion/DeleteAccountScreen';
+
+export default function DeleteAccountRoute(): ReactElement {
+  return (
+    <FrameFirst>
+      <DeleteAccountScreen />
+    </FrameFirst>
+  );
+}

@@ -29,6 +29,10 @@
         /* Unlike visibility, this does not restyle every element inside. */
         content-visibility: hidden;
       }
+      /* A screen that is drawn ahead of its turn comes last in the page. */
+      [aria-hidden='true'][style*='display: none'] {
+        z-index: -1;
+      }
       @supports not (content-visibility: hidden) {
         [aria-hidden='true'][style*='display: none'],
         [aria-hidden='true'] > [role='tabpanel'] {

@@ -1,1 +1,11 @@
-export { ProfileScreen as default } from '@/features/settings/ProfileScreen';
+import type { ReactElement } from 'react';
+import { FrameFirst } from '@/components';
+import { ProfileScreen } from '@/features/settings/ProfileScreen';
+
+export default function ProfileRoute(): ReactElement {
+  return (
+    <FrameFirst>
+      <ProfileScreen />
+    </FrameFirst>
+  );
+}

@@ -1,4 +1,12 @@
-import { useId, useState, type ReactElement, type Ref } from 'react';
+import {
+  useId,
+  useImperativeHandle,
+  useRef,
+  useState,
+  type ReactElement,
+  type Ref,
+  type RefObject,
+} from 'react';
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { problemText } from '@/i18n/messages';
@@ -75,20 +83,23 @@ interface FormFieldProps<Values extends FieldValues, Output> extends Omit<FieldP
   name: FieldPath<Values>;
   /** Rewrites the text as it is typed. */
   format?: (text: string) => string;
+  inputRef?: RefObject<TextInput | null>;
 }
 
 export function FormField<Values extends FieldValues, Output>(
   props: FormFieldProps<Values, Output>,
 ): ReactElement {
-  const { control, name, format, error, onChangeText, ...rest } = props;
+  const ownRef = useRef<TextInput>(null);
+  const { control, name, format, error, onChangeText, inputRef = ownRef, ...rest } = props;
   const {
     field: { ref, value, onChange, onBlur },
     fieldState,
   } = useController({ control, name });
+  useImperativeHandle(ref, () => inputRef.current, [inputRef]);
   return (
     <Field
       {...rest}
-      ref={ref}
+      ref={inputRef}
       value={value ?? ''}
       onBlur={onBlur}
       onChangeText={(typed) => {

@@ -63,9 +63,11 @@ function Header({ title, titleLines = 2, subtitle, back = true, actions }: Heade
     >
       {back && <IconButton icon="arrow-left" accessibilityLabel={t('common.back')} onPress={goBack} />}
       <Grow>
-        <Text variant="page" numberOfLines={titleLines}>
-          {title}
-        </Text>
+        {!!title && (
+          <Text variant="page" numberOfLines={titleLines}>
+            {title}
+          </Text>
+        )}
         {!!subtitle && (
           <Text variant="hint" color="muted" numberOfLines={1}>
             {subtitle}
@@ -146,6 +148,23 @@ export function Screen(props: ScreenProps): ReactElement {
       </View>
     </KeyboardAvoidingView>
   );
+}
+
+function BareScreen(): ReactElement {
+  const { top, left, right } = useSafeAreaInsets();
+  return (
+    <View style={[styles.page, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>
+      <Header />
+    </View>
+  );
+}
+
+/**
+ * For a screen whose own hooks would delay the answer to a tap: the page and its back button show first.
+ * Its requests start that much later, so a light screen is better off without.
+ */
+export function FrameFirst({ children }: { children: ReactNode }): ReactElement {
+  return <AfterPaint until={<BareScreen />}>{children}</AfterPaint>;
 }
 
 const styles = StyleSheet.create({

@@ -1,7 +1,7 @@
 import type { Language } from '@school-family/contract';
-import { getLocales } from 'expo-localization';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
+import { deviceLanguages } from './deviceLanguages';
 import { stringsIn, type Strings } from './strings';
 
 declare module 'i18next' {
@@ -12,8 +12,7 @@ declare module 'i18next' {
 
 /** The first of the device's languages that the app speaks. */
 export function deviceLanguage(): Language {
-  const codes = getLocales().map((locale) => locale.languageCode);
-  return codes.find((code) => code === 'ko' || code === 'en') ?? 'en';
+  return deviceLanguages().find((code) => code === 'ko' || code === 'en') ?? 'en';
 }
 
 export const i18n = createInstance();

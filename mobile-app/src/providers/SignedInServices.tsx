@@ -5,9 +5,9 @@ import { useRealtime } from '@/features/realtime/useRealtime';
 
 /** All that runs behind the screens while someone is signed in. */
 export function SignedInServices({ userId }: { userId: string }): null {
-  useAccountRefresh();
-  useOfflineCopy(userId);
+  const enabled = useRealtime();
+  useAccountRefresh({ enabled });
+  useOfflineCopy(userId, { enabled });
   usePushes();
-  useRealtime();
   return null;
 }

@@ -1,8 +1,13 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
+import { FrameFirst } from '@/components';
 import { PlayerScreen } from '@/features/learning/PlayerScreen';
 
 export default function LearningPlayerRoute(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
-  return <PlayerScreen postId={id} />;
+  return (
+    <FrameFirst>
+      <PlayerScreen postId={id} />
+    </FrameFirst>
+  );
 }

@@ -1,7 +1,9 @@
 import { api, formatPhone, formatPhoneAsTyped } from '@school-family/contract';
 import { useMutation } from '@tanstack/react-query';
-import type { ReactElement } from 'react';
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useRef, type ReactElement, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { TextInput } from 'react-native';
 import { Button, ErrorCard, FormField } from '@/components';
 import { showFieldErrors, useSchemaForm } from '@/lib/forms';
 
@@ -15,6 +17,12 @@ interface NumberFormProps {
 
 const schema = api.sendCode.body.pick({ phone: true });
 
+/** In place of `autoFocus`, since the form can be drawn before its screen shows. */
+function FocusWhenShown({ input }: { input: RefObject<TextInput | null> }): null {
+  useFocusEffect(useCallback(() => input.current?.focus(), [input]));
+  return null;
+}
+
 export function NumberForm({ label, initialPhone = '', submit, onSent }: NumberFormProps): ReactElement {
   const { t } = useTranslation();
   const form = useSchemaForm(schema, { phone: formatPhone(initialPhone) });
@@ -23,10 +31,12 @@ export function NumberForm({ label, initialPhone = '', submit, onSent }: NumberF
     onSuccess: () => onSent(),
     onError: (error) => showFieldErrors(form, error),
   });
+  const input = useRef<TextInput>(null);
   const send = form.handleSubmit(({ phone }) => sending.isPending || sending.mutate(phone));
   return (
     <>
       <FormField
+        inputRef={input}
         control={form.control}
         name="phone"
         label={label}
@@ -35,9 +45,9 @@ export function NumberForm({ label, initialPhone = '', submit, onSent }: NumberF
         format={formatPhoneAsTyped}
         inputMode="tel"
         autoComplete="tel"
-        autoFocus
         onSubmitEditing={() => void send()}
       />
+      <FocusWhenShown input={input} />
       <ErrorCard error={sending.error} onRetry={send} />
       <Button pill accessibilityLabel={t('auth.number.send')} busy={sending.isPending} onPress={send} />
     </>

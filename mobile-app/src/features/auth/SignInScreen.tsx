@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PrivacyLink } from '@/features/deletion/PrivacyLink';
 import { AuthFrame } from './AuthFrame';
@@ -7,9 +7,9 @@ import { ensureCodeSent, sentCode } from './codes';
 import { useDestination, withDestination } from './destination';
 import { NumberForm } from './NumberForm';
 
-export function SignInScreen(): ReactElement {
+// Drawn while Welcome shows, and not again by the tap that opens it.
+const NumberStep = memo(function NumberStep({ next }: { next?: string }): ReactElement {
   const { t } = useTranslation();
-  const next = useDestination();
   return (
     <AuthFrame
       title={t('auth.number.title')}
@@ -25,4 +25,8 @@ export function SignInScreen(): ReactElement {
       <PrivacyLink />
     </AuthFrame>
   );
+});
+
+export function SignInScreen(): ReactElement {
+  return <NumberStep next={useDestination()} />;
 }

@@ -9,9 +9,10 @@ export type AccountChanges = BodyInput<typeof api.updateMe>;
 const queryKey = ['me'];
 
 /** Picks up what was changed on another device, and a fresh link to the photo. */
-export function useAccountRefresh(): void {
+export function useAccountRefresh({ enabled }: { enabled: boolean }): void {
   useQuery({
     queryKey,
+    enabled,
     async queryFn({ signal }) {
       const user = await call(api.getMe, { signal });
       updateUser(user);

@@ -11,13 +11,14 @@ import { savedPostsQuery } from './savedPosts';
 import { dropOrphanedWork } from './unsent';
 
 /** Keeps every class's latest posts on the device and up to date, whether or not the class is opened. */
-export function useOfflineCopy(userId: string): void {
+export function useOfflineCopy(userId: string, { enabled }: { enabled: boolean }): void {
   const { data: classes = [] } = useClasses();
-  useQueries({ queries: classes.map(({ id }) => savedPostsQuery(id)) });
+  useQueries({ queries: classes.map(({ id }) => ({ ...savedPostsQuery(id), enabled })) });
 
   useEffect(() => keepQueriesSaved(userId), [userId]);
   useEffect(evictWhatIsGone, []);
   useEffect(() => {
+    if (!enabled) return;
     // It fails without a network, when the copy from an earlier launch is in use.
     void keepAppShell().then(
       () => {
@@ -26,7 +27,7 @@ export function useOfflineCopy(userId: string): void {
       },
       () => {},
     );
-  }, []);
+  }, [enabled]);
 
   useServerMessage(({ type }) => {
     if (type === 'ready' || type === 'pong') void flushReadOutbox();

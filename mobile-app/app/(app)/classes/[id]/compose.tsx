@@ -1,8 +1,13 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
+import { FrameFirst } from '@/components';
 import { ComposeScreen } from '@/features/compose/ComposeScreen';
 
 export default function ComposeRoute(): ReactElement {
   const { id, kind } = useLocalSearchParams<{ id: string; kind?: string }>();
-  return <ComposeScreen classId={id} kind={kind} />;
+  return (
+    <FrameFirst>
+      <ComposeScreen classId={id} kind={kind} />
+    </FrameFirst>
+  );
 }

@@ -1,8 +1,13 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
+import { FrameFirst } from '@/components';
 import { InviteScreen } from '@/features/invite/InviteScreen';
 
 export default function InviteRoute(): ReactElement {
   const { id, role } = useLocalSearchParams<{ id: string; role?: string }>();
-  return <InviteScreen classId={id} role={role} />;
+  return (
+    <FrameFirst>
+      <InviteScreen classId={id} role={role} />
+    </FrameFirst>
+  );
 }

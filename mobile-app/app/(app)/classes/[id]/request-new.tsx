@@ -1,8 +1,13 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
+import { FrameFirst } from '@/components';
 import { NewRequestScreen } from '@/features/requests/NewRequestScreen';
 
 export default function NewRequestRoute(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
-  return <NewRequestScreen classId={id} />;
+  return (
+    <FrameFirst>
+      <NewRequestScreen classId={id} />
+    </FrameFirst>
+  );
 }

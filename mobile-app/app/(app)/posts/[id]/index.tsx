@@ -1,8 +1,13 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
+import { FrameFirst } from '@/components';
 import { PostScreen } from '@/features/posts/PostScreen';
 
 export default function PostRoute(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
-  return <PostScreen postId={id} />;
+  return (
+    <FrameFirst>
+      <PostScreen postId={id} />
+    </FrameFirst>
+  );
 }

@@ -1,8 +1,13 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
+import { FrameFirst } from '@/components';
 import { ClassHome } from '@/features/classes/ClassHome';
 
 export default function ClassLayout(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
-  return <ClassHome classId={id} />;
+  return (
+    <FrameFirst>
+      <ClassHome classId={id} />
+    </FrameFirst>
+  );
 }

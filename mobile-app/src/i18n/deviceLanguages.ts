@@ -1,0 +1,5 @@
+import { getLocales } from 'expo-localization';
+
+export function deviceLanguages(): (string | null)[] {
+  return getLocales().map((locale) => locale.languageCode);
+}
