@@ -242,14 +242,13 @@ model Post {
   remindedAt         DateTime? @db.Timestamptz(3)
   deletedAt          DateTime? @db.Timestamptz(3)
 
-  class         Class          @relation(fields: [classId], references: [id], onDelete: Restrict)
-  author        User           @relation(fields: [authorId], references: [id], onDelete: Restrict)
-  audience      PostAudience[]
-  media         Media[]
-  comments      Comment[]
-  receipts      ReadReceipt[]
-  submissions   Submission[]
-  notifications Notification[]
+  class       Class          @relation(fields: [classId], references: [id], onDelete: Restrict)
+  author      User           @relation(fields: [authorId], references: [id], onDelete: Restrict)
+  audience    PostAudience[]
+  media       Media[]
+  comments    Comment[]
+  receipts    ReadReceipt[]
+  submissions Submission[]
 
   @@index([classId, createdAt, id])
   @@index([classId, kind, createdAt, id])
@@ -309,6 +308,7 @@ model Notification {
   classId      String?   @db.Uuid
   /// Null for a post itself, whose author it would repeat.
   actorId      String?   @db.Uuid
+  /// Has no key, for the same reason. `notify` locks the post once, and a trigger deletes the rows with it.
   postId       String?   @db.Uuid
   commentId    String?   @db.Uuid
   requestId    String?   @db.Uuid
@@ -323,7 +323,6 @@ model Notification {
 
   user       User        @relation("recipient", fields: [userId], references: [id], onDelete: Cascade)
   actor      User?       @relation("actor", fields: [actorId], references: [id], onDelete: Cascade)
-  post       Post?       @relation(fields: [postId], references: [id], onDelete: Cascade)
   comment    Comment?    @relation(fields: [commentId], references: [id], onDelete: Cascade)
   request    Request?    @relation(fields: [requestId], references: [id], onDelete: Cascade)
   invitation Invitation? @relation(fields: [invitationId], references: [id], onDelete: Cascade)

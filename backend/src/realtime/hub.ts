@@ -18,9 +18,9 @@ export interface Connection {
 
 type Recount = Extract<Signal, { type: 'recount' }>;
 
-export function sendText(socket: WebSocket, text: string): void {
+export function sendText(socket: WebSocket, text: string | Buffer): void {
   if (socket.bufferedAmount > MAX_BUFFERED_BYTES) socket.terminate();
-  else socket.send(text);
+  else socket.send(text, { binary: false });
 }
 
 /** This process's sockets, by user. */
@@ -71,7 +71,7 @@ export class Hub {
   }
 
   private send(userIds: Iterable<string>, message: ServerMessage): void {
-    const text = JSON.stringify(message);
+    const text = Buffer.from(JSON.stringify(message));
     for (const { socket, ready } of this.connectionsOf(userIds)) if (ready) sendText(socket, text);
   }
 

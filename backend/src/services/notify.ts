@@ -23,10 +23,12 @@ export async function notify(change: Change, userIds: string[], subject: Subject
   const { kind, targetId, classId, actorId, postId, commentId, requestId, invitationId, textDueAt } = subject;
   const recipients = userIds.filter((userId) => userId !== actorId);
   if (recipients.length === 0) return;
-  const groups = await change.tx.$queryRaw<{ muted: boolean; userIds: string[] }[]>`
+  // The ids travel as one text: Prisma spends milliseconds on a long array.
+  const groups = await change.tx.$queryRaw<{ muted: boolean; userIds: string }[]>`
     WITH recipient AS (
       SELECT id, ${toggleOf(kind)} = ANY("mutedPushes") AS muted FROM "User"
-      WHERE id = ANY(${recipients}::uuid[]) AND "deletionRequestedAt" IS NULL
+      WHERE id = ANY(string_to_array(${recipients.join()}, ',')::uuid[]) AND "deletionRequestedAt" IS NULL
+        AND (${postId}::uuid IS NULL OR EXISTS (SELECT FROM "Post" WHERE id = ${postId}::uuid FOR KEY SHARE))
     ), written AS (
       INSERT INTO "Notification" ("userId", kind, "targetId", "classId", "actorId", "postId", "commentId",
         "requestId", "invitationId", "createdAt", "textDueAt")
@@ -34,7 +36,7 @@ export async function notify(change: Change, userIds: string[], subject: Subject
         ${requestId}::uuid, ${invitationId}::uuid, ${change.now}::timestamptz, ${textDueAt}::timestamptz
       FROM recipient
     )
-    SELECT muted, array_agg(id::text) AS "userIds" FROM recipient GROUP BY muted`;
+    SELECT muted, string_agg(id::text, ',') AS "userIds" FROM recipient GROUP BY muted`;
   for (const group of groups)
-    change.emit(group.userIds, group.muted ? { type: 'inbox' } : { type: 'push', kind, targetId });
+    change.emit(group.userIds.split(','), group.muted ? { type: 'inbox' } : { type: 'push', kind, targetId });
 }

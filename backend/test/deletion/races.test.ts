@@ -1,6 +1,8 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { api } from '@school-family/contract';
 import { expect, it, vi } from 'vitest';
+import { transact } from '../../src/services/change.ts';
+import { notify } from '../../src/services/notify.ts';
 import type { Client } from '../support/client.ts';
 import { announce, fileForm, photo, upload } from '../support/media.ts';
 import { useWorld } from '../support/world.ts';
@@ -168,3 +170,20 @@ it.each([false, true])(
     expect(await hasFiles(world, params.uploadId)).toBe(false);
   },
 );
+
+it('leaves no inbox row of a post that is erased while one is written, or before', async () => {
+  const { parents, classId, post } = await world.classroom('Minjun');
+  const { id: postId } = await post();
+  const { ctx } = world;
+  const subject = { kind: 'reminder', targetId: postId, postId, classId } as const;
+  const blocked = `SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'`;
+  let erasure;
+  await transact(ctx, async (change) => {
+    await notify(change, [parents[0].id], subject);
+    erasure = ctx.pool.query('DELETE FROM "Post" WHERE id = $1', [postId]);
+    await expect.poll(async () => (await ctx.pool.query(blocked)).rowCount, { timeout: 20_000 }).toBe(1);
+  });
+  await erasure;
+  await transact(ctx, (change) => notify(change, [parents[0].id], subject));
+  expect(await ctx.prisma.notification.count({ where: { postId } })).toBe(0);
+});

@@ -56,6 +56,9 @@ it('notices a new table, a new key, a bare id and a number', async () => {
 
 it('has only rules that the schema can carry out, without a scan', async () => {
   const columns = await liveColumns(world.ctx.pool);
+  const triggers = (await world.ctx.pool.query('SELECT tgname FROM pg_trigger')).rows.map(
+    (row) => row.tgname,
+  );
   for (const [table, rule] of Object.entries(rules)) {
     const own = columns.filter((live) => live.table === table);
     const live = (name) => own.find(({ column }) => column === name);
@@ -72,7 +75,8 @@ it('has only rules that the schema can carry out, without a scan', async () => {
       }
     for (const parent of rule.goesWith ?? [])
       expect(
-        own.some(({ target, cascades }) => target === parent && cascades),
+        own.some(({ target, cascades }) => target === parent && cascades) ||
+          triggers.includes(`${table}_goes_with_${parent}`),
         `${table} with ${parent}`,
       ).toBe(true);
   }
