@@ -111,6 +111,12 @@ describe('rows', () => {
     expect(read('이름,보호자,연락처', '김민준,이영희,#1', ',박은정,#2')).toBe('김민준* 1 2');
   });
 
+  it('keeps families apart when the names are left blank', () => {
+    expect(read('이름,보호자,연락처', ',이영희,#1', ',박은정,#2', ',최수진,#3')).toBe('? 1; ? 2; ? 3');
+    expect(read('번호,이름,연락처', '1,,#1', ',,#2')).toBe('? 1; ? 2');
+    expect(read('번호,이름,연락처', '1,,#1', '〃,,#2')).toBe('? 1 2');
+  });
+
   it('repeats a number under a ditto mark', () => {
     expect(read('이름,연락처', '김민준,#1', '김민서,상동')).toBe('김민준 1; 김민서 1');
   });

@@ -36,12 +36,14 @@ function childNameIn(row: SheetRow, table: Table): string | null {
 }
 
 /** A further guardian of the child above: under a merged or repeated name, or with no name or index of its own. */
-function continues(row: SheetRow, above: SheetRow, table: Table): boolean {
+function continues(row: SheetRow, above: SheetRow, family: Family, table: Table): boolean {
   const [name, index] = [cellAt(row, table.child), cellAt(row, table.index)];
   if (isDitto(name)) return true;
   if (table.child === undefined || row.line !== above.line + 1) return false;
   if (name !== '') return isDitto(index) && name === cellAt(above, table.child);
   if (index !== '' && !isDitto(index)) return false;
+  // Where the names were left blank, this would make one child of the class, with no name for Join to check.
+  if (family.childName === null) return isDitto(index);
   return cellAt(above, table.index) !== '' || table.guardians.some((column) => cellAt(row, column) !== '');
 }
 
@@ -89,7 +91,7 @@ export function readTable(sheetRows: SheetRow[], table: Table): Family[] {
       entriesIn(cell, table.uses[column] ?? 'unknown', row.line),
     );
 
-    if (!current || !above || staff || !continues(written, above, table)) {
+    if (!current || !above || staff || !continues(written, above, current, table)) {
       const isChild = entries.length > 0 || (name !== null && !leftOut && couldBeName(name));
       const unsure = table.unsure || (name ? !PLAIN_NAME.test(name) : cellAt(row, table.child).length > 4);
       current = isChild
