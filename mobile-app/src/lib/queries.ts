@@ -1,5 +1,11 @@
 import type { Page, ServerMessage } from '@school-family/contract';
-import { MutationCache, QueryCache, QueryClient, type QueryKey } from '@tanstack/react-query';
+import {
+  MutationCache,
+  QueryCache,
+  QueryClient,
+  type InfiniteData,
+  type QueryKey,
+} from '@tanstack/react-query';
 import { hasCode, isGone, isRetryable } from './apiError';
 import { onWipe } from './wipe';
 
@@ -28,6 +34,10 @@ export const nextPage = {
   initialPageParam: undefined as string | undefined,
   getNextPageParam: (page: Page<unknown>): string | undefined => page.nextCursor ?? undefined,
 };
+
+export function itemsIn<Item>({ pages }: InfiniteData<Page<Item>>): Item[] {
+  return pages.flatMap((page) => page.data);
+}
 
 /** The class list carries the roles, so refetching it hides the actions that were refused. */
 function recheckRoles(error: unknown): void {

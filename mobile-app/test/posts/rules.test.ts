@@ -1,9 +1,10 @@
 import { newPost, type Post } from '@school-family/contract';
 import fc from 'fast-check';
 import { addresseeOf, familiesOpenTo } from '@/features/comments/threads';
+import { itemsIn } from '@/lib/queries';
 import { blankValues, requestFrom } from '@/features/compose/postForm';
 import { splitLinks } from '@/features/posts/links';
-import { placeInPages, postsIn, type PostPages } from '@/features/posts/pages';
+import { placeInPages, type PostPages } from '@/features/posts/pages';
 import { postNumber, uuid } from './fixtures';
 
 const seeded = { seed: 20260302, numRuns: 300 };
@@ -56,7 +57,7 @@ it('a post that arrives live, then the remaining pages, give each post once and 
       const list = all.reduce(placeInPages, { pages, pageParams: [] });
       const cursor = pages.at(-1)!.nextCursor;
       const rest = cursor ? all.slice(all.findIndex(({ id }) => id === cursor) + 1) : [];
-      expect([...postsIn(list), ...rest]).toEqual(all);
+      expect([...itemsIn(list), ...rest]).toEqual(all);
     }),
     seeded,
   );

@@ -18,6 +18,7 @@ import {
 } from '@/components';
 import { usePullToRefresh } from '@/features/posts/usePullToRefresh';
 import { PermissionBanner } from '@/features/push/PermissionBanner';
+import { useLoadMore } from '@/lib/useLoadMore';
 import { InboxRow } from './InboxRow';
 import { markRead, useInbox, useUnreadCount } from './queries';
 
@@ -49,7 +50,8 @@ export function InboxScreen(): ReactElement {
   const { t } = useTranslation();
   const inbox = useInbox();
   const pull = usePullToRefresh(inbox.refetch);
-  const rows = inbox.data?.pages.flatMap((page) => page.data) ?? [];
+  const rows = inbox.data ?? [];
+  const loadMore = useLoadMore(inbox);
   const header = (
     <Stack gap="sm">
       <OfflineBanner />
@@ -74,9 +76,7 @@ export function InboxScreen(): ReactElement {
         ListHeaderComponent={header}
         contentContainerStyle={useContentStyle()}
         maintainVisibleContentPosition={{ disabled: true }}
-        onEndReached={() => {
-          if (inbox.hasNextPage && !inbox.isFetching) void inbox.fetchNextPage();
-        }}
+        onEndReached={loadMore}
         {...pull}
       />
     </Screen>

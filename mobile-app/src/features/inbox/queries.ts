@@ -1,21 +1,17 @@
-import { api, type InboxItem, type Page } from '@school-family/contract';
-import {
-  useInfiniteQuery,
-  useQuery,
-  type InfiniteData,
-  type UseInfiniteQueryResult,
-} from '@tanstack/react-query';
+import { api, type InboxItem } from '@school-family/contract';
+import { useInfiniteQuery, useQuery, type UseInfiniteQueryResult } from '@tanstack/react-query';
 import { call } from '@/lib/api';
-import { nextPage, queryClient } from '@/lib/queries';
+import { itemsIn, nextPage, queryClient } from '@/lib/queries';
 
 const inboxKey = ['inbox'];
 const meta = { refreshOn: ['push', 'inbox', 'post_updated', 'post_deleted', 'invitation'] } as const;
 
-export function useInbox(): UseInfiniteQueryResult<InfiniteData<Page<InboxItem>>> {
+export function useInbox(): UseInfiniteQueryResult<InboxItem[]> {
   return useInfiniteQuery({
     ...nextPage,
     queryKey: [...inboxKey, 'rows'],
     queryFn: ({ pageParam, signal }) => call(api.listNotifications, { query: { cursor: pageParam }, signal }),
+    select: itemsIn,
     meta,
   });
 }

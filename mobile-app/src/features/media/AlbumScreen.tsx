@@ -5,11 +5,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Empty, Loading, QueryState, Row, Text, useContentStyle, useRowsInViewFirst } from '@/components';
 import { formatDate, formatMonth } from '@/i18n/dates';
+import { useLoadMore } from '@/lib/useLoadMore';
 import { size, space } from '@/theme';
 import { mediaSize } from '@/theme/media';
 import { albumRows, type AlbumRow } from './albumRows';
 import { MediaTile } from './MediaTile';
-import { loadMore, useAlbum } from './queries';
+import { useAlbum } from './queries';
 
 const FEWEST_COLUMNS = 3;
 const NO_ITEMS: AlbumItem[] = [];
@@ -41,6 +42,7 @@ const TileRow = memo(function TileRow({ classId, items, columns }: TileRowProps)
 export function AlbumScreen({ classId }: { classId: string }): ReactElement {
   const { t } = useTranslation();
   const album = useAlbum(classId);
+  const loadMore = useLoadMore(album);
   const [pulled, setPulled] = useState(false);
   const width = Math.min(useWindowDimensions().width, size.content);
   const columns = Math.max(FEWEST_COLUMNS, Math.floor(width / mediaSize.albumTile));
@@ -81,7 +83,7 @@ export function AlbumScreen({ classId }: { classId: string }): ReactElement {
       ListHeaderComponent={album.isFetchNextPageError ? null : state}
       ListFooterComponent={album.isFetchNextPageError ? state : album.isFetchingNextPage ? <Loading /> : null}
       maintainVisibleContentPosition={{ disabled: true }}
-      onEndReached={() => loadMore(album)}
+      onEndReached={loadMore}
       onEndReachedThreshold={2}
       {...useRowsInViewFirst()}
       refreshing={pulled}

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { ErrorCard, QueryState, useContentStyle, useRowsInViewFirst } from '@/components';
 import { useMe } from '@/lib/session';
+import { useLoadMore } from '@/lib/useLoadMore';
 import { colors, size, space } from '@/theme';
 import { PostCard } from './PostCard';
 import { refreshFirstPage, usePosts } from './queries';
@@ -30,7 +31,8 @@ function renderPost({ item }: { item: Post }): ReactElement {
 export function PostList({ classId, kind, empty }: PostListProps): ReactElement {
   const { t } = useTranslation();
   const query = usePosts(classId, kind);
-  const { data: posts = [], hasNextPage, isFetching, isFetchNextPageError, error, fetchNextPage } = query;
+  const { data: posts = [], hasNextPage, isFetchNextPageError, error, fetchNextPage } = query;
+  const loadMore = useLoadMore(query);
   const pull = usePullToRefresh(() => refreshFirstPage(classId, kind));
   const list = useRef<FlashListRef<Post>>(null);
 
@@ -42,16 +44,6 @@ export function PostList({ classId, kind, empty }: PostListProps): ReactElement 
     latestShown.current = newestOwn;
     list.current?.scrollToOffset({ offset: 0 });
   }, [newestOwn]);
-
-  // The list reports its end once. If a refetch is under way just then, the next page follows it.
-  const wantsMore = useRef(false);
-  const loadMore = (): void => {
-    wantsMore.current = isFetching && !query.isFetchingNextPage;
-    if (hasNextPage && !isFetching && !error) void fetchNextPage();
-  };
-  useEffect(() => {
-    if (wantsMore.current && !isFetching) loadMore();
-  });
 
   return (
     <FlashList

@@ -1,7 +1,7 @@
 import type { Post, PostKind } from '@school-family/contract';
 import type { Query, QueryKey } from '@tanstack/react-query';
-import { classKey, postKey, queryClient } from '@/lib/queries';
-import { changeInPages, placeInPages, postsIn, type PostPages } from './pages';
+import { classKey, itemsIn, postKey, queryClient } from '@/lib/queries';
+import { changeInPages, placeInPages, type PostPages } from './pages';
 
 export type PostRef = Pick<Post, 'id' | 'classId'>;
 
@@ -41,7 +41,7 @@ export function isLoaded({ id, classId }: PostRef): boolean {
 export function listedPost(postId: string): Post | undefined {
   return cache
     .findAll({ predicate: ({ queryKey }) => queryKey[0] === 'class' && queryKey[2] === 'posts' })
-    .flatMap(({ state }) => (state.data ? postsIn(state.data as PostPages) : []))
+    .flatMap(({ state }) => (state.data ? itemsIn(state.data as PostPages) : []))
     .find(({ id }) => id === postId);
 }
 

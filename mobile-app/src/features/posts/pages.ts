@@ -1,11 +1,8 @@
 import type { Page, Post } from '@school-family/contract';
 import type { InfiniteData } from '@tanstack/react-query';
+import { itemsIn } from '@/lib/queries';
 
 export type PostPages = InfiniteData<Page<Post>, string | undefined>;
-
-export function postsIn({ pages }: PostPages): Post[] {
-  return pages.flatMap((page) => page.data);
-}
 
 /** Replaces a post with what `change` returns, or drops it for null. */
 export function changeInPages(
@@ -27,7 +24,7 @@ function isNewer(post: Post, other: Post): boolean {
 
 /** Puts a post in its place. One that is older than all that is loaded is left for the next page to bring. */
 export function placeInPages(list: PostPages, post: Post): PostPages {
-  if (postsIn(list).some(({ id }) => id === post.id)) return changeInPages(list, post.id, () => post);
+  if (itemsIn(list).some(({ id }) => id === post.id)) return changeInPages(list, post.id, () => post);
   const home = list.pages.find((page) => !page.nextCursor || page.data.some((other) => isNewer(post, other)));
   if (!home) return list;
   const data = [...home.data, post].sort((a, b) => (isNewer(a, b) ? -1 : 1));

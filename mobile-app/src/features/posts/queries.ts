@@ -8,11 +8,11 @@ import {
 } from '@tanstack/react-query';
 import { savedPost, savedTimeline } from '@/features/offline/savedPosts';
 import { call } from '@/lib/api';
-import { nextPage, postKey, queryClient } from '@/lib/queries';
+import { itemsIn, nextPage, postKey, queryClient } from '@/lib/queries';
 import { onServerMessage } from '@/lib/serverMessages';
 import { listedPost, postListKey } from './cache';
 import { followPosts } from './live';
-import { postsIn, type PostPages } from './pages';
+import type { PostPages } from './pages';
 
 onServerMessage(followPosts);
 
@@ -33,7 +33,7 @@ export function usePosts(classId: string, kind?: PostKind): UseInfiniteQueryResu
       }),
     ...nextPage,
     ...savedTimeline(classId, kind),
-    select: postsIn,
+    select: itemsIn,
   });
 }
 

@@ -3,7 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { QueryState } from '@/components';
 import { usePost } from '@/features/posts/queries';
-import { loadMore, useAlbum, type AlbumQuery } from '../queries';
+import { useLoadMore } from '@/lib/useLoadMore';
+import { useAlbum, type AlbumQuery } from '../queries';
 import { Viewer, ViewerMessage } from './Viewer';
 
 function Waiting({
@@ -29,8 +30,9 @@ function PostViewer({ postId, startId }: { postId: string; startId: string }): R
 
 function AlbumViewer({ classId, startId }: { classId: string; startId: string }): ReactElement {
   const album = useAlbum(classId);
+  const loadMore = useLoadMore(album);
   if (!album.data) return <Waiting query={album} />;
-  const onNeedMore = album.hasNextPage && !album.error ? (): void => loadMore(album) : undefined;
+  const onNeedMore = album.hasNextPage && !album.error ? loadMore : undefined;
   return <Viewer items={album.data} startId={startId} onNeedMore={onNeedMore} />;
 }
 
