@@ -38,9 +38,10 @@ max-messages = 10
 `;
 
 async function run(program: string, args: string[], readyLine: RegExp) {
-  const usr = path.join(process.env.KANNEL_ROOT ?? '/', 'usr');
-  const daemon = await startDaemon(path.join(usr, program), args, {
-    LD_LIBRARY_PATH: `${usr}/lib/${machine()}-linux-gnu`,
+  const root = process.env.KANNEL_ROOT ?? '/';
+  const libraries = `lib/${machine()}-linux-gnu`;
+  const daemon = await startDaemon(path.join(root, 'usr', program), args, {
+    LD_LIBRARY_PATH: `${root}/${libraries}:${root}/usr/${libraries}`,
   });
   onTestFinished(daemon.stop);
   await expect.poll(() => daemon.output).toMatch(readyLine);
