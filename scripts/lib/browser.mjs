@@ -15,7 +15,7 @@ exec "$here/usr/lib/chromium/chromium" "$@"
 `;
 const FONTS = `<fontconfig>
   <dir prefix="relative">usr/share/fonts</dir>
-  <cachedir prefix="relative">font-cache</cachedir>
+  <cachedir>${unpacked}/font-cache</cachedir>
 </fontconfig>
 `;
 
