@@ -150,21 +150,12 @@ export function Screen(props: ScreenProps): ReactElement {
   );
 }
 
-function BareScreen(): ReactElement {
-  const { top, left, right } = useSafeAreaInsets();
-  return (
-    <View style={[styles.page, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>
-      <Header />
-    </View>
-  );
-}
-
 /**
  * For a screen whose own hooks would delay the answer to a tap: the page and its back button show first.
  * Its requests start that much later, so a light screen is better off without.
  */
 export function FrameFirst({ children }: { children: ReactNode }): ReactElement {
-  return <AfterPaint until={<BareScreen />}>{children}</AfterPaint>;
+  return <AfterPaint until={<Screen title="" />}>{children}</AfterPaint>;
 }
 
 const styles = StyleSheet.create({

@@ -1,10 +1,10 @@
 import { newPost, type Post } from '@school-family/contract';
 import fc from 'fast-check';
 import { addresseeOf, familiesOpenTo } from '@/features/comments/threads';
-import { itemsIn } from '@/lib/queries';
 import { blankValues, requestFrom } from '@/features/compose/postForm';
 import { splitLinks } from '@/features/posts/links';
 import { placeInPages, type PostPages } from '@/features/posts/pages';
+import { itemsIn } from '@/lib/queries';
 import { postNumber, uuid } from './fixtures';
 
 const seeded = { seed: 20260302, numRuns: 300 };

@@ -7,7 +7,7 @@ import {
 } from '@tanstack/react-query';
 import { refreshClasses } from '@/features/classes/queries';
 import { call } from '@/lib/api';
-import { classKey, nextPage, queryClient } from '@/lib/queries';
+import { classKey, itemsIn, nextPage, queryClient } from '@/lib/queries';
 
 // These hold health details: never persisted, dropped when their screen closes, and so never shown stale.
 const inMemoryOnly = { gcTime: 0, staleTime: 0, meta: { refreshOn: ['request_updated'] } } as const;
@@ -24,9 +24,7 @@ export function useRequests(classId: string): UseInfiniteQueryResult<FamilyReque
     ...nextPage,
     ...inMemoryOnly,
     // A request that moved down the order between two pages is in both.
-    select: ({ pages }) => [
-      ...new Map(pages.flatMap(({ data }) => data).map((one) => [one.id, one])).values(),
-    ],
+    select: (list) => [...new Map(itemsIn(list).map((one) => [one.id, one])).values()],
   });
 }
 
