@@ -17,7 +17,7 @@ config.resolver.resolveRequest = (context, name, platform) =>
 
 // In a browser, a module runs when it is first used, and not when it is imported.
 config.transformer.getTransformOptions = async (_entries, { platform }) => ({
-  transform: { experimentalImportSupport: true, inlineRequires: platform === 'web' },
+  transform: { experimentalImportSupport: platform !== 'web', inlineRequires: platform === 'web' },
 });
 
 // With this first line, Chromium compiles a whole script off the main thread and caches all of it. Without it,

@@ -3,9 +3,5 @@ import { FrameFirst } from '@/components';
 import { DeleteAccountScreen } from '@/features/deletion/DeleteAccountScreen';
 
 export default function DeleteAccountRoute(): ReactElement {
-  return (
-    <FrameFirst>
-      <DeleteAccountScreen />
-    </FrameFirst>
-  );
+  return <FrameFirst screen={() => <DeleteAccountScreen />} />;
 }

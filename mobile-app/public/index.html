@@ -22,20 +22,29 @@
       #root {
         display: flex;
       }
+      .stage {
+        position: relative;
+        z-index: 0;
+        flex: 1;
+      }
+      .stage > div {
+        position: absolute;
+        inset: 0;
+        display: flex;
+        flex-direction: column;
+        contain: strict;
+      }
+      .stage > .covered,
+      .stage > .waiting {
+        z-index: -1;
+      }
       /* A covered screen or tab stays laid out, so that its list keeps its measurements and its place. */
-      [aria-hidden='true'][style*='display: none'],
-      [aria-hidden='true'] > [role='tabpanel'] {
-        display: flex !important;
+      .stage > .covered {
         /* Unlike visibility, this does not restyle every element inside. */
         content-visibility: hidden;
       }
-      /* A screen that is drawn ahead of its turn comes last in the page. */
-      [aria-hidden='true'][style*='display: none'] {
-        z-index: -1;
-      }
       @supports not (content-visibility: hidden) {
-        [aria-hidden='true'][style*='display: none'],
-        [aria-hidden='true'] > [role='tabpanel'] {
+        .stage > .covered {
           visibility: hidden;
         }
       }

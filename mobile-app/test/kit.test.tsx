@@ -1,11 +1,23 @@
 import { api } from '@school-family/contract';
 import { useMutation, useQuery } from '@tanstack/react-query';
-import { act, fireEvent, screen } from '@testing-library/react-native';
-import { Button, confirm, ErrorCard, FormField, QueryState, Screen, Sheet, Text } from '@/components';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import type { PropsWithChildren } from 'react';
+import {
+  Button,
+  confirm,
+  ErrorCard,
+  FormField,
+  QueryState,
+  Screen,
+  Sheet,
+  standingOf,
+  Text,
+} from '@/components';
 import { call } from '@/lib/api';
 import { showFieldErrors, useSchemaForm } from '@/lib/forms';
 import { useIdempotencyKey } from '@/lib/idempotency';
 import { classListKey, queryClient } from '@/lib/queries';
+import { createStore, useStore } from '@/lib/store';
 import { renderScreen } from './support/render';
 import { fakeServer, noReply, refusal } from './support/server';
 
@@ -79,7 +91,7 @@ test('a 403 offers no retry, and makes the roles stale', async () => {
 test('what was shown goes when a refetch says that it is gone', async () => {
   function ClassName() {
     const query = useQuery({ queryKey: ['one'], queryFn: () => call(api.getClass, { params: { id: 'c' } }) });
-    return <QueryState query={query}>{(found) => <Text>{found.name}</Text>}</QueryState>;
+    return <QueryState of={standingOf(query)}>{(found) => <Text>{found.name}</Text>}</QueryState>;
   }
   fakeServer.on(api.getClass, () => ({ name: 'Sunflower 5' }));
   await renderScreen(<ClassName />);
@@ -91,6 +103,27 @@ test('what was shown goes when a refetch says that it is gone', async () => {
   await act(() => queryClient.invalidateQueries());
   await screen.findByText('This is no longer here');
   expect(queryClient.getQueryData(['one'])).toBeUndefined();
+});
+
+test('a reply that comes before the body of its screen is drawn still shows', async () => {
+  const bodyDrawn = createStore(false);
+  const Body = ({ children }: PropsWithChildren) => useStore(bodyDrawn) && children;
+  function ClassName() {
+    const query = useQuery({ queryKey: ['one'], queryFn: () => call(api.getClass, { params: { id: 'c' } }) });
+    return (
+      <Screen title="Class" onRefresh={query.refetch}>
+        <Body>
+          <QueryState of={standingOf(query)}>{(found) => <Text>{found.name}</Text>}</QueryState>
+        </Body>
+      </Screen>
+    );
+  }
+  fakeServer.on(api.getClass, () => ({ name: 'Sunflower 5' }));
+  await renderScreen(<ClassName />);
+  await waitFor(() => expect(queryClient.getQueryData(['one'])).toBeDefined());
+
+  act(() => bodyDrawn.set(true));
+  await screen.findByText('Sunflower 5');
 });
 
 test('a confirmation over a sheet is asked once', async () => {

@@ -3,9 +3,5 @@ import { FrameFirst } from '@/components';
 import { ProfileScreen } from '@/features/settings/ProfileScreen';
 
 export default function ProfileRoute(): ReactElement {
-  return (
-    <FrameFirst>
-      <ProfileScreen />
-    </FrameFirst>
-  );
+  return <FrameFirst screen={() => <ProfileScreen />} />;
 }

@@ -1,4 +1,4 @@
-import { limits } from '@school-family/contract';
+import { limits } from '@school-family/contract/limits';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, radius, size, space, tones, type Tone } from '@/theme';

@@ -6,17 +6,22 @@ export interface CoverImageProps {
   uri: string;
   /** Names the picture, where its link changes. */
   cacheKey?: string;
+  /** Shows if the picture cannot load. */
+  fallback?: ReactElement;
 }
 
 /** Covers its parent, and shows nothing until it has loaded. */
-export function CoverImage({ uri, cacheKey }: CoverImageProps): ReactElement {
+export function CoverImage({ uri, cacheKey, fallback }: CoverImageProps): ReactElement {
   return (
-    <Image
-      source={{ uri, cacheKey }}
-      recyclingKey={cacheKey}
-      cachePolicy="memory"
-      accessibilityLabel=""
-      style={StyleSheet.absoluteFill}
-    />
+    <>
+      {fallback}
+      <Image
+        source={{ uri, cacheKey }}
+        recyclingKey={cacheKey}
+        cachePolicy="memory"
+        accessibilityLabel=""
+        style={StyleSheet.absoluteFill}
+      />
+    </>
   );
 }

@@ -1,4 +1,4 @@
-import { useState, type CSSProperties, type ReactElement } from 'react';
+import { useState, type CSSProperties, type ReactNode } from 'react';
 import type { CoverImageProps } from './CoverImage';
 
 const cover: CSSProperties = {
@@ -10,9 +10,9 @@ const cover: CSSProperties = {
 };
 
 /** One element. expo-image wraps and measures each picture, which a screen of thumbnails pays for many times. */
-export function CoverImage({ uri, cacheKey = uri }: CoverImageProps): ReactElement | null {
+export function CoverImage({ uri, cacheKey = uri, fallback }: CoverImageProps): ReactNode {
   const [brokenUri, setBrokenUri] = useState<string>();
-  if (uri === brokenUri) return null;
+  if (uri === brokenUri) return fallback;
   // The key keeps a recycled tile from showing its last picture while the next one loads.
   return (
     <img key={cacheKey} src={uri} alt="" decoding="async" style={cover} onError={() => setBrokenUri(uri)} />

@@ -11,7 +11,7 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, size, space, useGutter } from '@/theme';
-import { AfterPaint } from './AfterPaint';
+import { AfterPaint, usePainted } from './AfterPaint';
 import { IconButton } from './Button';
 import { Grow, Row } from './Layout';
 import { Text } from './Text';
@@ -154,8 +154,9 @@ export function Screen(props: ScreenProps): ReactElement {
  * For a screen whose own hooks would delay the answer to a tap: the page and its back button show first.
  * Its requests start that much later, so a light screen is better off without.
  */
-export function FrameFirst({ children }: { children: ReactNode }): ReactElement {
-  return <AfterPaint until={<Screen title="" />}>{children}</AfterPaint>;
+export function FrameFirst({ screen }: { screen: () => ReactElement }): ReactElement {
+  // A function, because naming the screen's component is what runs its modules.
+  return usePainted() ? screen() : <Screen title="" />;
 }
 
 const styles = StyleSheet.create({

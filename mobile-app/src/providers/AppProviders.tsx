@@ -1,5 +1,3 @@
-// Run at launch: building its schemas takes too long to be left to the first tap that needs one.
-import '@school-family/contract';
 import { onlineManager, QueryClientProvider } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';

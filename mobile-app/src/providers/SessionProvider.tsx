@@ -1,27 +1,26 @@
-import { useEffect, useState, type ReactNode } from 'react';
-import { restoreQueries } from '@/features/offline/persistence';
-import { restoreReadOutbox } from '@/features/offline/readOutbox';
-import { restoreThumbnails } from '@/features/offline/thumbnails';
-import { restoreLanguage } from '@/features/settings/language';
-import { currentSession, followOtherTabs, restoreSession } from '@/lib/session';
-import { loadFaces } from '@/theme/faces';
+import { IsRestoringProvider } from '@tanstack/react-query';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { IsLaunching } from '@/components';
+import { followOtherTabs } from '@/lib/session';
+import { useIdle } from '@/lib/useIdle';
+import { finishRestoring } from './restore';
 
-async function restoreAccount(): Promise<void> {
-  await restoreSession();
-  const userId = currentSession()?.user.id;
-  await Promise.allSettled([
-    restoreLanguage(),
-    ...(userId ? [restoreQueries(userId), restoreReadOutbox(), restoreThumbnails()] : []),
-  ]);
+/** Queries wait until the first screen is drawn, because the first request builds all of the contract's schemas. */
+function FirstScreenFirst({ children }: { children: ReactNode }): ReactElement {
+  const isLaunching = !useIdle();
+  return (
+    <IsRestoringProvider value={isLaunching}>
+      <IsLaunching value={isLaunching}>{children}</IsLaunching>
+    </IsRestoringProvider>
+  );
 }
 
 /** Holds the screens back until the device's own data is read, so that the first one needs no network. */
 export function SessionProvider({ children }: { children: ReactNode }): ReactNode {
   const [ready, setReady] = useState(false);
   useEffect(() => {
-    // An unreadable font or cache must not keep the app from opening.
-    void Promise.allSettled([loadFaces(), restoreAccount()]).then(() => setReady(true));
+    void finishRestoring().then(() => setReady(true));
     return followOtherTabs();
   }, []);
-  return ready ? children : null;
+  return ready && <FirstScreenFirst>{children}</FirstScreenFirst>;
 }

@@ -5,9 +5,5 @@ import { PlayerScreen } from '@/features/learning/PlayerScreen';
 
 export default function LearningPlayerRoute(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
-  return (
-    <FrameFirst>
-      <PlayerScreen postId={id} />
-    </FrameFirst>
-  );
+  return <FrameFirst screen={() => <PlayerScreen postId={id} />} />;
 }

@@ -1,6 +1,8 @@
 import { api, limits } from '@school-family/contract';
 import { currentLanguage } from '@/i18n';
 import { call } from '@/lib/api';
+// Run with the sign-in screen, and not by the tap that sends the first request.
+import '@/lib/http';
 import { createStore } from '@/lib/store';
 import { onWipe } from '@/lib/wipe';
 

@@ -1,4 +1,4 @@
-import { useGlobalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 
 // Plain segments only, so that a crafted link cannot lead to another site after sign-in.
 const APP_PATH = /^(?:\/[\w-]+)+$/;
@@ -13,5 +13,5 @@ export function withDestination(path: string, next: string | undefined): string 
 
 /** Where a link was headed. It travels in the address, so it outlasts a tab that is reloaded while the SMS is read. */
 export function useDestination(): string | undefined {
-  return safeDestination(useGlobalSearchParams().next);
+  return safeDestination(useLocalSearchParams().next);
 }

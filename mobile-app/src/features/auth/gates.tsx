@@ -1,7 +1,7 @@
-import { Redirect, usePathname } from 'expo-router';
+import { Redirect, useGlobalSearchParams, usePathname } from 'expo-router';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useSignedInUser } from '@/lib/session';
-import { useDestination, withDestination } from './destination';
+import { safeDestination, withDestination } from './destination';
 
 /** The address changes while the redirect runs, so only the first target counts. */
 export function Leave({ to }: { to: string }): ReactElement {
@@ -11,7 +11,7 @@ export function Leave({ to }: { to: string }): ReactElement {
 
 export function SignedOutOnly({ children }: { children: ReactNode }): ReactNode {
   const user = useSignedInUser();
-  const next = useDestination();
+  const next = safeDestination(useGlobalSearchParams().next);
   if (!user) return children;
   // Nobody should have to make a profile in order to delete their account.
   const ready = !!user.displayName || next === '/delete-account';

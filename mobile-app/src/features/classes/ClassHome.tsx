@@ -1,12 +1,13 @@
 import type { SchoolClass } from '@school-family/contract';
-import { router, useSegments } from 'expo-router';
-import { TopTabs, type MaterialTopTabBarProps } from 'expo-router/js-top-tabs';
+import { router, useNavigationContainerRef } from 'expo-router';
+import type { Route } from 'expo-router/react-navigation';
 import { createContext, use, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AfterPaint, Banner, Fab, OfflineBanner, Screen, Stack } from '@/components';
+import { TopTabs } from '@/features/navigation/navigators';
 import { useOnline } from '@/lib/network';
-import { colors, space, useGutter } from '@/theme';
+import { space, useGutter } from '@/theme';
 import { ClassActions } from './ClassActions';
 import { ClassGate } from './ClassGate';
 import { ClassTabBar, classTabs } from './ClassTabBar';
@@ -14,14 +15,7 @@ import { canPostIn } from './queries';
 
 const OpenClass = createContext<SchoolClass | null>(null);
 
-// With a mouse, a drag selects text.
-const slides = Platform.OS !== 'web';
-const tabOptions = {
-  lazy: true,
-  swipeEnabled: slides,
-  animationEnabled: slides,
-  sceneStyle: { backgroundColor: colors.page },
-};
+const tabRoutes = classTabs.map(({ route }) => route);
 
 /** The frame of each top tab. A tab's own route does not know the class's id, so it comes from here. */
 export function ClassTab({
@@ -41,15 +35,14 @@ export function ClassTab({
 function NewPostButton({ classId }: { classId: string }): ReactElement {
   const { t } = useTranslation();
   const online = useOnline();
-  const current = useSegments().at(-1);
-  const kind = classTabs.find(({ route }) => route === current)?.writes ?? 'news';
+  const navigation = useNavigationContainerRef();
+  const compose = (): void => {
+    const current = navigation.getCurrentRoute() as Route<string> | undefined;
+    const tab = classTabs.find(({ route }) => route === current?.name);
+    router.push(`/classes/${classId}/compose?kind=${tab?.writes ?? 'news'}`);
+  };
   return (
-    <Fab
-      icon="edit-2"
-      accessibilityLabel={t('classes.home.newPost')}
-      disabled={!online}
-      onPress={() => router.push(`/classes/${classId}/compose?kind=${kind}`)}
-    />
+    <Fab icon="edit-2" accessibilityLabel={t('classes.home.newPost')} disabled={!online} onPress={compose} />
   );
 }
 
@@ -83,23 +76,15 @@ export function ClassHome({ classId }: { classId: string }): ReactElement {
             padded={false}
           >
             <TopTabs
-              backBehavior="none"
-              screenOptions={tabOptions}
-              tabBar={({ state, navigation }: MaterialTopTabBarProps) => (
+              routes={tabRoutes}
+              params={{ id: classId }}
+              bar={(props) => (
                 <>
-                  <ClassTabBar
-                    current={state.routes[state.index].name}
-                    classId={classId}
-                    navigate={navigation.navigate}
-                  />
+                  <ClassTabBar {...props} classId={classId} />
                   <Notes {...schoolClass} />
                 </>
               )}
-            >
-              {classTabs.map(({ route }) => (
-                <TopTabs.Screen key={route} name={route} initialParams={{ id: classId }} />
-              ))}
-            </TopTabs>
+            />
           </Screen>
         </OpenClass>
       )}

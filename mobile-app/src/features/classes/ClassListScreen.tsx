@@ -15,6 +15,7 @@ import {
   QueryState,
   Row,
   Screen,
+  standingOf,
   Text,
 } from '@/components';
 import { usePendingInvitations } from '@/features/join/queries';
@@ -76,7 +77,7 @@ export function ClassListScreen(): ReactElement {
       <OfflineBanner />
       {!!invitedTo?.length && entry}
       <Text variant="section">{t('classes.list.heading')}</Text>
-      <QueryState query={classes}>
+      <QueryState of={standingOf(classes)}>
         {(list) =>
           list.length === 0 ? (
             <Empty icon="users" title={t('classes.list.empty')} />

@@ -2,6 +2,7 @@ import { memo, useCallback, useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Icon, Text, Touchable } from '@/components';
+import type { TabBarProps } from '@/features/navigation/navigators.types';
 import { kindLooks } from '@/features/posts/kinds';
 import { colors, size, space, typography } from '@/theme';
 
@@ -13,18 +14,32 @@ export const classTabs = [
   { route: 'learning', label: 'learning', icon: kindLooks.learning.icon, writes: 'learning' },
 ] as const;
 
-interface ClassTabBarProps {
-  classId: string;
-  current: string;
-  navigate: (route: string, params: { id: string }) => void;
-}
+type ClassTabBarProps = TabBarProps & { classId: string };
+type TabProps = (typeof classTabs)[number] & Omit<ClassTabBarProps, 'current'> & { selected: boolean };
+
+const Tab = memo(function Tab({ route, label, icon, selected, classId, navigate }: TabProps): ReactElement {
+  const { t } = useTranslation();
+  const color = selected ? 'action' : 'secondary';
+  return (
+    <Touchable
+      role="tab"
+      aria-selected={selected}
+      onPress={() => navigate(route, { id: classId })}
+      style={[styles.tab, selected && styles.selected]}
+    >
+      <Icon name={icon} size={size.iconSmall} color={color} />
+      <Text variant="bodyStrong" color={color} style={selected && styles.bold}>
+        {t(`classes.home.${label}`)}
+      </Text>
+    </Touchable>
+  );
+});
 
 export const ClassTabBar = memo(function ClassTabBar({
   classId,
   current,
   navigate,
 }: ClassTabBarProps): ReactElement {
-  const { t } = useTranslation();
   // It scrolls only when large text makes the four too wide.
   const scroller = useRef<ScrollView>(null);
   const inLaterHalf = classTabs.findIndex(({ route }) => route === current) >= classTabs.length / 2;
@@ -43,24 +58,15 @@ export const ClassTabBar = memo(function ClassTabBar({
         contentContainerStyle={styles.grow}
       >
         <View role="tablist" style={styles.tabs}>
-          {classTabs.map(({ route, label, icon }) => {
-            const selected = route === current;
-            const color = selected ? 'action' : 'secondary';
-            return (
-              <Touchable
-                key={route}
-                role="tab"
-                aria-selected={selected}
-                onPress={() => navigate(route, { id: classId })}
-                style={[styles.tab, selected && styles.selected]}
-              >
-                <Icon name={icon} size={size.iconSmall} color={color} />
-                <Text variant="bodyStrong" color={color} style={selected && styles.bold}>
-                  {t(`classes.home.${label}`)}
-                </Text>
-              </Touchable>
-            );
-          })}
+          {classTabs.map((tab) => (
+            <Tab
+              key={tab.route}
+              {...tab}
+              selected={tab.route === current}
+              classId={classId}
+              navigate={navigate}
+            />
+          ))}
         </View>
       </ScrollView>
     </View>

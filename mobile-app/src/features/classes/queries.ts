@@ -1,6 +1,7 @@
 import { api, type Child, type SchoolClass } from '@school-family/contract';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
+import type { QueryLike } from '@/components';
 import { call } from '@/lib/api';
 import { ApiError } from '@/lib/apiError';
 import { classKey, classListKey, queryClient } from '@/lib/queries';
@@ -18,14 +19,10 @@ export function refreshClasses(): Promise<void> {
   return queryClient.invalidateQueries({ queryKey: classListKey });
 }
 
-export interface ClassQuery extends Pick<UseQueryResult<SchoolClass>, 'data' | 'error' | 'fetchStatus'> {
-  refetch: () => unknown;
-}
-
 const LOST = new ApiError('not_found', 404);
 
 /** One class out of the list. A class that is not in it counts as lost only once the server has been asked. */
-export function useClass(classId: string): ClassQuery {
+export function useClass(classId: string): QueryLike<SchoolClass> {
   const query = useClasses();
   const { refetch } = query;
   const [updatedAtFirst] = useState(() => queryClient.getQueryState(classListKey)?.dataUpdatedAt ?? 0);

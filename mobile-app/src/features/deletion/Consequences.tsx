@@ -1,5 +1,5 @@
 import type { ChildConsequences, DeletionPreview } from '@school-family/contract';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, ListRow, Row, Text } from '@/components';
 import { Counts } from './Counts';
@@ -105,7 +105,11 @@ function WhatStays({ preview }: { preview: DeletionPreview }): ReactElement {
   );
 }
 
-export function Consequences({ preview }: { preview: DeletionPreview }): ReactElement {
+export const Consequences = memo(function Consequences({
+  preview,
+}: {
+  preview: DeletionPreview;
+}): ReactElement {
   return (
     <>
       <MedicationWarning whose="own" count={preview.openMedicationRequests} />
@@ -114,4 +118,4 @@ export function Consequences({ preview }: { preview: DeletionPreview }): ReactEl
       <WhatStays preview={preview} />
     </>
   );
-}
+});

@@ -12,6 +12,7 @@ import {
   Row,
   Screen,
   Stack,
+  standingOf,
   Text,
   toast,
   useContentStyle,
@@ -56,7 +57,7 @@ export function InboxScreen(): ReactElement {
     <Stack gap="sm">
       <OfflineBanner />
       <PermissionBanner />
-      <QueryState query={inbox}>
+      <QueryState of={standingOf(inbox)}>
         {() =>
           rows.length > 0 ? (
             <UnreadSummary />

@@ -1,7 +1,7 @@
 import { formatPhone } from '@school-family/contract';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Empty, QueryState, Screen } from '@/components';
+import { Empty, QueryState, Screen, standingOf } from '@/components';
 import { usePullToRefresh } from '@/features/posts/usePullToRefresh';
 import { useMe } from '@/lib/session';
 import { BlockedTeachers } from './BlockedTeachers';
@@ -19,7 +19,7 @@ export function InvitationsScreen(): ReactElement {
   const [declining, setDeclining] = useState<Offer>();
   return (
     <Screen title={t('roster.join.title')} {...usePullToRefresh(query.refetch)}>
-      <QueryState query={query}>
+      <QueryState of={standingOf(query)}>
         {(invitations) =>
           invitations.length === 0 ? (
             <Empty icon="mail" title={t('roster.join.empty')} hint={t('roster.join.emptyHint', { phone })} />

@@ -6,13 +6,13 @@ import { thumbnailUri } from '@/features/offline/thumbnails';
 import { colors, radius, size, space } from '@/theme';
 import { clockTime, mediaIcons } from './labels';
 
-/** Fills its parent. The icon stays under the picture, so it shows when there is none or it cannot load. */
+/** Fills its parent. An icon stands in when there is no picture, or it cannot load. */
 export function Thumbnail({ item, bare }: { item: MediaItem; bare?: boolean }): ReactElement {
   const uri = thumbnailUri(item);
+  const icon = <Icon name={mediaIcons[item.type]} color="action" size={size.iconLarge} />;
   return (
     <View style={styles.frame}>
-      <Icon name={mediaIcons[item.type]} color="action" size={size.iconLarge} />
-      {!!uri && <CoverImage uri={uri} cacheKey={`${item.id}.thumb`} />}
+      {uri ? <CoverImage uri={uri} cacheKey={`${item.id}.thumb`} fallback={icon} /> : icon}
       {item.type === 'video' && !bare && (
         <View style={styles.duration}>
           <Icon name="play" color="onDark" size={size.iconSmall} />

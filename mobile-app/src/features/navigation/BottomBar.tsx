@@ -1,10 +1,11 @@
-import type { BottomTabBarProps } from 'expo-router/js-tabs';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CountBadge, formatCount, Icon, Text, Touchable } from '@/components';
 import { useUnreadCount } from '@/features/inbox/queries';
 import { colors, radius, shadow, size, space } from '@/theme';
+import type { TabBarProps } from './navigators.types';
 
 export const BOTTOM_BAR_CLEARANCE = size.bottomBar + space.lg;
 
@@ -14,36 +15,46 @@ const tabs = [
   { route: 'settings', name: 'settings', icon: 'settings' },
 ] as const;
 
-export function BottomBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
+type TabProps = (typeof tabs)[number] & Pick<TabBarProps, 'navigate'> & { active: boolean; count: number };
+
+const Tab = memo(function Tab({ route, name, icon, active, count, navigate }: TabProps): ReactElement {
   const { t } = useTranslation();
+  const color = active ? 'gold' : 'onDark';
+  const label = t(`common.tabs.${name}`);
+  return (
+    <Touchable
+      role="tab"
+      aria-selected={active}
+      aria-label={count > 0 ? t('common.tabs.unread', { label, number: formatCount(count) }) : label}
+      onPress={() => navigate(route)}
+      style={styles.tab}
+    >
+      <Icon name={icon} size={size.iconLarge} color={color} />
+      <Text variant="label" color={color} numberOfLines={1} maxFontSizeMultiplier={1.4}>
+        {label}
+      </Text>
+      <View style={styles.count}>
+        <CountBadge count={count} />
+      </View>
+    </Touchable>
+  );
+});
+
+export function BottomBar({ current, navigate }: TabBarProps): ReactElement {
+  const insets = useSafeAreaInsets();
   const unread = useUnreadCount();
   return (
     <View style={[styles.layer, { bottom: Math.max(insets.bottom, space.lg) }]}>
       <View role="tablist" style={styles.bar}>
-        {tabs.map(({ route, name, icon }) => {
-          const active = state.routes[state.index]?.name === route;
-          const color = active ? 'gold' : 'onDark';
-          const label = t(`common.tabs.${name}`);
-          const count = name === 'inbox' ? unread : 0;
-          return (
-            <Touchable
-              key={route}
-              role="tab"
-              aria-selected={active}
-              aria-label={count > 0 ? t('common.tabs.unread', { label, number: formatCount(count) }) : label}
-              onPress={() => navigation.navigate(route)}
-              style={styles.tab}
-            >
-              <Icon name={icon} size={size.iconLarge} color={color} />
-              <Text variant="label" color={color} numberOfLines={1} maxFontSizeMultiplier={1.4}>
-                {label}
-              </Text>
-              <View style={styles.count}>
-                <CountBadge count={count} />
-              </View>
-            </Touchable>
-          );
-        })}
+        {tabs.map((tab) => (
+          <Tab
+            key={tab.route}
+            {...tab}
+            active={tab.route === current}
+            count={tab.name === 'inbox' ? unread : 0}
+            navigate={navigate}
+          />
+        ))}
       </View>
     </View>
   );

@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { QueryState, Screen } from '@/components';
+import { standingOf } from '@/components';
+import { ViewerWaiting } from '@/features/media/viewer/ViewerFrame';
 
 /** Metro's form of `import()` that fetches a script and does not run it. */
 declare function __prefetchImport(module: string): void;
@@ -13,7 +13,6 @@ export function prefetchViewer(): void {
 
 /** The viewer's gesture and animation libraries are a quarter of the script, so a browser runs them on first use. */
 export function LazyViewer(): ReactElement {
-  const { t } = useTranslation();
   const script = useQuery({
     queryKey: ['viewer-script'],
     queryFn: async () => (await import('@/features/media/viewer/ViewerScreen')).ViewerScreen,
@@ -21,10 +20,5 @@ export function LazyViewer(): ReactElement {
     networkMode: 'offlineFirst',
     staleTime: 'static',
   });
-  if (script.data) return <script.data />;
-  return (
-    <Screen title={t('common.appName')}>
-      <QueryState query={script}>{() => null}</QueryState>
-    </Screen>
-  );
+  return script.data ? <script.data /> : <ViewerWaiting of={standingOf(script)} />;
 }

@@ -11,7 +11,6 @@ import { askToNotify } from './permission';
 import { pushGateway, type Push } from './pushGateway';
 
 const TOKEN_KEY = 'device-token';
-const tapPayload = notification.pick({ kind: true, targetId: true });
 
 async function registerDevice(): Promise<void> {
   let token = await deviceStore.get<string>(TOKEN_KEY);
@@ -42,7 +41,7 @@ export function usePushes(): void {
   useEffect(
     () =>
       display.onTap((payload) => {
-        const push = tapPayload.safeParse(payload).data;
+        const push = notification.pick({ kind: true, targetId: true }).safeParse(payload).data;
         if (push) void openPush(push);
       }),
     [],

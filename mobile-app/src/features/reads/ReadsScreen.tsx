@@ -3,7 +3,17 @@ import { useQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Banner, Card, Empty, OfflineBanner, ProgressBar, QueryState, Screen, Text } from '@/components';
+import {
+  Banner,
+  Card,
+  Empty,
+  OfflineBanner,
+  ProgressBar,
+  QueryState,
+  Screen,
+  standingOf,
+  Text,
+} from '@/components';
 import { canPostIn } from '@/features/classes/queries';
 import { PostGate, type PostInClass } from '@/features/posts/PostGate';
 import { usePullToRefresh } from '@/features/posts/usePullToRefresh';
@@ -61,7 +71,7 @@ function Reads({ post, schoolClass }: PostInClass): ReactElement {
       }
     >
       <OfflineBanner />
-      <QueryState query={query}>
+      <QueryState of={standingOf(query)}>
         {(list) => (
           <>
             <Tally {...list} />

@@ -14,6 +14,7 @@ import {
   FormField,
   QueryState,
   Screen,
+  standingOf,
   Text,
   toast,
   useDiscardGuard,
@@ -139,7 +140,7 @@ export function NewRequestScreen({ classId }: { classId: string }): ReactElement
           <NewRequestForm schoolClass={schoolClass} family={family.data} />
         ) : (
           <Screen title={title}>
-            <QueryState query={family}>
+            <QueryState of={standingOf(family)}>
               {() => <Empty icon="users" title={t('requests.form.noChild')} />}
             </QueryState>
           </Screen>

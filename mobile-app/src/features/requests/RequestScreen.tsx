@@ -3,7 +3,7 @@ import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, ErrorCard, OfflineBanner, QueryState, Screen } from '@/components';
+import { Button, ErrorCard, OfflineBanner, QueryState, Screen, standingOf } from '@/components';
 import { ClassGate } from '@/features/classes/ClassGate';
 import { useIsWatched } from '@/features/posts/useIsWatched';
 import { call } from '@/lib/api';
@@ -28,7 +28,7 @@ export function RequestScreen({ requestId }: { requestId: string }): ReactElemen
   if (!request)
     return (
       <Screen title={t('requests.one')}>
-        <QueryState query={query} gone={t('requests.gone')}>
+        <QueryState of={standingOf(query)} gone={t('requests.gone')}>
           {() => null}
         </QueryState>
       </Screen>

@@ -4,7 +4,16 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Button, Empty, OfflineBanner, QueryState, Screen, Stack, useContentStyle } from '@/components';
+import {
+  Button,
+  Empty,
+  OfflineBanner,
+  QueryState,
+  Screen,
+  Stack,
+  standingOf,
+  useContentStyle,
+} from '@/components';
 import { ClassGate } from '@/features/classes/ClassGate';
 import { usePullToRefresh } from '@/features/posts/usePullToRefresh';
 import { space } from '@/theme';
@@ -52,7 +61,7 @@ function RequestList({ schoolClass }: { schoolClass: SchoolClass }): ReactElemen
         ListHeaderComponent={
           <Stack>
             <OfflineBanner />
-            <QueryState query={query}>
+            <QueryState of={standingOf(query)}>
               {({ length }) =>
                 length === 0 && (
                   <Empty

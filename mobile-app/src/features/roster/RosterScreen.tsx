@@ -2,7 +2,7 @@ import type { SchoolClass } from '@school-family/contract';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ErrorCard, IconButton, OfflineBanner, QueryState, Screen } from '@/components';
+import { ErrorCard, IconButton, OfflineBanner, QueryState, Screen, standingOf } from '@/components';
 import { ClassGate } from '@/features/classes/ClassGate';
 import { ClassChildren } from './ClassChildren';
 import { ClassEnding } from './ClassEnding';
@@ -38,7 +38,7 @@ function TeacherView({ schoolClass }: { schoolClass: SchoolClass }): ReactElemen
       {roster ? (
         <FamilyList roster={roster} schoolClass={schoolClass} banners={banners} />
       ) : (
-        <QueryState query={query}>{() => null}</QueryState>
+        <QueryState of={standingOf(query)}>{() => null}</QueryState>
       )}
     </Screen>
   );
@@ -49,7 +49,7 @@ function ParentView({ schoolClass }: { schoolClass: SchoolClass }): ReactElement
   const { id, name, archived } = schoolClass;
   return (
     <Screen title={t('roster.title')} subtitle={name}>
-      <QueryState query={useOwnChildren()}>
+      <QueryState of={standingOf(useOwnChildren())}>
         {(children) => (
           <ClassChildren
             title={t('roster.children.own')}

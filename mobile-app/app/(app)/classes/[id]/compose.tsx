@@ -5,9 +5,5 @@ import { ComposeScreen } from '@/features/compose/ComposeScreen';
 
 export default function ComposeRoute(): ReactElement {
   const { id, kind } = useLocalSearchParams<{ id: string; kind?: string }>();
-  return (
-    <FrameFirst>
-      <ComposeScreen classId={id} kind={kind} />
-    </FrameFirst>
-  );
+  return <FrameFirst screen={() => <ComposeScreen classId={id} kind={kind} />} />;
 }

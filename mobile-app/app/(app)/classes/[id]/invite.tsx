@@ -5,9 +5,5 @@ import { InviteScreen } from '@/features/invite/InviteScreen';
 
 export default function InviteRoute(): ReactElement {
   const { id, role } = useLocalSearchParams<{ id: string; role?: string }>();
-  return (
-    <FrameFirst>
-      <InviteScreen classId={id} role={role} />
-    </FrameFirst>
-  );
+  return <FrameFirst screen={() => <InviteScreen classId={id} role={role} />} />;
 }

@@ -5,9 +5,5 @@ import { NewRequestScreen } from '@/features/requests/NewRequestScreen';
 
 export default function NewRequestRoute(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
-  return (
-    <FrameFirst>
-      <NewRequestScreen classId={id} />
-    </FrameFirst>
-  );
+  return <FrameFirst screen={() => <NewRequestScreen classId={id} />} />;
 }

@@ -5,9 +5,5 @@ import { EditPostScreen } from '@/features/compose/EditPostScreen';
 
 export default function EditPostRoute(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
-  return (
-    <FrameFirst>
-      <EditPostScreen postId={id} />
-    </FrameFirst>
-  );
+  return <FrameFirst screen={() => <EditPostScreen postId={id} />} />;
 }

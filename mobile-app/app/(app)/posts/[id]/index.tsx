@@ -5,9 +5,5 @@ import { PostScreen } from '@/features/posts/PostScreen';
 
 export default function PostRoute(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
-  return (
-    <FrameFirst>
-      <PostScreen postId={id} />
-    </FrameFirst>
-  );
+  return <FrameFirst screen={() => <PostScreen postId={id} />} />;
 }

@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
+import { AfterPaint } from '@/components';
 import { positionLabel } from '../labels';
 import { pageFor } from './pages';
 import { usePagerGestures, type Zoom } from './usePagerGestures';
@@ -30,7 +31,7 @@ function Slide({ index, active, width, position, zoom, children }: SlideProps): 
       testID={active ? 'viewer-slide' : undefined}
       style={[styles.slide, moved]}
     >
-      {children}
+      <AfterPaint>{children}</AfterPaint>
     </Animated.View>
   );
 }

@@ -1,41 +1,14 @@
 import type { MediaItem } from '@school-family/contract';
-import { StatusBar } from 'expo-status-bar';
-import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { SafeAreaView } from 'react-native-safe-area-context';
-import { Empty, goBack, IconButton, Row, Text } from '@/components';
-import { colors, size, space } from '@/theme';
+import { Empty, IconButton, Row } from '@/components';
+import { size, space } from '@/theme';
 import { SaveButton } from '../SaveButton';
 import { Pager } from './Pager';
+import { ViewerFrame, ViewerMessage } from './ViewerFrame';
 import type { Size } from './zoomMath';
-
-export function ViewerFrame({ title, children }: { title?: string; children: ReactNode }): ReactElement {
-  const { t } = useTranslation();
-  return (
-    <GestureHandlerRootView style={styles.backdrop}>
-      <StatusBar style="light" />
-      <SafeAreaView style={styles.fill}>
-        <Row between style={styles.bar}>
-          <IconButton icon="x" color="onDark" accessibilityLabel={t('media.viewer.close')} onPress={goBack} />
-          <Text variant="bodyStrong" color="onDark" aria-live="polite" style={styles.title}>
-            {title}
-          </Text>
-        </Row>
-        {children}
-      </SafeAreaView>
-    </GestureHandlerRootView>
-  );
-}
-
-export function ViewerMessage({ children }: { children: ReactNode }): ReactElement {
-  return (
-    <ViewerFrame>
-      <View style={styles.message}>{children}</View>
-    </ViewerFrame>
-  );
-}
 
 interface ViewerProps {
   items: MediaItem[];
@@ -66,15 +39,15 @@ export function Viewer({ items, startId, onNeedMore }: ViewerProps): ReactElemen
   const turnTo = (next: number): void => setCurrentId(items[next]?.id ?? currentId);
   return (
     <ViewerFrame title={`${index + 1} / ${items.length}${onNeedMore ? '+' : ''}`}>
-      <View
+      <GestureHandlerRootView
         style={styles.stage}
         onLayout={({ nativeEvent: { layout } }) =>
           setMeasured({ width: layout.width, height: layout.height })
         }
       >
         <Pager items={items} item={item} index={index} page={measured ?? window} onTurn={turnTo} />
-      </View>
-      <Row between style={[styles.bar, styles.column]}>
+      </GestureHandlerRootView>
+      <Row between style={styles.bar}>
         <IconButton
           icon="chevron-left"
           color="onDark"
@@ -98,19 +71,7 @@ export function Viewer({ items, startId, onNeedMore }: ViewerProps): ReactElemen
 }
 
 const styles = StyleSheet.create({
-  backdrop: { flex: 1, backgroundColor: colors.backdrop },
-  fill: { flex: 1 },
-  bar: { padding: space.sm },
-  column: { width: '100%', maxWidth: size.content, alignSelf: 'center' },
-  title: { paddingHorizontal: space.sm },
   stage: { flex: 1, overflow: 'hidden' },
+  bar: { width: '100%', maxWidth: size.content, alignSelf: 'center', padding: space.sm },
   save: { flexShrink: 1 },
-  message: {
-    flex: 1,
-    justifyContent: 'center',
-    alignSelf: 'center',
-    width: '100%',
-    maxWidth: size.content,
-    padding: space.lg,
-  },
 });

@@ -2,7 +2,7 @@ import type { MediaItem } from '@school-family/contract';
 import { useEvent } from 'expo';
 import { Image } from 'expo-image';
 import { useVideoPlayer, VideoView } from 'expo-video';
-import { useEffect, useState, type ReactElement } from 'react';
+import { memo, useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Banner, Icon, Touchable } from '@/components';
@@ -49,7 +49,7 @@ function Failure({ onRetry }: { onRetry: () => void }): ReactElement {
   );
 }
 
-function PhotoPage({ item, label }: PageProps): ReactElement {
+const Photo = memo(function Photo({ item, label }: Omit<PageProps, 'active'>): ReactElement {
   const [failedUrl, setFailedUrl] = useState<string>();
   const failed = failedUrl === item.url;
   return (
@@ -68,6 +68,11 @@ function PhotoPage({ item, label }: PageProps): ReactElement {
       {failed && <Failure onRetry={() => setFailedUrl(undefined)} />}
     </>
   );
+});
+
+/** A photo looks the same in view and beside it, so turning the page does not render it. */
+function PhotoPage({ item, label }: PageProps): ReactElement {
+  return <Photo item={item} label={label} />;
 }
 
 function Playing({ uri, onRetry }: { uri: string; onRetry: () => void }): ReactElement {

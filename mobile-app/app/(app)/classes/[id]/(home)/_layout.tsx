@@ -5,9 +5,5 @@ import { ClassHome } from '@/features/classes/ClassHome';
 
 export default function ClassLayout(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
-  return (
-    <FrameFirst>
-      <ClassHome classId={id} />
-    </FrameFirst>
-  );
+  return <FrameFirst screen={() => <ClassHome classId={id} />} />;
 }

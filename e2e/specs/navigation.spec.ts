@@ -1,0 +1,48 @@
+import { card } from '../support/posts.ts';
+import { button, expect, field, tab, test } from '../support/test.ts';
+
+test('the keyboard does not reach the sign-in screen while it waits under Welcome', async ({ devices }) => {
+  const page = await devices.signedOut();
+  await expect(page.locator('input')).toBeAttached();
+
+  for (let press = 0; press < 6; press++) {
+    await page.keyboard.press('Tab');
+    await expect(page.locator('[aria-hidden=true] :focus')).toHaveCount(0);
+  }
+  await button(page, 'Get started').click();
+  await expect(field(page, 'Phone number')).toBeFocused();
+});
+
+test('a covered screen is out of the reach of the keyboard, and a closed one leaves the page', async ({
+  devices,
+  scenes,
+}) => {
+  const { classId, teacher, post } = await scenes.classroom('Minjun');
+  await post({ title: 'Picnic' });
+  const page = await devices.signedIn(teacher, `classes/${classId}`);
+  await button(page, 'Members').click();
+  await expect(page.getByText('Minjun').first()).toBeVisible();
+  for (let press = 0; press < 25; press++) {
+    await page.keyboard.press('Tab');
+    await expect(page.locator('[aria-hidden=true] :focus')).toHaveCount(0);
+  }
+
+  await button(page, 'Back').click();
+  await expect(card(page, 'Picnic')).toBeVisible();
+  await expect(page.getByText('Minjun')).toHaveCount(0);
+});
+
+test('the new post button starts with the kind of the tab in view', async ({ devices, scenes }) => {
+  const { classId, teacher } = await scenes.classroom('Minjun');
+  const page = await devices.signedIn(teacher, `classes/${classId}`);
+  for (const [name, kind] of [
+    ['Notices', 'notice'],
+    ['Learning', 'learning'],
+    ['Timeline', 'news'],
+  ] as const) {
+    await tab(page, name).click();
+    await button(page, 'New post').click();
+    await expect(page).toHaveURL(new RegExp(`compose\\?kind=${kind}$`));
+    await page.goBack();
+  }
+});

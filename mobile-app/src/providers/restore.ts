@@ -1,0 +1,29 @@
+import { restoreQueries } from '@/features/offline/persistence';
+import { restoreReadOutbox } from '@/features/offline/readOutbox';
+import { restoreThumbnails } from '@/features/offline/thumbnails';
+import { restoreLanguage } from '@/features/settings/language';
+import { currentSession, restoreSession } from '@/lib/session';
+import { loadFaces } from '@/theme/faces';
+
+async function restoreAccount(): Promise<void> {
+  await restoreSession();
+  const userId = currentSession()?.user.id;
+  await Promise.allSettled([
+    restoreLanguage(),
+    ...(userId ? [restoreQueries(userId), restoreReadOutbox(), restoreThumbnails()] : []),
+  ]);
+}
+
+let restoring: Promise<unknown> | undefined;
+
+export function beginRestoring(): void {
+  // An unreadable font or cache must not keep the app from opening.
+  restoring ??= Promise.allSettled([loadFaces(), restoreAccount()]);
+}
+
+/** Settles once the device's own data is read. After a crash, the next call reads it afresh. */
+export async function finishRestoring(): Promise<void> {
+  beginRestoring();
+  await restoring;
+  restoring = undefined;
+}
