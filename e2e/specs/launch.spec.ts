@@ -1,6 +1,9 @@
+import { api } from '@school-family/contract';
+import { uploadPhoto } from '../../demo/actors.ts';
+import { drawPicture } from '../../demo/pictures.ts';
 import { card } from '../support/posts.ts';
 import { button, expect, test } from '../support/test.ts';
-import { savedCopyHolds } from '../support/traces.ts';
+import { savedCopyHolds, savedThumbnails, storedText } from '../support/traces.ts';
 
 test('a launch downloads the saved posts once', async ({ devices, scenes }) => {
   const { parents, post } = await scenes.classroom('Minjun');
@@ -30,4 +33,33 @@ test('on a network that lets no socket through, posts still show and are saved',
   await savedCopyHolds(page, 'Picnic');
   await button(page, /^Sunflower 5/).click();
   await expect(card(page, 'Picnic')).toBeVisible();
+});
+
+test('the saved copy follows a new, an edited and a deleted post, and lists again only for the last', async ({
+  devices,
+  scenes,
+}) => {
+  const { teacher, parents, post } = await scenes.classroom('Minjun');
+  await post({ title: 'Picnic' });
+  const page = await devices.signedIn(parents[0]!);
+  await savedCopyHolds(page, 'Picnic');
+  await page.waitForLoadState('networkidle');
+  const lists: string[] = [];
+  page.on('request', (request) => request.url().includes('/posts?') && lists.push(request.url()));
+
+  const { id } = await post({
+    title: 'Concert',
+    mediaIds: [await uploadPhoto(teacher, await drawPicture('bus'))],
+  });
+  await savedCopyHolds(page, 'Concert');
+  await expect.poll(() => savedThumbnails(page)).toBe(1);
+  await teacher.call(api.editPost, { params: { id }, body: { title: 'Recital' } });
+  await savedCopyHolds(page, 'Recital');
+  expect(await storedText(page)).not.toContain('Concert');
+  expect(lists).toEqual([]);
+
+  await teacher.call(api.deletePost, { params: { id } });
+  await expect.poll(() => storedText(page)).not.toContain('Recital');
+  await expect.poll(() => savedThumbnails(page)).toBe(0);
+  await savedCopyHolds(page, 'Picnic');
 });

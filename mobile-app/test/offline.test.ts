@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { api, type Post } from '@school-family/contract';
+import { api, type Page, type Post } from '@school-family/contract';
 import { waitFor } from '@testing-library/react-native';
 import { File, Paths } from 'expo-file-system';
 import { evictWhatIsGone } from '@/features/offline/eviction';
@@ -9,10 +9,12 @@ import { rowOrFile } from '@/features/offline/rowOrFile';
 import { allSavedPosts, savedPostsQuery, savedTimeline } from '@/features/offline/savedPosts';
 import { thumbnailStore } from '@/features/offline/thumbnailStore';
 import { thumbnailUri } from '@/features/offline/thumbnails';
+import { storePost } from '@/features/posts/cache';
+import { followPosts } from '@/features/posts/live';
 import { classKey, classListKey, queryClient } from '@/lib/queries';
-import { publishServerMessage } from '@/lib/serverMessages';
 import { restoreSession } from '@/lib/session';
 import { forgetInMemory } from '@/lib/wipe';
+import { heldBack } from './posts/fixtures';
 import { me, signIn } from './support/render';
 import { fakeServer, refusal } from './support/server';
 
@@ -106,11 +108,26 @@ test('thumbnails are kept by id, and go with a deleted post and with a lost clas
     'http://server.test/media/m1/thumb?t=signed',
   );
 
-  publishServerMessage({ type: 'post_deleted', classId: 'a', targetId: '1' });
+  followPosts({ type: 'post_deleted', classId: 'a', targetId: '1' });
   await waitFor(async () => expect(await thumbnailStore.list()).toEqual(['m2']));
   queryClient.setQueryData(classListKey, []);
   await waitFor(async () => expect(await thumbnailStore.list()).toEqual([]));
   expect(allSavedPosts()).toEqual([]);
+});
+
+test('a late list neither loses a new post from the saved copy nor brings a deleted one back', async () => {
+  const at = (day: number) => ({ createdAt: `2027-01-0${day}T00:00:00.000Z` });
+  await fetchPosts('a', [post('1', at(1))]);
+  const late = heldBack<Page<Post>>();
+  fakeServer.on(api.listPosts, () => late.answer);
+  const fetching = queryClient.fetchQuery({ ...savedPostsQuery('a'), staleTime: 0 });
+
+  storePost(post('2', at(2)));
+  storePost(post('3', at(3)));
+  followPosts({ type: 'post_deleted', classId: 'a', targetId: '2' });
+  late.release({ data: [post('2', at(2)), post('1', at(1))], nextCursor: null });
+  await fetching;
+  expect(allSavedPosts().map(({ id }) => id)).toEqual(['3', '1']);
 });
 
 test('a notice opened offline outlasts a restart, and is sent once', async () => {

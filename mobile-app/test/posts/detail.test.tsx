@@ -1,11 +1,14 @@
 import { api, type Post } from '@school-family/contract';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AppState, Linking, type AppStateStatus } from 'react-native';
+import { followPosts } from '@/features/posts/live';
 import { PostScreen } from '@/features/posts/PostScreen';
-import { publishServerMessage } from '@/lib/serverMessages';
+import { onServerMessage, publishServerMessage } from '@/lib/serverMessages';
 import { renderScreen } from '../support/render';
 import { fakeServer, refusal } from '../support/server';
 import { CLASS_ID, heldBack, postNumber, serveClass, uuid } from './fixtures';
+
+onServerMessage(followPosts);
 
 async function openPost(post: Post) {
   fakeServer.on(api.getPost, () => post);

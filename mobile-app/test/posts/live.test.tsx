@@ -2,12 +2,15 @@ import { api, type Page, type Post, type ServerMessage } from '@school-family/co
 import { QueryClientProvider } from '@tanstack/react-query';
 import { act, renderHook, waitFor } from '@testing-library/react-native';
 import type { ReactNode } from 'react';
+import { followPosts } from '@/features/posts/live';
 import { refreshFirstPage, usePosts } from '@/features/posts/queries';
 import { queryClient } from '@/lib/queries';
-import { publishServerMessage } from '@/lib/serverMessages';
+import { onServerMessage, publishServerMessage } from '@/lib/serverMessages';
 import { signIn } from '../support/render';
 import { fakeServer } from '../support/server';
 import { CLASS_ID, heldBack, postNumber, uuid } from './fixtures';
+
+onServerMessage(followPosts);
 
 const firstPage = { data: [postNumber(4), postNumber(3)], nextCursor: 'older' };
 const secondPage = { data: [postNumber(2), postNumber(1)], nextCursor: null };

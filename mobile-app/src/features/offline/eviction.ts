@@ -2,7 +2,7 @@ import type { Post, SchoolClass } from '@school-family/contract';
 import { matchQuery, type Query } from '@tanstack/react-query';
 import { hasCode } from '@/lib/apiError';
 import { classListKey, queryClient } from '@/lib/queries';
-import { onServerMessage } from '@/lib/serverMessages';
+import { changesData } from './persistence';
 import { allSavedPosts, changeSavedPost, isSavedPostsKey, savedPostsKey } from './savedPosts';
 import { keepThumbnails } from './thumbnails';
 
@@ -34,21 +34,13 @@ export function syncThumbnails(): void {
   void keepThumbnails(allSavedPosts().flatMap((post) => post.media));
 }
 
-/** Takes deleted posts and lost classes off the device, with their thumbnails. */
+/** Takes refused posts and lost classes off the device, and keeps the thumbnails in step with the saved posts. */
 export function evictWhatIsGone(): () => void {
-  const stopWatchingCache = queryClient.getQueryCache().subscribe((event) => {
+  return queryClient.getQueryCache().subscribe((event) => {
     const action = event.type === 'updated' ? event.action : undefined;
     if (action?.type === 'error' && hasCode(action.error, 'not_found')) dropRefused(event.query);
     if (action?.type === 'success' && matchQuery({ queryKey: classListKey, exact: true }, event.query))
       dropLostClasses(event.query.state.data);
-    if (isSavedPostsKey(event.query.queryKey) && (event.type === 'removed' || action?.type === 'success'))
-      syncThumbnails();
+    if (isSavedPostsKey(event.query.queryKey) && changesData(event)) syncThumbnails();
   });
-  const stopWatchingServer = onServerMessage((message) => {
-    if (message.type === 'post_deleted') changeSavedPost(message.targetId, () => null);
-  });
-  return () => {
-    stopWatchingCache();
-    stopWatchingServer();
-  };
 }

@@ -62,7 +62,7 @@ function save(userId: string): void {
   });
 }
 
-function changesData(event: QueryCacheNotifyEvent): boolean {
+export function changesData(event: QueryCacheNotifyEvent): boolean {
   if (event.type === 'updated') return event.action.type === 'success' || event.action.type === 'setState';
   return event.type === 'removed';
 }

@@ -21,7 +21,8 @@ export function savedPostsQuery(classId: string): UseQueryOptions<Post[]> {
       (await call(api.listPosts, { params: { id: classId }, query: { limit: limits.maxPageSize }, signal }))
         .data,
     gcTime: Infinity,
-    meta: { persist: true, refreshOn: ['new_post', 'post_updated', 'post_deleted'] },
+    // A new or edited post is fetched by itself. A deleted one makes room for an older one.
+    meta: { persist: true, refreshOn: ['post_deleted'] },
   };
 }
 

@@ -1,7 +1,8 @@
-import type { Post, PostKind } from '@school-family/contract';
+import { limits, type Post, type PostKind } from '@school-family/contract';
 import type { Query, QueryKey } from '@tanstack/react-query';
+import { savedPostsKey } from '@/features/offline/savedPosts';
 import { classKey, itemsIn, postKey, queryClient } from '@/lib/queries';
-import { changeInPages, placeInPages, type PostPages } from './pages';
+import { changeInPages, placeInPages, withPost, type PostPages } from './pages';
 
 export type PostRef = Pick<Post, 'id' | 'classId'>;
 
@@ -13,6 +14,10 @@ export function postListKey(classId: string, kind?: PostKind): QueryKey {
 
 function listsOf(classId: string): Query[] {
   return cache.findAll({ queryKey: classKey(classId, 'posts') });
+}
+
+function savedOf(classId: string): Query[] {
+  return cache.findAll({ queryKey: savedPostsKey(classId) });
 }
 
 function detailOf(postId: string): Query[] {
@@ -50,6 +55,8 @@ export function storePost(post: Post): void {
     if (list.queryKey[3] === 'all' || list.queryKey[3] === post.kind)
       patch<PostPages>(list, (pages) => placeInPages(pages, post));
   for (const detail of detailOf(post.id)) patch<Post>(detail, () => post);
+  for (const saved of savedOf(post.classId))
+    patch<Post[]>(saved, (posts) => withPost(posts, post).slice(0, limits.maxPageSize));
 }
 
 export function changePost({ id, classId }: PostRef, change: (post: Post) => Post): void {
@@ -60,6 +67,8 @@ export function changePost({ id, classId }: PostRef, change: (post: Post) => Pos
 export function dropPost({ id, classId }: PostRef): void {
   for (const list of listsOf(classId))
     patch<PostPages>(list, (pages) => changeInPages(pages, id, () => null));
+  for (const saved of savedOf(classId))
+    patch<Post[]>(saved, (posts) => posts.filter((post) => post.id !== id));
   queryClient.removeQueries({ queryKey: postKey(id), type: 'inactive' });
   // A screen that shows it asks again, and is told that it is gone.
   void queryClient.invalidateQueries({ queryKey: postKey(id) });

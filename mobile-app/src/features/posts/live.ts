@@ -1,6 +1,8 @@
 import { api, type ServerMessage } from '@school-family/contract';
+import { savedPostsKey } from '@/features/offline/savedPosts';
 import { call } from '@/lib/api';
 import { isGone } from '@/lib/apiError';
+import { queryClient } from '@/lib/queries';
 import { onWipe } from '@/lib/wipe';
 import { changePost, dropPost, isLoaded, refreshPostsOf, storePost, type PostRef } from './cache';
 
@@ -14,10 +16,9 @@ function cancelReload(postId: string): void {
 
 onWipe(() => [...reloads.keys()].forEach(cancelReload));
 
-/** Fetches one post into every list that shows it, however many pages they hold. */
+/** Fetches one post into the saved copy and every list that shows it, however many pages they hold. */
 export async function reloadPost(ref: PostRef): Promise<void> {
   cancelReload(ref.id);
-  if (!isLoaded(ref)) return;
   const request = new AbortController();
   const { signal } = request;
   reloads.set(ref.id, request);
@@ -28,6 +29,7 @@ export async function reloadPost(ref: PostRef): Promise<void> {
     if (signal.aborted) return;
     if (isGone(error)) dropPost(ref);
     else refreshPostsOf(ref.classId);
+    void queryClient.invalidateQueries({ queryKey: savedPostsKey(ref.classId) });
   }
   if (!signal.aborted) reloads.delete(ref.id);
 }
@@ -43,8 +45,10 @@ export function followPosts(message: ServerMessage): void {
   switch (message.type) {
     case 'new_post':
     case 'post_updated':
-    case 'comment':
       return void reloadPost(ref);
+    case 'comment':
+      if (isLoaded(ref)) void reloadPost(ref);
+      return;
     case 'post_deleted':
       return forgetPost(ref);
     case 'read_count': {

@@ -9,12 +9,8 @@ import {
 import { savedPost, savedTimeline } from '@/features/offline/savedPosts';
 import { call } from '@/lib/api';
 import { itemsIn, nextPage, postKey, queryClient } from '@/lib/queries';
-import { onServerMessage } from '@/lib/serverMessages';
 import { listedPost, postListKey } from './cache';
-import { followPosts } from './live';
 import type { PostPages } from './pages';
-
-onServerMessage(followPosts);
 
 /** A first page that came from the device holds up to 100 posts, and must not shrink under its reader. */
 function firstPageSize(queryKey: QueryKey): number {
