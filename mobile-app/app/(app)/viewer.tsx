@@ -1,12 +1,15 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { AfterPaint } from '@/components';
-import { ViewerFrame } from '@/features/media/viewer/ViewerFrame';
 import { LazyViewer } from '@/features/navigation/LazyViewer';
+import { colors } from '@/theme';
 
 export default function ViewerRoute(): ReactElement {
   return (
-    <AfterPaint until={<ViewerFrame />}>
-      <LazyViewer />
-    </AfterPaint>
+    <View style={{ flex: 1, backgroundColor: colors.backdrop }}>
+      <AfterPaint>
+        <LazyViewer />
+      </AfterPaint>
+    </View>
   );
 }

@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { goBack, IconButton, QueryState, Row, Text, type Standing } from '@/components';
-import { colors, size, space } from '@/theme';
+import { size, space } from '@/theme';
 
 export function ViewerFrame({ title, children }: { title?: string; children?: ReactNode }): ReactElement {
   const { t } = useTranslation();
   return (
-    <SafeAreaView style={styles.backdrop}>
+    <SafeAreaView style={styles.fill}>
       <StatusBar style="light" />
       <Row between style={styles.bar}>
         <IconButton icon="x" color="onDark" accessibilityLabel={t('media.viewer.close')} onPress={goBack} />
@@ -42,7 +42,7 @@ export function ViewerWaiting({ of }: { of: Standing<unknown> }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  backdrop: { flex: 1, backgroundColor: colors.backdrop },
+  fill: { flex: 1 },
   bar: { padding: space.sm },
   title: { paddingHorizontal: space.sm },
   message: {
