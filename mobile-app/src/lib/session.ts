@@ -80,8 +80,8 @@ export function endSession(): Promise<void> {
 }
 
 /** Tabs share one sign-in, so signing in or out in one does so in all. */
-export function followOtherTabs(): () => void {
-  return onVaultChangedElsewhere(async () => {
+export function followOtherTabs(): void {
+  onVaultChangedElsewhere(async () => {
     const stored = await storedSession();
     if (stored?.user.id === session.get()?.user.id) return;
     if (!stored) return endSession();

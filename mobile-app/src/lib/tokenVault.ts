@@ -22,6 +22,4 @@ export const tokenVault = vault('tokens');
 export const signOutVault = vault(SIGN_OUTS_KEY);
 
 /** Only a browser has other tabs. */
-export function onVaultChangedElsewhere(_listener: () => void): () => void {
-  return () => {};
-}
+export function onVaultChangedElsewhere(_listener: () => void): void {}

@@ -14,10 +14,8 @@ function vault(key: string): Vault {
 export const tokenVault = vault(KEY);
 export const signOutVault = vault(SIGN_OUTS_KEY);
 
-export function onVaultChangedElsewhere(listener: () => void): () => void {
-  const notify = (event: StorageEvent): void => {
-    if (event.key === KEY || event.key === null) listener();
-  };
-  addEventListener('storage', notify);
-  return () => removeEventListener('storage', notify);
+export function onVaultChangedElsewhere(listener: () => void): void {
+  addEventListener('storage', ({ key }) => {
+    if (key === KEY || key === null) listener();
+  });
 }

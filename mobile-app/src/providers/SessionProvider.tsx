@@ -1,7 +1,6 @@
 import { IsRestoringProvider } from '@tanstack/react-query';
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { IsLaunching } from '@/components';
-import { followOtherTabs } from '@/lib/session';
 import { useIdle } from '@/lib/useIdle';
 import { finishRestoring } from './restore';
 
@@ -18,9 +17,6 @@ function FirstScreenFirst({ children }: { children: ReactNode }): ReactElement {
 /** Holds the screens back until the device's own data is read, so that the first one needs no network. */
 export function SessionProvider({ children }: { children: ReactNode }): ReactNode {
   const [ready, setReady] = useState(false);
-  useEffect(() => {
-    void finishRestoring().then(() => setReady(true));
-    return followOtherTabs();
-  }, []);
+  useEffect(() => void finishRestoring().then(() => setReady(true)), []);
   return ready && <FirstScreenFirst>{children}</FirstScreenFirst>;
 }
