@@ -22,6 +22,28 @@
       #root {
         display: flex;
       }
+      button,
+      article {
+        position: relative;
+        z-index: 0;
+        display: flex;
+        flex-direction: column;
+        flex-shrink: 0;
+        align-items: stretch;
+        box-sizing: border-box;
+        min-width: 0;
+        margin: 0;
+        border: 0 solid;
+        padding: 0;
+        background: none;
+        touch-action: manipulation;
+      }
+      button:enabled:active {
+        opacity: var(--pressed-opacity);
+      }
+      article:active:not(:has(button:active)) {
+        opacity: var(--pressed-opacity);
+      }
       .stage {
         position: relative;
         z-index: 0;

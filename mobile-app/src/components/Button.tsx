@@ -41,7 +41,7 @@ export function Button(props: ButtonProps): ReactElement {
       aria-busy={busy}
       testID={props.testID}
       disabled={props.disabled || busy}
-      onPress={() => props.onPress()}
+      onPress={props.onPress}
       style={[
         styles.button,
         { backgroundColor: colors[look.fill], borderColor: colors[look.border] },
@@ -76,7 +76,7 @@ export function IconButton({
   ...rest
 }: IconButtonProps): ReactElement {
   return (
-    <Touchable {...rest} aria-label={accessibilityLabel} onPress={() => onPress()} style={styles.iconButton}>
+    <Touchable {...rest} aria-label={accessibilityLabel} onPress={onPress} style={styles.iconButton}>
       <Icon name={icon} color={color} size={size.iconLarge} />
     </Touchable>
   );
@@ -92,7 +92,7 @@ export function Fab({
     <Touchable
       {...rest}
       aria-label={accessibilityLabel}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={[styles.fab, rest.disabled && styles.fabDisabled]}
     >
       <Icon name={icon} color="onDark" size={size.iconLarge} />

@@ -10,11 +10,7 @@ interface CardProps extends ViewProps {
 
 export function Card({ tone, onPress, style, ...rest }: CardProps): ReactElement {
   const look = [styles.card, tone && toneStyles[tone], style];
-  return onPress ? (
-    <Touchable {...rest} onPress={() => onPress()} style={look} />
-  ) : (
-    <View {...rest} style={look} />
-  );
+  return onPress ? <Touchable {...rest} onPress={onPress} style={look} /> : <View {...rest} style={look} />;
 }
 
 export const toneStyles = styleEach(tones, ({ fill, border }) => ({

@@ -31,7 +31,7 @@ export function Chip({
       aria-label={label}
       aria-checked={selected}
       disabled={disabled}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={[styles.chip, selected && styles.selected]}
     >
       {shownIcon && <Icon name={shownIcon} size={size.iconSmall} color={color} />}

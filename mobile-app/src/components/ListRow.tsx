@@ -46,7 +46,7 @@ export function ListRow({
   );
   if (!onPress) return <View style={styles.row}>{content}</View>;
   return (
-    <Touchable {...rest} onPress={() => onPress()} style={styles.row}>
+    <Touchable {...rest} onPress={onPress} style={styles.row}>
       {content}
       <Icon name="chevron-right" color="muted" />
     </Touchable>

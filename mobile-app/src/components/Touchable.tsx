@@ -1,15 +1,30 @@
 import type { ReactElement } from 'react';
-import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import { Pressable, StyleSheet, type ViewProps } from 'react-native';
 import { opacity } from '@/theme';
 
-export interface TouchableProps extends Omit<PressableProps, 'style'> {
-  style?: StyleProp<ViewStyle>;
+type Spoken =
+  | 'role'
+  | 'accessible'
+  | `accessibility${'Label' | 'Hint'}`
+  | `aria-${'label' | 'busy' | 'checked' | 'selected'}`;
+
+export interface TouchableProps extends Pick<ViewProps, Spoken | 'testID' | 'style' | 'children'> {
+  onPress: () => unknown;
+  disabled?: boolean;
 }
 
-export function Touchable({ style, disabled, ...rest }: TouchableProps): ReactElement {
+export function Touchable({
+  role = 'button',
+  style,
+  disabled,
+  onPress,
+  ...rest
+}: TouchableProps): ReactElement {
   return (
     <Pressable
-      role={rest.accessibilityRole ? undefined : 'button'}
+      role={role}
+      focusable={rest.accessible}
+      onPress={() => onPress()}
       {...rest}
       disabled={disabled}
       style={({ pressed }) => [disabled && styles.disabled, style, pressed && styles.pressed]}

@@ -54,13 +54,7 @@ export const PostCard = memo(function PostCard({ post }: { post: Post }): ReactE
   );
   return (
     // The whole card takes a tap. A keyboard or a screen reader reaches its parts one by one.
-    <Card
-      role="article"
-      accessible={false}
-      tabIndex={-1}
-      onPress={open}
-      style={[styles.card, isUnread && styles.unread]}
-    >
+    <Card role="article" accessible={false} onPress={open} style={[styles.card, isUnread && styles.unread]}>
       <PostByline post={post} />
       <PostAudience post={post} />
       {!!(post.title || post.body) && (
