@@ -1,1 +1,7 @@
-export { CreateClassScreen as default } from '@/features/classes/CreateClassScreen';
+import type { ReactElement } from 'react';
+import { FrameFirst } from '@/components';
+import { CreateClassScreen } from '@/features/classes/CreateClassScreen';
+
+export default function NewClassRoute(): ReactElement {
+  return <FrameFirst screen={() => <CreateClassScreen />} />;
+}

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner, Button, Card, Text } from '@/components';
 import { errorText } from '@/i18n/messages';
@@ -7,7 +7,7 @@ import { startDownload, stopDownload, useDownload } from './download';
 
 const MEGABYTE = 2 ** 20;
 
-export function DownloadDataCard(): ReactElement {
+export const DownloadDataCard = memo(function DownloadDataCard(): ReactElement {
   const { t } = useTranslation();
   const download = useDownload();
   const isRunning = download.state === 'running';
@@ -43,4 +43,4 @@ export function DownloadDataCard(): ReactElement {
       )}
     </Card>
   );
-}
+});

@@ -47,7 +47,7 @@ function UnreadSummary(): ReactElement {
   );
 }
 
-export function InboxScreen(): ReactElement {
+function InboxList(): ReactElement {
   const { t } = useTranslation();
   const inbox = useInbox();
   const pull = usePullToRefresh(inbox.refetch);
@@ -69,17 +69,24 @@ export function InboxScreen(): ReactElement {
     </Stack>
   );
   return (
+    <FlashList
+      data={rows}
+      keyExtractor={(row) => row.id}
+      renderItem={({ item }) => <InboxRow row={item} />}
+      ListHeaderComponent={header}
+      contentContainerStyle={useContentStyle()}
+      maintainVisibleContentPosition={{ disabled: true }}
+      onEndReached={loadMore}
+      {...pull}
+    />
+  );
+}
+
+export function InboxScreen(): ReactElement {
+  const { t } = useTranslation();
+  return (
     <Screen title={t('common.tabs.inbox')} back={false} scroll={false} padded={false}>
-      <FlashList
-        data={rows}
-        keyExtractor={(row) => row.id}
-        renderItem={({ item }) => <InboxRow row={item} />}
-        ListHeaderComponent={header}
-        contentContainerStyle={useContentStyle()}
-        maintainVisibleContentPosition={{ disabled: true }}
-        onEndReached={loadMore}
-        {...pull}
-      />
+      <InboxList />
     </Screen>
   );
 }

@@ -10,21 +10,22 @@ import { call } from '@/lib/api';
 import { useRequest } from './queries';
 import { RequestCard } from './RequestCard';
 
+/** A component, so that a change of focus does not render the screen. */
+function MarkRead({ id, version }: { id: string; version: string }): null {
+  const watched = useIsWatched();
+  // If this fails, the worst that follows is a text about a message that was already read.
+  const { mutate } = useMutation({ mutationFn: () => call(api.markRequestRead, { params: { id } }) });
+  useEffect(() => {
+    if (watched) mutate();
+  }, [watched, version, mutate]);
+  return null;
+}
+
 /** One request, as a notification or a text opens it. */
 export function RequestScreen({ requestId }: { requestId: string }): ReactElement {
   const { t } = useTranslation();
   const query = useRequest(requestId);
   const request = query.data;
-
-  // If this fails, the worst that follows is a text about a message that was already read.
-  const { mutate: markRead } = useMutation({
-    mutationFn: () => call(api.markRequestRead, { params: { id: requestId } }),
-  });
-  const shownVersion = useIsWatched() ? request?.updatedAt : undefined;
-  useEffect(() => {
-    if (shownVersion) markRead();
-  }, [shownVersion, markRead]);
-
   if (!request)
     return (
       <Screen title={t('requests.one')}>
@@ -37,6 +38,7 @@ export function RequestScreen({ requestId }: { requestId: string }): ReactElemen
     <ClassGate classId={request.classId} title={t('requests.one')}>
       {({ id, name, role }) => (
         <Screen title={t('requests.one')} subtitle={name}>
+          <MarkRead id={requestId} version={request.updatedAt} />
           <OfflineBanner />
           <ErrorCard error={query.error} onRetry={query.refetch} />
           <RequestCard request={request} role={role} />

@@ -1,8 +1,9 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
+import { FrameFirst } from '@/components';
 import { RequestsScreen } from '@/features/requests/RequestsScreen';
 
 export default function RequestsRoute(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
-  return <RequestsScreen classId={id} />;
+  return <FrameFirst screen={() => <RequestsScreen classId={id} />} />;
 }

@@ -1,8 +1,9 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
+import { FrameFirst } from '@/components';
 import { RosterScreen } from '@/features/roster/RosterScreen';
 
 export default function RosterRoute(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
-  return <RosterScreen classId={id} />;
+  return <FrameFirst screen={() => <RosterScreen classId={id} />} />;
 }

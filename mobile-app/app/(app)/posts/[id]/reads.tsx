@@ -1,8 +1,9 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
+import { FrameFirst } from '@/components';
 import { ReadsScreen } from '@/features/reads/ReadsScreen';
 
 export default function ReadsRoute(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
-  return <ReadsScreen postId={id} />;
+  return <FrameFirst screen={() => <ReadsScreen postId={id} />} />;
 }
