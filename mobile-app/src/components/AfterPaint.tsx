@@ -9,6 +9,6 @@ export function usePainted(): boolean {
 }
 
 /** Holds its children back, so that what is around them answers a tap first. */
-export function AfterPaint({ children, until }: { children: ReactNode; until?: ReactNode }): ReactNode {
-  return usePainted() ? children : until;
+export function AfterPaint({ children }: { children: ReactNode }): ReactNode {
+  return usePainted() && children;
 }
