@@ -23,7 +23,7 @@ export interface JobKind<Payload extends object = object> extends JobSettings {
 
 export const jobKinds: JobKind[] = [];
 
-/** Declares a kind of background job. Payloads hold ids only, and handlers must be safe to repeat. */
+/** Declares a kind of background job. Payloads hold only ids and times, and handlers must be safe to repeat. */
 export function jobKind<Payload extends object = Record<string, never>>(
   name: string,
   settings: Partial<JobSettings> = {},

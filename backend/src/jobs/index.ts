@@ -4,6 +4,7 @@ import { followUpJobs } from './follow-up.jobs.ts';
 import { invitationJobs } from './invitation.jobs.ts';
 import { mediaJobs } from './media.jobs.ts';
 import { operationJobs } from './operations.jobs.ts';
+import { rosterJobs } from './roster.jobs.ts';
 import type { JobHandler } from './handler.ts';
 
 export const jobHandlers: JobHandler[] = [
@@ -13,4 +14,5 @@ export const jobHandlers: JobHandler[] = [
   ...invitationJobs,
   ...mediaJobs,
   ...operationJobs,
+  ...rosterJobs,
 ];

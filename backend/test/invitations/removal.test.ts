@@ -40,6 +40,27 @@ describe('removing a guardian', () => {
     expect((await staying.call(api.listPosts, { params })).data).toHaveLength(2);
   });
 
+  it('deletes their inbox rows of that class, but none from after they join again', async () => {
+    const [here, elsewhere] = [await school(world), await school(world)];
+    const [removed, staying] = await people(world, 2);
+    await here.enrol('김민준', removed, staying);
+    await elsewhere.enrol('김서준', removed);
+    const [before, other] = [await here.post(), await elsewhere.post()];
+
+    await here.teacher.call(api.removeMembership, await here.leaving(removed));
+    await here.send({ rows: [row('김민준', removed, staying)], overrideRemoved: [removed.phone] });
+    await here.join(removed, '민준');
+    const after = await here.post();
+    await world.drainJobs();
+
+    const postsInInbox = async ({ id: userId }) => {
+      const rows = await world.ctx.prisma.notification.findMany({ where: { userId, postId: { not: null } } });
+      return new Set(rows.map(({ postId }) => postId));
+    };
+    expect(await postsInInbox(removed)).toEqual(new Set([other.id, after.id]));
+    expect(await postsInInbox(staying)).toEqual(new Set([before.id, after.id]));
+  });
+
   it("closes a sibling's invitation, and later lists skip them until the teacher overrides it", async () => {
     const { teacher, params, enrol, invite, send, leaving, pendingOf, join, families } = await school(world);
     const [removed, staying] = await people(world, 2);

@@ -68,7 +68,7 @@ export const tableRules: { [T in Table]: TableRule<T> } = {
     goesWith: ['Post', 'Comment', 'Request', 'Invitation'],
     covered: {
       targetId: 'Repeats one of the other ids.',
-      classId: "Goes with its reader's membership.",
+      classId: "Goes with its reader's membership, by a job.",
       postId: 'Goes with its post, by a trigger.',
     },
   },
@@ -100,7 +100,7 @@ export const tableRules: { [T in Table]: TableRule<T> } = {
 /** The other places where the server keeps anything, and how a deletion reaches each. */
 export const storageRules = {
   schemas: {
-    pgboss: 'Jobs hold ids only, and find nothing to do once the rows are gone.',
+    pgboss: 'Jobs hold only ids and times, and find nothing to do once the rows are gone.',
     operations: 'Migrations and bookkeeping, with nothing about people.',
   },
   dataFolder: {

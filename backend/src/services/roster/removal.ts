@@ -6,6 +6,7 @@ import { membersOfClass } from '../access/recipients.ts';
 import { hold, type Change } from '../change.ts';
 import { revokeWhere } from '../invitations/revoke.ts';
 import { notify } from '../notify.ts';
+import { clearInboxJob } from './former-inbox.service.ts';
 import { refreshClass } from './refresh.ts';
 
 /** `removed` is a teacher's doing, and keeps later lists from inviting the person back. */
@@ -60,7 +61,7 @@ async function endGuardianship(change: Change, place: Required<Place>, how: Depa
 
 async function dropMembership(change: Change, { id, classId, userId }: Membership): Promise<void> {
   await change.tx.membership.delete({ where: { id } });
-  await change.tx.notification.deleteMany({ where: { classId, userId, kind: { not: 'invitation' } } });
+  await change.enqueue(clearInboxJob, { classId, userId, leftAt: change.now.toISOString() });
   change.journal({ kind: 'member_removed', membershipId: id });
 }
 

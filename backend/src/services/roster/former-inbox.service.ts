@@ -1,0 +1,17 @@
+import type { Context } from '../../context.ts';
+import { jobKind } from '../../db/queue.ts';
+
+interface FormerMember {
+  classId: string;
+  userId: string;
+  leftAt: string;
+}
+
+export const clearInboxJob = jobKind<FormerMember>('roster.clear-inbox', { concurrency: 4 });
+
+/** The rows left the inbox with the membership. Later ones stay, since the person may have joined again. */
+export async function clearInbox(ctx: Context, { classId, userId, leftAt }: FormerMember): Promise<void> {
+  await ctx.prisma.notification.deleteMany({
+    where: { classId, userId, kind: { not: 'invitation' }, createdAt: { lte: leftAt } },
+  });
+}
