@@ -252,7 +252,7 @@ model Post {
 
   @@index([classId, createdAt, id])
   @@index([classId, kind, createdAt, id])
-  @@index([authorId])
+  @@index([authorId, deletedAt])
 }
 
 model PostAudience {
@@ -294,7 +294,7 @@ model Comment {
   notifications Notification[]
 
   @@index([postId, createdAt])
-  @@index([authorId])
+  @@index([authorId, deletedAt, postId])
   @@index([childId])
 }
 

@@ -39,8 +39,8 @@ model Request {
   notifications Notification[]
 
   @@index([classId, state, createdAt])
-  @@index([childId])
-  @@index([parentId])
+  @@index([childId, type, parentId])
+  @@index([parentId, state])
   @@index([acknowledgedBy])
   @@index([completedBy])
 }

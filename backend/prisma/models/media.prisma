@@ -40,7 +40,7 @@ model Media {
   submission Submission?
 
   @@index([postId, position])
-  @@index([ownerId])
+  @@index([ownerId, use, type])
   @@index([use, createdAt])
 }
 

@@ -25,6 +25,9 @@ describe('the preview', () => {
     await publish(teacher, classId, { audienceChildIds: [childId] });
     await publish(teacher, classId, { audienceChildIds: [childId, sharedId] });
     await comment(parent, task.id, 'Done');
+    const deleted = await publish(teacher, classId);
+    await comment(parent, deleted.id, 'Gone with its post');
+    await teacher.call(api.deletePost, { params: { id: deleted.id } });
     await record(parent, task.id, childId);
     await askForMedicine(parent, classId, childId);
     await askForMedicine(partner, classId, sharedId);

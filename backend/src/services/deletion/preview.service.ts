@@ -6,8 +6,10 @@ import { childrenOf, isForChildAlone } from './custody.ts';
 import { receiptIdOf } from './receipt.service.ts';
 
 const count = (rows: string): string => `(SELECT count(*)::int FROM ${rows})`;
-const OPEN_MEDICATION = `r.type = 'medication' AND r.state <> 'completed' AND r."withdrawnAt" IS NULL`;
+const OPEN_MEDICATION = `r.type = 'medication' AND r.state IN ('sent', 'acknowledged') AND r."withdrawnAt" IS NULL`;
+const OPEN_FOR_CHILD = `r."classId" = k."classId" AND r."childId" = k.id AND ${OPEN_MEDICATION}`;
 
+// Years of rows are counted from indexes alone, so a new condition may need a new index column.
 // A child's counts hold only what this guardian can see: the other guardian's home messages are left out.
 const preview = statement<Omit<DeletionPreview, 'receiptId'>>(`
   WITH child AS (
@@ -17,7 +19,7 @@ const preview = statement<Omit<DeletionPreview, 'receiptId'>>(`
       ) AS "isOnlyChildInClass",
       ${count(`"Post" p WHERE p."deletedAt" IS NULL AND ${isForChildAlone('p', 'k.id')}`)} AS posts,
       ${count(`"Request" r WHERE r."childId" = k.id AND (r.type = 'medication' OR r."parentId" = $1)`)} AS requests,
-      ${count(`"Request" r WHERE r."childId" = k.id AND ${OPEN_MEDICATION}`)} AS "openMedicationRequests",
+      ${count(`"Request" r WHERE ${OPEN_FOR_CHILD}`)} AS "openMedicationRequests",
       ${count(`"Submission" s WHERE s."childId" = k.id`)} AS recordings
     FROM ${childrenOf('$1')} own JOIN "Child" k USING (id) JOIN "Class" c ON c.id = k."classId"
   ), class AS (
@@ -30,23 +32,26 @@ const preview = statement<Omit<DeletionPreview, 'receiptId'>>(`
       FROM "Membership" WHERE "classId" = c.id AND "userId" <> $1) others
     WHERE m."userId" = $1
   ), upload AS (
-    SELECT f.type FROM "Media" f LEFT JOIN "Post" p ON p.id = f."postId"
-    WHERE f."ownerId" = $1 AND f.use IN ('post', 'avatar') AND p."deletedAt" IS NULL
+    SELECT type, count(*) FROM "Media" WHERE "ownerId" = $1 AND use IN ('post', 'avatar') GROUP BY use, type
+    UNION ALL
+    SELECT f.type, -count(*) FROM "Post" p JOIN "Media" f ON f."postId" = p.id
+    WHERE p."authorId" = $1 AND p."deletedAt" IS NOT NULL GROUP BY f.type
   )
   SELECT
     ${count(`"Post" WHERE "authorId" = $1 AND "deletedAt" IS NULL`)} AS posts,
-    ${count(`upload WHERE type = 'photo'`)} AS photos,
-    ${count(`upload WHERE type <> 'photo'`)} AS clips,
-    ${count(`"Comment" c JOIN "Post" p ON p.id = c."postId"
-      WHERE c."authorId" = $1 AND c."deletedAt" IS NULL AND p."deletedAt" IS NULL`)} AS comments,
+    (SELECT coalesce(sum(count), 0)::int FROM upload WHERE type = 'photo') AS photos,
+    (SELECT coalesce(sum(count), 0)::int FROM upload WHERE type <> 'photo') AS clips,
+    ${count(`"Comment" c WHERE c."authorId" = $1 AND c."deletedAt" IS NULL
+      AND NOT EXISTS (SELECT FROM "Post" p WHERE p.id = c."postId" AND p."deletedAt" IS NOT NULL)`)} AS comments,
     ${count(`"Request" WHERE "parentId" = $1`)} AS requests,
     ${count(`"Submission" WHERE "parentId" = $1`)} AS recordings,
     (SELECT coalesce(json_agg(child ORDER BY name, id), '[]') FROM child) AS children,
     (SELECT coalesce(json_agg(class ORDER BY name, id), '[]') FROM class) AS classes,
-    ${count(`"Request" r WHERE ${OPEN_MEDICATION}
-      AND (r."parentId" = $1 OR r."childId" = ANY(ARRAY(SELECT id FROM child WHERE NOT stays)))`)} AS "openMedicationRequests",
-    ${count(`"Request" r JOIN class ON class.id = r."classId" AND class.outcome = 'archived'
-      JOIN "Child" k ON k.id = r."childId" AND k."removedAt" IS NULL WHERE ${OPEN_MEDICATION}`)} AS "unattendedMedicationRequests",
+    ${count(`(SELECT r.id FROM "Request" r WHERE r."parentId" = $1 AND ${OPEN_MEDICATION}
+      UNION SELECT r.id FROM child JOIN "Child" k USING (id), "Request" r
+        WHERE NOT stays AND ${OPEN_FOR_CHILD}) erased`)} AS "openMedicationRequests",
+    ${count(`"Request" r JOIN "Child" k ON k.id = r."childId" AND k."removedAt" IS NULL WHERE ${OPEN_MEDICATION}
+      AND r."classId" = ANY(ARRAY(SELECT id FROM class WHERE outcome = 'archived'))`)} AS "unattendedMedicationRequests",
     ${count(`"Submission" s JOIN "Post" p ON p.id = s."postId" WHERE p."authorId" = $1 AND s."parentId" <> $1
       AND p."deletedAt" IS NULL AND p."classId" NOT IN (SELECT id FROM class WHERE outcome = 'erased')`)} AS "recordingsKept"`);
 
