@@ -4,6 +4,7 @@ import {
   useRef,
   useState,
   type ReactElement,
+  type ReactNode,
   type Ref,
   type RefObject,
 } from 'react';
@@ -32,42 +33,49 @@ export interface FieldProps extends TextInputProps {
   ref?: Ref<TextInput>;
 }
 
-export function Field({
-  label,
-  error,
-  hint,
-  icon,
-  style,
-  onFocus,
-  onBlur,
-  ...input
-}: FieldProps): ReactElement {
+type InputBoxProps = Omit<FieldProps, 'label' | 'error' | 'hint' | 'icon'> & {
+  refused: boolean;
+  leading: ReactNode;
+};
+
+/** Apart from the field, so that a change of focus renders only this. */
+function InputBox({ refused, leading, style, onFocus, onBlur, ...input }: InputBoxProps): ReactElement {
   const [focused, setFocused] = useState(false);
+  return (
+    <View style={[styles.box, focused && styles.focused, refused && styles.refused]}>
+      {leading}
+      <TextInput
+        aria-invalid={refused}
+        placeholderTextColor={colors.muted}
+        {...input}
+        style={[styles.input, input.multiline && styles.multiline, style]}
+        onFocus={(event) => {
+          setFocused(true);
+          onFocus?.(event);
+        }}
+        onBlur={(event) => {
+          setFocused(false);
+          onBlur?.(event);
+        }}
+      />
+    </View>
+  );
+}
+
+export function Field({ label, error, hint, icon, ...input }: FieldProps): ReactElement {
   const noteId = useId();
   return (
     <Stack gap="xs">
       <Text variant="label" color="secondary" aria-hidden>
         {label}
       </Text>
-      <View style={[styles.box, focused && styles.focused, !!error && styles.refused]}>
-        {icon && <Icon name={icon} color="muted" />}
-        <TextInput
-          aria-label={input.accessibilityLabel ?? label}
-          aria-invalid={!!error}
-          aria-describedby={error || hint ? noteId : undefined}
-          placeholderTextColor={colors.muted}
-          {...input}
-          style={[styles.input, input.multiline && styles.multiline, style]}
-          onFocus={(event) => {
-            setFocused(true);
-            onFocus?.(event);
-          }}
-          onBlur={(event) => {
-            setFocused(false);
-            onBlur?.(event);
-          }}
-        />
-      </View>
+      <InputBox
+        aria-label={input.accessibilityLabel ?? label}
+        aria-describedby={error || hint ? noteId : undefined}
+        {...input}
+        refused={!!error}
+        leading={icon && <Icon name={icon} color="muted" />}
+      />
       <FieldError id={noteId} message={error} />
       {!error && !!hint && (
         <Text id={noteId} variant="hint" color="muted">
@@ -92,7 +100,7 @@ export function FormField<Values extends FieldValues, Output>(
   const ownRef = useRef<TextInput>(null);
   const { control, name, format, error, onChangeText, inputRef = ownRef, ...rest } = props;
   const {
-    field: { ref, value, onChange, onBlur },
+    field: { ref, value, onChange },
     fieldState,
   } = useController({ control, name });
   useImperativeHandle(ref, () => inputRef.current, [inputRef]);
@@ -101,7 +109,6 @@ export function FormField<Values extends FieldValues, Output>(
       {...rest}
       ref={inputRef}
       value={value ?? ''}
-      onBlur={onBlur}
       onChangeText={(typed) => {
         const text = format ? format(typed) : typed;
         onChange(text);

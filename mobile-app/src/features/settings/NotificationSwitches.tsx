@@ -5,22 +5,37 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card, Divider, SwitchRow, Text, toast } from '@/components';
 import { saveAccount } from '@/features/auth/account';
-import { useMe } from '@/lib/session';
+import { currentSession, useMe } from '@/lib/session';
 
 type Choices = Pick<User, 'mutedPushes' | 'followUpTexts'>;
+
+interface AccountSwitchProps {
+  label: string;
+  hint?: string;
+  saved: boolean;
+  /** Saves take turns, so `current` holds the flips before this one. */
+  changesFor: (on: boolean, current: Choices) => Partial<Choices>;
+}
+
+function AccountSwitch({ saved, changesFor, ...caption }: AccountSwitchProps): ReactElement {
+  const me = useMe();
+  // Shown at once, and given up when its last save ends: a refused one then snaps back.
+  const [unsaved, setUnsaved] = useState<boolean>();
+  const saving = useMutation({
+    mutationFn: (on: boolean) => saveAccount(changesFor(on, currentSession()?.user ?? me)),
+    scope: { id: 'account' },
+    onError: toast.error,
+  });
+  const flip = (on: boolean): void => {
+    setUnsaved(on);
+    saving.mutate(on, { onSettled: () => setUnsaved(undefined) });
+  };
+  return <SwitchRow {...caption} value={unsaved ?? saved} onChange={flip} />;
+}
 
 export function NotificationSwitches(): ReactElement {
   const { t } = useTranslation();
   const me = useMe();
-  // Shown at once, and given up when the last save ends: a refused one then snaps back.
-  const [unsaved, setUnsaved] = useState<Partial<Choices>>({});
-  const saving = useMutation({ mutationFn: saveAccount, scope: { id: 'account' }, onError: toast.error });
-  const { mutedPushes, followUpTexts } = { ...me, ...unsaved };
-  const change = (changes: Partial<Choices>): void => {
-    setUnsaved({ ...unsaved, ...changes });
-    saving.mutate(changes, { onSettled: () => setUnsaved({}) });
-  };
-
   return (
     <Card>
       <Text variant="hint" color="muted">
@@ -28,24 +43,23 @@ export function NotificationSwitches(): ReactElement {
       </Text>
       <View>
         {pushToggle.options.map((toggle) => (
-          <SwitchRow
+          <AccountSwitch
             key={toggle}
             label={t(`settings.pushes.${toggle}`)}
-            value={!mutedPushes.includes(toggle)}
-            onChange={(on) =>
-              change({
-                mutedPushes: on ? mutedPushes.filter((muted) => muted !== toggle) : [...mutedPushes, toggle],
-              })
-            }
+            saved={!me.mutedPushes.includes(toggle)}
+            changesFor={(on, { mutedPushes }) => {
+              const others = mutedPushes.filter((muted) => muted !== toggle);
+              return { mutedPushes: on ? others : [...others, toggle] };
+            }}
           />
         ))}
       </View>
       <Divider />
-      <SwitchRow
+      <AccountSwitch
         label={t('settings.followUp')}
         hint={t('settings.followUpHint')}
-        value={followUpTexts}
-        onChange={(on) => change({ followUpTexts: on })}
+        saved={me.followUpTexts}
+        changesFor={(followUpTexts) => ({ followUpTexts })}
       />
     </Card>
   );
