@@ -32,6 +32,26 @@ test('a covered screen is out of the reach of the keyboard, and a closed one lea
   await expect(page.getByText('Minjun')).toHaveCount(0);
 });
 
+test("a tapped screen has its address, for the browser's back, forward and reload", async ({
+  devices,
+  scenes,
+}) => {
+  const { classId, teacher, post } = await scenes.classroom('Minjun');
+  const { id } = await post({ title: 'Picnic' });
+  const page = await devices.signedIn(teacher);
+  await button(page, /, Teacher/).click();
+  await button(page, 'Picnic').click();
+  await expect(page).toHaveURL(`posts/${id}`);
+
+  await page.goBack();
+  await expect(page).toHaveURL(`classes/${classId}`);
+  await expect(card(page, 'Picnic')).toBeVisible();
+  await page.goForward();
+  await expect(button(page, 'Edit post')).toBeVisible();
+  await page.reload();
+  await expect(button(page, 'Edit post')).toBeVisible();
+});
+
 test('the new post button starts with the kind of the tab in view', async ({ devices, scenes }) => {
   const { classId, teacher } = await scenes.classroom('Minjun');
   const page = await devices.signedIn(teacher, `classes/${classId}`);

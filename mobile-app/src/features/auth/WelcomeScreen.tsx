@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BrandCircles, Button, Logo, Stack, Text } from '@/components';
+import { useOpenScreen } from '@/features/navigation/useOpenScreen';
 import { useIdle } from '@/lib/useIdle';
 import { colors, size, space, useGutter } from '@/theme';
 import { useDestination, withDestination } from './destination';
@@ -22,6 +23,7 @@ function WhileShown({ signIn }: { signIn: string }): ReactElement | null {
 
 export function WelcomeScreen(): ReactElement {
   const { t } = useTranslation();
+  const openScreen = useOpenScreen();
   const next = useDestination();
   const signIn = withDestination('/sign-in', next);
   const { top, bottom } = useSafeAreaInsets();
@@ -52,7 +54,7 @@ export function WelcomeScreen(): ReactElement {
             pill
             variant="gold"
             accessibilityLabel={t('auth.welcome.start')}
-            onPress={() => router.push(signIn)}
+            onPress={() => openScreen('sign-in', next ? { next } : {})}
           />
           <Text variant="hint" color="onDarkSoft" center>
             {t('auth.welcome.noPassword')}

@@ -1,9 +1,9 @@
 import type { SchoolClass } from '@school-family/contract';
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { CountBadge, Icon, Text, Touchable, type IconName } from '@/components';
+import { useOpenScreen } from '@/features/navigation/useOpenScreen';
 import { size, space } from '@/theme';
 import { canPostIn, useWaitingRequestCount } from './queries';
 
@@ -11,23 +11,18 @@ interface ActionProps {
   icon: IconName;
   caption: string;
   label?: string;
-  href: string;
+  onPress: () => void;
   waiting?: number;
 }
 
-function Action({ icon, caption, label = caption, href, waiting = 0 }: ActionProps): ReactElement {
+function Action({ icon, caption, label = caption, onPress, waiting = 0 }: ActionProps): ReactElement {
   const { t } = useTranslation();
   // On the smallest phones, and with large text, the class's name needs the room.
   const { width, fontScale } = useWindowDimensions();
   const captioned = width / fontScale >= size.narrow;
   const hint = waiting > 0 ? t('classes.home.waiting', { number: waiting }) : undefined;
   return (
-    <Touchable
-      aria-label={label}
-      accessibilityHint={hint}
-      onPress={() => router.push(href)}
-      style={styles.action}
-    >
+    <Touchable aria-label={label} accessibilityHint={hint} onPress={onPress} style={styles.action}>
       <Icon name={icon} color="navy" size={captioned ? size.icon : size.iconLarge} />
       {captioned && (
         <Text variant="caption" color="secondary">
@@ -43,20 +38,30 @@ function Action({ icon, caption, label = caption, href, waiting = 0 }: ActionPro
 
 export function ClassActions({ schoolClass }: { schoolClass: SchoolClass }): ReactElement {
   const { t } = useTranslation();
+  const openScreen = useOpenScreen();
   const waiting = useWaitingRequestCount(schoolClass);
-  const base = `/classes/${schoolClass.id}`;
+  const { id } = schoolClass;
   return (
     <View style={styles.actions}>
-      <Action icon="inbox" caption={t('classes.home.requests')} href={`${base}/requests`} waiting={waiting} />
+      <Action
+        icon="inbox"
+        caption={t('classes.home.requests')}
+        onPress={() => openScreen('classes/[id]/requests', { id })}
+        waiting={waiting}
+      />
       {canPostIn(schoolClass) && (
         <Action
           icon="user-plus"
           caption={t('classes.home.invite')}
           label={t('classes.home.inviteParents')}
-          href={`${base}/invite`}
+          onPress={() => openScreen('classes/[id]/invite', { id })}
         />
       )}
-      <Action icon="users" caption={t('classes.home.members')} href={`${base}/roster`} />
+      <Action
+        icon="users"
+        caption={t('classes.home.members')}
+        onPress={() => openScreen('classes/[id]/roster', { id })}
+      />
     </View>
   );
 }

@@ -1,13 +1,14 @@
 import type { SchoolClass } from '@school-family/contract';
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Badge, Card, CountBadge, formatCount, Grow, Icon, IconDisc, Row, Text } from '@/components';
+import { useOpenScreen } from '@/features/navigation/useOpenScreen';
 import { accents, size, space, tones } from '@/theme';
 
 export function ClassCard({ schoolClass, index }: { schoolClass: SchoolClass; index: number }): ReactElement {
   const { t } = useTranslation();
+  const openScreen = useOpenScreen();
   const { id, name, institutionName, role, archived, unreadCount } = schoolClass;
   const roleName = t(`common.${role}`);
   const spoken = [
@@ -18,7 +19,10 @@ export function ClassCard({ schoolClass, index }: { schoolClass: SchoolClass; in
     unreadCount > 0 && t('classes.list.unread', { number: formatCount(unreadCount) }),
   ];
   return (
-    <Card aria-label={spoken.filter(Boolean).join(', ')} onPress={() => router.push(`/classes/${id}`)}>
+    <Card
+      aria-label={spoken.filter(Boolean).join(', ')}
+      onPress={() => openScreen('classes/[id]/(home)', { id })}
+    >
       <Row gap="md">
         <IconDisc
           icon={archived ? 'archive' : role === 'teacher' ? 'edit-3' : 'smile'}

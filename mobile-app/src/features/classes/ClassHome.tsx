@@ -1,11 +1,12 @@
 import type { SchoolClass } from '@school-family/contract';
-import { router, useNavigationContainerRef } from 'expo-router';
+import { useNavigationContainerRef } from 'expo-router';
 import type { Route } from 'expo-router/react-navigation';
 import { createContext, use, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AfterPaint, Banner, Fab, OfflineBanner, Screen, Stack } from '@/components';
 import { TopTabs } from '@/features/navigation/navigators';
+import { useOpenScreen } from '@/features/navigation/useOpenScreen';
 import { useOnline } from '@/lib/network';
 import { space, useGutter } from '@/theme';
 import { ClassActions } from './ClassActions';
@@ -34,12 +35,13 @@ export function ClassTab({
 
 function NewPostButton({ classId }: { classId: string }): ReactElement {
   const { t } = useTranslation();
+  const openScreen = useOpenScreen();
   const online = useOnline();
   const navigation = useNavigationContainerRef();
   const compose = (): void => {
     const current = navigation.getCurrentRoute() as Route<string> | undefined;
     const tab = classTabs.find(({ route }) => route === current?.name);
-    router.push(`/classes/${classId}/compose?kind=${tab?.writes ?? 'news'}`);
+    openScreen('classes/[id]/compose', { id: classId, kind: tab?.writes ?? 'news' });
   };
   return (
     <Fab icon="edit-2" accessibilityLabel={t('classes.home.newPost')} disabled={!online} onPress={compose} />

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -19,6 +18,7 @@ import {
   Text,
 } from '@/components';
 import { usePendingInvitations } from '@/features/join/queries';
+import { useOpenScreen } from '@/features/navigation/useOpenScreen';
 import { usePullToRefresh } from '@/features/posts/usePullToRefresh';
 import { formatDate } from '@/i18n/dates';
 import { useOnline } from '@/lib/network';
@@ -47,6 +47,7 @@ function Greeting(): ReactElement {
 
 function InvitationsEntry({ classNames }: { classNames?: string[] }): ReactElement {
   const { t } = useTranslation();
+  const openScreen = useOpenScreen();
   const count = classNames?.length ?? 0;
   const tone = count > 0 ? 'warning' : undefined;
   return (
@@ -57,7 +58,7 @@ function InvitationsEntry({ classNames }: { classNames?: string[] }): ReactEleme
         title={t('classes.list.invitations')}
         subtitle={classNames && (classNames.join(', ') || t('classes.list.noInvitations'))}
         trailing={<CountBadge count={count} />}
-        onPress={() => router.push('/invitations')}
+        onPress={() => openScreen('invitations')}
       />
     </Card>
   );
@@ -65,6 +66,7 @@ function InvitationsEntry({ classNames }: { classNames?: string[] }): ReactEleme
 
 export function ClassListScreen(): ReactElement {
   const { t } = useTranslation();
+  const openScreen = useOpenScreen();
   const online = useOnline();
   const classes = useClasses();
   const invitations = usePendingInvitations();
@@ -91,7 +93,7 @@ export function ClassListScreen(): ReactElement {
         variant={classes.data?.length === 0 && !invitedTo?.length ? 'primary' : 'secondary'}
         accessibilityLabel={t('classes.create.title')}
         disabled={!online}
-        onPress={() => router.push('/classes/new')}
+        onPress={() => openScreen('classes/new')}
       />
       {!invitedTo?.length && entry}
     </Screen>

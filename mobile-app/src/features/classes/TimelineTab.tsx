@@ -1,8 +1,8 @@
 import { api, type SchoolClass } from '@school-family/contract';
-import { router } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Empty } from '@/components';
+import { useOpenScreen } from '@/features/navigation/useOpenScreen';
 import { PostList } from '@/features/posts/PostList';
 import { usePosts } from '@/features/posts/queries';
 import { useIsWatched } from '@/features/posts/useIsWatched';
@@ -29,6 +29,7 @@ function MarkSeen({ classId }: { classId: string }): null {
 
 function FirstSteps({ classId }: { classId: string }): ReactElement {
   const { t } = useTranslation();
+  const openScreen = useOpenScreen();
   const online = useOnline();
   const nobodyJoined = !useChildren(classId).data?.length;
   return (
@@ -40,7 +41,7 @@ function FirstSteps({ classId }: { classId: string }): ReactElement {
       <Button
         accessibilityLabel={t(nobodyJoined ? 'classes.timeline.invite' : 'classes.timeline.write')}
         disabled={!online}
-        onPress={() => router.push(`/classes/${classId}/${nobodyJoined ? 'invite' : 'compose'}`)}
+        onPress={() => openScreen(`classes/[id]/${nobodyJoined ? 'invite' : 'compose'}`, { id: classId })}
       />
     </Empty>
   );

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RefreshControl, ScrollView, StyleSheet } from 'react-native';
@@ -17,6 +16,7 @@ import { CommentBox } from '@/features/comments/CommentBox';
 import { Comments } from '@/features/comments/Comments';
 import type { Family } from '@/features/comments/threads';
 import { PostMediaList } from '@/features/media/PostMediaList';
+import { useOpenScreen } from '@/features/navigation/useOpenScreen';
 import { postKey, queryClient } from '@/lib/queries';
 import { space } from '@/theme';
 import { LinkedText } from './LinkedText';
@@ -29,6 +29,7 @@ import { useReadOnOpen } from './useReadOnOpen';
 
 function FullPost({ post }: Pick<PostInClass, 'post'>): ReactElement {
   const { t } = useTranslation();
+  const openScreen = useOpenScreen();
   const { readCount, audienceCount } = post;
   return (
     <Card style={styles.spaced}>
@@ -45,7 +46,7 @@ function FullPost({ post }: Pick<PostInClass, 'post'>): ReactElement {
         <Button
           icon="play"
           accessibilityLabel={t('posts.detail.openLearning')}
-          onPress={() => router.navigate(`/learning/${post.id}`)}
+          onPress={() => openScreen('learning/[id]', { id: post.id })}
         />
       )}
       {post.kind === 'notice' && readCount !== undefined && (
@@ -55,7 +56,7 @@ function FullPost({ post }: Pick<PostInClass, 'post'>): ReactElement {
             icon="eye"
             title={t('posts.readCount', { readCount, audienceCount })}
             subtitle={t('posts.detail.seeReads')}
-            onPress={() => router.push(`/posts/${post.id}/reads`)}
+            onPress={() => openScreen('posts/[id]/reads', { id: post.id })}
           />
         </>
       )}

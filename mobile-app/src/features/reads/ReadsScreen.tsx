@@ -1,6 +1,5 @@
 import { api, type ReadList } from '@school-family/contract';
 import { useQuery } from '@tanstack/react-query';
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -15,6 +14,7 @@ import {
   Text,
 } from '@/components';
 import { canPostIn } from '@/features/classes/queries';
+import { useOpenScreen } from '@/features/navigation/useOpenScreen';
 import { PostGate, type PostInClass } from '@/features/posts/PostGate';
 import { usePullToRefresh } from '@/features/posts/usePullToRefresh';
 import { call } from '@/lib/api';
@@ -41,6 +41,7 @@ function Tally({ readCount, audienceCount }: ReadList): ReactElement {
 
 function Reads({ post, schoolClass }: PostInClass): ReactElement {
   const { t } = useTranslation();
+  const openScreen = useOpenScreen();
   const query = useQuery({
     queryKey: postKey(post.id, 'reads'),
     queryFn: ({ signal }) => call(api.listReads, { params: { id: post.id }, signal }),
@@ -53,7 +54,7 @@ function Reads({ post, schoolClass }: PostInClass): ReactElement {
   const canRemind = post.kind === 'notice' && canPostIn(schoolClass) && reachable > 0;
   const seeInvitations = {
     label: t('posts.reads.seeInvitations'),
-    onPress: () => router.push(`/classes/${post.classId}/roster`),
+    onPress: () => openScreen('classes/[id]/roster', { id: post.classId }),
   };
   return (
     <Screen

@@ -1,10 +1,10 @@
 import { api } from '@school-family/contract';
 import { useMutation } from '@tanstack/react-query';
-import { router } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, ErrorCard, OfflineBanner, QueryState, Screen, standingOf } from '@/components';
 import { ClassGate } from '@/features/classes/ClassGate';
+import { useOpenScreen } from '@/features/navigation/useOpenScreen';
 import { useIsWatched } from '@/features/posts/useIsWatched';
 import { call } from '@/lib/api';
 import { useRequest } from './queries';
@@ -24,6 +24,7 @@ function MarkRead({ id, version }: { id: string; version: string }): null {
 /** One request, as a notification or a text opens it. */
 export function RequestScreen({ requestId }: { requestId: string }): ReactElement {
   const { t } = useTranslation();
+  const openScreen = useOpenScreen();
   const query = useRequest(requestId);
   const request = query.data;
   if (!request)
@@ -45,7 +46,7 @@ export function RequestScreen({ requestId }: { requestId: string }): ReactElemen
           <Button
             variant="quiet"
             accessibilityLabel={t('requests.all')}
-            onPress={() => router.push(`/classes/${id}/requests`)}
+            onPress={() => openScreen('classes/[id]/requests', { id })}
           />
         </Screen>
       )}

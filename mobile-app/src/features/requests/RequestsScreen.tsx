@@ -1,6 +1,5 @@
 import type { SchoolClass } from '@school-family/contract';
 import { FlashList } from '@shopify/flash-list';
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -15,6 +14,7 @@ import {
   useContentStyle,
 } from '@/components';
 import { ClassGate } from '@/features/classes/ClassGate';
+import { useOpenScreen } from '@/features/navigation/useOpenScreen';
 import { usePullToRefresh } from '@/features/posts/usePullToRefresh';
 import { space } from '@/theme';
 import { useRequests } from './queries';
@@ -25,6 +25,7 @@ const STAY_AT_OFFSET = { disabled: true };
 
 function RequestList({ schoolClass }: { schoolClass: SchoolClass }): ReactElement {
   const { t } = useTranslation();
+  const openScreen = useOpenScreen();
   const { id, name, role, archived } = schoolClass;
   const query = useRequests(id);
   const pull = usePullToRefresh(query.refetch);
@@ -41,7 +42,7 @@ function RequestList({ schoolClass }: { schoolClass: SchoolClass }): ReactElemen
           <Button
             icon="plus"
             accessibilityLabel={t('requests.form.title')}
-            onPress={() => router.push(`/classes/${id}/request-new`)}
+            onPress={() => openScreen('classes/[id]/request-new', { id })}
           />
         )
       }

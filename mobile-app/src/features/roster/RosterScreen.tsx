@@ -1,9 +1,9 @@
 import type { SchoolClass } from '@school-family/contract';
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ErrorCard, IconButton, OfflineBanner, QueryState, Screen, standingOf } from '@/components';
 import { ClassGate } from '@/features/classes/ClassGate';
+import { useOpenScreen } from '@/features/navigation/useOpenScreen';
 import { ClassChildren } from './ClassChildren';
 import { ClassEnding } from './ClassEnding';
 import { FamilyList } from './FamilyList';
@@ -11,6 +11,7 @@ import { useOwnChildren, useRoster } from './queries';
 
 function TeacherView({ schoolClass }: { schoolClass: SchoolClass }): ReactElement {
   const { t } = useTranslation();
+  const openScreen = useOpenScreen();
   const query = useRoster(schoolClass.id);
   const roster = query.data;
   const invite = (
@@ -18,7 +19,7 @@ function TeacherView({ schoolClass }: { schoolClass: SchoolClass }): ReactElemen
       icon="user-plus"
       color="action"
       accessibilityLabel={t('roster.invite')}
-      onPress={() => router.push(`/classes/${schoolClass.id}/invite`)}
+      onPress={() => openScreen('classes/[id]/invite', { id: schoolClass.id })}
     />
   );
   const banners = (

@@ -1,6 +1,5 @@
 import { formatPhone } from '@school-family/contract';
 import { useMutation } from '@tanstack/react-query';
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
@@ -20,6 +19,7 @@ import { saveAccount } from '@/features/auth/account';
 import { offerToSignOutOthers, signOut } from '@/features/auth/signOut';
 import { DownloadDataCard } from '@/features/deletion/DownloadDataCard';
 import { PrivacyLink } from '@/features/deletion/PrivacyLink';
+import { useOpenScreen } from '@/features/navigation/useOpenScreen';
 import { currentLanguage } from '@/i18n';
 import { useMe } from '@/lib/session';
 import { useStore } from '@/lib/store';
@@ -91,6 +91,7 @@ function SignOutRow(): ReactElement {
 
 export function SettingsScreen(): ReactElement {
   const { t } = useTranslation();
+  const openScreen = useOpenScreen();
   const me = useMe();
   return (
     <Screen title={t('common.tabs.settings')} back={false}>
@@ -100,21 +101,21 @@ export function SettingsScreen(): ReactElement {
           leading={<Avatar name={me.displayName} url={me.avatarUrl} size={size.discLarge} />}
           title={me.displayName}
           subtitle={t('settings.editProfile')}
-          onPress={() => router.push('/profile')}
+          onPress={() => openScreen('profile')}
         />
         <Divider />
         <ListRow
           icon="smile"
           title={t('settings.children')}
           subtitle={t('settings.childrenHint')}
-          onPress={() => router.push('/children')}
+          onPress={() => openScreen('children')}
         />
         <Divider />
         <ListRow
           icon="smartphone"
           title={t('auth.change.title')}
           subtitle={formatPhone(me.phone)}
-          onPress={() => router.push('/change-number')}
+          onPress={() => openScreen('change-number')}
         />
       </Card>
 
@@ -139,7 +140,7 @@ export function SettingsScreen(): ReactElement {
           icon="trash-2"
           tone="danger"
           title={t('settings.deleteAccount')}
-          onPress={() => router.push('/delete-account')}
+          onPress={() => openScreen('delete-account')}
         />
       </Card>
       <DownloadDataCard />
