@@ -79,13 +79,7 @@ describe('photos', () => {
     expect(await redCorners((await download(world, item.url)).bytes)).toBe('NW SW');
   });
 
-  it.each(['p3', 'cmyk'])('keep their colours from a %s profile', async (profile) => {
-    const green = sharp({
-      create: { width: 16, height: 16, channels: 3, background: { r: 80, g: 160, b: 90 } },
-    });
-    const original = await green.withIccProfile(profile).jpeg().toBuffer();
-    const colour = (await sharp(original).raw().toBuffer()).subarray(0, 3);
-    const item = await upload(teacher, 'photo', original);
+  async function expectColour(item: Awaited<ReturnType<typeof upload>>, colour: number[]) {
     for (const link of [item.url, item.thumbUrl]) {
       const pixel = await sharp((await download(world, link)).bytes)
         .raw()
@@ -93,6 +87,20 @@ describe('photos', () => {
       for (const [channel, value] of colour.entries())
         expect(Math.abs(pixel[channel] - value)).toBeLessThan(5);
     }
+  }
+
+  it.each(['p3', 'cmyk'])('keep their colours from a %s profile', async (profile) => {
+    const green = sharp({
+      create: { width: 16, height: 16, channels: 3, background: { r: 80, g: 160, b: 90 } },
+    });
+    const original = await green.withIccProfile(profile).jpeg().toBuffer();
+    const colour = (await sharp(original).raw().toBuffer()).subarray(0, 3);
+    await expectColour(await upload(teacher, 'photo', original), [...colour]);
+  });
+
+  it("in HEIC keep their colours from an iPhone's profile", async () => {
+    const item = await upload(teacher, 'photo', fixture('green-p3.heic'));
+    await expectColour(item, [80, 160, 90]);
   });
 
   it('get a white ground where they were transparent', async () => {

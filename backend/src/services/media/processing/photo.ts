@@ -1,6 +1,7 @@
 import { availableParallelism } from 'node:os';
 import pLimit from 'p-limit';
 import sharp, { type Metadata, type Sharp } from 'sharp';
+import { withColourProfile } from './colour-profile.ts';
 import { decodeHeic } from './heic.ts';
 import { AppError } from '../../../lib/app-error.ts';
 import { sniffPhoto } from './sniff.ts';
@@ -52,9 +53,9 @@ function encode(image: Sharp, size: Size, quality: number): Promise<Buffer> {
     .toBuffer();
 }
 
-async function render(image: Sharp, upright: Size): Promise<PreparedPhoto> {
+async function render(image: Sharp, upright: Size, profile?: Buffer): Promise<PreparedPhoto> {
   const size = shrunk(upright, DISPLAY);
-  const display = await encode(image, size, DISPLAY.quality);
+  const display = withColourProfile(await encode(image, size, DISPLAY.quality), profile);
   const thumb = await encode(sharp(display), shrunk(size, THUMB), THUMB.quality);
   return { display, thumb, ...size };
 }
@@ -76,9 +77,10 @@ async function renderCommon(bytes: Buffer): Promise<PreparedPhoto> {
 }
 
 async function renderHeic(bytes: Buffer): Promise<PreparedPhoto> {
-  await inspect(bytes);
+  const { icc } = await inspect(bytes);
   const { data, width, height } = await decodeHeic(bytes);
-  return photoTurns(() => render(sharp(data, { raw: { width, height, channels: 4 } }), { width, height }));
+  const image = sharp(data, { raw: { width, height, channels: 4 } });
+  return photoTurns(() => render(image, { width, height }, icc));
 }
 
 function refuseAsDamaged(error: unknown): never {
