@@ -27,7 +27,7 @@ const openings = [
 ];
 
 test('a name opens the screen at its address, and only once after a double tap', async () => {
-  let openScreen;
+  let openScreen: CallableFunction;
   function FirstTab() {
     const open = useOpenScreen();
     useEffect(() => void (openScreen = open), [open]);

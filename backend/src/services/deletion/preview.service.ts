@@ -33,7 +33,7 @@ const preview = statement<Omit<DeletionPreview, 'receiptId'>>(`
     WHERE m."userId" = $1
   ), upload AS (
     SELECT type, count(*) FROM "Media" WHERE "ownerId" = $1 AND use IN ('post', 'avatar') GROUP BY use, type
-    UNION ALL
+    UNION ALL -- less those of deleted posts
     SELECT f.type, -count(*) FROM "Post" p JOIN "Media" f ON f."postId" = p.id
     WHERE p."authorId" = $1 AND p."deletedAt" IS NOT NULL GROUP BY f.type
   )
