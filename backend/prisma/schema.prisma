@@ -61,7 +61,6 @@ model User {
   posts                Post[]
   comments             Comment[]
   receipts             ReadReceipt[]
-  notifications        Notification[]    @relation("recipient")
   causedNotifications  Notification[]    @relation("actor")
   sentInvitations      Invitation[]      @relation("inviter")
   joinedInvitations    Invitation[]      @relation("joiner")
@@ -301,10 +300,12 @@ model Comment {
 /// An inbox row. It holds no text, and goes with whatever it points at.
 model Notification {
   id           String    @id @default(dbgenerated("gen_random_uuid()")) @db.Uuid
+  /// Has no key, whose check would slow a post to a large class. A writer locks the account's row instead,
+  /// and a trigger deletes the rows with it.
   userId       String    @db.Uuid
   kind         String
   targetId     String    @db.Uuid
-  /// Has no key, whose check would slow a post to a large class. The row goes with its reader's membership.
+  /// Has no key, for the same reason. The row goes with its reader's membership.
   classId      String?   @db.Uuid
   /// Null for a post itself, whose author it would repeat.
   actorId      String?   @db.Uuid
@@ -321,7 +322,6 @@ model Notification {
   /// How often the gateway has refused that text.
   textFailures Int       @default(0)
 
-  user       User        @relation("recipient", fields: [userId], references: [id], onDelete: Cascade)
   actor      User?       @relation("actor", fields: [actorId], references: [id], onDelete: Cascade)
   comment    Comment?    @relation(fields: [commentId], references: [id], onDelete: Cascade)
   request    Request?    @relation(fields: [requestId], references: [id], onDelete: Cascade)

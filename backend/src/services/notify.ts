@@ -29,6 +29,7 @@ export async function notify(change: Change, userIds: string[], subject: Subject
       SELECT id, ${toggleOf(kind)} = ANY("mutedPushes") AS muted FROM "User"
       WHERE id = ANY(string_to_array(${recipients.join()}, ',')::uuid[]) AND "deletionRequestedAt" IS NULL
         AND (${postId}::uuid IS NULL OR EXISTS (SELECT FROM "Post" WHERE id = ${postId}::uuid FOR KEY SHARE))
+      FOR KEY SHARE
     ), written AS (
       INSERT INTO "Notification" ("userId", kind, "targetId", "classId", "actorId", "postId", "commentId",
         "requestId", "invitationId", "createdAt", "textDueAt")

@@ -171,19 +171,23 @@ it.each([false, true])(
   },
 );
 
-it('leaves no inbox row of a post that is erased while one is written, or before', async () => {
-  const { parents, classId, post } = await world.classroom('Minjun');
-  const { id: postId } = await post();
-  const { ctx } = world;
-  const subject = { kind: 'reminder', targetId: postId, postId, classId } as const;
-  const blocked = `SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'`;
-  let erasure;
-  await transact(ctx, async (change) => {
-    await notify(change, [parents[0].id], subject);
-    erasure = ctx.pool.query('DELETE FROM "Post" WHERE id = $1', [postId]);
-    await expect.poll(async () => (await ctx.pool.query(blocked)).rowCount, { timeout: 20_000 }).toBe(1);
-  });
-  await erasure;
-  await transact(ctx, (change) => notify(change, [parents[0].id], subject));
-  expect(await ctx.prisma.notification.count({ where: { postId } })).toBe(0);
-});
+it.each(['Post', 'User'])(
+  'leaves no inbox row of a %s that is erased while one is written, or before',
+  async (table) => {
+    const { classId, post } = await world.classroom('Minjun');
+    const { id: postId } = await post();
+    const { id: userId } = await world.signIn();
+    const { ctx } = world;
+    const subject = { kind: 'reminder', targetId: postId, postId, classId } as const;
+    const blocked = `SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'`;
+    let erasure;
+    await transact(ctx, async (change) => {
+      await notify(change, [userId], subject);
+      erasure = ctx.pool.query(`DELETE FROM "${table}" WHERE id = ANY($1)`, [[postId, userId]]);
+      await expect.poll(async () => (await ctx.pool.query(blocked)).rowCount, { timeout: 20_000 }).toBe(1);
+    });
+    await erasure;
+    await transact(ctx, (change) => notify(change, [userId], subject));
+    expect(await ctx.prisma.notification.count({ where: { postId, userId } })).toBe(0);
+  },
+);

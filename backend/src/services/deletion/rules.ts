@@ -65,7 +65,7 @@ export const tableRules: { [T in Table]: TableRule<T> } = {
 
   Notification: {
     account: { userId: 'purge', actorId: 'purge' },
-    goesWith: ['Post', 'Comment', 'Request', 'Invitation'],
+    goesWith: ['User', 'Post', 'Comment', 'Request', 'Invitation'],
     covered: {
       targetId: 'Repeats one of the other ids.',
       classId: "Goes with its reader's membership, by a job.",

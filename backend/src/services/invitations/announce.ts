@@ -49,7 +49,7 @@ export async function pushInvitations(change: Change, invitations: Addressed[]):
     SELECT given."userId", 'invitation', i.id, i.id, i."classId", i."invitedBy", ${change.now}::timestamptz
     FROM unnest(${column(({ userId }) => userId)}::uuid[], ${column(({ invitation }) => invitation.id)}::uuid[])
       AS given("userId", "invitationId")
-    JOIN "Invitation" i ON i.id = given."invitationId"`;
+    JOIN "Invitation" i ON i.id = given."invitationId" JOIN "User" u ON u.id = given."userId" FOR KEY SHARE OF u`;
   for (const invitee of invitees) {
     refreshInvitee(change, invitee);
     const push = { type: 'push', kind: 'invitation', targetId: invitee.invitation.id } as const;
