@@ -188,6 +188,7 @@ it.each(['Post', 'User'])(
     });
     await erasure;
     await transact(ctx, (change) => notify(change, [userId], subject));
-    expect(await ctx.prisma.notification.count({ where: { postId, userId } })).toBe(0);
+    const where = table === 'Post' ? { postId } : { userId };
+    expect(await ctx.prisma.notification.count({ where })).toBe(0);
   },
 );

@@ -66,9 +66,9 @@ it('has only rules that the schema can carry out, without a scan', async () => {
     for (const [target, fates] of Object.entries({ User: rule.account, Child: rule.child }))
       for (const [column, fate] of Object.entries(fates ?? {})) {
         const label = `${table}.${column}`;
-        const needsNoKey = table === target || triggers.includes(`${table}_goes_with_${target}`);
-        expect(needsNoKey ? [target, null] : [target], label).toContain(live(column).target);
-        expect(live(column).indexed, label).toBe(true);
+        // An inbox row's reader has a trigger instead, which is checked below.
+        const hasNoKey = table === target || label === 'Notification.userId';
+        expect(live(column), label).toMatchObject({ indexed: true, target: hasNoKey ? null : target });
         if (fate === 'clear') expect(live(column).required, label).toBe(false);
         if (fate === 'hide') expect(live('deletedAt'), label).toBeDefined();
       }
