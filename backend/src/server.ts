@@ -3,7 +3,6 @@ import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import type { Context } from './context.ts';
 import { createApp } from './http/app.ts';
-import { messageClassesOf } from './http/message-classes.ts';
 import { HOUR, SECOND } from './lib/clock.ts';
 import { serveSockets } from './realtime/sockets.ts';
 
@@ -17,12 +16,8 @@ export interface RunningServer {
 
 /** Serves the API, /ws and the web app. Jobs are started apart, by `startWorkers`. */
 export async function startServer(ctx: Context): Promise<RunningServer> {
-  const app = createApp(ctx);
   // A long video on a slow line may take most of an hour; a client that goes silent is dropped much sooner.
-  const server = createServer(
-    { requestTimeout: HOUR, keepAliveTimeout: 65 * SECOND, ...messageClassesOf(app) },
-    app,
-  );
+  const server = createServer({ requestTimeout: HOUR, keepAliveTimeout: 65 * SECOND }, createApp(ctx));
   server.setTimeout(120 * SECOND);
   const stopSockets = await serveSockets(ctx, server);
   try {

@@ -3,6 +3,7 @@ import { endpoint } from './endpoint.ts';
 import type { ErrorTable } from './errors.ts';
 import { pushToggle } from './events.ts';
 import { id, line, opaqueToken, required, timestamp } from './fields.ts';
+import { languages } from './languages.ts';
 import { limits } from './limits.ts';
 import { phoneNumber } from './phone.ts';
 
@@ -17,8 +18,7 @@ export const accountErrors = {
   same_number: [409, 'That is already your number.'],
 } as const satisfies ErrorTable;
 
-export const language = z.enum(['ko', 'en']);
-export type Language = z.output<typeof language>;
+export const language = z.enum(languages);
 
 export const user = z.object({
   id,

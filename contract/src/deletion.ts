@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { language } from './accounts.ts';
 import { endpoint } from './endpoint.ts';
 import type { ErrorTable } from './errors.ts';
 import { id, timestamp } from './fields.ts';
@@ -57,7 +58,7 @@ export const deletionReceipt = deletionTicket.extend({
 });
 export type DeletionReceipt = z.output<typeof deletionReceipt>;
 
-const pageLanguage = z.object({ lang: z.enum(['ko', 'en']).optional() });
+const pageLanguage = z.object({ lang: language.optional() });
 
 export const deletionApi = {
   previewDeletion: endpoint({

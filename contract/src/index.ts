@@ -8,6 +8,7 @@ export * from './errors.ts';
 export * from './events.ts';
 export * from './fields.ts';
 export * from './invitations.ts';
+export * from './languages.ts';
 export * from './limits.ts';
 export * from './media.ts';
 export * from './names.ts';

@@ -1,5 +1,5 @@
 import { pipeline } from 'node:stream/promises';
-import type { api, Language } from '@school-family/contract';
+import { firstSpoken, languages, type api, type Language } from '@school-family/contract';
 import type { Config } from '../config/config.ts';
 import { seoulDate } from '../lib/seoul.ts';
 import type { Caller } from '../services/access/callers.ts';
@@ -44,7 +44,7 @@ function page(
   render: (config: Config, first: Language) => string,
 ): Controller<typeof api.privacyPage | typeof api.deleteAccountPage> {
   return async ({ ctx, query, req, res }) => {
-    const first = query.lang ?? (req.acceptsLanguages('ko', 'en') === 'ko' ? 'ko' : 'en');
+    const first = query.lang ?? firstSpoken([req.acceptsLanguages(languages)]);
     res.setHeader(
       'Content-Security-Policy',
       "default-src 'none'; style-src 'unsafe-inline'; frame-ancestors 'none'",

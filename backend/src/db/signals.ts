@@ -1,4 +1,6 @@
 import type { ServerMessage } from '@school-family/contract';
+import { int, listOf, text } from './columns.ts';
+import { sql, type Connection } from './sql.ts';
 
 export const SIGNAL_CHANNEL = 'signals';
 
@@ -11,8 +13,18 @@ export type Signal =
 // A NOTIFY payload holds under 8,000 bytes, and an id takes 39.
 const USERS_PER_PAYLOAD = 190;
 
-/** Takes `signalPayloads` as $1. In a transaction, they are delivered on commit and never on rollback. */
-export const NOTIFY_SQL = `SELECT count(pg_notify('${SIGNAL_CHANNEL}', payload)) FROM unnest($1::text[]) payload`;
+const notifyAll = sql({
+  takes: { payloads: listOf(text) },
+  gives: { count: int },
+  text: ($) =>
+    `SELECT count(pg_notify('${SIGNAL_CHANNEL}', payload))::int FROM unnest(${$.payloads}) payload`,
+});
+
+/** In a transaction, they are delivered on commit and never on rollback. */
+export async function sendSignals(on: Connection, signals: Signal[]): Promise<void> {
+  const payloads = signalPayloads(signals);
+  if (payloads.length > 0) await notifyAll(on, { payloads });
+}
 
 export function signalPayloads(signals: Signal[]): string[] {
   return signals.flatMap((signal) =>

@@ -9,7 +9,4 @@ export function statement<Row extends pg.QueryResultRow>(text: string): Statemen
   return async (pool, ...values) => (await pool.query<Row>({ name, text, values })).rows;
 }
 
-/** SQL for a time in the API's format, which spares making a Date for each row. */
-export function iso(column: string): string {
-  return `to_char(${column}, 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
-}
+export { iso } from './sql.ts';

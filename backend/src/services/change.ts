@@ -1,9 +1,11 @@
 import type { ServerMessage } from '@school-family/contract';
 import type { Context } from '../context.ts';
+import { text } from '../db/columns.ts';
 import type { Transaction } from '../db/database.ts';
 import { isDeadlock } from '../db/failures.ts';
 import type { JobKind } from '../db/queue.ts';
-import { NOTIFY_SQL, signalPayloads, type Signal } from '../db/signals.ts';
+import { sendSignals, type Signal } from '../db/signals.ts';
+import { sql } from '../db/sql.ts';
 import type { JournalEntry } from '../gateways/journal/journal.gateway.ts';
 
 /** One transaction with its consequences, which happen only if it commits. */
@@ -45,8 +47,7 @@ async function run<T>(ctx: Context, tx: Transaction, work: (change: Change) => P
     enqueue: (kind, ...payloads) => ctx.queue.add(tx, kind, payloads),
     journal: (entry) => entries.push(entry),
   });
-  const payloads = signalPayloads(signals);
-  if (payloads.length > 0) await tx.$executeRawUnsafe(NOTIFY_SQL, payloads);
+  await sendSignals(tx, signals);
   // Before the commit: after a crash in between, a restore errs towards the removal that was asked for.
   if (entries.length > 0) await ctx.journal.append(entries);
   return result;
@@ -54,8 +55,18 @@ async function run<T>(ctx: Context, tx: Transaction, work: (change: Change) => P
 
 export type LockMode = 'shared' | 'exclusive';
 
+const locks = {
+  shared: sql({
+    takes: { name: text },
+    text: ($) => `SELECT FROM pg_advisory_xact_lock_shared(hashtextextended(${$.name}, 0))`,
+  }),
+  exclusive: sql({
+    takes: { name: text },
+    text: ($) => `SELECT FROM pg_advisory_xact_lock(hashtextextended(${$.name}, 0))`,
+  }),
+};
+
 /** Holds a lock on an id, or any other name, until the change ends. Take an account's before a class's. */
 export async function hold(change: Change, name: string, mode: LockMode = 'exclusive'): Promise<void> {
-  const lock = mode === 'shared' ? 'pg_advisory_xact_lock_shared' : 'pg_advisory_xact_lock';
-  await change.tx.$executeRawUnsafe(`SELECT ${lock}(hashtextextended($1, 0))`, name);
+  await locks[mode](change.tx, { name });
 }

@@ -1,4 +1,4 @@
-import type { api, BodyOf, PushToggle, User } from '@school-family/contract';
+import { firstSpoken, type api, type BodyOf, type PushToggle, type User } from '@school-family/contract';
 import type { Context } from '../context.ts';
 import type { User as UserRow } from '../db/generated/client.ts';
 import type { Caller } from './access/callers.ts';
@@ -14,7 +14,7 @@ export function presentUser(ctx: Context, caller: Caller, user: UserRow): User {
     avatarUrl: mediaLinks(ctx, caller).avatar(user.avatarMediaId),
     createdAt: user.createdAt.toISOString(),
     deletionRequestedAt: user.deletionRequestedAt?.toISOString() ?? null,
-    language: user.language,
+    language: firstSpoken([user.language]),
     mutedPushes: user.mutedPushes as PushToggle[],
     followUpTexts: user.followUpTexts,
   };

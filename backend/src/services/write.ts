@@ -1,5 +1,7 @@
 import type { Context } from '../context.ts';
+import { bool, text, uuid } from '../db/columns.ts';
 import type { Prisma } from '../db/generated/client.ts';
+import { sql } from '../db/sql.ts';
 import { AppError } from '../lib/app-error.ts';
 import type { Caller, Member } from './access/callers.ts';
 import { hold, transact, type Change, type LockMode } from './change.ts';
@@ -55,13 +57,18 @@ interface ClassEntry {
   evenIfArchived?: boolean;
 }
 
+const classOfMember = sql({
+  takes: { classId: uuid, userId: uuid, role: text },
+  gives: { archived: bool },
+  text: ($) => `
+    SELECT c.archived FROM "Membership" m JOIN "Class" c ON c.id = m."classId"
+    WHERE m."classId" = ${$.classId} AND m."userId" = ${$.userId} AND m.role::text = ${$.role}`,
+});
+
 /** Locks the class, then checks again that the member still has the role that the route's guard saw. */
 export async function enterClass(change: Change, member: Member, entry: ClassEntry = {}): Promise<void> {
   await hold(change, member.classId, entry.lock ?? 'shared');
-  const [current] = await change.tx.$queryRaw<{ archived: boolean }[]>`
-    SELECT c.archived FROM "Membership" m JOIN "Class" c ON c.id = m."classId"
-    WHERE m."classId" = ${member.classId}::uuid AND m."userId" = ${member.userId}::uuid
-      AND m.role::text = ${member.role}`;
+  const [current] = await classOfMember(change.tx, member);
   if (!current) throw new AppError('not_found');
   if (current.archived && !entry.evenIfArchived) throw new AppError('class_archived');
 }

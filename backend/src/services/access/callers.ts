@@ -1,6 +1,7 @@
 import type { Role } from '@school-family/contract';
 import type { Context } from '../../context.ts';
-import { statement } from '../../db/statement.ts';
+import { orNull, uuid, word } from '../../db/columns.ts';
+import { sql, type RowOf } from '../../db/sql.ts';
 import { AppError } from '../../lib/app-error.ts';
 import { canSeePost } from './visibility.ts';
 
@@ -20,38 +21,50 @@ export interface PostViewer extends Member {
   postId: string;
 }
 
-type Standing = { classId: string; role: Role } | { classId: null; role: null };
+const findSession = sql({
+  takes: { sessionId: uuid },
+  text: ($) => `SELECT FROM "Session" WHERE id = ${$.sessionId}`,
+});
 
-// Each answers in one round trip: no row when the sign-in has ended, nulls when the target is out of sight.
-const sessionExists = statement(`SELECT FROM "Session" WHERE id = $1`);
-const standingInClass = statement<Standing>(`
-  SELECT m."classId", m.role FROM "Session" s
-  LEFT JOIN "Membership" m ON m."userId" = s."userId" AND m."classId" = $2
-  WHERE s.id = $1`);
-const standingForPost = statement<Standing>(`
-  SELECT m."classId", m.role FROM "Session" s
-  LEFT JOIN "Post" p ON p.id = $2
-  LEFT JOIN "Membership" m ON m."userId" = s."userId" AND ${canSeePost('m', 'p')}
-  WHERE s.id = $1`);
+// These two give no row when the sign-in has ended, and nulls when the caller cannot see the class or the post.
+const membership = { classId: orNull(uuid), role: orNull(word<Role>()) };
+const membershipInClass = sql({
+  takes: { sessionId: uuid, classId: uuid },
+  gives: membership,
+  text: ($) => `
+    SELECT m."classId", m.role::text FROM "Session" s
+    LEFT JOIN "Membership" m ON m."userId" = s."userId" AND m."classId" = ${$.classId}
+    WHERE s.id = ${$.sessionId}`,
+});
+const membershipForPost = sql({
+  takes: { sessionId: uuid, postId: uuid },
+  gives: membership,
+  text: ($) => `
+    SELECT m."classId", m.role::text FROM "Session" s
+    LEFT JOIN "Post" p ON p.id = ${$.postId}
+    LEFT JOIN "Membership" m ON m."userId" = s."userId" AND ${canSeePost('m', 'p')}
+    WHERE s.id = ${$.sessionId}`,
+});
 
-function asMember(caller: Caller, standing: Standing | undefined): Member {
-  if (!standing) throw new AppError('unauthenticated');
-  if (!standing.role) throw new AppError('not_found');
-  return { ...caller, ...standing };
+function asMember(caller: Caller, row: RowOf<typeof membershipInClass> | undefined): Member {
+  if (!row) throw new AppError('unauthenticated');
+  const { classId, role } = row;
+  if (!classId || !role) throw new AppError('not_found');
+  return { ...caller, classId, role };
 }
 
 export async function confirmCaller(ctx: Context, caller: Caller): Promise<Caller> {
-  const [session] = await sessionExists(ctx.pool, caller.sessionId);
+  const [session] = await findSession(ctx.pool, caller);
   if (!session) throw new AppError('unauthenticated');
   return caller;
 }
 
 export async function confirmMember(ctx: Context, caller: Caller, classId: string): Promise<Member> {
-  const [standing] = await standingInClass(ctx.pool, caller.sessionId, classId);
-  return asMember(caller, standing);
+  const [row] = await membershipInClass(ctx.pool, { ...caller, classId });
+  return asMember(caller, row);
 }
 
 export async function confirmPostViewer(ctx: Context, caller: Caller, postId: string): Promise<PostViewer> {
-  const [standing] = await standingForPost(ctx.pool, caller.sessionId, postId);
-  return { ...asMember(caller, standing), postId };
+  const [row] = await membershipForPost(ctx.pool, { ...caller, postId });
+  return { ...asMember(caller, row), postId };
 }

@@ -1,5 +1,7 @@
 import type { Role } from '@school-family/contract';
+import { uuid, word } from '../../db/columns.ts';
 import type { Transaction } from '../../db/database.ts';
+import { sql } from '../../db/sql.ts';
 import { canSeePost } from './visibility.ts';
 
 export interface Recipient {
@@ -11,11 +13,16 @@ export function userIdsOf(recipients: Recipient[], role?: Role): string[] {
   return recipients.filter((recipient) => !role || recipient.role === role).map(({ userId }) => userId);
 }
 
+const selectViewers = sql({
+  takes: { postId: uuid },
+  gives: { userId: uuid, role: word<Role>() },
+  text: ($) => `
+    SELECT m."userId", m.role::text FROM "Post" p JOIN "Membership" m ON ${canSeePost('m', 'p')}
+    WHERE p.id = ${$.postId}`,
+});
+
 export function viewersOfPost(tx: Transaction, postId: string): Promise<Recipient[]> {
-  return tx.$queryRawUnsafe<Recipient[]>(
-    `SELECT m."userId", m.role::text FROM "Post" p JOIN "Membership" m ON ${canSeePost('m', 'p')} WHERE p.id = $1::uuid`,
-    postId,
-  );
+  return selectViewers(tx, { postId });
 }
 
 /** The user ids of a class's members, or of those with one role. */

@@ -1,6 +1,7 @@
 import { randomInt } from 'node:crypto';
 import { limits, type api, type Language, type ReplyOf } from '@school-family/contract';
 import type { Context } from '../../context.ts';
+import { catalogues } from '../../i18n/index.ts';
 import { AppError } from '../../lib/app-error.ts';
 import { after, DAY, HOUR, MINUTE, SECOND, secondsUntil } from '../../lib/clock.ts';
 import { hold, transact, type Change } from '../change.ts';
@@ -11,11 +12,6 @@ const TRIES = 5;
 const LOCKS = [15 * MINUTE, HOUR, 4 * HOUR];
 const LONGEST_LOCK = DAY;
 const RESEND_GAP: Limit = { name: 'code-gap', points: 1, windowMs: 30 * SECOND };
-
-export const codeTexts: Record<Language, (code: string) => string> = {
-  ko: (code) => `인증번호 ${code}\n5분 안에 입력해 주세요. 다른 사람에게 알려 주지 마세요.`,
-  en: (code) => `${code} is your code. Enter it within 5 minutes, and tell it to nobody.`,
-};
 
 export interface CodeAttempt {
   phone: string;
@@ -67,7 +63,7 @@ export async function sendCode(
     }
     const { knownOnly, texts } = await spendDailyCapacity(ctx, phone);
     const code = await issueCode(ctx, phone);
-    if (texts) await textCode(ctx, phone, codeTexts[language](code));
+    if (texts) await textCode(ctx, phone, catalogues[language].texts.code(code));
     return { expiresInSec: CODE_LIFETIME / SECOND, resendAfterSec: RESEND_GAP.windowMs / SECOND, knownOnly };
   } catch (error) {
     // A code that was never sent costs the person nothing.

@@ -1,7 +1,8 @@
 import type { Readable } from 'node:stream';
-import type { Language } from '@school-family/contract';
+import { firstSpoken, type Language } from '@school-family/contract';
 import { makeZip } from 'client-zip';
 import type { Context } from '../../context.ts';
+import { catalogues } from '../../i18n/index.ts';
 import { MissingFileError } from '../../gateways/storage/storage.gateway.ts';
 import { HOUR } from '../../lib/clock.ts';
 import { confirmCaller, type Caller } from '../access/callers.ts';
@@ -9,7 +10,6 @@ import { fileKey } from '../media/files.ts';
 import { spendOrRefuse, type Limit } from '../rate-limit.ts';
 import { indexPage, monthPage } from './pages.ts';
 import { recordsOf, type ExportedMedia, type ExportedPost, type Records } from './records.ts';
-import { wordings } from './wording.ts';
 
 const EXPORTS: Limit = { name: 'export', points: 10, windowMs: HOUR };
 
@@ -74,7 +74,7 @@ async function* entries(ctx: Context, caller: Caller, language: Language): Async
     }
   }
   if (missing.length > 0)
-    yield { name: 'missing.txt', input: [wordings[language].missing, ...missing].join('\r\n') };
+    yield { name: 'missing.txt', input: [catalogues[language].download.missing, ...missing].join('\r\n') };
 }
 
 /** A ZIP that is made only as fast as it is read. Without a language, it is in the account's own. */
@@ -85,5 +85,5 @@ export async function exportAccount(
 ): Promise<ReadableStream<Uint8Array>> {
   await spendOrRefuse(ctx, EXPORTS, caller.userId, 'too_many_exports');
   const user = await ctx.prisma.user.findUniqueOrThrow({ where: { id: caller.userId } });
-  return makeZip(entries(ctx, caller, language ?? user.language));
+  return makeZip(entries(ctx, caller, firstSpoken([language, user.language])));
 }

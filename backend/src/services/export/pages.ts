@@ -1,10 +1,12 @@
 import path from 'node:path';
 import { formatPhone, type Language } from '@school-family/contract';
+import { catalogues, type Catalogue } from '../../i18n/index.ts';
 import { html, pageStart, type Markup } from '../../lib/html.ts';
 import { linkTo } from './file-names.ts';
 import type { ExportedClass, ExportedMedia, ExportedPost, ExportedRequest, Records } from './records.ts';
 import { seoulDateTime } from './seoul-time.ts';
-import { wordings, type Wording } from './wording.ts';
+
+type Wording = Catalogue['download'];
 
 function dotted(...parts: (string | null | undefined)[]): string {
   return parts.filter(Boolean).join(' · ');
@@ -69,7 +71,7 @@ function postCard(words: Wording, post: ExportedPost): Markup {
 }
 
 export async function* indexPage(records: Records, language: Language): AsyncGenerator<string> {
-  const words = wordings[language];
+  const words = catalogues[language].download;
   async function* list<Item>(
     heading: string,
     items: AsyncIterable<Item>,
@@ -108,7 +110,7 @@ export async function* monthPage(
   posts: AsyncIterable<ExportedPost>,
   language: Language,
 ): AsyncGenerator<string> {
-  const words = wordings[language];
+  const words = catalogues[language].download;
   yield html`${pageStart(language, title)}
     <header>
       <h1>${title}</h1>

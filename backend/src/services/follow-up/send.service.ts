@@ -1,7 +1,7 @@
 import type pg from 'pg';
 import type { Context } from '../../context.ts';
 import { withConnection } from '../../db/connection.ts';
-import { NOTIFY_SQL, signalPayloads } from '../../db/signals.ts';
+import { sendSignals } from '../../db/signals.ts';
 import { statement } from '../../db/statement.ts';
 import { DAY, SECOND } from '../../lib/clock.ts';
 import { transact } from '../change.ts';
@@ -60,7 +60,10 @@ async function refreshReadLists(ctx: Context, texts: DueText[]): Promise<void> {
   const postIds = new Set(texts.flat().flatMap(({ postId }) => postId ?? []));
   if (postIds.size === 0) return;
   const lists = await readListViewers(ctx.pool, [...postIds]);
-  await ctx.pool.query(NOTIFY_SQL, [signalPayloads(lists.map((list) => ({ type: 'recount', ...list })))]);
+  await sendSignals(
+    ctx.pool,
+    lists.map((list) => ({ type: 'recount', ...list })),
+  );
 }
 
 /** Waits for every send even when one throws, since the lane must stay locked while any is under way. */

@@ -1,7 +1,9 @@
 import { randomUUID } from 'node:crypto';
+import { firstSpoken } from '@school-family/contract';
 import type { Context } from '../../context.ts';
 import { jobKind } from '../../db/queue.ts';
-import type { Language, Role, TextState } from '../../db/generated/client.ts';
+import { catalogues } from '../../i18n/index.ts';
+import type { TextState } from '../../db/generated/client.ts';
 import { AppError } from '../../lib/app-error.ts';
 import { DAY } from '../../lib/clock.ts';
 import { nameForSms } from '../../lib/sms-name.ts';
@@ -39,24 +41,6 @@ export async function queueTexts(
   if (retryAfterSec > 0) throw new AppError('invitation_limit', { retryAfterSec });
   await change.enqueue(invitationTextJob, ...[...textIds.values()].map((textId) => ({ textId })));
   return textIds;
-}
-
-interface Wording {
-  language: Language;
-  role: Role;
-  teacher: string;
-  place: string;
-  link: string;
-}
-
-function compose({ language, role, teacher, place, link }: Wording): string {
-  if (language === 'en') {
-    const as = role === 'teacher' ? ' as a co-teacher' : '';
-    return `${teacher || 'A teacher'} invited you to ${place}${as}. Sign in with this number to join: ${link}`;
-  }
-  const sender = `${teacher.replace(/ ?선생님$/, '')} 선생님`.trim();
-  const as = role === 'teacher' ? ' 공동 교사로' : '';
-  return `${sender}이 ${place}에${as} 초대했습니다. 이 번호로 로그인해 참여해 주세요. ${link}`;
 }
 
 /** Sends within the recipient's cap and the overall one. A text that is not sent uses up neither. */
@@ -108,10 +92,10 @@ export async function sendInvitationText(ctx: Context, { textId }: TextJob): Pro
     const teacher = nameForSms(inviter?.displayName ?? '');
     const places = knownNames(institutionName, className).map(nameForSms);
     await rememberTexted(ctx, { id, phone }, [teacher, ...places]);
-    const language = inviter?.language ?? 'ko';
+    const language = firstSpoken([inviter?.language, 'ko']);
     await ctx.sms.send(
       phone,
-      compose({ language, role, teacher, place: places.join(', '), link: invitationLink(ctx) }),
+      `${catalogues[language].texts.invitation(teacher, places.join(', '), role === 'teacher')} ${invitationLink(ctx)}`,
     );
   }
 

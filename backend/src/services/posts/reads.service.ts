@@ -1,6 +1,6 @@
 import type { ReadList } from '@school-family/contract';
 import type { Context } from '../../context.ts';
-import { NOTIFY_SQL, signalPayloads } from '../../db/signals.ts';
+import { sendSignals } from '../../db/signals.ts';
 import { iso, statement } from '../../db/statement.ts';
 import { found } from '../../lib/app-error.ts';
 import type { PostViewer } from '../access/callers.ts';
@@ -17,7 +17,6 @@ const recordRead = statement<{ teacherIds: string[] }>(`
   )
   SELECT ARRAY(SELECT "userId" FROM "Membership" WHERE "classId" = $4 AND role = 'teacher') AS "teacherIds"
   FROM receipt`);
-const sendSignals = statement(NOTIFY_SQL);
 
 const COUNTS = `${readCountOf('p')} AS "readCount", ${audienceCountOf('p')} AS "audienceCount"`;
 type ReadCounts = Pick<ReadList, 'readCount' | 'audienceCount'>;
@@ -47,8 +46,7 @@ export async function markPostRead(
 ): Promise<void> {
   const [first] = await recordRead(ctx.pool, postId, userId, ctx.clock.now(), classId, role === 'parent');
   // Not part of the write: a commit with a NOTIFY waits for every other one, and a class reads all at once.
-  if (first)
-    await sendSignals(ctx.pool, signalPayloads([{ type: 'recount', to: first.teacherIds, classId, postId }]));
+  if (first) await sendSignals(ctx.pool, [{ type: 'recount', to: first.teacherIds, classId, postId }]);
 }
 
 export async function countReads(ctx: Context, postId: string): Promise<ReadCounts | undefined> {

@@ -1,0 +1,78 @@
+enum PostKind {
+  news
+  notice
+  learning
+}
+
+model Post {
+  /// Ordered by time, so that what belongs to recent posts lies together in the other tables' indexes.
+  id                 String    @id @default(uuid(7)) @db.Uuid
+  classId            String    @db.Uuid
+  authorId           String    @db.Uuid
+  kind               PostKind
+  title              String?
+  body               String
+  /// Stored, so that a post whose chosen children are all gone does not open to everyone.
+  wholeClass         Boolean
+  learningContentUrl String?
+  urgent             Boolean   @default(false)
+  createdAt          DateTime  @db.Timestamptz(3)
+  editedAt           DateTime? @db.Timestamptz(3)
+  remindedAt         DateTime? @db.Timestamptz(3)
+  deletedAt          DateTime? @db.Timestamptz(3)
+
+  class       Class          @relation(fields: [classId], references: [id], onDelete: Restrict)
+  author      User           @relation(fields: [authorId], references: [id], onDelete: Restrict)
+  audience    PostAudience[]
+  media       Media[]
+  comments    Comment[]
+  receipts    ReadReceipt[]
+  submissions Submission[]
+
+  @@index([classId, createdAt, id])
+  @@index([classId, kind, createdAt, id])
+  @@index([authorId, deletedAt])
+}
+
+model PostAudience {
+  postId  String @db.Uuid
+  childId String @db.Uuid
+
+  post  Post  @relation(fields: [postId], references: [id], onDelete: Cascade)
+  child Child @relation(fields: [childId], references: [id], onDelete: Cascade)
+
+  @@id([postId, childId])
+  @@index([childId])
+}
+
+model ReadReceipt {
+  postId String   @db.Uuid
+  userId String   @db.Uuid
+  readAt DateTime @db.Timestamptz(3)
+
+  post Post @relation(fields: [postId], references: [id], onDelete: Cascade)
+  user User @relation(fields: [userId], references: [id], onDelete: Cascade)
+
+  /// A parent's receipts lie together, for their unread count.
+  @@id([userId, postId])
+}
+
+model Comment {
+  id        String    @id @default(uuid()) @db.Uuid
+  postId    String    @db.Uuid
+  authorId  String    @db.Uuid
+  /// Set when only this child's family and the teachers may see it. It goes with the child and never widens.
+  childId   String?   @db.Uuid
+  body      String
+  createdAt DateTime  @db.Timestamptz(3)
+  deletedAt DateTime? @db.Timestamptz(3)
+
+  post          Post           @relation(fields: [postId], references: [id], onDelete: Cascade)
+  author        User           @relation(fields: [authorId], references: [id], onDelete: Cascade)
+  child         Child?         @relation(fields: [childId], references: [id], onDelete: Cascade)
+  notifications Notification[]
+
+  @@index([postId, createdAt])
+  @@index([authorId, deletedAt, postId])
+  @@index([childId])
+}
