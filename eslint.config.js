@@ -1,3 +1,4 @@
+import { readdirSync } from 'node:fs';
 import js from '@eslint/js';
 import { createTypeScriptImportResolver } from 'eslint-import-resolver-typescript';
 import { importX } from 'eslint-plugin-import-x';
@@ -18,6 +19,42 @@ function downwardsOnly(root, layers) {
   }));
 }
 
+/** The app's features. Each may import only from those after it. */
+const featureOrder = [
+  'navigation',
+  'home',
+  'classHome',
+  'settings',
+  'inbox',
+  'viewer',
+  'postDetail',
+  'learning',
+  'compose',
+  'search',
+  'slips',
+  'reads',
+  'comments',
+  'invite',
+  'join',
+  'roster',
+  'requests',
+  'deletion',
+  'moderation',
+  'auth',
+  'posts',
+  'documents',
+  'media',
+  'push',
+  'offline',
+  'drafts',
+  'realtime',
+  'classes',
+];
+const unplaced = readdirSync(`${import.meta.dirname}/mobile-app/src/features`).filter(
+  (name) => !featureOrder.includes(name) && !name.startsWith('.'),
+);
+if (unplaced.length > 0) throw new Error(`Give these a place in featureOrder: ${unplaced.join(', ')}`);
+
 const zones = [
   ...downwardsOnly('backend/src', [
     'cli',
@@ -27,9 +64,16 @@ const zones = [
     'middleware',
     'services',
     ['db', 'gateways'],
-    ['lib', 'config'],
+    ['lib', 'config', 'i18n'],
   ]),
-  ...downwardsOnly('mobile-app', ['app', 'src/features', ['src/components', 'src/lib'], 'src/theme']),
+  ...downwardsOnly('mobile-app', [
+    'app',
+    'src/providers',
+    'src/features',
+    ['src/components', 'src/lib'],
+    'src/theme',
+  ]),
+  ...downwardsOnly('mobile-app/src/features', featureOrder),
   { target: 'contract', from: ['backend', 'mobile-app'] },
   { target: 'backend/src', from: 'mobile-app' },
   { target: 'mobile-app/src', from: 'backend' },
@@ -68,6 +112,42 @@ export default defineConfig(
     files: ['**/*.{ts,tsx}'],
     ignores: tests,
     rules: { '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }] },
+  },
+  {
+    files: ['backend/src/services/**'],
+    // These work on whichever tables the schema has, so their SQL cannot be declared beforehand.
+    ignores: ['backend/src/services/operations/{backup/**,scrub*}'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            'MemberExpression[property.name=/^[$](query|execute)Raw/], CallExpression[callee.property.name="query"]',
+          message: 'Declare it with `sql` from db/sql.ts, so that a test checks it against the schema.',
+        },
+      ],
+    },
+  },
+  {
+    files: ['mobile-app/src/features/**'],
+    ignores: [
+      '**/{queries,cache}.ts',
+      '**/*{Queries,Cache}.ts',
+      '**/offline/{persistence,eviction}.ts',
+      '**/realtime/refresh.ts',
+    ],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        ...[
+          { name: '@/lib/queries', importNames: ['queryClient', 'classKey', 'postKey', 'classListKey'] },
+          { name: '@tanstack/react-query', importNames: ['useQuery', 'useInfiniteQuery', 'useQueryClient'] },
+        ].map((banned) => ({
+          ...banned,
+          message: "A query's key, and what changes it, belong in one queries.ts.",
+        })),
+      ],
+    },
   },
   {
     files: ['mobile-app/**'],

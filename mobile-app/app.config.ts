@@ -54,7 +54,7 @@ const config: ExpoConfig = {
     blockedPermissions: unusedOnAndroid.map((name) => `android.permission.${name}`),
   },
   web: { bundler: 'metro', output: 'single', favicon: './src/assets/favicon.png', themeColor: NAVY },
-  experiments: { baseUrl: '/app' },
+  experiments: { baseUrl: '/app', typedRoutes: true },
   plugins: [
     ['expo-router', { sitemap: false }],
     ['expo-localization', { supportedLocales: ['ko', 'en'] }],

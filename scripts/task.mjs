@@ -67,6 +67,8 @@ async function test([name, ...args]) {
 
 async function typecheck() {
   await generateClient();
+  // Expo's way to write the types of the routes without starting its server.
+  run('expo', ['customize', 'tsconfig.json'], { cwd: 'mobile-app' });
   for (const project of ['contract', 'backend', 'mobile-app', 'scripts']) run('tsc', ['-p', project]);
 }
 

@@ -1,6 +1,6 @@
+import { Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
-import { ScreenStack } from '@/features/navigation/navigators';
 import { AppProviders } from '@/providers/AppProviders';
 
 export { CrashScreen as ErrorBoundary } from '@/features/navigation/DeadEnds';
@@ -9,7 +9,7 @@ export default function RootLayout(): ReactElement {
   return (
     <AppProviders>
       <StatusBar style="dark" />
-      <ScreenStack animation="fade" />
+      <Stack screenOptions={{ headerShown: false, animation: 'fade' }} />
     </AppProviders>
   );
 }

@@ -1,7 +1,1 @@
-import type { ReactElement } from 'react';
-import { FrameFirst } from '@/components';
-import { DeleteAccountScreen } from '@/features/deletion/DeleteAccountScreen';
-
-export default function DeleteAccountRoute(): ReactElement {
-  return <FrameFirst screen={() => <DeleteAccountScreen />} />;
-}
+export { DeleteAccountScreen as default } from '@/features/deletion/DeleteAccountScreen';

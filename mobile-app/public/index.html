@@ -44,31 +44,12 @@
       article:active:not(:has(button:active)) {
         opacity: var(--pressed-opacity);
       }
-      .stage {
-        position: relative;
-        z-index: 0;
-        flex: 1;
-      }
-      .stage > div {
-        position: absolute;
-        inset: 0;
-        display: flex;
-        flex-direction: column;
-        contain: strict;
-      }
-      .stage > .covered,
-      .stage > .waiting {
-        z-index: -1;
-      }
-      /* A covered screen or tab stays laid out, so that its list keeps its measurements and its place. */
-      .stage > .covered {
-        /* Unlike visibility, this does not restyle every element inside. */
+      /* The navigator removes a covered screen from the layout, and its list would lose its place. */
+      [aria-hidden='true'][style*='display: none'],
+      [aria-hidden='true'] > [role='tabpanel'] {
+        display: flex !important;
+        visibility: hidden;
         content-visibility: hidden;
-      }
-      @supports not (content-visibility: hidden) {
-        .stage > .covered {
-          visibility: hidden;
-        }
       }
     </style>
   </head>

@@ -2,17 +2,7 @@ import { api } from '@school-family/contract';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import type { PropsWithChildren } from 'react';
-import {
-  Button,
-  confirm,
-  ErrorCard,
-  FormField,
-  QueryState,
-  Screen,
-  Sheet,
-  standingOf,
-  Text,
-} from '@/components';
+import { Button, confirm, ErrorCard, FormField, QueryState, Screen, Sheet, Text } from '@/components';
 import { call } from '@/lib/api';
 import { showFieldErrors, useSchemaForm } from '@/lib/forms';
 import { useIdempotencyKey } from '@/lib/idempotency';
@@ -91,7 +81,7 @@ test('a 403 offers no retry, and makes the roles stale', async () => {
 test('what was shown goes when a refetch says that it is gone', async () => {
   function ClassName() {
     const query = useQuery({ queryKey: ['one'], queryFn: () => call(api.getClass, { params: { id: 'c' } }) });
-    return <QueryState of={standingOf(query)}>{(found) => <Text>{found.name}</Text>}</QueryState>;
+    return <QueryState query={query}>{(found) => <Text>{found.name}</Text>}</QueryState>;
   }
   fakeServer.on(api.getClass, () => ({ name: 'Sunflower 5' }));
   await renderScreen(<ClassName />);
@@ -113,7 +103,7 @@ test('a reply that comes before the body of its screen is drawn still shows', as
     return (
       <Screen title="Class" onRefresh={query.refetch}>
         <Body>
-          <QueryState of={standingOf(query)}>{(found) => <Text>{found.name}</Text>}</QueryState>
+          <QueryState query={query}>{(found) => <Text>{found.name}</Text>}</QueryState>
         </Body>
       </Screen>
     );

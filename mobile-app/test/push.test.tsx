@@ -5,7 +5,7 @@ import { existsSync } from 'node:fs';
 import { AppState, Linking, Platform } from 'react-native';
 import { screenOf } from '@/features/inbox/open';
 import { PermissionBanner } from '@/features/push/PermissionBanner';
-import { usePushes } from '@/features/push/usePushes';
+import { usePushes } from '@/features/inbox/usePushes';
 import { publishServerMessage } from '@/lib/serverMessages';
 import { renderRoutes, renderScreen } from './support/render';
 import { fakeServer } from './support/server';

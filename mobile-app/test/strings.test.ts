@@ -1,9 +1,9 @@
 import { errors, fieldProblems, phoneProblems } from '@school-family/contract';
 import { getLocales } from 'expo-localization';
 import { deviceLanguage, i18n } from '@/i18n';
+import { catalogues } from '@/i18n/catalogues';
 import { formatDate, formatWait, formatWhen } from '@/i18n/dates';
 import { errorText, findText, problemText } from '@/i18n/messages';
-import { stringsIn } from '@/i18n/strings';
 import { apiErrorFrom } from '@/lib/apiError';
 
 function flatten(strings: object, prefix = ''): [string, string][] {
@@ -12,8 +12,8 @@ function flatten(strings: object, prefix = ''): [string, string][] {
   );
 }
 
-const english = Object.fromEntries(flatten(stringsIn('en')));
-const korean = Object.fromEntries(flatten(stringsIn('ko')));
+const english = Object.fromEntries(flatten(catalogues.en.strings));
+const korean = Object.fromEntries(flatten(catalogues.ko.strings));
 const placeholders = (text = '') => [...new Set(text.match(/{{\w+}}/g))].sort().join();
 const hasWords = (text: string) => /[a-z]{2}/i.test(text.replace(/{{\w+}}|https?:\S*/g, ''));
 

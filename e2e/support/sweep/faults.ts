@@ -1,7 +1,7 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import type { Language } from '@school-family/contract';
 import type { Page } from '@playwright/test';
-import { features } from '../wording.ts';
+import { stringsIn } from '../wording.ts';
 
 export async function accessFaults(page: Page) {
   // Loading axe takes longer than running it, so a page gets it once.
@@ -39,7 +39,7 @@ export function overflowFaults(page: Page) {
 }
 
 const RAW_KEY = new RegExp(
-  `\\b(?:${Object.keys(features).join('|')})\\.[a-z]\\w*|{{|\\bundefined\\b|\\bNaN\\b`,
+  `\\b(?:${Object.keys(stringsIn('en')).join('|')})\\.[a-z]\\w*|{{|\\bundefined\\b|\\bNaN\\b`,
   'g',
 );
 const OTHER_SCRIPT = { en: /[가-힣]+/g, ko: /[A-Za-z]{3,}/g };

@@ -1,7 +1,7 @@
+import { Stack } from 'expo-router';
 import { Fragment, type ReactElement } from 'react';
 import { Platform } from 'react-native';
 import { SignedInOnly } from '@/features/auth/gates';
-import { ScreenStack } from '@/features/navigation/navigators';
 import { SignedInServices } from '@/providers/SignedInServices';
 
 // On a phone, the system's back from a screen that a link opened leads to the tabs. A browser has its own history.
@@ -12,7 +12,7 @@ export default function AppLayout(): ReactElement {
     <SignedInOnly>
       {(userId) => (
         <Fragment key={userId}>
-          <ScreenStack />
+          <Stack screenOptions={{ headerShown: false }} />
           <SignedInServices userId={userId} />
         </Fragment>
       )}

@@ -1,7 +1,1 @@
-import type { ReactElement } from 'react';
-import { FrameFirst } from '@/components';
-import { ChangeNumberScreen } from '@/features/auth/ChangeNumberScreen';
-
-export default function ChangeNumberRoute(): ReactElement {
-  return <FrameFirst screen={() => <ChangeNumberScreen />} />;
-}
+export { ChangeNumberScreen as default } from '@/features/auth/ChangeNumberScreen';

@@ -1,7 +1,1 @@
-import type { ReactElement } from 'react';
-import { FrameFirst } from '@/components';
-import { ProfileScreen } from '@/features/settings/ProfileScreen';
-
-export default function ProfileRoute(): ReactElement {
-  return <FrameFirst screen={() => <ProfileScreen />} />;
-}
+export { ProfileScreen as default } from '@/features/settings/ProfileScreen';

@@ -9,34 +9,17 @@ export type QueryLike<Data> = Pick<UseQueryResult<Data>, 'data' | 'error' | 'fet
   refetch: () => unknown;
 };
 
-export interface Standing<Data> {
-  data: Data | undefined;
-  error: Error | null;
-  paused: boolean;
-  retry: () => unknown;
-}
-
-/**
- * Call it where the query's hook is. A query renders its component only for fields that have been read, so a reply
- * that came before a later part of the screen read them would never show.
- */
-export function standingOf<Data>(query: QueryLike<Data>): Standing<Data> {
-  const { data, error, refetch } = query;
-  // Read only where it matters, since reading it renders the screen again at every refetch.
-  const paused = (!!error || data === undefined) && query.fetchStatus === 'paused';
-  return { data, error, paused, retry: () => refetch() };
-}
-
 interface QueryStateProps<Data> {
-  of: Standing<Data>;
+  query: QueryLike<Data>;
   /** What to say when the subject was deleted or is no longer visible. */
   gone?: string;
   children: (data: Data) => ReactNode;
 }
 
-export function QueryState<Data>({ of, gone, children }: QueryStateProps<Data>): ReactElement {
+export function QueryState<Data>({ query, gone, children }: QueryStateProps<Data>): ReactElement {
   const { t } = useTranslation();
-  const { data, error, paused, retry } = of;
+  const { data, error } = query;
+  const paused = query.fetchStatus === 'paused';
   if (isGone(error))
     return (
       <Empty
@@ -46,7 +29,7 @@ export function QueryState<Data>({ of, gone, children }: QueryStateProps<Data>):
       />
     );
 
-  const failure = <ErrorCard error={paused ? null : error} onRetry={retry} />;
+  const failure = <ErrorCard error={paused ? null : error} onRetry={() => query.refetch()} />;
   if (data !== undefined) {
     return (
       <>

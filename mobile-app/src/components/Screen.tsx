@@ -11,7 +11,6 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, size, space, useGutter } from '@/theme';
-import { AfterPaint, usePainted } from './AfterPaint';
 import { IconButton } from './Button';
 import { Grow, Row } from './Layout';
 import { Text } from './Text';
@@ -92,7 +91,6 @@ interface ScreenProps extends HeaderProps {
   children?: ReactNode;
 }
 
-/** The header shows at once, and the rest a moment later. */
 export function Screen(props: ScreenProps): ReactElement {
   const { scroll = true, padded = true, footer, floating, onRefresh, refreshing = false, children } = props;
   const insets = useSafeAreaInsets();
@@ -110,53 +108,43 @@ export function Screen(props: ScreenProps): ReactElement {
         style={[styles.fill, { marginTop: insets.top, marginLeft: insets.left, marginRight: insets.right }]}
       >
         {props.title !== undefined && <Header {...props} />}
-        <AfterPaint>
-          {scroll ? (
-            <ScrollView
-              keyboardShouldPersistTaps="handled"
-              contentContainerStyle={[content, !!floating && { paddingBottom: bottom + size.fabClearance }]}
-              refreshControl={
-                onRefresh && <RefreshControl refreshing={refreshing} onRefresh={() => void onRefresh()} />
-              }
+
+        {scroll ? (
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[content, !!floating && { paddingBottom: bottom + size.fabClearance }]}
+            refreshControl={
+              onRefresh && <RefreshControl refreshing={refreshing} onRefresh={() => void onRefresh()} />
+            }
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          <View style={[styles.fill, content]}>{children}</View>
+        )}
+        {!!floating && (
+          <View style={[styles.column, styles.anchor]}>
+            <View style={[styles.floating, { right: gutter, bottom: (footer ? 0 : bottom) + space.lg }]}>
+              {floating}
+            </View>
+          </View>
+        )}
+        {!!footer && (
+          <View style={styles.footer}>
+            <View
+              style={[
+                styles.column,
+                styles.footerContent,
+                { paddingHorizontal: gutter, paddingBottom: bottom + space.md },
+              ]}
             >
-              {children}
-            </ScrollView>
-          ) : (
-            <View style={[styles.fill, content]}>{children}</View>
-          )}
-          {!!floating && (
-            <View style={[styles.column, styles.anchor]}>
-              <View style={[styles.floating, { right: gutter, bottom: (footer ? 0 : bottom) + space.lg }]}>
-                {floating}
-              </View>
+              {footer}
             </View>
-          )}
-          {!!footer && (
-            <View style={styles.footer}>
-              <View
-                style={[
-                  styles.column,
-                  styles.footerContent,
-                  { paddingHorizontal: gutter, paddingBottom: bottom + space.md },
-                ]}
-              >
-                {footer}
-              </View>
-            </View>
-          )}
-        </AfterPaint>
+          </View>
+        )}
       </View>
     </KeyboardAvoidingView>
   );
-}
-
-/**
- * For a screen whose own hooks would delay the answer to a tap: the page and its back button show first.
- * Its requests start that much later, so a light screen is better off without.
- */
-export function FrameFirst({ screen }: { screen: () => ReactElement }): ReactElement {
-  // A function, because naming the screen's component is what runs its modules.
-  return usePainted() ? screen() : <Screen title="" />;
 }
 
 const styles = StyleSheet.create({

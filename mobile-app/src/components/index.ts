@@ -1,5 +1,4 @@
 // By name, since `export *` would run every module at launch.
-export { AfterPaint, IsLaunching } from './AfterPaint';
 export { Avatar } from './Avatar';
 export { Badge, CountBadge, formatCount } from './Badge';
 export { Banner, ErrorCard, OfflineBanner } from './Banner';
@@ -14,8 +13,8 @@ export { Icon, IconDisc, type IconName } from './Icon';
 export { Divider, Grow, Row, Stack } from './Layout';
 export { ListRow } from './ListRow';
 export { Overlays } from './Overlays';
-export { QueryState, standingOf, type QueryLike, type Standing } from './QueryState';
-export { BottomBarClearance, FrameFirst, goBack, Screen, useContentStyle } from './Screen';
+export { QueryState, type QueryLike } from './QueryState';
+export { BottomBarClearance, goBack, Screen, useContentStyle } from './Screen';
 export { Sheet } from './Sheet';
 export { Empty, Loading, ProgressBar } from './States';
 export { Text, type TextProps } from './Text';

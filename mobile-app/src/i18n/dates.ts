@@ -3,31 +3,11 @@ import { format } from 'date-fns/format';
 import { isThisYear } from 'date-fns/isThisYear';
 import { isToday } from 'date-fns/isToday';
 import { isYesterday } from 'date-fns/isYesterday';
-import { enUS } from 'date-fns/locale/en-US';
-import { ko } from 'date-fns/locale/ko';
 import { parseISO } from 'date-fns/parseISO';
+import { catalogues } from './catalogues';
 import { currentLanguage, t } from './index';
 
 type Moment = string | number | Date;
-
-const styles = {
-  en: {
-    locale: enUS,
-    time: 'h:mm a',
-    date: 'EEE, MMM d',
-    dateWithYear: 'MMM d, yyyy',
-    month: 'MMMM yyyy',
-    comma: ', ',
-  },
-  ko: {
-    locale: ko,
-    time: 'a h:mm',
-    date: 'M월 d일 (EEE)',
-    dateWithYear: 'yyyy년 M월 d일',
-    month: 'yyyy년 M월',
-    comma: ' ',
-  },
-};
 
 // `new Date('2026-03-02')` is midnight in UTC, which is the day before in the Americas.
 function toDate(moment: Moment): Date {
@@ -35,7 +15,7 @@ function toDate(moment: Moment): Date {
 }
 
 function formatAs(moment: Moment, pattern: 'time' | 'date' | 'dateWithYear' | 'month'): string {
-  const style = styles[currentLanguage()];
+  const style = catalogues[currentLanguage()].dates;
   return format(toDate(moment), style[pattern], { locale: style.locale });
 }
 
@@ -52,7 +32,7 @@ export function formatMonth(moment: Moment): string {
 }
 
 export function formatDateTime(moment: Moment): string {
-  return formatDate(moment) + styles[currentLanguage()].comma + formatTime(moment);
+  return formatDate(moment) + catalogues[currentLanguage()].dates.comma + formatTime(moment);
 }
 
 /** As short as the moment's age allows: "5 min ago", "Yesterday, 3:10 PM", "Mon, Mar 2". */

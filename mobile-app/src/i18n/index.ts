@@ -1,8 +1,9 @@
-import type { Language } from '@school-family/contract';
+import { firstSpoken, languages, type Language } from '@school-family/contract/languages';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
+import { catalogues } from './catalogues';
 import { deviceLanguages } from './deviceLanguages';
-import { stringsIn, type Strings } from './strings';
+import type { Strings } from './en';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -10,15 +11,14 @@ declare module 'i18next' {
   }
 }
 
-/** The first of the device's languages that the app speaks. */
 export function deviceLanguage(): Language {
-  return deviceLanguages().find((code) => code === 'ko' || code === 'en') ?? 'en';
+  return firstSpoken(deviceLanguages());
 }
 
 export const i18n = createInstance();
 void i18n.use(initReactI18next).init({
   lng: deviceLanguage(),
-  resources: { en: { translation: stringsIn('en') }, ko: { translation: stringsIn('ko') } },
+  resources: Object.fromEntries(languages.map((code) => [code, { translation: catalogues[code].strings }])),
   initAsync: false,
   // React renders text as text.
   interpolation: { escapeValue: false },
@@ -27,5 +27,5 @@ void i18n.use(initReactI18next).init({
 export const t = i18n.t;
 
 export function currentLanguage(): Language {
-  return i18n.language === 'ko' ? 'ko' : 'en';
+  return firstSpoken([i18n.language]);
 }

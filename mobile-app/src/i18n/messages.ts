@@ -1,7 +1,7 @@
 import { ApiError } from '@/lib/apiError';
 import { formatWait } from './dates';
+import { en } from './en';
 import { i18n, t } from './index';
-import { features } from './strings';
 
 /** Any feature's file may hold the text for a code. */
 export function findText(
@@ -9,7 +9,7 @@ export function findText(
   code: string,
   values: object = {},
 ): string | undefined {
-  const keys = Object.keys(features).map((feature) => `${feature}.${section}.${code}`);
+  const keys = Object.keys(en.strings).map((feature) => `${feature}.${section}.${code}`);
   return i18n.t(keys, { replace: values, defaultValue: '' }) || undefined;
 }
 

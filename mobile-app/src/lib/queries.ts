@@ -56,6 +56,8 @@ export const queryClient: QueryClient = new QueryClient({
   defaultOptions: {
     queries: {
       staleTime: 30_000,
+      // Screens hand whole queries to `QueryState`, which may first read them after their reply has come.
+      notifyOnChangeProps: 'all',
       // The socket refetches everything when it is back.
       refetchOnWindowFocus: false,
       retry: (failures, error) => failures < 1 && isRetryable(error) && !hasCode(error, 'timeout'),

@@ -1,15 +1,16 @@
 import { useAccountRefresh } from '@/features/auth/account';
 import { useOfflineCopy } from '@/features/offline/useOfflineCopy';
 import { followPosts } from '@/features/posts/live';
-import { usePushes } from '@/features/push/usePushes';
+import { usePushes } from '@/features/inbox/usePushes';
 import { useRealtime } from '@/features/realtime/useRealtime';
+import { prefetchViewer } from '@/features/viewer/LazyViewer';
 import { useServerMessage } from '@/lib/serverMessages';
 
 /** All that runs behind the screens while someone is signed in. */
 export function SignedInServices({ userId }: { userId: string }): null {
   const enabled = useRealtime();
   useAccountRefresh({ enabled });
-  useOfflineCopy(userId, { enabled });
+  useOfflineCopy(userId, { enabled, onAppSaved: prefetchViewer });
   useServerMessage(followPosts);
   usePushes();
   return null;

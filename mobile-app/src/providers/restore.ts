@@ -1,3 +1,4 @@
+import { upgradeDrafts } from '@/features/drafts/upgrade';
 import { restoreQueries } from '@/features/offline/persistence';
 import { restoreReadOutbox } from '@/features/offline/readOutbox';
 import { restoreThumbnails } from '@/features/offline/thumbnails';
@@ -10,7 +11,7 @@ async function restoreAccount(): Promise<void> {
   const userId = currentSession()?.user.id;
   await Promise.allSettled([
     restoreLanguage(),
-    ...(userId ? [restoreQueries(userId), restoreReadOutbox(), restoreThumbnails()] : []),
+    ...(userId ? [restoreQueries(userId), restoreReadOutbox(), restoreThumbnails(), upgradeDrafts()] : []),
   ]);
 }
 

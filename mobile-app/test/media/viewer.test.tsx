@@ -8,7 +8,7 @@ import { albumRows } from '@/features/media/albumRows';
 import { AlbumScreen } from '@/features/media/AlbumScreen';
 import { MediaGrid } from '@/features/media/MediaGrid';
 import { PostMediaList } from '@/features/media/PostMediaList';
-import { ViewerScreen } from '@/features/media/viewer/ViewerScreen';
+import { ViewerScreen } from '@/features/viewer/ViewerScreen';
 import { queryClient } from '@/lib/queries';
 import { CLASS_ID, postNumber } from '../posts/fixtures';
 import { mediaItem, phone } from '../support/device';

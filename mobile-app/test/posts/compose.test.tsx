@@ -6,9 +6,10 @@ import { router } from 'expo-router';
 import { Text } from '@/components';
 import { ComposeScreen } from '@/features/compose/ComposeScreen';
 import { EditPostScreen } from '@/features/compose/EditPostScreen';
-import { draftSlot } from '@/features/compose/drafts';
+import { postDraftSlot } from '@/features/compose/drafts';
 import { blankValues } from '@/features/compose/postForm';
-import { me, renderRoutes, signIn } from '../support/render';
+import { wipeDevice } from '@/lib/wipe';
+import { renderRoutes, signIn } from '../support/render';
 import { fakeServer, noReply, refusal } from '../support/server';
 import { children, CLASS_ID, postNumber, serveClass, uuid } from './fixtures';
 
@@ -19,7 +20,7 @@ const press = async (role: string, name: string) => {
 const type = async (label: string, text: string) =>
   fireEvent.changeText(await screen.findByLabelText(label), text);
 const keysSent = () => fakeServer.calls(api.createPost).map(({ headers }) => headers['Idempotency-Key']);
-const slot = draftSlot(me.id, CLASS_ID);
+const slot = postDraftSlot(CLASS_ID);
 
 async function openCompose() {
   await renderRoutes(
@@ -73,12 +74,14 @@ it('refuses a draft whose only chosen child has left, and does not send it to ev
   expect(keysSent()).toEqual([]);
 });
 
-it('does not offer a draft to another class or account', async () => {
+it('does not offer a draft to another class, or to whoever signs in next', async () => {
   await openCompose();
   await type('Message', 'Mine');
   await waitFor(async () => expect((await slot.load())?.values.body).toBe('Mine'));
-  expect(await draftSlot(me.id, uuid(7)).load()).toBeNull();
-  expect(await draftSlot(uuid(7), CLASS_ID).load()).toBeNull();
+  expect(await postDraftSlot(uuid(7)).load()).toBeNull();
+  screen.unmount();
+  await act(wipeDevice);
+  expect(await slot.load()).toBeNull();
 });
 
 it('asks before leaving when the device could not keep the draft', async () => {

@@ -2,7 +2,7 @@ import { api, type Post } from '@school-family/contract';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AppState, Linking, type AppStateStatus } from 'react-native';
 import { followPosts } from '@/features/posts/live';
-import { PostScreen } from '@/features/posts/PostScreen';
+import { PostScreen } from '@/features/postDetail/PostScreen';
 import { onServerMessage, publishServerMessage } from '@/lib/serverMessages';
 import { renderScreen } from '../support/render';
 import { fakeServer, refusal } from '../support/server';

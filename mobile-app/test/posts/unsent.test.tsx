@@ -1,13 +1,13 @@
 import { api } from '@school-family/contract';
 import { act, cleanup, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { draftSlot } from '@/features/compose/drafts';
+import { postDraftSlot } from '@/features/compose/drafts';
 import { blankValues } from '@/features/compose/postForm';
 import { EditPostScreen } from '@/features/compose/EditPostScreen';
-import { dropOrphanedWork } from '@/features/offline/unsent';
-import { PostScreen } from '@/features/posts/PostScreen';
+import { dropOrphanedDrafts } from '@/features/drafts/draftStore';
+import { PostScreen } from '@/features/postDetail/PostScreen';
 import { deviceStore } from '@/lib/deviceStore';
 import { forgetInMemory } from '@/lib/wipe';
-import { me, renderScreen, signIn } from '../support/render';
+import { renderScreen, signIn } from '../support/render';
 import { fakeServer, noReply, refusal } from '../support/server';
 import { CLASS_ID, postNumber, serveClass, uuid } from './fixtures';
 
@@ -64,21 +64,21 @@ it('drops what was begun on a post once the server says that the post is gone, a
   await launch(EditPostScreen);
   await type('Message', 'Bring two hats');
   fakeServer.on(api.getPost, () => Promise.reject(noReply()));
-  await dropOrphanedWork();
+  await dropOrphanedDrafts();
   expect(await unsent()).toHaveLength(1);
   fakeServer.on(api.getPost, () => Promise.reject(refusal('not_found')));
-  await dropOrphanedWork();
+  await dropOrphanedDrafts();
   expect(await unsent()).toEqual([]);
 });
 
 it('drops the draft of a lost class, and keeps that of another', async () => {
   await signIn();
   const draft = { idempotencyKey: 'key', values: { ...blankValues('news'), body: 'Snow' }, media: [] };
-  const slots = [CLASS_ID, uuid(77)].map((classId) => draftSlot(me.id, classId));
+  const slots = [CLASS_ID, uuid(77)].map((classId) => postDraftSlot(classId));
   for (const slot of slots) await slot.save(draft);
   fakeServer.on(api.getClass, ({ params }) =>
     params.id === CLASS_ID ? {} : Promise.reject(refusal('not_found')),
   );
-  await dropOrphanedWork();
+  await dropOrphanedDrafts();
   expect(await Promise.all(slots.map((slot) => slot.load()))).toEqual([draft, null]);
 });

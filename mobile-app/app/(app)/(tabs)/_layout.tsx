@@ -1,12 +1,12 @@
+import { Tabs } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
 import { BottomBarClearance } from '@/components';
 import { BOTTOM_BAR_CLEARANCE, BottomBar } from '@/features/navigation/BottomBar';
-import { BottomTabs } from '@/features/navigation/navigators';
 
 export default function TabsLayout(): ReactElement {
   return (
     <BottomBarClearance value={BOTTOM_BAR_CLEARANCE}>
-      <BottomTabs bar={(props) => <BottomBar {...props} />} />
+      <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <BottomBar {...props} />} />
     </BottomBarClearance>
   );
 }

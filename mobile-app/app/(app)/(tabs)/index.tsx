@@ -1,1 +1,1 @@
-export { ClassListScreen as default } from '@/features/classes/ClassListScreen';
+export { ClassListScreen as default } from '@/features/home/ClassListScreen';

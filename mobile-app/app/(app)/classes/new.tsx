@@ -1,7 +1,1 @@
-import type { ReactElement } from 'react';
-import { FrameFirst } from '@/components';
-import { CreateClassScreen } from '@/features/classes/CreateClassScreen';
-
-export default function NewClassRoute(): ReactElement {
-  return <FrameFirst screen={() => <CreateClassScreen />} />;
-}
+export { CreateClassScreen as default } from '@/features/classes/CreateClassScreen';

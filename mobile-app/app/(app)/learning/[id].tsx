@@ -1,9 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { FrameFirst } from '@/components';
 import { PlayerScreen } from '@/features/learning/PlayerScreen';
 
 export default function LearningPlayerRoute(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
-  return <FrameFirst screen={() => <PlayerScreen postId={id} />} />;
+  return <PlayerScreen postId={id} />;
 }

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { PrivacyLink } from '@/features/deletion/PrivacyLink';
+import { PrivacyLink } from './PrivacyLink';
 import { AuthFrame } from './AuthFrame';
 import { ensureCodeSent, sentCode } from './codes';
 import { useDestination, withDestination } from './destination';

@@ -1,31 +1,18 @@
 import { router, useIsFocused } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BrandCircles, Button, Logo, Stack, Text } from '@/components';
-import { useOpenScreen } from '@/features/navigation/useOpenScreen';
-import { useIdle } from '@/lib/useIdle';
 import { colors, size, space, useGutter } from '@/theme';
 import { useDestination, withDestination } from './destination';
 
-/** A component, so that a change of focus does not render the screen. */
-function WhileShown({ signIn }: { signIn: string }): ReactElement | null {
-  const shown = useIsFocused();
-  const idle = useIdle();
-  // Safari opens the keyboard only for a field that is focused within the tap, so that screen is drawn beforehand.
-  useEffect(() => {
-    if (idle && shown) router.prefetch(signIn);
-  }, [idle, shown, signIn]);
-  return shown ? <StatusBar style="light" /> : null;
-}
-
 export function WelcomeScreen(): ReactElement {
   const { t } = useTranslation();
-  const openScreen = useOpenScreen();
   const next = useDestination();
   const signIn = withDestination('/sign-in', next);
+  const shown = useIsFocused();
   const { top, bottom } = useSafeAreaInsets();
   const padding = {
     paddingHorizontal: useGutter(),
@@ -34,7 +21,7 @@ export function WelcomeScreen(): ReactElement {
   };
   return (
     <View style={styles.page}>
-      <WhileShown signIn={signIn} />
+      {shown && <StatusBar style="light" />}
       <BrandCircles />
       <ScrollView bounces={false} contentContainerStyle={[styles.column, padding]}>
         <Stack gap="lg" style={styles.pitch}>
@@ -54,7 +41,7 @@ export function WelcomeScreen(): ReactElement {
             pill
             variant="gold"
             accessibilityLabel={t('auth.welcome.start')}
-            onPress={() => openScreen('sign-in', next ? { next } : {})}
+            onPress={() => router.navigate(signIn)}
           />
           <Text variant="hint" color="onDarkSoft" center>
             {t('auth.welcome.noPassword')}

@@ -1,10 +1,10 @@
-import { Redirect, useGlobalSearchParams, usePathname } from 'expo-router';
+import { Redirect, useGlobalSearchParams, usePathname, type Href } from 'expo-router';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useSignedInUser } from '@/lib/session';
 import { safeDestination, withDestination } from './destination';
 
 /** The address changes while the redirect runs, so only the first target counts. */
-export function Leave({ to }: { to: string }): ReactElement {
+export function Leave({ to }: { to: Href }): ReactElement {
   const [href] = useState(to);
   return <Redirect href={href} />;
 }
@@ -18,7 +18,13 @@ export function SignedOutOnly({ children }: { children: ReactNode }): ReactNode 
   return <Leave to={ready ? (next ?? '/') : withDestination('/profile-setup', next)} />;
 }
 
-function SendToSignIn({ at, remember }: { at: string; remember: boolean }): ReactElement {
+function SendToSignIn({
+  at,
+  remember,
+}: {
+  at: '/welcome' | '/profile-setup';
+  remember: boolean;
+}): ReactElement {
   const pathname = usePathname();
   return <Leave to={withDestination(at, remember ? pathname : undefined)} />;
 }

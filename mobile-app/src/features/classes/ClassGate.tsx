@@ -2,7 +2,7 @@ import type { SchoolClass } from '@school-family/contract';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Empty, QueryState, Screen, standingOf } from '@/components';
+import { Button, Empty, QueryState, Screen } from '@/components';
 import { isGone } from '@/lib/apiError';
 import { useClass } from './queries';
 
@@ -28,7 +28,7 @@ export function ClassGate({ classId, title, children }: ClassGateProps): ReactEl
           />
         </Empty>
       ) : (
-        <QueryState of={standingOf(query)}>{() => null}</QueryState>
+        <QueryState query={query}>{() => null}</QueryState>
       )}
     </Screen>
   );

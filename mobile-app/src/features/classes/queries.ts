@@ -31,9 +31,7 @@ export function useClass(classId: string): QueryLike<SchoolClass> {
   useEffect(() => {
     if (unsure) void refetch({ cancelRefetch: false });
   }, [unsure, refetch]);
-  // Reading a query's field subscribes to it, and every refetch of the list would render each open screen twice.
-  if (data) return { data, error: null, fetchStatus: 'idle', refetch };
-  return { data, error: unsure ? query.error : LOST, fetchStatus: query.fetchStatus, refetch };
+  return { data, error: data ? null : unsure ? query.error : LOST, fetchStatus: query.fetchStatus, refetch };
 }
 
 /** Every child for a teacher, and their own for a parent. */

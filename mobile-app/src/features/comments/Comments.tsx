@@ -2,7 +2,7 @@ import type { Comment } from '@school-family/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Button, Card, Grow, Icon, QueryState, Row, standingOf, Text } from '@/components';
+import { Button, Card, Grow, Icon, QueryState, Row, Text } from '@/components';
 import type { PostInClass } from '@/features/posts/PostGate';
 import { size, space } from '@/theme';
 import { CommentRow } from './CommentRow';
@@ -56,7 +56,7 @@ export function Comments({ onReply, ...subject }: CommentsProps): ReactElement {
       <Text variant="card" role="heading" aria-level={2} style={styles.heading}>
         {t('posts.comments.heading')}
       </Text>
-      <QueryState of={standingOf(query)}>
+      <QueryState query={query}>
         {(comments) => {
           if (comments.length === 0) return <Text color="muted">{t('posts.comments.none')}</Text>;
           if (isThreaded) return threadsOf(comments).map((each) => thread(each.family, each.comments));

@@ -1,6 +1,6 @@
 import { useEffect, useRef } from 'react';
 import { confirmDiscard, useDiscardGuard } from '@/components';
-import { useUnsent } from '@/features/offline/unsent';
+import { useUnsent } from '@/features/drafts/useUnsent';
 import { newKey, type IdempotencyKey } from '@/lib/idempotency';
 
 interface CommentDraft {

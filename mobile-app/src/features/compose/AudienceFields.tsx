@@ -1,7 +1,7 @@
 import { useEffect, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Chip, Choice, FieldError, QueryState, Row, Stack, standingOf, Text } from '@/components';
+import { Chip, Choice, FieldError, QueryState, Row, Stack, Text } from '@/components';
 import { useChildren } from '@/features/classes/queries';
 import { childNames } from '@/features/posts/childNames';
 import { problemText } from '@/i18n/messages';
@@ -44,7 +44,7 @@ export function AudienceFields({ classId, form: { control }, locked }: AudienceF
           <Text variant="label" color="secondary">
             {t('posts.compose.whichChildren')}
           </Text>
-          <QueryState of={standingOf(children)}>
+          <QueryState query={children}>
             {(list) => (
               <Row wrap role="group" aria-label={t('posts.compose.chosen')}>
                 {list.length === 0 && <Text color="secondary">{t('posts.compose.noChildren')}</Text>}

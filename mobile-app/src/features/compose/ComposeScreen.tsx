@@ -18,21 +18,21 @@ import {
 } from '@/components';
 import { ClassGate } from '@/features/classes/ClassGate';
 import { canPostIn } from '@/features/classes/queries';
+import type { DraftSlot } from '@/features/drafts/draftStore';
 import { useAttachments } from '@/features/media/useAttachments';
 import { kindLooks } from '@/features/posts/kinds';
 import { newKey } from '@/lib/idempotency';
 import { useOnline } from '@/lib/network';
-import { useMe } from '@/lib/session';
 import { AudienceFields } from './AudienceFields';
 import { ContentFields } from './ContentFields';
-import { draftSlot, type Draft, type DraftSlot } from './drafts';
+import { postDraftSlot, type Draft } from './drafts';
 import { blankValues, usePostForm } from './postForm';
 import { SubmitBar } from './SubmitBar';
 import { useSendDraft } from './useSendDraft';
 
 interface ComposerProps {
   schoolClass: SchoolClass;
-  slot: DraftSlot;
+  slot: DraftSlot<Draft>;
   draft: Draft;
   /** Given for a draft that was left from before. */
   onStartOver?: () => unknown;
@@ -125,11 +125,10 @@ function Composer({ schoolClass, slot, draft, onStartOver }: ComposerProps): Rea
 
 function DraftLoader({ schoolClass, kind }: { schoolClass: SchoolClass; kind: PostKind }): ReactElement {
   const { t } = useTranslation();
-  const userId = useMe().id;
-  const slot = useMemo(() => draftSlot(userId, schoolClass.id), [userId, schoolClass.id]);
+  const slot = useMemo(() => postDraftSlot(schoolClass.id), [schoolClass.id]);
   const [stored, setStored] = useState<Draft | null>();
   const [blank] = useState((): Draft => ({ idempotencyKey: newKey(), values: blankValues(kind), media: [] }));
-  useEffect(() => void slot.load().then(setStored, () => setStored(null)), [slot]);
+  useEffect(() => void slot.load().then(setStored), [slot]);
 
   async function startOver(): Promise<void> {
     if (await confirmDiscard()) setStored(null);

@@ -1,6 +1,6 @@
 import { UNUSED_UPLOAD_HOURS, type MediaItem } from '@school-family/contract';
 import { differenceInHours } from 'date-fns/differenceInHours';
-import { deviceStore } from '@/lib/deviceStore';
+import { draftSlot, type DraftSlot } from '@/features/drafts/draftStore';
 import { hasText, type PostValues } from './postForm';
 
 export interface Draft {
@@ -10,26 +10,18 @@ export interface Draft {
   media: MediaItem[];
 }
 
-export interface DraftSlot {
-  load: () => Promise<Draft | null>;
-  save: (draft: Draft) => Promise<void>;
-  clear: () => Promise<void>;
-}
-
 /** The server erases an upload that no post has used in time. */
 function isStillStored({ createdAt }: MediaItem): boolean {
   return differenceInHours(Date.now(), createdAt) < UNUSED_UPLOAD_HOURS;
 }
 
-export function draftSlot(userId: string, classId: string): DraftSlot {
-  const key = `draft:${userId}:${classId}`;
-  const clear = (): Promise<void> => deviceStore.remove(key);
+export function postDraftSlot(classId: string): DraftSlot<Draft> {
+  const slot = draftSlot<Draft>(classId, 'post');
   return {
-    clear,
-    save: (draft) =>
-      hasText(draft.values) || draft.media.length > 0 ? deviceStore.set(key, draft) : clear(),
+    clear: slot.clear,
+    save: (draft) => (hasText(draft.values) || draft.media.length > 0 ? slot.save(draft) : slot.clear()),
     async load() {
-      const draft = await deviceStore.get<Draft>(key);
+      const draft = await slot.load();
       return draft && { ...draft, media: draft.media.filter(isStillStored) };
     },
   };

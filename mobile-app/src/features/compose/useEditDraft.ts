@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { useUnsent, type Unsent } from '@/features/offline/unsent';
+import { useUnsent, type Unsent } from '@/features/drafts/useUnsent';
 import type { PostForm, PostValues } from './postForm';
 
 const TEXTS = ['title', 'body', 'learningContentUrl'] as const;

@@ -2,6 +2,7 @@ import { api } from '@school-family/contract';
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useRef, useState } from 'react';
 import { goBack, toast, useDiscardGuard } from '@/components';
+import type { DraftSlot } from '@/features/drafts/draftStore';
 import type { Attachments } from '@/features/media/useAttachments';
 import { storePost } from '@/features/posts/cache';
 import { t } from '@/i18n';
@@ -9,12 +10,12 @@ import { call } from '@/lib/api';
 import { hasCode } from '@/lib/apiError';
 import { showFieldErrors } from '@/lib/forms';
 import { classKey, queryClient } from '@/lib/queries';
-import type { DraftSlot } from './drafts';
+import type { Draft } from './drafts';
 import type { NewPost, PostForm } from './postForm';
 
 interface DraftParts {
   classId: string;
-  slot: DraftSlot;
+  slot: DraftSlot<Draft>;
   firstKey: string;
   form: PostForm;
   attachments: Attachments;

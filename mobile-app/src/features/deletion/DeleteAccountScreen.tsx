@@ -3,7 +3,7 @@ import { useMutation } from '@tanstack/react-query';
 import { Redirect, router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Banner, Button, goBack, QueryState, Screen, standingOf } from '@/components';
+import { Banner, Button, goBack, QueryState, Screen } from '@/components';
 import { AuthFrame } from '@/features/auth/AuthFrame';
 import { ensureCodeSent } from '@/features/auth/codes';
 import { withDestination } from '@/features/auth/destination';
@@ -13,7 +13,7 @@ import { call } from '@/lib/api';
 import { currentSession, endSession, useSignedInUser } from '@/lib/session';
 import { Consequences } from './Consequences';
 import { DownloadDataCard } from './DownloadDataCard';
-import { PrivacyLink } from './PrivacyLink';
+import { PrivacyLink } from '@/features/auth/PrivacyLink';
 import { fetchReceipt, useDeletionPreview } from './queries';
 import { TypedConfirmation } from './TypedConfirmation';
 
@@ -60,7 +60,7 @@ function Review({ user, onAttempt }: { user: User; onAttempt: (receiptId: string
       title={t('deletion.title')}
       subtitle={[formatPhone(user.phone), user.displayName].filter(Boolean).join(' · ')}
     >
-      <QueryState of={standingOf(preview)}>
+      <QueryState query={preview}>
         {(consequences) => (
           <>
             <Consequences preview={consequences} />

@@ -3,7 +3,7 @@ import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Empty, ErrorCard, QueryState, Sheet, standingOf, Text, toast } from '@/components';
+import { Button, Empty, ErrorCard, QueryState, Sheet, Text, toast } from '@/components';
 import { call } from '@/lib/api';
 import { queryClient } from '@/lib/queries';
 import { Counts } from './Counts';
@@ -42,7 +42,7 @@ export function DeleteChildAction({ child }: ChildProps): ReactElement {
 function ChildSheet({ child, onDone }: ChildProps & { onDone: () => void }): ReactElement {
   const { t } = useTranslation();
   return (
-    <QueryState of={standingOf(useDeletionPreview())}>
+    <QueryState query={useDeletionPreview()}>
       {({ children }) => {
         const own = children.find(({ id }) => id === child.id);
         return own ? (

@@ -3,18 +3,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, Share } from 'react-native';
-import {
-  Banner,
-  Button,
-  Card,
-  Field,
-  goBack,
-  QueryState,
-  Screen,
-  Stack,
-  standingOf,
-  Text,
-} from '@/components';
+import { Banner, Button, Card, Field, goBack, QueryState, Screen, Stack, Text } from '@/components';
 import { formatDate, formatDateTime } from '@/i18n/dates';
 import { isGone } from '@/lib/apiError';
 import { absoluteUrl } from '@/lib/server';
@@ -72,7 +61,7 @@ function LookUp({ receiptId }: { receiptId: string }): ReactElement {
   // The number and link show even while the server cannot be reached, since the device will not remember them.
   return (
     <>
-      <QueryState of={standingOf(receipt)}>{(found) => <Progress receipt={found} />}</QueryState>
+      <QueryState query={receipt}>{(found) => <Progress receipt={found} />}</QueryState>
       <Card>
         <Fact label={t('deletion.receipt.number')} value={receiptId} />
         {receipt.data && (

@@ -2,12 +2,14 @@ import { foldName } from '@school-family/contract';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Card, Field, Text } from '@/components';
-import { en, ko } from '@/i18n/deletion';
+import { catalogues } from '@/i18n/catalogues';
 import { useIsDownloading } from './download';
 
-/** Either language's word will do, since a keyboard may have only one of them. */
+/** Any language's word will do, since a keyboard may have only one of them. */
 export function isConfirmation(typed: string): boolean {
-  return [en, ko].some(({ confirm }) => foldName(confirm.word) === foldName(typed));
+  return Object.values(catalogues).some(
+    ({ strings }) => foldName(strings.deletion.confirm.word) === foldName(typed),
+  );
 }
 
 export function TypedConfirmation({

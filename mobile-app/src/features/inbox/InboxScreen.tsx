@@ -12,12 +12,11 @@ import {
   Row,
   Screen,
   Stack,
-  standingOf,
   Text,
   toast,
   useContentStyle,
 } from '@/components';
-import { usePullToRefresh } from '@/features/posts/usePullToRefresh';
+import { usePullToRefresh } from '@/lib/usePullToRefresh';
 import { PermissionBanner } from '@/features/push/PermissionBanner';
 import { useLoadMore } from '@/lib/useLoadMore';
 import { InboxRow } from './InboxRow';
@@ -57,7 +56,7 @@ function InboxList(): ReactElement {
     <Stack gap="sm">
       <OfflineBanner />
       <PermissionBanner />
-      <QueryState of={standingOf(inbox)}>
+      <QueryState query={inbox}>
         {() =>
           rows.length > 0 ? (
             <UnreadSummary />

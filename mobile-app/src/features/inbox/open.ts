@@ -1,5 +1,5 @@
 import { api, notificationTargets, type InboxItem } from '@school-family/contract';
-import { router } from 'expo-router';
+import { router, type Href } from 'expo-router';
 import { offerToSignOutOthers } from '@/features/auth/signOut';
 import { t } from '@/i18n';
 import { call } from '@/lib/api';
@@ -7,16 +7,17 @@ import { markRead } from './queries';
 
 type Subject = Pick<InboxItem, 'kind' | 'targetId'> & { classId?: string | null };
 
-export function screenOf({ kind, targetId, classId }: Subject): string {
+export function screenOf({ kind, targetId, classId }: Subject): Href {
   if (kind === 'learning' || kind === 'submission') return `/learning/${targetId}`;
   if (kind === 'invitation_missed') return classId ? `/classes/${classId}/roster` : '/inbox';
-  return {
+  const screens = {
     post: `/posts/${targetId}`,
     request: `/requests/${targetId}`,
     invitation: '/invitations',
     class: `/classes/${targetId}`,
     account: '/inbox',
-  }[notificationTargets[kind]];
+  } as const;
+  return screens[notificationTargets[kind]];
 }
 
 function show(subject: Subject): void {

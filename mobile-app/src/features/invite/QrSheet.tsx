@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path, Rect } from 'react-native-svg';
 import { encode } from 'uqr';
-import { QueryState, Sheet, standingOf, Text } from '@/components';
+import { QueryState, Sheet, Text } from '@/components';
 import { colors, size } from '@/theme';
 import { useInvitationLink } from './queries';
 
@@ -30,7 +30,7 @@ export function QrSheet({ classId, onClose }: { classId: string; onClose: () => 
   const link = useInvitationLink(classId);
   return (
     <Sheet visible title={t('invite.qr.title')} onClose={onClose}>
-      <QueryState of={standingOf(link)}>
+      <QueryState query={link}>
         {({ url }) => (
           <>
             <QrCode value={url} label={t('invite.qr.image')} />

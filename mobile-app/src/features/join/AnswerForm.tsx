@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { Banner, Button, Choice, ErrorCard, FieldError, FormField, Stack, Text } from '@/components';
-import { PrivacyLink } from '@/features/deletion/PrivacyLink';
+import { PrivacyLink } from '@/features/auth/PrivacyLink';
 import { useOwnChildren } from '@/features/roster/queries';
 import { errorText } from '@/i18n/messages';
 import { hasCode } from '@/lib/apiError';

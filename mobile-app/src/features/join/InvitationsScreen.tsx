@@ -1,8 +1,8 @@
 import { formatPhone } from '@school-family/contract';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Empty, QueryState, Screen, standingOf } from '@/components';
-import { usePullToRefresh } from '@/features/posts/usePullToRefresh';
+import { Empty, QueryState, Screen } from '@/components';
+import { usePullToRefresh } from '@/lib/usePullToRefresh';
 import { useMe } from '@/lib/session';
 import { BlockedTeachers } from './BlockedTeachers';
 import { DeclineSheet } from './DeclineSheet';
@@ -19,7 +19,7 @@ export function InvitationsScreen(): ReactElement {
   const [declining, setDeclining] = useState<Offer>();
   return (
     <Screen title={t('roster.join.title')} {...usePullToRefresh(query.refetch)}>
-      <QueryState of={standingOf(query)}>
+      <QueryState query={query}>
         {(invitations) =>
           invitations.length === 0 ? (
             <Empty icon="mail" title={t('roster.join.empty')} hint={t('roster.join.emptyHint', { phone })} />

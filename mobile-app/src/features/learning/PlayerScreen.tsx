@@ -1,8 +1,8 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, IconButton, OfflineBanner, Screen, Text, useDiscardGuard } from '@/components';
 import { PostMediaList } from '@/features/media/PostMediaList';
-import { useOpenScreen } from '@/features/navigation/useOpenScreen';
 import { LinkedText } from '@/features/posts/LinkedText';
 import { PostGate, type PostInClass } from '@/features/posts/PostGate';
 import { PostAudience } from '@/features/posts/PostParts';
@@ -14,7 +14,6 @@ import { useRecorder } from './useRecorder';
 
 function Player({ post, schoolClass }: PostInClass): ReactElement {
   const { t } = useTranslation();
-  const openScreen = useOpenScreen();
   const recorder = useRecorder(post.id);
   const { phase } = recorder.state;
   const mayRecord = post.kind === 'learning' && schoolClass.role === 'parent' && !schoolClass.archived;
@@ -32,7 +31,7 @@ function Player({ post, schoolClass }: PostInClass): ReactElement {
         <IconButton
           icon="message-circle"
           accessibilityLabel={t('learning.openPost')}
-          onPress={() => openScreen('posts/[id]/index', { id: post.id })}
+          onPress={() => router.navigate(`/posts/${post.id}`)}
         />
       }
       footer={mayRecord && <RecorderBar post={post} recorder={recorder} />}

@@ -7,7 +7,7 @@ import { useChildren } from '@/features/classes/queries';
 import { AudioPlayer } from '@/features/media/AudioPlayer';
 import { clockTime } from '@/features/media/labels';
 import { useUpload } from '@/features/media/useUpload';
-import { ChildChoice, chosenChildId } from '@/features/requests/ChildChoice';
+import { ChildChoice, chosenChildId } from '@/features/classes/ChildChoice';
 import { call } from '@/lib/api';
 import { ApiError, hasCode } from '@/lib/apiError';
 import { refreshSubmissions } from './queries';

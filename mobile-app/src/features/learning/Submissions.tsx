@@ -1,7 +1,7 @@
 import type { Role } from '@school-family/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, QueryState, Stack, standingOf, Text } from '@/components';
+import { Card, QueryState, Stack, Text } from '@/components';
 import { AudioPlayer } from '@/features/media/AudioPlayer';
 import { formatWhen } from '@/i18n/dates';
 import { useSubmissions } from './queries';
@@ -12,7 +12,7 @@ export function Submissions({ postId, role }: { postId: string; role: Role }): R
   return (
     <Stack gap="sm">
       <Text variant="section">{t('learning.submissions.title')}</Text>
-      <QueryState of={standingOf(query)}>
+      <QueryState query={query}>
         {(submissions) =>
           submissions.length === 0 ? (
             <Text color="secondary">{t(`learning.submissions.${role}Empty`)}</Text>

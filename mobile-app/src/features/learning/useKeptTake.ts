@@ -1,5 +1,6 @@
 import { useState } from 'react';
-import { recordingFile, useUnsent } from '@/features/offline/unsent';
+import { recordingFile } from '@/features/drafts/draftStore';
+import { useUnsent } from '@/features/drafts/useUnsent';
 import { deviceFiles } from '@/lib/deviceFiles';
 
 export interface Take {

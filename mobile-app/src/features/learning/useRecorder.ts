@@ -2,7 +2,7 @@ import { RecordingPresets, setAudioModeAsync, useAudioRecorder } from 'expo-audi
 import { useEffect, useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
 import { confirm, toast } from '@/components';
 import { deleteLocalFile } from '@/features/media/device/localFiles';
-import { useIsWatched } from '@/features/posts/useIsWatched';
+import { useIsWatched } from '@/lib/useIsWatched';
 import { t } from '@/i18n';
 import { newKey } from '@/lib/idempotency';
 import { ensurePermission } from '@/lib/permissions';

@@ -3,16 +3,7 @@ import { FlashList } from '@shopify/flash-list';
 import { memo, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import {
-  Empty,
-  Loading,
-  QueryState,
-  Row,
-  standingOf,
-  Text,
-  useContentStyle,
-  useRowsInViewFirst,
-} from '@/components';
+import { Empty, Loading, QueryState, Row, Text, useContentStyle, useRowsInViewFirst } from '@/components';
 import { formatDate, formatMonth } from '@/i18n/dates';
 import { useLoadMore } from '@/lib/useLoadMore';
 import { size, space } from '@/theme';
@@ -73,7 +64,7 @@ export function AlbumScreen({ classId }: { classId: string }): ReactElement {
     );
 
   const state = (
-    <QueryState of={standingOf(album)}>
+    <QueryState query={album}>
       {(loaded) =>
         loaded.length === 0 && (
           <Empty icon="image" title={t('media.album.empty')} hint={t('media.album.emptyHint')} />

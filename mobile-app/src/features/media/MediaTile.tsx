@@ -1,8 +1,8 @@
 import type { MediaItem } from '@school-family/contract';
+import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { Touchable } from '@/components';
-import { useOpenScreen } from '@/features/navigation/useOpenScreen';
 import { radius } from '@/theme';
 import { mediaShape } from '@/theme/media';
 import { Thumbnail } from './Thumbnail';
@@ -23,12 +23,11 @@ interface MediaTileProps {
 }
 
 export function MediaTile({ item, label, among, style, children }: MediaTileProps): ReactElement {
-  const openScreen = useOpenScreen();
   return (
     <Touchable
       aria-label={label}
       style={[styles.tile, style]}
-      onPress={() => openScreen('viewer', { ...among, mediaId: item.id })}
+      onPress={() => router.navigate({ pathname: '/viewer', params: { ...among, mediaId: item.id } })}
     >
       <Thumbnail item={item} />
       {children}

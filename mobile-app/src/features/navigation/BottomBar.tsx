@@ -1,11 +1,11 @@
-import { memo, type ReactElement } from 'react';
+import type { BottomTabBarProps } from 'expo-router/js-tabs';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CountBadge, formatCount, Icon, Text, Touchable } from '@/components';
 import { useUnreadCount } from '@/features/inbox/queries';
 import { colors, radius, shadow, size, space } from '@/theme';
-import type { TabBarProps } from './navigators.types';
 
 export const BOTTOM_BAR_CLEARANCE = size.bottomBar + space.lg;
 
@@ -15,9 +15,9 @@ const tabs = [
   { route: 'settings', name: 'settings', icon: 'settings' },
 ] as const;
 
-type TabProps = (typeof tabs)[number] & Pick<TabBarProps, 'navigate'> & { active: boolean; count: number };
+type TabProps = (typeof tabs)[number] & { active: boolean; count: number; onPress: () => void };
 
-const Tab = memo(function Tab({ route, name, icon, active, count, navigate }: TabProps): ReactElement {
+function Tab({ name, icon, active, count, onPress }: TabProps): ReactElement {
   const { t } = useTranslation();
   const color = active ? 'gold' : 'onDark';
   const label = t(`common.tabs.${name}`);
@@ -26,7 +26,7 @@ const Tab = memo(function Tab({ route, name, icon, active, count, navigate }: Ta
       role="tab"
       aria-selected={active}
       aria-label={count > 0 ? t('common.tabs.unread', { label, number: formatCount(count) }) : label}
-      onPress={() => navigate(route)}
+      onPress={onPress}
       style={styles.tab}
     >
       <Icon name={icon} size={size.iconLarge} color={color} />
@@ -38,9 +38,9 @@ const Tab = memo(function Tab({ route, name, icon, active, count, navigate }: Ta
       </View>
     </Touchable>
   );
-});
+}
 
-export function BottomBar({ current, navigate }: TabBarProps): ReactElement {
+export function BottomBar({ state, navigation }: BottomTabBarProps): ReactElement {
   const insets = useSafeAreaInsets();
   const unread = useUnreadCount();
   return (
@@ -50,9 +50,9 @@ export function BottomBar({ current, navigate }: TabBarProps): ReactElement {
           <Tab
             key={tab.route}
             {...tab}
-            active={tab.route === current}
+            active={tab.route === state.routes[state.index]?.name}
             count={tab.name === 'inbox' ? unread : 0}
-            navigate={navigate}
+            onPress={() => navigation.navigate(tab.route)}
           />
         ))}
       </View>

@@ -1,17 +1,22 @@
 import { useQueries } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useClasses } from '@/features/classes/queries';
-import { prefetchViewer } from '@/features/navigation/LazyViewer';
+import { dropOrphanedDrafts } from '@/features/drafts/draftStore';
 import { useServerMessage } from '@/lib/serverMessages';
 import { keepAppShell } from './appShell';
 import { evictWhatIsGone, syncThumbnails } from './eviction';
 import { keepQueriesSaved } from './persistence';
 import { flushReadOutbox } from './readOutbox';
 import { savedPostsQuery } from './savedPosts';
-import { dropOrphanedWork } from './unsent';
+
+interface Options {
+  enabled: boolean;
+  /** From then on, any script that is fetched is saved for offline use too. */
+  onAppSaved: () => void;
+}
 
 /** Keeps every class's latest posts on the device and up to date, whether or not the class is opened. */
-export function useOfflineCopy(userId: string, { enabled }: { enabled: boolean }): void {
+export function useOfflineCopy(userId: string, { enabled, onAppSaved }: Options): void {
   const { data: classes = [] } = useClasses();
   useQueries({ queries: classes.map(({ id }) => ({ ...savedPostsQuery(id), enabled })) });
 
@@ -23,14 +28,14 @@ export function useOfflineCopy(userId: string, { enabled }: { enabled: boolean }
     void keepAppShell().then(
       () => {
         syncThumbnails();
-        prefetchViewer();
+        onAppSaved();
       },
       () => {},
     );
-  }, [enabled]);
+  }, [enabled, onAppSaved]);
 
   useServerMessage(({ type }) => {
     if (type === 'ready' || type === 'pong') void flushReadOutbox();
-    if (type === 'ready' || type === 'post_deleted' || type === 'class_updated') void dropOrphanedWork();
+    if (type === 'ready' || type === 'post_deleted' || type === 'class_updated') void dropOrphanedDrafts();
   });
 }

@@ -1,4 +1,4 @@
-import { Link } from 'expo-router';
+import { Link, type ExternalPathString } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Text, type TextProps } from '@/components';
@@ -11,7 +11,13 @@ export function LinkedText({ text, ...look }: { text: string } & TextProps): Rea
     <Text variant="post" selectable {...look}>
       {splitLinks(text).map((part, index) =>
         part.url ? (
-          <Link key={index} href={part.url} target="_blank" rel="noopener noreferrer" style={styles.link}>
+          <Link
+            key={index}
+            href={part.url as ExternalPathString}
+            target="_blank"
+            rel="noopener noreferrer"
+            style={styles.link}
+          >
             {part.text}
           </Link>
         ) : (

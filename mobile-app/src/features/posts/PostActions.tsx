@@ -1,10 +1,10 @@
 import { api } from '@school-family/contract';
 import { useMutation } from '@tanstack/react-query';
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { confirm, goBack, IconButton, toast } from '@/components';
 import { canPostIn } from '@/features/classes/queries';
-import { useOpenScreen } from '@/features/navigation/useOpenScreen';
 import { call } from '@/lib/api';
 import { isGone } from '@/lib/apiError';
 import { useOnline } from '@/lib/network';
@@ -18,7 +18,6 @@ export function useCanEdit({ post, schoolClass }: PostInClass): boolean {
 
 export function PostActions({ post, schoolClass }: PostInClass): ReactElement {
   const { t } = useTranslation();
-  const openScreen = useOpenScreen();
   const offline = !useOnline();
   const canEdit = useCanEdit({ post, schoolClass });
   const deletion = useMutation({
@@ -50,7 +49,7 @@ export function PostActions({ post, schoolClass }: PostInClass): ReactElement {
           icon="edit-2"
           accessibilityLabel={t('posts.detail.edit')}
           disabled={offline}
-          onPress={() => openScreen('posts/[id]/edit', { id: post.id })}
+          onPress={() => router.navigate(`/posts/${post.id}/edit`)}
         />
       )}
       {post.deletable && (

@@ -1,10 +1,10 @@
 import type { Post } from '@school-family/contract';
+import { router } from 'expo-router';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Badge, Card, Icon, ProgressBar, Row, Stack, Text, Touchable } from '@/components';
 import { MediaGrid } from '@/features/media/MediaGrid';
-import { useOpenScreen } from '@/features/navigation/useOpenScreen';
 import { colors, size, space } from '@/theme';
 import { postSize } from '@/theme/posts';
 import { PostAudience, PostByline } from './PostParts';
@@ -14,7 +14,6 @@ const PREVIEW_LINES = { news: 4, notice: 2, learning: 2 };
 
 function ReadState({ post }: { post: Post }): ReactElement {
   const { t } = useTranslation();
-  const openScreen = useOpenScreen();
   const { readCount, audienceCount = 0 } = post;
   if (readCount === undefined)
     return post.read ? (
@@ -28,7 +27,7 @@ function ReadState({ post }: { post: Post }): ReactElement {
     <Touchable
       aria-label={label}
       accessibilityHint={t('posts.detail.seeReads')}
-      onPress={() => openScreen('posts/[id]/reads', { id: post.id })}
+      onPress={() => router.navigate(`/posts/${post.id}/reads`)}
       style={styles.action}
     >
       <View aria-hidden style={styles.readBar}>
@@ -44,9 +43,8 @@ function ReadState({ post }: { post: Post }): ReactElement {
 
 export const PostCard = memo(function PostCard({ post }: { post: Post }): ReactElement {
   const { t } = useTranslation();
-  const openScreen = useOpenScreen();
-  const openDetail = (): void => openScreen('posts/[id]/index', { id: post.id });
-  const open = post.kind === 'learning' ? () => openScreen('learning/[id]', { id: post.id }) : openDetail;
+  const openDetail = (): void => router.navigate(`/posts/${post.id}`);
+  const open = post.kind === 'learning' ? () => router.navigate(`/learning/${post.id}`) : openDetail;
   const isUnread = post.kind === 'notice' && post.read === false;
   const comments = t('posts.comments.count', { count: post.commentCount });
   const preview = !!post.body && (

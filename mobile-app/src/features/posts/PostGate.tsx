@@ -1,7 +1,7 @@
 import type { Post, SchoolClass } from '@school-family/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { QueryState, Screen, standingOf } from '@/components';
+import { QueryState, Screen } from '@/components';
 import { ClassGate } from '@/features/classes/ClassGate';
 import { usePost } from './queries';
 
@@ -29,7 +29,7 @@ export function PostGate({ postId, title, children }: PostGateProps): ReactEleme
     );
   return (
     <Screen title={title}>
-      <QueryState of={standingOf(query)} gone={t('posts.gone')}>
+      <QueryState query={query} gone={t('posts.gone')}>
         {() => null}
       </QueryState>
     </Screen>

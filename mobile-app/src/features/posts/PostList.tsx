@@ -3,13 +3,13 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { ErrorCard, QueryState, standingOf, useContentStyle, useRowsInViewFirst } from '@/components';
+import { ErrorCard, QueryState, useContentStyle, useRowsInViewFirst } from '@/components';
 import { useMe } from '@/lib/session';
 import { useLoadMore } from '@/lib/useLoadMore';
 import { colors, size, space } from '@/theme';
 import { PostCard } from './PostCard';
 import { refreshFirstPage, usePosts } from './queries';
-import { usePullToRefresh } from './usePullToRefresh';
+import { usePullToRefresh } from '@/lib/usePullToRefresh';
 
 interface PostListProps {
   classId: string;
@@ -60,7 +60,7 @@ export function PostList({ classId, kind, empty }: PostListProps): ReactElement 
       {...pull}
       ListHeaderComponent={
         <View style={[styles.header, !!error && !isFetchNextPageError && styles.item]}>
-          <QueryState of={standingOf({ ...query, error: isFetchNextPageError ? null : error })}>
+          <QueryState query={{ ...query, error: isFetchNextPageError ? null : error }}>
             {({ length }) => length === 0 && !hasNextPage && empty}
           </QueryState>
         </View>

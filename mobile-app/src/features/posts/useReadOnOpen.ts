@@ -2,7 +2,7 @@ import type { Post } from '@school-family/contract';
 import { useEffect } from 'react';
 import { recordRead } from '@/features/offline/readOutbox';
 import { changePost, type PostRef } from './cache';
-import { useIsWatched } from './useIsWatched';
+import { useIsWatched } from '@/lib/useIsWatched';
 
 function showAsRead(ref: PostRef): void {
   changePost(ref, (post) => (post.read === false ? { ...post, read: true } : post));

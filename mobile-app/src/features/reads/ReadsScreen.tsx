@@ -1,22 +1,12 @@
 import { api, type ReadList } from '@school-family/contract';
 import { useQuery } from '@tanstack/react-query';
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  Banner,
-  Card,
-  Empty,
-  OfflineBanner,
-  ProgressBar,
-  QueryState,
-  Screen,
-  standingOf,
-  Text,
-} from '@/components';
+import { Banner, Card, Empty, OfflineBanner, ProgressBar, QueryState, Screen, Text } from '@/components';
 import { canPostIn } from '@/features/classes/queries';
-import { useOpenScreen } from '@/features/navigation/useOpenScreen';
 import { PostGate, type PostInClass } from '@/features/posts/PostGate';
-import { usePullToRefresh } from '@/features/posts/usePullToRefresh';
+import { usePullToRefresh } from '@/lib/usePullToRefresh';
 import { call } from '@/lib/api';
 import { postKey } from '@/lib/queries';
 import { ChildReads } from './ChildReads';
@@ -41,7 +31,6 @@ function Tally({ readCount, audienceCount }: ReadList): ReactElement {
 
 function Reads({ post, schoolClass }: PostInClass): ReactElement {
   const { t } = useTranslation();
-  const openScreen = useOpenScreen();
   const query = useQuery({
     queryKey: postKey(post.id, 'reads'),
     queryFn: ({ signal }) => call(api.listReads, { params: { id: post.id }, signal }),
@@ -54,7 +43,7 @@ function Reads({ post, schoolClass }: PostInClass): ReactElement {
   const canRemind = post.kind === 'notice' && canPostIn(schoolClass) && reachable > 0;
   const seeInvitations = {
     label: t('posts.reads.seeInvitations'),
-    onPress: () => openScreen('classes/[id]/roster', { id: post.classId }),
+    onPress: () => router.navigate(`/classes/${post.classId}/roster`),
   };
   return (
     <Screen
@@ -72,7 +61,7 @@ function Reads({ post, schoolClass }: PostInClass): ReactElement {
       }
     >
       <OfflineBanner />
-      <QueryState of={standingOf(query)}>
+      <QueryState query={query}>
         {(list) => (
           <>
             <Tally {...list} />

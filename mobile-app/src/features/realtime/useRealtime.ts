@@ -2,7 +2,6 @@ import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 import { useOnline } from '@/lib/network';
 import { publishServerMessage } from '@/lib/serverMessages';
-import { useIdle } from '@/lib/useIdle';
 import { refreshQueries } from './refresh';
 import { LiveConnection } from './socket';
 
@@ -10,19 +9,18 @@ import { LiveConnection } from './socket';
 const PATIENCE_MS = 3000;
 
 /**
- * Connects once the first screen is drawn. Connecting refetches everything, so a query that no screen waits for
- * would run twice if it started before this returns true.
+ * Keeps the socket connected, and returns true once it is, or has had its time. Connecting refetches every query,
+ * so those that no screen is waiting for should start only then.
  */
 export function useRealtime(): boolean {
   const online = useOnline();
-  const drawn = useIdle();
   const [started, setStarted] = useState(false);
   useEffect(() => {
     const timer = setTimeout(setStarted, PATIENCE_MS, true);
     return () => clearTimeout(timer);
   }, []);
   useEffect(() => {
-    if (!online || !drawn) return;
+    if (!online) return;
     const connection = new LiveConnection((message) => {
       publishServerMessage(message);
       refreshQueries(message);
@@ -36,6 +34,6 @@ export function useRealtime(): boolean {
       foreground.remove();
       connection.stop();
     };
-  }, [online, drawn]);
+  }, [online]);
   return started;
 }

@@ -14,7 +14,6 @@ import {
   FormField,
   QueryState,
   Screen,
-  standingOf,
   Text,
   toast,
   useDiscardGuard,
@@ -25,7 +24,7 @@ import { call } from '@/lib/api';
 import { hasCode } from '@/lib/apiError';
 import { showFieldErrors, useSchemaForm } from '@/lib/forms';
 import { useIdempotencyKey } from '@/lib/idempotency';
-import { ChildChoice, chosenChildId } from './ChildChoice';
+import { ChildChoice, chosenChildId } from '@/features/classes/ChildChoice';
 import { draftSchema, emptyDraft, hasTypedText, type RequestBody } from './draft';
 import { MedicationFields, privateText } from './MedicationFields';
 import { refreshRequest } from './queries';
@@ -140,7 +139,7 @@ export function NewRequestScreen({ classId }: { classId: string }): ReactElement
           <NewRequestForm schoolClass={schoolClass} family={family.data} />
         ) : (
           <Screen title={title}>
-            <QueryState of={standingOf(family)}>
+            <QueryState query={family}>
               {() => <Empty icon="users" title={t('requests.form.noChild')} />}
             </QueryState>
           </Screen>

@@ -1,11 +1,11 @@
 import { api } from '@school-family/contract';
 import { useMutation } from '@tanstack/react-query';
+import { router } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, ErrorCard, OfflineBanner, QueryState, Screen, standingOf } from '@/components';
+import { Button, ErrorCard, OfflineBanner, QueryState, Screen } from '@/components';
 import { ClassGate } from '@/features/classes/ClassGate';
-import { useOpenScreen } from '@/features/navigation/useOpenScreen';
-import { useIsWatched } from '@/features/posts/useIsWatched';
+import { useIsWatched } from '@/lib/useIsWatched';
 import { call } from '@/lib/api';
 import { useRequest } from './queries';
 import { RequestCard } from './RequestCard';
@@ -24,13 +24,12 @@ function MarkRead({ id, version }: { id: string; version: string }): null {
 /** One request, as a notification or a text opens it. */
 export function RequestScreen({ requestId }: { requestId: string }): ReactElement {
   const { t } = useTranslation();
-  const openScreen = useOpenScreen();
   const query = useRequest(requestId);
   const request = query.data;
   if (!request)
     return (
       <Screen title={t('requests.one')}>
-        <QueryState of={standingOf(query)} gone={t('requests.gone')}>
+        <QueryState query={query} gone={t('requests.gone')}>
           {() => null}
         </QueryState>
       </Screen>
@@ -46,7 +45,7 @@ export function RequestScreen({ requestId }: { requestId: string }): ReactElemen
           <Button
             variant="quiet"
             accessibilityLabel={t('requests.all')}
-            onPress={() => openScreen('classes/[id]/requests', { id })}
+            onPress={() => router.navigate(`/classes/${id}/requests`)}
           />
         </Screen>
       )}

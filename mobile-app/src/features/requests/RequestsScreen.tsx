@@ -1,21 +1,12 @@
 import type { SchoolClass } from '@school-family/contract';
 import { FlashList } from '@shopify/flash-list';
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import {
-  Button,
-  Empty,
-  OfflineBanner,
-  QueryState,
-  Screen,
-  Stack,
-  standingOf,
-  useContentStyle,
-} from '@/components';
+import { Button, Empty, OfflineBanner, QueryState, Screen, Stack, useContentStyle } from '@/components';
 import { ClassGate } from '@/features/classes/ClassGate';
-import { useOpenScreen } from '@/features/navigation/useOpenScreen';
-import { usePullToRefresh } from '@/features/posts/usePullToRefresh';
+import { usePullToRefresh } from '@/lib/usePullToRefresh';
 import { space } from '@/theme';
 import { useRequests } from './queries';
 import { RequestCard } from './RequestCard';
@@ -25,7 +16,6 @@ const STAY_AT_OFFSET = { disabled: true };
 
 function RequestList({ schoolClass }: { schoolClass: SchoolClass }): ReactElement {
   const { t } = useTranslation();
-  const openScreen = useOpenScreen();
   const { id, name, role, archived } = schoolClass;
   const query = useRequests(id);
   const pull = usePullToRefresh(query.refetch);
@@ -42,7 +32,7 @@ function RequestList({ schoolClass }: { schoolClass: SchoolClass }): ReactElemen
           <Button
             icon="plus"
             accessibilityLabel={t('requests.form.title')}
-            onPress={() => openScreen('classes/[id]/request-new', { id })}
+            onPress={() => router.navigate(`/classes/${id}/request-new`)}
           />
         )
       }
@@ -62,7 +52,7 @@ function RequestList({ schoolClass }: { schoolClass: SchoolClass }): ReactElemen
         ListHeaderComponent={
           <Stack>
             <OfflineBanner />
-            <QueryState of={standingOf(query)}>
+            <QueryState query={query}>
               {({ length }) =>
                 length === 0 && (
                   <Empty

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Empty, QueryState, Screen, standingOf } from '@/components';
-import { usePullToRefresh } from '@/features/posts/usePullToRefresh';
+import { Empty, QueryState, Screen } from '@/components';
+import { usePullToRefresh } from '@/lib/usePullToRefresh';
 import { ClassChildren } from './ClassChildren';
 import { useOwnChildren } from './queries';
 
@@ -10,7 +10,7 @@ export function ChildrenScreen(): ReactElement {
   const query = useOwnChildren();
   return (
     <Screen title={t('roster.children.title')} {...usePullToRefresh(query.refetch)}>
-      <QueryState of={standingOf(query)}>
+      <QueryState query={query}>
         {(children) =>
           children.length === 0 ? (
             <Empty icon="smile" title={t('roster.children.empty')} hint={t('roster.children.emptyHint')} />

@@ -1,10 +1,10 @@
 import type { Roster, SchoolClass } from '@school-family/contract';
 import { FlashList } from '@shopify/flash-list';
+import { router } from 'expo-router';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Banner, Button, Card, Choice, Empty, Field, Stack, Text, useContentStyle } from '@/components';
-import { useOpenScreen } from '@/features/navigation/useOpenScreen';
 import { space } from '@/theme';
 import { ClassEnding } from './ClassEnding';
 import { FamilyCard } from './FamilyCard';
@@ -23,7 +23,6 @@ interface FamilyListProps {
 
 export function FamilyList({ roster, schoolClass, banners }: FamilyListProps): ReactElement {
   const { t } = useTranslation();
-  const openScreen = useOpenScreen();
   const contentStyle = useContentStyle();
   const [search, setSearch] = useState('');
   const [filter, setFilter] = useState<Filter>('all');
@@ -45,7 +44,9 @@ export function FamilyList({ roster, schoolClass, banners }: FamilyListProps): R
           variant="secondary"
           icon="user-plus"
           accessibilityLabel={t('roster.teachers.invite')}
-          onPress={() => openScreen('classes/[id]/invite', { id, role: 'teacher' })}
+          onPress={() =>
+            router.navigate({ pathname: '/classes/[id]/invite', params: { id, role: 'teacher' } })
+          }
         />
       )}
     </Card>

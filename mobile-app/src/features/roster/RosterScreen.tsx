@@ -1,9 +1,9 @@
 import type { SchoolClass } from '@school-family/contract';
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ErrorCard, IconButton, OfflineBanner, QueryState, Screen, standingOf } from '@/components';
+import { ErrorCard, IconButton, OfflineBanner, QueryState, Screen } from '@/components';
 import { ClassGate } from '@/features/classes/ClassGate';
-import { useOpenScreen } from '@/features/navigation/useOpenScreen';
 import { ClassChildren } from './ClassChildren';
 import { ClassEnding } from './ClassEnding';
 import { FamilyList } from './FamilyList';
@@ -11,7 +11,6 @@ import { useOwnChildren, useRoster } from './queries';
 
 function TeacherView({ schoolClass }: { schoolClass: SchoolClass }): ReactElement {
   const { t } = useTranslation();
-  const openScreen = useOpenScreen();
   const query = useRoster(schoolClass.id);
   const roster = query.data;
   const invite = (
@@ -19,7 +18,7 @@ function TeacherView({ schoolClass }: { schoolClass: SchoolClass }): ReactElemen
       icon="user-plus"
       color="action"
       accessibilityLabel={t('roster.invite')}
-      onPress={() => openScreen('classes/[id]/invite', { id: schoolClass.id })}
+      onPress={() => router.navigate(`/classes/${schoolClass.id}/invite`)}
     />
   );
   const banners = (
@@ -39,7 +38,7 @@ function TeacherView({ schoolClass }: { schoolClass: SchoolClass }): ReactElemen
       {roster ? (
         <FamilyList roster={roster} schoolClass={schoolClass} banners={banners} />
       ) : (
-        <QueryState of={standingOf(query)}>{() => null}</QueryState>
+        <QueryState query={query}>{() => null}</QueryState>
       )}
     </Screen>
   );
@@ -50,7 +49,7 @@ function ParentView({ schoolClass }: { schoolClass: SchoolClass }): ReactElement
   const { id, name, archived } = schoolClass;
   return (
     <Screen title={t('roster.title')} subtitle={name}>
-      <QueryState of={standingOf(useOwnChildren())}>
+      <QueryState query={useOwnChildren()}>
         {(children) => (
           <ClassChildren
             title={t('roster.children.own')}

@@ -1,5 +1,6 @@
-import { formatPhone } from '@school-family/contract';
+import { formatPhone, languageNames, languages } from '@school-family/contract';
 import { useMutation } from '@tanstack/react-query';
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
@@ -18,8 +19,7 @@ import {
 import { saveAccount } from '@/features/auth/account';
 import { offerToSignOutOthers, signOut } from '@/features/auth/signOut';
 import { DownloadDataCard } from '@/features/deletion/DownloadDataCard';
-import { PrivacyLink } from '@/features/deletion/PrivacyLink';
-import { useOpenScreen } from '@/features/navigation/useOpenScreen';
+import { PrivacyLink } from '@/features/auth/PrivacyLink';
 import { currentLanguage } from '@/i18n';
 import { useMe } from '@/lib/session';
 import { useStore } from '@/lib/store';
@@ -46,8 +46,7 @@ function LanguageCard(): ReactElement {
   });
   const options = [
     { value: 'device', label: t('settings.deviceLanguage') },
-    { value: 'ko', label: '한국어' },
-    { value: 'en', label: 'English' },
+    ...languages.map((value) => ({ value, label: languageNames[value] })),
   ] as const;
   return (
     <Card>
@@ -91,7 +90,6 @@ function SignOutRow(): ReactElement {
 
 export function SettingsScreen(): ReactElement {
   const { t } = useTranslation();
-  const openScreen = useOpenScreen();
   const me = useMe();
   return (
     <Screen title={t('common.tabs.settings')} back={false}>
@@ -101,21 +99,21 @@ export function SettingsScreen(): ReactElement {
           leading={<Avatar name={me.displayName} url={me.avatarUrl} size={size.discLarge} />}
           title={me.displayName}
           subtitle={t('settings.editProfile')}
-          onPress={() => openScreen('profile')}
+          onPress={() => router.navigate('/profile')}
         />
         <Divider />
         <ListRow
           icon="smile"
           title={t('settings.children')}
           subtitle={t('settings.childrenHint')}
-          onPress={() => openScreen('children')}
+          onPress={() => router.navigate('/children')}
         />
         <Divider />
         <ListRow
           icon="smartphone"
           title={t('auth.change.title')}
           subtitle={formatPhone(me.phone)}
-          onPress={() => openScreen('change-number')}
+          onPress={() => router.navigate('/change-number')}
         />
       </Card>
 
@@ -140,7 +138,7 @@ export function SettingsScreen(): ReactElement {
           icon="trash-2"
           tone="danger"
           title={t('settings.deleteAccount')}
-          onPress={() => openScreen('delete-account')}
+          onPress={() => router.navigate('/delete-account')}
         />
       </Card>
       <DownloadDataCard />

@@ -1,9 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { FrameFirst } from '@/components';
 import { ComposeScreen } from '@/features/compose/ComposeScreen';
 
 export default function ComposeRoute(): ReactElement {
   const { id, kind } = useLocalSearchParams<{ id: string; kind?: string }>();
-  return <FrameFirst screen={() => <ComposeScreen classId={id} kind={kind} />} />;
+  return <ComposeScreen classId={id} kind={kind} />;
 }

@@ -1,9 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { FrameFirst } from '@/components';
 import { InviteScreen } from '@/features/invite/InviteScreen';
 
 export default function InviteRoute(): ReactElement {
   const { id, role } = useLocalSearchParams<{ id: string; role?: string }>();
-  return <FrameFirst screen={() => <InviteScreen classId={id} role={role} />} />;
+  return <InviteScreen classId={id} role={role} />;
 }

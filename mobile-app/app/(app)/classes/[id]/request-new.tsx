@@ -1,9 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { FrameFirst } from '@/components';
 import { NewRequestScreen } from '@/features/requests/NewRequestScreen';
 
 export default function NewRequestRoute(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
-  return <FrameFirst screen={() => <NewRequestScreen classId={id} />} />;
+  return <NewRequestScreen classId={id} />;
 }

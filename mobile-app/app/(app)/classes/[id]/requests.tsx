@@ -1,9 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { FrameFirst } from '@/components';
 import { RequestsScreen } from '@/features/requests/RequestsScreen';
 
 export default function RequestsRoute(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
-  return <FrameFirst screen={() => <RequestsScreen classId={id} />} />;
+  return <RequestsScreen classId={id} />;
 }

@@ -1,9 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { FrameFirst } from '@/components';
-import { PostScreen } from '@/features/posts/PostScreen';
+import { PostScreen } from '@/features/postDetail/PostScreen';
 
 export default function PostRoute(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
-  return <FrameFirst screen={() => <PostScreen postId={id} />} />;
+  return <PostScreen postId={id} />;
 }

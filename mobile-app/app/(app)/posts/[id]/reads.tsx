@@ -1,9 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { FrameFirst } from '@/components';
 import { ReadsScreen } from '@/features/reads/ReadsScreen';
 
 export default function ReadsRoute(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
-  return <FrameFirst screen={() => <ReadsScreen postId={id} />} />;
+  return <ReadsScreen postId={id} />;
 }

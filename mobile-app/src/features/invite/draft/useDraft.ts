@@ -1,14 +1,10 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { toast } from '@/components';
+import { draftSlot } from '@/features/drafts/draftStore';
 import { t } from '@/i18n';
-import { deviceStore } from '@/lib/deviceStore';
 import { emptyDraft, isEmpty, type Draft } from './draft';
 
 export type EditDraft = (change: (draft: Draft) => Draft) => void;
-
-function storeKey(classId: string): string {
-  return `invite-draft:${classId}`;
-}
 
 /** The unsent list of a class, kept on the device as it changes. Null until it is loaded. */
 export function useDraft(classId: string): [Draft | null, EditDraft] {
@@ -17,21 +13,15 @@ export function useDraft(classId: string): [Draft | null, EditDraft] {
     setDraft((current) => current && change(current));
   });
 
-  useEffect(() => {
-    void deviceStore
-      .get<Draft>(storeKey(classId))
-      .catch(() => null)
-      .then((saved) => setDraft(saved ?? emptyDraft()));
-  }, [classId]);
+  const slot = useMemo(() => draftSlot<Draft>(classId, 'invitations'), [classId]);
+  useEffect(() => void slot.load().then((saved) => setDraft(saved ?? emptyDraft())), [slot]);
 
   const [storeFailed, setStoreFailed] = useState(false);
   useEffect(() => {
     if (!draft) return;
-    const saving = isEmpty(draft)
-      ? deviceStore.remove(storeKey(classId))
-      : deviceStore.set(storeKey(classId), draft);
+    const saving = isEmpty(draft) ? slot.clear() : slot.save(draft);
     saving.catch(() => setStoreFailed(true));
-  }, [classId, draft]);
+  }, [slot, draft]);
   useEffect(() => {
     if (storeFailed) toast.error(t('invite.list.notKept'));
   }, [storeFailed]);

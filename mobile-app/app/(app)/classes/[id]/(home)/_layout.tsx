@@ -1,9 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { FrameFirst } from '@/components';
-import { ClassHome } from '@/features/classes/ClassHome';
+import { ClassHome } from '@/features/classHome/ClassHome';
 
 export default function ClassLayout(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
-  return <FrameFirst screen={() => <ClassHome classId={id} />} />;
+  return <ClassHome classId={id} />;
 }

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ClassTab } from '@/features/classes/ClassHome';
+import { ClassTab } from '@/features/classHome/ClassHome';
 import { AlbumScreen } from '@/features/media/AlbumScreen';
 
 export default function AlbumRoute(): ReactElement {

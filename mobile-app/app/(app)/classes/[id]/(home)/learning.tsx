@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ClassTab } from '@/features/classes/ClassHome';
+import { ClassTab } from '@/features/classHome/ClassHome';
 import { LearningScreen } from '@/features/learning/LearningScreen';
 
 export default function LearningRoute(): ReactElement {

@@ -1,0 +1,79 @@
+import type { SchoolClass } from '@school-family/contract';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { CountBadge, Icon, Text, Touchable, type IconName } from '@/components';
+import { size, space } from '@/theme';
+import { canPostIn, useWaitingRequestCount } from '@/features/classes/queries';
+
+interface ActionProps {
+  icon: IconName;
+  caption: string;
+  label?: string;
+  onPress: () => void;
+  waiting?: number;
+}
+
+function Action({ icon, caption, label = caption, onPress, waiting = 0 }: ActionProps): ReactElement {
+  const { t } = useTranslation();
+  // On the smallest phones, and with large text, the class's name needs the room.
+  const { width, fontScale } = useWindowDimensions();
+  const captioned = width / fontScale >= size.narrow;
+  const hint = waiting > 0 ? t('classes.home.waiting', { number: waiting }) : undefined;
+  return (
+    <Touchable aria-label={label} accessibilityHint={hint} onPress={onPress} style={styles.action}>
+      <Icon name={icon} color="navy" size={captioned ? size.icon : size.iconLarge} />
+      {captioned && (
+        <Text variant="caption" color="secondary">
+          {caption}
+        </Text>
+      )}
+      <View style={styles.count}>
+        <CountBadge count={waiting} />
+      </View>
+    </Touchable>
+  );
+}
+
+export function ClassActions({ schoolClass }: { schoolClass: SchoolClass }): ReactElement {
+  const { t } = useTranslation();
+  const waiting = useWaitingRequestCount(schoolClass);
+  const { id } = schoolClass;
+  return (
+    <View style={styles.actions}>
+      <Action
+        icon="inbox"
+        caption={t('classes.home.requests')}
+        onPress={() => router.navigate(`/classes/${id}/requests`)}
+        waiting={waiting}
+      />
+      {canPostIn(schoolClass) && (
+        <Action
+          icon="user-plus"
+          caption={t('classes.home.invite')}
+          label={t('classes.home.inviteParents')}
+          onPress={() => router.navigate(`/classes/${id}/invite`)}
+        />
+      )}
+      <Action
+        icon="users"
+        caption={t('classes.home.members')}
+        onPress={() => router.navigate(`/classes/${id}/roster`)}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row' },
+  action: {
+    minWidth: size.touch,
+    minHeight: size.touch,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.xxs,
+    paddingHorizontal: space.xs,
+  },
+  count: { position: 'absolute', top: -space.xs, left: '50%', marginLeft: space.xs },
+});

@@ -1,0 +1,67 @@
+import { api, type SchoolClass } from '@school-family/contract';
+import { router } from 'expo-router';
+import { useEffect, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, Empty } from '@/components';
+import { PostList } from '@/features/posts/PostList';
+import { usePosts } from '@/features/posts/queries';
+import { useIsWatched } from '@/lib/useIsWatched';
+import { call } from '@/lib/api';
+import { useOnline } from '@/lib/network';
+import { canPostIn, refreshClasses, useChildren } from '@/features/classes/queries';
+
+/**
+ * Takes the news off the class's unread count while its timeline is in view.
+ * It is a component, so that a change of focus does not render the list.
+ */
+function MarkSeen({ classId }: { classId: string }): null {
+  const { data, isFetchedAfterMount, isStale } = usePosts(classId);
+  const watched = useIsWatched();
+  const online = useOnline();
+  const newestId = isFetchedAfterMount || !isStale ? data?.[0]?.id : undefined;
+  useEffect(() => {
+    // If this fails, the count stays until the next look.
+    if (watched && online && newestId)
+      call(api.markClassSeen, { params: { id: classId } }).then(refreshClasses, () => {});
+  }, [watched, online, newestId, classId]);
+  return null;
+}
+
+function FirstSteps({ classId }: { classId: string }): ReactElement {
+  const { t } = useTranslation();
+  const online = useOnline();
+  const nobodyJoined = !useChildren(classId).data?.length;
+  return (
+    <Empty
+      icon={nobodyJoined ? 'user-plus' : 'edit-2'}
+      title={t('classes.timeline.empty')}
+      hint={t(nobodyJoined ? 'classes.timeline.inviteHint' : 'classes.timeline.teacherHint')}
+    >
+      <Button
+        accessibilityLabel={t(nobodyJoined ? 'classes.timeline.invite' : 'classes.timeline.write')}
+        disabled={!online}
+        onPress={() => router.navigate(`/classes/${classId}/${nobodyJoined ? 'invite' : 'compose'}`)}
+      />
+    </Empty>
+  );
+}
+
+export function TimelineTab({ schoolClass }: { schoolClass: SchoolClass }): ReactElement {
+  const { t } = useTranslation();
+  const { id, archived } = schoolClass;
+  const empty = canPostIn(schoolClass) ? (
+    <FirstSteps classId={id} />
+  ) : (
+    <Empty
+      icon="sun"
+      title={t('classes.timeline.empty')}
+      hint={archived ? undefined : t('classes.timeline.parentHint')}
+    />
+  );
+  return (
+    <>
+      <PostList classId={id} empty={empty} />
+      <MarkSeen classId={id} />
+    </>
+  );
+}

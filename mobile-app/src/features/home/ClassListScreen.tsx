@@ -1,0 +1,100 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import {
+  Avatar,
+  BrandCircles,
+  Button,
+  Card,
+  CountBadge,
+  Empty,
+  Grow,
+  ListRow,
+  OfflineBanner,
+  QueryState,
+  Row,
+  Screen,
+  Text,
+} from '@/components';
+import { usePendingInvitations } from '@/features/join/queries';
+import { usePullToRefresh } from '@/lib/usePullToRefresh';
+import { formatDate } from '@/i18n/dates';
+import { useOnline } from '@/lib/network';
+import { useMe } from '@/lib/session';
+import { size, space } from '@/theme';
+import { ClassCard } from './ClassCard';
+import { useClasses } from '@/features/classes/queries';
+
+function Greeting(): ReactElement {
+  const { t } = useTranslation();
+  const { displayName, avatarUrl } = useMe();
+  return (
+    <Row gap="md" style={styles.greeting}>
+      <Avatar name={displayName} url={avatarUrl} size={size.discLarge} />
+      <Grow>
+        <Text variant="label" color="secondary">
+          {formatDate(new Date())}
+        </Text>
+        <Text variant="page" numberOfLines={2}>
+          {t('classes.list.greeting', { name: displayName })}
+        </Text>
+      </Grow>
+    </Row>
+  );
+}
+
+function InvitationsEntry({ classNames }: { classNames?: string[] }): ReactElement {
+  const { t } = useTranslation();
+  const count = classNames?.length ?? 0;
+  const tone = count > 0 ? 'warning' : undefined;
+  return (
+    <Card tone={tone}>
+      <ListRow
+        icon="mail"
+        tone={tone ?? 'neutral'}
+        title={t('classes.list.invitations')}
+        subtitle={classNames && (classNames.join(', ') || t('classes.list.noInvitations'))}
+        trailing={<CountBadge count={count} />}
+        onPress={() => router.navigate('/invitations')}
+      />
+    </Card>
+  );
+}
+
+export function ClassListScreen(): ReactElement {
+  const { t } = useTranslation();
+  const online = useOnline();
+  const classes = useClasses();
+  const invitations = usePendingInvitations();
+  const pull = usePullToRefresh(() => Promise.all([classes.refetch(), invitations.refetch()]));
+  const invitedTo = invitations.data?.map(({ className }) => className);
+  const entry = <InvitationsEntry classNames={invitedTo} />;
+  return (
+    <Screen backdrop={<BrandCircles faint />} {...pull}>
+      <Greeting />
+      <OfflineBanner />
+      {!!invitedTo?.length && entry}
+      <Text variant="section">{t('classes.list.heading')}</Text>
+      <QueryState query={classes}>
+        {(list) =>
+          list.length === 0 ? (
+            <Empty icon="users" title={t('classes.list.empty')} />
+          ) : (
+            list.map((each, index) => <ClassCard key={each.id} schoolClass={each} index={index} />)
+          )
+        }
+      </QueryState>
+      <Button
+        icon="plus"
+        variant={classes.data?.length === 0 && !invitedTo?.length ? 'primary' : 'secondary'}
+        accessibilityLabel={t('classes.create.title')}
+        disabled={!online}
+        onPress={() => router.navigate('/classes/new')}
+      />
+      {!invitedTo?.length && entry}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ greeting: { marginVertical: space.md } });

@@ -1,0 +1,48 @@
+export const classes = {
+  list: {
+    greeting: 'Hello, {{name}}',
+    heading: 'My classes',
+    empty: 'No classes yet. Create one or ask your teacher to invite your number.',
+    invitations: 'Pending invitations',
+    noInvitations: 'None right now',
+    unread: '{{number}} unread',
+  },
+  create: {
+    title: 'Create class',
+    intro: 'A name is all it takes. You will be its teacher, and can invite parents next.',
+    name: 'Class name',
+    namePlaceholder: 'Sunflower 5',
+    institution: 'Institution name (optional)',
+    institutionPlaceholder: 'Hanbit Kindergarten',
+  },
+  home: {
+    title: 'Class',
+    timeline: 'Timeline',
+    notices: 'Notices',
+    album: 'Album',
+    learning: 'Learning',
+    requests: 'Requests',
+    waiting: '{{number}} not acknowledged yet',
+    invite: 'Invite',
+    inviteParents: 'Invite parents',
+    members: 'Members',
+    newPost: 'New post',
+  },
+  timeline: {
+    empty: 'No posts yet',
+    parentHint: 'News and notices from the teacher will appear here.',
+    teacherHint: 'Share the first news from your class.',
+    inviteHint:
+      'Start by inviting parents by phone number. They will also see what you post before they join.',
+    invite: 'Invite by phone number',
+    write: 'Write a post',
+  },
+  notices: {
+    empty: 'No notices yet',
+    parentHint: 'Notices from the teacher will appear here.',
+    teacherHint: 'Send a notice in place of paper, and see who has read it.',
+  },
+  archived: 'Archived',
+  readOnly: 'This class is archived. You can read it, but nothing new can be added.',
+  lost: 'You are no longer in this class',
+};

@@ -1,0 +1,42 @@
+import { enUS } from 'date-fns/locale/en-US';
+import { auth } from './auth';
+import { classes } from './classes';
+import { common } from './common';
+import { deletion } from './deletion';
+import { inbox } from './inbox';
+import { invite } from './invite';
+import { learning } from './learning';
+import { media } from './media';
+import { posts } from './posts';
+import { requests } from './requests';
+import { roster } from './roster';
+import { settings } from './settings';
+
+export const en = {
+  strings: {
+    common,
+    auth,
+    classes,
+    deletion,
+    inbox,
+    invite,
+    learning,
+    media,
+    posts,
+    requests,
+    roster,
+    settings,
+  },
+  dates: {
+    locale: enUS,
+    time: 'h:mm a',
+    date: 'EEE, MMM d',
+    dateWithYear: 'MMM d, yyyy',
+    month: 'MMMM yyyy',
+    comma: ', ',
+  },
+};
+
+/** All that the app says in one language. */
+export type Catalogue = typeof en;
+export type Strings = Catalogue['strings'];

@@ -1,0 +1,38 @@
+import { ko as korean } from 'date-fns/locale/ko';
+import { auth } from './auth';
+import { classes } from './classes';
+import { common } from './common';
+import { deletion } from './deletion';
+import { inbox } from './inbox';
+import { invite } from './invite';
+import { learning } from './learning';
+import { media } from './media';
+import { posts } from './posts';
+import { requests } from './requests';
+import { roster } from './roster';
+import { settings } from './settings';
+
+export const ko = {
+  strings: {
+    common,
+    auth,
+    classes,
+    deletion,
+    inbox,
+    invite,
+    learning,
+    media,
+    posts,
+    requests,
+    roster,
+    settings,
+  },
+  dates: {
+    locale: korean,
+    time: 'a h:mm',
+    date: 'M월 d일 (EEE)',
+    dateWithYear: 'yyyy년 M월 d일',
+    month: 'yyyy년 M월',
+    comma: ' ',
+  },
+};

@@ -1,0 +1,40 @@
+import type { Strings } from '../en';
+
+export const learning: Strings['learning'] = {
+  title: '학습',
+  empty: '아직 학습 자료가 없어요',
+  emptyHint: '집에서 함께 할 학습 자료가 여기에 올라와요.',
+  openPost: '글과 댓글 보기',
+  material: {
+    label: '학습 자료',
+    openInBrowser: '브라우저에서 열기',
+    refusedHint: '화면이 보이지 않나요? 브라우저에서만 열리는 자료도 있어요.',
+    failed: '페이지를 불러오지 못했어요.',
+    offline: '인터넷에 연결되면 페이지를 불러올게요.',
+    paused: '이 페이지의 활동이 멈춰 있어요',
+    pausedWhy: '시작하면 이 화면을 나갈 때까지 {{host}} 및 연결된 페이지가 마이크와 카메라를 쓸 수 있어요.',
+    allow: '허용하고 시작',
+  },
+  recorder: {
+    record: '녹음하기',
+    stop: '녹음 끝내기',
+    recording: '녹음 중 {{time}}',
+    take: '내 녹음',
+    restored: '아직 보내지 않은 녹음이 있어요.',
+    forChild: '누구의 녹음인가요?',
+    discard: '지우기',
+    discardTitle: '이 녹음을 지울까요?',
+    discardMessage: '아직 보내지 않았어요.',
+    send: '녹음 보내기',
+    sending: '녹음 보내는 중',
+    sent: '선생님께 녹음을 보냈어요',
+    failed: '녹음하지 못했어요. 통화나 다른 앱이 마이크를 쓰고 있지 않은지 확인해 주세요.',
+    tooShort: '녹음이 너무 짧아요. 다시 녹음해 주세요.',
+  },
+  submissions: {
+    title: '제출한 녹음',
+    teacherEmpty: '아직 녹음을 보낸 가정이 없어요.',
+    parentEmpty: '아이와 함께 녹음해 보세요. 선생님과 아이의 보호자만 들을 수 있어요.',
+  },
+  errors: { not_learning: '녹음은 학습 자료에만 보낼 수 있어요.' },
+};

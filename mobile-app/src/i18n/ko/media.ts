@@ -1,0 +1,75 @@
+import type { Strings } from '../en';
+
+export const media: Strings['media'] = {
+  type: { photo: '사진', video: '동영상', audio: '오디오' },
+  position: '{{type}} {{position}}/{{total}}',
+  unavailable: '불러오지 못했어요. 연결을 확인하고 다시 시도해 주세요.',
+  picker: {
+    title: '첨부',
+    gallery: '사진·동영상',
+    takePhoto: '사진 촬영',
+    recordVideo: '동영상 촬영',
+    audioFile: '오디오 파일',
+    notAdded: '첨부하지 못했어요',
+    failed: '파일을 열지 못했어요. 다시 시도하거나 다른 파일을 골라 주세요.',
+    tooMany: '첨부는 {{max}}개까지 할 수 있어서 {{left}}개는 넣지 못했어요.',
+    queued: '대기 중',
+    uploading: '올리는 중 {{percent}}%',
+    done: '올리기 완료',
+    progress: '{{total}}개 중 {{done}}개 완료',
+    retry: '{{name}} 다시 올리기',
+    remove: '{{name}} 빼기',
+  },
+  tooLarge: {
+    photo: '사진 용량이 너무 커요. {{max}}MB까지 올릴 수 있어요.',
+    video: '동영상 용량이 너무 커요. {{max}}MB까지 올릴 수 있어요.',
+    audio: '오디오 용량이 너무 커요. {{max}}MB까지 올릴 수 있어요.',
+  },
+  avatar: { choose: '사진 선택', remove: '사진 지우기', uploading: '사진 올리는 중' },
+  album: {
+    empty: '아직 사진이 없어요',
+    emptyHint: '타임라인에 올라온 사진과 동영상이 여기에 모여요.',
+    tile: '{{type}}, {{date}}',
+  },
+  viewer: {
+    close: '닫기',
+    previous: '이전',
+    next: '다음',
+    gone: '삭제되었거나 더 이상 볼 수 없어요.',
+  },
+  player: { play: '{{name}} 재생', pause: '{{name}} 일시 정지', restart: '{{name}} 처음부터 재생' },
+  save: {
+    toCameraRoll: '갤러리에 저장',
+    toFiles: '파일 저장',
+    download: '다운로드',
+    saved: '갤러리에 저장했어요.',
+    failed: '저장하지 못했어요. 연결 상태와 저장 공간을 확인하고 다시 시도해 주세요.',
+  },
+  permission: {
+    camera: {
+      title: '카메라 권한이 꺼져 있어요',
+      reason: '사진과 동영상을 찍으려면 카메라 권한이 필요해요.',
+    },
+    microphone: { title: '마이크 권한이 꺼져 있어요', reason: '소리를 녹음하려면 마이크 권한이 필요해요.' },
+    saveMedia: { title: '사진 권한이 꺼져 있어요', reason: '갤러리에 저장하려면 사진 추가 권한이 필요해요.' },
+    contacts: {
+      title: '연락처 권한이 꺼져 있어요',
+      reason: '초대할 번호를 고르려면 연락처 권한이 필요해요.',
+    },
+    inSettings: '설정에서 허용할 수 있어요.',
+    inBrowser: '주소창 옆의 사이트 설정에서 허용해 주세요.',
+    openSettings: '설정 열기',
+    askAgain: '다시 시도',
+  },
+  errors: {
+    media_too_large: '용량이 너무 커요. 사진은 20MB, 동영상은 300MB, 오디오는 50MB까지 올릴 수 있어요.',
+    video_too_long: '동영상이 너무 길어요. 5분까지 올릴 수 있어요.',
+    media_unsupported:
+      '올릴 수 없는 형식이에요. JPEG, PNG, HEIC, MP4, MOV, MP3, M4A, WAV 파일을 골라 주세요.',
+    media_damaged: '비어 있거나 손상된 파일이에요. 원본을 다시 골라 주세요.',
+    media_dimensions: '해상도가 너무 높아요. 크기를 줄여서 다시 올려 주세요.',
+    media_not_ready: '올리지 못한 첨부가 있어요. 다시 올리거나 뺀 다음 보내 주세요.',
+    too_many_uploads: '하루에 올릴 수 있는 용량을 다 썼어요. {{wait}} 후에 다시 시도해 주세요.',
+    bad_range: '재생할 수 없는 파일이에요.',
+  },
+};
