@@ -1,10 +1,20 @@
 // Answers from what src/features/offline put in the caches. It stores nothing itself, so a wipe stays a wipe.
 const PAGE = new URL('./', self.location).href;
 
+const PATIENCE_MS = 2000;
+
+/** The saved page stands in when the server is down, or takes too long to answer. */
 async function networkThenPage(request) {
-  const response = await fetch(request).catch(() => Response.error());
-  const serverIsDown = response.type === 'error' || response.status >= 500;
-  return (serverIsDown && (await caches.match(PAGE, { ignoreVary: true }))) || response;
+  const answer = fetch(request);
+  const saved = await caches.match(PAGE, { ignoreVary: true });
+  if (!saved) return answer;
+  return Promise.race([
+    answer.then(
+      (response) => (response.status >= 500 ? saved : response),
+      () => saved,
+    ),
+    new Promise((resolve) => setTimeout(resolve, PATIENCE_MS, saved)),
+  ]);
 }
 
 async function cacheThenNetwork(request) {

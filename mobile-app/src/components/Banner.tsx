@@ -4,13 +4,14 @@ import { StyleSheet } from 'react-native';
 import { formatDateTime } from '@/i18n/dates';
 import { errorText } from '@/i18n/messages';
 import { isRetryable } from '@/lib/apiError';
-import { useOnline } from '@/lib/network';
+import { useHasNetwork, useOnline } from '@/lib/network';
 import { classListKey, queryClient } from '@/lib/queries';
 import { tones, type Tone } from '@/theme';
 import { Button } from './Button';
 import { Card } from './Card';
 import { Icon, type IconName } from './Icon';
 import { Grow, Row } from './Layout';
+import { Reveal } from './Reveal';
 import { Text } from './Text';
 
 interface BannerProps {
@@ -44,29 +45,32 @@ export function Banner({ tone = 'info', icon = 'info', title, message, action }:
   );
 }
 
-/** Offers a retry only where the same request could succeed. */
-export function ErrorCard({
-  error,
-  onRetry,
-}: {
+interface ErrorCardProps {
   error: unknown;
   onRetry?: () => unknown;
-}): ReactElement | null {
+  /** For a failure that the person did not cause, such as a refetch: it must not scroll what they are reading. */
+  inBackground?: boolean;
+}
+
+/** Offers a retry only where the same request could succeed. */
+export function ErrorCard({ error, onRetry, inBackground }: ErrorCardProps): ReactElement | null {
   const { t } = useTranslation();
   if (!error) return null;
   const action = onRetry && isRetryable(error) ? { label: t('common.retry'), onPress: onRetry } : undefined;
-  return <Banner tone="danger" icon="alert-circle" message={errorText(error)} action={action} />;
+  const card = <Banner tone="danger" icon="alert-circle" message={errorText(error)} action={action} />;
+  return inBackground ? card : <Reveal>{card}</Reveal>;
 }
 
 export function OfflineBanner(): ReactElement | null {
   const { t } = useTranslation();
+  const title = t(useHasNetwork() ? 'common.offline.serverDown' : 'common.offline.title');
   if (useOnline()) return null;
-  // The class list is fetched whenever anything else that is kept is.
+  // Every refresh of the saved posts refreshes the class list too, so its time stands for all of them.
   const savedAt = queryClient.getQueryState(classListKey)?.dataUpdatedAt;
   const message = savedAt
     ? t('common.offline.savedAt', { time: formatDateTime(savedAt) })
     : t('common.offline.nothingSaved');
-  return <Banner tone="warning" icon="wifi-off" title={t('common.offline.title')} message={message} />;
+  return <Banner tone="warning" icon="wifi-off" title={title} message={message} />;
 }
 
 const styles = StyleSheet.create({ action: { justifyContent: 'flex-end' } });

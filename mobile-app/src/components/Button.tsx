@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { colors, radius, shadow, size, space, type ColorName } from '@/theme';
 import { Icon, type IconName } from './Icon';
+import { useRevealErrors } from './Reveal';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -35,13 +36,18 @@ export interface ButtonProps extends ActionProps {
 export function Button(props: ButtonProps): ReactElement {
   const { accessibilityLabel, label = accessibilityLabel, variant = 'primary', icon, busy = false } = props;
   const look = variants[variant];
+  const revealErrors = useRevealErrors();
+  const press = (): void => {
+    props.onPress();
+    if (variant === 'primary') void revealErrors?.();
+  };
   return (
     <Touchable
       aria-label={accessibilityLabel}
       aria-busy={busy}
       testID={props.testID}
       disabled={props.disabled || busy}
-      onPress={props.onPress}
+      onPress={press}
       style={[
         styles.button,
         { backgroundColor: colors[look.fill], borderColor: colors[look.border] },
@@ -66,6 +72,7 @@ export function Button(props: ButtonProps): ReactElement {
 interface IconButtonProps extends ActionProps {
   icon: IconName;
   color?: ColorName | (string & {});
+  repeatable?: boolean;
 }
 
 export function IconButton({

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, space } from '@/theme';
+import { singleTap } from './singleTap';
 
 interface DialogProps {
   label: string;
@@ -26,7 +27,7 @@ export function Dialog({ label, onClose, atBottom, children }: DialogProps): Rea
         behavior="padding"
         style={[styles.scrim, { paddingTop: top + space.xl }, atBottom && styles.atBottom]}
       >
-        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+        <Pressable aria-hidden tabIndex={-1} onPress={singleTap(onClose)} style={StyleSheet.absoluteFill} />
         {children}
       </KeyboardAvoidingView>
     </Modal>

@@ -14,14 +14,17 @@ import { problemText } from '@/i18n/messages';
 import { colors, radius, size, space, typography } from '@/theme';
 import { Icon, type IconName } from './Icon';
 import { Stack } from './Layout';
+import { Reveal } from './Reveal';
 import { Text } from './Text';
 
 export function FieldError({ message, id }: { message?: string | null; id?: string }): ReactElement | null {
   if (!message) return null;
   return (
-    <Text id={id} variant="label" color="destructive" role="alert" aria-live="polite">
-      {message}
-    </Text>
+    <Reveal>
+      <Text id={id} variant="label" color="destructive" role="alert" aria-live="polite">
+        {message}
+      </Text>
+    </Reveal>
   );
 }
 
@@ -38,7 +41,6 @@ type InputBoxProps = Omit<FieldProps, 'label' | 'error' | 'hint' | 'icon'> & {
   leading: ReactNode;
 };
 
-/** Apart from the field, so that a change of focus renders only this. */
 function InputBox({ refused, leading, style, onFocus, onBlur, ...input }: InputBoxProps): ReactElement {
   const [focused, setFocused] = useState(false);
   return (

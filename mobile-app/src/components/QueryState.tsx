@@ -29,7 +29,7 @@ export function QueryState<Data>({ query, gone, children }: QueryStateProps<Data
       />
     );
 
-  const failure = <ErrorCard error={paused ? null : error} onRetry={() => query.refetch()} />;
+  const failure = <ErrorCard inBackground error={paused ? null : error} onRetry={() => query.refetch()} />;
   if (data !== undefined) {
     return (
       <>

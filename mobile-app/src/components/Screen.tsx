@@ -1,18 +1,12 @@
 import { router } from 'expo-router';
 import { createContext, use, useMemo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  KeyboardAvoidingView,
-  RefreshControl,
-  ScrollView,
-  StyleSheet,
-  View,
-  type ViewStyle,
-} from 'react-native';
+import { KeyboardAvoidingView, RefreshControl, StyleSheet, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, size, space, useGutter } from '@/theme';
 import { IconButton } from './Button';
 import { Grow, Row } from './Layout';
+import { RevealingScrollView, RevealScope } from './Reveal';
 import { Text } from './Text';
 
 /** The height that a floating bar covers at the bottom of the screens under it. */
@@ -102,48 +96,49 @@ export function Screen(props: ScreenProps): ReactElement {
     padded && [contentStyle, styles.spaced, !!footer && { paddingBottom: space.lg }],
   ];
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.page}>
-      {props.backdrop}
-      <View
-        style={[styles.fill, { marginTop: insets.top, marginLeft: insets.left, marginRight: insets.right }]}
-      >
-        {props.title !== undefined && <Header {...props} />}
+    <RevealScope>
+      <KeyboardAvoidingView behavior="padding" style={styles.page}>
+        {props.backdrop}
+        <View
+          style={[styles.fill, { marginTop: insets.top, marginLeft: insets.left, marginRight: insets.right }]}
+        >
+          {props.title !== undefined && <Header {...props} />}
 
-        {scroll ? (
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[content, !!floating && { paddingBottom: bottom + size.fabClearance }]}
-            refreshControl={
-              onRefresh && <RefreshControl refreshing={refreshing} onRefresh={() => void onRefresh()} />
-            }
-          >
-            {children}
-          </ScrollView>
-        ) : (
-          <View style={[styles.fill, content]}>{children}</View>
-        )}
-        {!!floating && (
-          <View style={[styles.column, styles.anchor]}>
-            <View style={[styles.floating, { right: gutter, bottom: (footer ? 0 : bottom) + space.lg }]}>
-              {floating}
-            </View>
-          </View>
-        )}
-        {!!footer && (
-          <View style={styles.footer}>
-            <View
-              style={[
-                styles.column,
-                styles.footerContent,
-                { paddingHorizontal: gutter, paddingBottom: bottom + space.md },
-              ]}
+          {scroll ? (
+            <RevealingScrollView
+              contentContainerStyle={[content, !!floating && { paddingBottom: bottom + size.fabClearance }]}
+              refreshControl={
+                onRefresh && <RefreshControl refreshing={refreshing} onRefresh={() => void onRefresh()} />
+              }
             >
-              {footer}
+              {children}
+            </RevealingScrollView>
+          ) : (
+            <View style={[styles.fill, content]}>{children}</View>
+          )}
+          {!!floating && (
+            <View style={[styles.column, styles.anchor]}>
+              <View style={[styles.floating, { right: gutter, bottom: (footer ? 0 : bottom) + space.lg }]}>
+                {floating}
+              </View>
             </View>
-          </View>
-        )}
-      </View>
-    </KeyboardAvoidingView>
+          )}
+          {!!footer && (
+            <View style={styles.footer}>
+              <View
+                style={[
+                  styles.column,
+                  styles.footerContent,
+                  { paddingHorizontal: gutter, paddingBottom: bottom + space.md },
+                ]}
+              >
+                {footer}
+              </View>
+            </View>
+          )}
+        </View>
+      </KeyboardAvoidingView>
+    </RevealScope>
   );
 }
 

@@ -1,12 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radius, size, space, useGutter } from '@/theme';
 import { IconButton } from './Button';
 import { Dialog } from './Dialog';
 import { Grow, Row, Stack } from './Layout';
 import { Overlays } from './Overlays';
+import { RevealingScrollView, RevealScope } from './Reveal';
 import { Text } from './Text';
 
 interface SheetProps {
@@ -33,36 +34,38 @@ export function Sheet({
   const gutter = { paddingHorizontal: useGutter() };
   if (!visible) return null;
   return (
-    <Dialog label={title} onClose={onClose} atBottom={!wide}>
-      <View
-        style={[
-          styles.sheet,
-          wide && styles.dialog,
-          !scroll && styles.fill,
-          { paddingBottom: bottom + space.lg },
-        ]}
-      >
-        <Row style={[gutter, styles.header]}>
-          <Grow>
-            <Text variant="section">{title}</Text>
-          </Grow>
-          <IconButton icon="x" color="secondary" accessibilityLabel={t('common.close')} onPress={onClose} />
-        </Row>
-        {scroll ? (
-          <ScrollView keyboardShouldPersistTaps="handled">
-            <Stack style={gutter}>{children}</Stack>
-          </ScrollView>
-        ) : (
-          <Stack style={[gutter, styles.fill]}>{children}</Stack>
-        )}
-        {!!footer && (
-          <Stack gap="sm" style={gutter}>
-            {footer}
-          </Stack>
-        )}
-      </View>
-      <Overlays />
-    </Dialog>
+    <RevealScope>
+      <Dialog label={title} onClose={onClose} atBottom={!wide}>
+        <View
+          style={[
+            styles.sheet,
+            wide && styles.dialog,
+            !scroll && styles.fill,
+            { paddingBottom: bottom + space.lg },
+          ]}
+        >
+          <Row style={[gutter, styles.header]}>
+            <Grow>
+              <Text variant="section">{title}</Text>
+            </Grow>
+            <IconButton icon="x" color="secondary" accessibilityLabel={t('common.close')} onPress={onClose} />
+          </Row>
+          {scroll ? (
+            <RevealingScrollView>
+              <Stack style={gutter}>{children}</Stack>
+            </RevealingScrollView>
+          ) : (
+            <Stack style={[gutter, styles.fill]}>{children}</Stack>
+          )}
+          {!!footer && (
+            <Stack gap="sm" style={gutter}>
+              {footer}
+            </Stack>
+          )}
+        </View>
+        <Overlays />
+      </Dialog>
+    </RevealScope>
   );
 }
 

@@ -12,6 +12,7 @@ import { Text } from './Text';
 
 const icons = { success: 'check-circle', info: 'bell', danger: 'alert-circle' } as const;
 const SHOWN_MS = { success: 3000, info: 5000, danger: 6000 };
+const BELOW_HEADER_AND_TABS = size.header + size.touch + space.sm;
 
 interface Message {
   tone: keyof typeof icons;
@@ -53,7 +54,7 @@ export function CurrentToast(): ReactElement | null {
     message.onPress?.();
   };
   return (
-    <View role="status" style={[styles.layer, { top: top + space.sm }]}>
+    <View role="status" style={[styles.layer, { top: top + BELOW_HEADER_AND_TABS }]}>
       <Card tone={message.tone} onPress={press} style={styles.toast}>
         <Row gap="md">
           <Icon name={icons[message.tone]} color={tones[message.tone].text} />

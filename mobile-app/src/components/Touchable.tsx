@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, type ViewProps } from 'react-native';
 import { opacity } from '@/theme';
+import { singleTap } from './singleTap';
 
 type Spoken =
   | 'role'
@@ -11,6 +12,8 @@ type Spoken =
 export interface TouchableProps extends Pick<ViewProps, Spoken | 'testID' | 'style' | 'children'> {
   onPress: () => unknown;
   disabled?: boolean;
+  /** For a control that people tap quickly on purpose, such as "next page". Elsewhere a double tap counts once. */
+  repeatable?: boolean;
 }
 
 export function Touchable({
@@ -18,13 +21,14 @@ export function Touchable({
   style,
   disabled,
   onPress,
+  repeatable,
   ...rest
 }: TouchableProps): ReactElement {
   return (
     <Pressable
       role={role}
       focusable={rest.accessible}
-      onPress={() => onPress()}
+      onPress={repeatable ? () => onPress() : singleTap(onPress)}
       {...rest}
       disabled={disabled}
       style={({ pressed }) => [disabled && styles.disabled, style, pressed && styles.pressed]}

@@ -2,6 +2,7 @@ import type { MouseEvent, ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { unstable_createElement as createElement } from 'react-native-web';
 import { opacity } from '@/theme';
+import { singleTap } from './singleTap.web';
 import type { TouchableProps } from './Touchable';
 
 function endsSelecting({ currentTarget }: MouseEvent): boolean {
@@ -14,7 +15,16 @@ function endsSelecting({ currentTarget }: MouseEvent): boolean {
  * renders again at each hover, focus, press and release.
  */
 export function Touchable(props: TouchableProps): ReactElement {
-  const { role = 'button', accessible = true, accessibilityHint, style, disabled, onPress, ...rest } = props;
+  const {
+    role = 'button',
+    accessible = true,
+    accessibilityHint,
+    style,
+    disabled,
+    onPress,
+    repeatable,
+    ...rest
+  } = props;
   return createElement('button', {
     ...rest,
     role,
@@ -23,7 +33,9 @@ export function Touchable(props: TouchableProps): ReactElement {
     tabIndex: accessible ? 0 : -1,
     onClick(event: MouseEvent) {
       event.stopPropagation();
-      if (role !== 'article' || !endsSelecting(event)) onPress();
+      if (role === 'article' && endsSelecting(event)) return;
+      if (repeatable) onPress();
+      else singleTap(onPress)(event);
     },
     style: [disabled ? styles.disabled : styles.enabled, style],
   });

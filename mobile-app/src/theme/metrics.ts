@@ -42,6 +42,9 @@ export const size = {
   circles: { small: 150, medium: 280, large: 340 },
 } as const;
 
+/** A tap this soon after another, and this near it, is the second half of a double tap. */
+export const doubleTap = { withinMs: 400, radius: 28 } as const;
+
 export const opacity = { faint: 0.08, wash: 0.22, disabled: 0.45, pressed: 0.7 } as const;
 
 export const shadow = { floating: { boxShadow: '0 6px 18px rgba(15, 31, 61, 0.22)' } } as const;

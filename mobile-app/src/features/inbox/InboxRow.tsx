@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card, Grow, IconDisc, Row, Text, type IconName } from '@/components';
-import { formatWhen } from '@/i18n/dates';
+import { useFormatWhen } from '@/lib/useFormatWhen';
 import { colors, radius, space, tones } from '@/theme';
 import { openRow } from './open';
 
@@ -16,6 +16,7 @@ export function InboxRow({ row }: { row: InboxItem }): ReactElement {
   const title = t(`inbox.kinds.${row.kind}`);
   const detail = row.kind === 'new_sign_in' ? t('inbox.notYou') : row.postTitle;
   const source = [row.className, row.actorName].filter(Boolean).join(' · ');
+  const formatWhen = useFormatWhen();
   const when = formatWhen(row.createdAt);
   const spoken = [title, detail, source, when, unread && t('inbox.unread')].filter(Boolean).join(', ');
   return (

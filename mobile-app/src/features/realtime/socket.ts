@@ -34,13 +34,21 @@ export class LiveConnection {
   /** Whatever is due next: a ping, giving up on an answer, or the next attempt. */
   private timer?: ReturnType<typeof setTimeout>;
 
-  constructor(private readonly onMessage: (message: ServerMessage) => void) {}
+  constructor(
+    private readonly onMessage: (message: ServerMessage) => void,
+    private readonly onLost?: () => void,
+  ) {}
 
   /** Connects without waiting out the backoff, or checks that the open connection still works. */
   wake(): void {
     this.running = true;
     if (!this.socket) this.connect();
     else if (this.ready) this.ping();
+  }
+
+  /** Cuts the backoff short, unless the connection was stopped meanwhile. */
+  hurry(): void {
+    if (this.running) this.wake();
   }
 
   stop(): void {
@@ -95,6 +103,7 @@ export class LiveConnection {
   private retry(): void {
     this.disconnect();
     this.next(() => this.connect(), retryDelay(this.failures++));
+    this.onLost?.();
   }
 
   private disconnect(): void {

@@ -30,6 +30,7 @@ export const common = {
   discard: { title: 'Discard what you wrote?', message: 'It has not been saved.', confirm: 'Discard' },
   offline: {
     title: 'You are offline',
+    serverDown: 'The server cannot be reached',
     savedAt: 'Showing what was saved on {{time}}.',
     nothingSaved: 'This will load when you are back online.',
   },

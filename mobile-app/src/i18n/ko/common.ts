@@ -32,6 +32,7 @@ export const common: Strings['common'] = {
   discard: { title: '작성한 내용을 지울까요?', message: '아직 저장되지 않았어요.', confirm: '지우기' },
   offline: {
     title: '오프라인 상태예요',
+    serverDown: '서버에 연결할 수 없어요',
     savedAt: '{{time}}에 저장된 내용이에요.',
     nothingSaved: '인터넷에 연결되면 불러올게요.',
   },
