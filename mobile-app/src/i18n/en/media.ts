@@ -41,6 +41,8 @@ export const media = {
     toFiles: 'Save file',
     download: 'Download',
     saved: 'Saved to your camera roll.',
+    inFolder: 'Saved in the folder that you chose.',
+    handedOver: "Look in your browser's downloads. If nothing is there, open this page in Safari or Chrome.",
     failed: 'This could not be saved. Check your connection and free space, then try again.',
   },
   permission: {

@@ -43,6 +43,8 @@ export const media: Strings['media'] = {
     toFiles: '파일 저장',
     download: '다운로드',
     saved: '갤러리에 저장했어요.',
+    inFolder: '선택한 폴더에 저장했어요.',
+    handedOver: '다운로드 목록을 확인해 주세요. 파일이 없으면 사파리나 크롬에서 다시 받아 주세요.',
     failed: '저장하지 못했어요. 연결 상태와 저장 공간을 확인하고 다시 시도해 주세요.',
   },
   permission: {
