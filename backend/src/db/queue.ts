@@ -2,7 +2,7 @@ import PgBoss from 'pg-boss';
 import type { Logger } from '../lib/log.ts';
 import { connectionSettings, openPool, type Transaction } from './database.ts';
 
-export interface JobSettings {
+export interface JobSettings<Payload> {
   /** Also how long a job whose process was killed waits before another takes it. */
   timeoutSec: number;
   retryLimit: number;
@@ -13,20 +13,27 @@ export interface JobSettings {
   concurrency: number;
   /** Runs it on this schedule too, in Seoul time, with an empty payload. */
   cron?: string;
+  /** It erases or expires things by their age, so it is held while the clock has leapt ahead. */
+  erasesByAge?: boolean;
+  /** When a job may start, if not at once. */
+  startAt?(payload: Payload): Date;
 }
 
-export interface JobKind<Payload extends object = object> extends JobSettings {
+export interface JobKind<Payload extends object = object> extends JobSettings<Payload> {
   name: string;
   /** Never set; it carries the type. */
   payload?: Payload;
 }
+
+/** pg-boss would drop a job that has waited 14 days, as every job has when the clock leaps ahead. */
+const NEVER = new Date('9999-01-01');
 
 export const jobKinds: JobKind[] = [];
 
 /** Declares a kind of background job. Payloads hold only ids and times, and handlers must be safe to repeat. */
 export function jobKind<Payload extends object = Record<string, never>>(
   name: string,
-  settings: Partial<JobSettings> = {},
+  settings: Partial<JobSettings<Payload>> = {},
 ): JobKind<Payload> {
   const kind = {
     name,
@@ -67,6 +74,8 @@ export async function openQueue(url: string, log: Logger): Promise<Queue> {
       const jobs = payloads.map((data) => ({
         name: kind.name,
         data,
+        startAfter: kind.startAt?.(data),
+        keepUntil: NEVER,
         expireInSeconds: kind.timeoutSec,
         retryLimit: kind.retryLimit,
         retryDelay: kind.retryDelaySec,

@@ -1,4 +1,8 @@
-/** A change that must stay in force when an older backup is restored. It holds nothing readable but ids. */
+import type { RequestState } from '@school-family/contract';
+
+export type EditedTable = 'Post' | 'User';
+
+/** A change that must stay in force when an older backup is restored. Anything but ids, states and times is sealed. */
 export type JournalEntry =
   | { kind: 'account_deleted'; userId: string }
   | { kind: 'child_erased'; childId: string }
@@ -13,7 +17,14 @@ export type JournalEntry =
   | { kind: 'post_deleted'; postId: string }
   | { kind: 'media_erased'; mediaId: string }
   | { kind: 'comment_deleted'; commentId: string }
-  | { kind: 'request_withdrawn'; requestId: string };
+  | { kind: 'request_withdrawn'; requestId: string }
+  | { kind: 'request_moved'; requestId: string; state: RequestState; teacherId: string; movedAt: string }
+  | { kind: 'edited'; table: EditedTable; id: string; sealed: string }
+  | { kind: 'invitation_declined'; invitationId: string }
+  | { kind: 'teacher_blocked'; userId: string; teacherId: string; silent: boolean }
+  | { kind: 'teacher_unblocked'; userId: string; teacherId: string };
+
+export type EntryOf<Kind extends JournalEntry['kind']> = Extract<JournalEntry, { kind: Kind }>;
 
 export interface Journal {
   /** Resolves once the entries are durable. */

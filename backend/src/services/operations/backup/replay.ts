@@ -12,6 +12,7 @@ import { markWithdrawn } from '../../requests/request.service.ts';
 import { absorbChild } from '../../roster/merge.service.ts';
 import { archiveClass, removeChild, removeMember, unlinkGuardian } from '../../roster/removal.ts';
 import { progressOf, type Report } from '../maintenance.ts';
+import { repeatBlock, repeatDecline, repeatEdit, repeatMove } from './repeat.ts';
 
 function replay(change: Change, entry: JournalEntry): Promise<unknown> {
   switch (entry.kind) {
@@ -43,6 +44,18 @@ function replay(change: Change, entry: JournalEntry): Promise<unknown> {
       return hideComment(change, entry.commentId);
     case 'request_withdrawn':
       return markWithdrawn(change, entry.requestId);
+    case 'request_moved':
+      return repeatMove(change, entry);
+    case 'edited':
+      return repeatEdit(change, entry);
+    case 'invitation_declined':
+      return repeatDecline(change, entry.invitationId);
+    case 'teacher_blocked':
+      return repeatBlock(change, entry);
+    case 'teacher_unblocked':
+      return change.tx.invitationBlock.deleteMany({
+        where: { userId: entry.userId, teacherId: entry.teacherId },
+      });
   }
 }
 

@@ -1,0 +1,30 @@
+import { text, uuid } from '../../../db/columns.ts';
+import { sql } from '../../../db/sql.ts';
+import type { EditedTable } from '../../../gateways/journal/journal.gateway.ts';
+import type { Change } from '../../change.ts';
+import { seal } from './seal.ts';
+
+const byId = { takes: { id: uuid }, gives: { journalKey: text, content: text } };
+
+/** Reads the columns of a row that an edit can change, as a JSON object. */
+export const editableContent = {
+  Post: sql({
+    ...byId,
+    text: ($) => `
+      SELECT "journalKey", (to_jsonb(p) - '{id,classId,authorId,journalKey,deletedAt}'::text[])::text AS content
+      FROM "Post" p WHERE id = ${$.id}`,
+  }),
+  User: sql({
+    ...byId,
+    text: ($) => `
+      SELECT "journalKey", to_json(profile)::text AS content
+      FROM "User", LATERAL (SELECT "displayName", language, "mutedPushes", "followUpTexts") profile
+      WHERE id = ${$.id} AND "deletionRequestedAt" IS NULL`,
+  }),
+} satisfies Record<EditedTable, unknown>;
+
+/** Call it after changing the row. A restore then writes the row back as it is now. */
+export async function journalEdit(change: Change, table: EditedTable, id: string): Promise<void> {
+  for (const row of await editableContent[table](change.tx, { id }))
+    change.journal({ kind: 'edited', table, id, sealed: seal(change.ctx, row, row.content) });
+}
