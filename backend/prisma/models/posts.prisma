@@ -20,6 +20,8 @@ model Post {
   editedAt           DateTime? @db.Timestamptz(3)
   remindedAt         DateTime? @db.Timestamptz(3)
   deletedAt          DateTime? @db.Timestamptz(3)
+  /// Seals an edit for the journal.
+  journalKey String @default(dbgenerated("(gen_random_uuid())::text"))
 
   class       Class          @relation(fields: [classId], references: [id], onDelete: Restrict)
   author      User           @relation(fields: [authorId], references: [id], onDelete: Restrict)

@@ -3,8 +3,8 @@ import type pg from 'pg';
 import type { Columns, ValuesOf } from './columns.ts';
 import type { Transaction } from './database.ts';
 
-/** A change's `tx`, or `ctx.pool` outside a change. */
-export type Connection = Transaction | pg.Pool;
+/** A change's `tx`, `ctx.pool` outside a change, or a command's own connection. */
+export type Connection = Transaction | pg.Pool | pg.Client;
 
 export type Statement<Takes, Row> = (on: Connection, values: Takes) => Promise<Row[]>;
 export type RowOf<Of> = Of extends Statement<never, infer Row> ? Row : never;

@@ -4,9 +4,9 @@ import { AppError } from '../../lib/app-error.ts';
 import type { Caller } from '../access/callers.ts';
 import { hold, type Change } from '../change.ts';
 import { followNumberChange } from '../invitations/number-change.ts';
+import { seal, unseal } from '../operations/journal/seal.ts';
 import { presentUser } from '../profile.service.ts';
 import { redeemCode, type CodeAttempt } from './code.service.ts';
-import { sealNumber, unsealNumber } from './sealed-number.ts';
 import { endSessions } from './session.service.ts';
 import { forgetTexted } from './texted-names.ts';
 
@@ -20,7 +20,7 @@ async function setNumber(change: Change, userId: string, to: string | null): Pro
   await tx.signInChallenge.deleteMany({ where: { userId } });
   change.journal(
     to
-      ? { kind: 'number_changed', userId, sealedNumber: sealNumber(change.ctx, before, to) }
+      ? { kind: 'number_changed', userId, sealedNumber: seal(change.ctx, before, to) }
       : { kind: 'number_released', userId },
   );
 }
@@ -33,7 +33,7 @@ export async function repeatNumberChange(
 ): Promise<void> {
   const user = await change.tx.user.findUnique({ where: { id: userId } });
   if (!user) return;
-  const phone = unsealNumber(change.ctx, user, sealedNumber);
+  const phone = unseal(change.ctx, user, sealedNumber);
   const holder = await change.tx.user.findUnique({ where: { phone } });
   if (holder?.id !== userId) await setNumber(change, userId, holder ? null : phone);
 }

@@ -108,7 +108,8 @@ export const storageRules = {
     spool: 'Uploads in transit, in files that have no name and end with their request.',
     postgres: 'Deleted rows stay readable in its files until the next scrub.',
     'postgres.log': 'Holds no statements and no values.',
-    journal: "Ids, and changed numbers sealed with a key that goes with the account's row.",
+    journal:
+      "Ids. Changed numbers and edits are sealed with a key that goes with the account's or the post's row.",
     secret: 'The signing key, with nothing about people.',
   },
 };
