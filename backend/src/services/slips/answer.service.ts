@@ -1,0 +1,139 @@
+import { isDeepStrictEqual } from 'node:util';
+import {
+  blankValue,
+  isSlipOpen,
+  valueProblem,
+  type AnswerValue,
+  type api,
+  type BodyOf,
+  type ChildAnswer,
+  type Question,
+} from '@school-family/contract';
+import type { Context } from '../../context.ts';
+import type { Post, Slip } from '../../db/generated/client.ts';
+import { AppError, found, invalidField } from '../../lib/app-error.ts';
+import { groupBy } from '../../lib/group.ts';
+import type { PostViewer } from '../access/callers.ts';
+import { membersOfClass } from '../access/recipients.ts';
+import { hold, type Change } from '../change.ts';
+import { notify } from '../notify.ts';
+import { markPostRead } from '../posts/reads.service.ts';
+import { enterClass, write } from '../write.ts';
+import { dropAnswers, holdSlip } from './slip.service.ts';
+import { answerOfChild } from './tally.service.ts';
+
+type Answer = BodyOf<typeof api.answerSlip>;
+
+/** One value for each question, in the one form in which equal choices compare as equal. */
+function checkedValues(questions: Question[], given: Answer['values']): AnswerValue[] {
+  if (given.length > questions.length) throw invalidField('values', `too_many:${questions.length}`);
+  return questions.map((question, place) => {
+    const raw = given[place]?.length ? given[place] : blankValue(question);
+    const value = typeof raw === 'string' ? raw : [...new Set(raw)].sort((a, b) => a - b);
+    const problem = valueProblem(question, value);
+    if (problem) throw invalidField(`values.${place}`, problem);
+    return value;
+  });
+}
+
+/** Changes one child's answers under their lock, and tells the teachers and that child's guardians. */
+function changeAnswers(
+  ctx: Context,
+  viewer: PostViewer,
+  childId: string,
+  work: (change: Change, slip: Slip & { post: Post }) => Promise<void>,
+): Promise<ChildAnswer> {
+  const { postId, classId, userId } = viewer;
+  return write(ctx, viewer, async (change) => {
+    const { tx } = change;
+    await enterClass(change, viewer);
+    await holdSlip(change, postId, 'shared');
+    await hold(change, `answer ${postId} ${childId}`);
+    const slip = found(await tx.slip.findUnique({ where: { postId }, include: { post: true } }));
+    const before = await answerOfChild(tx, viewer, childId);
+    await work(change, slip);
+    const answer = await answerOfChild(tx, viewer, childId);
+
+    const guardians = await tx.guardian.findMany({ where: { childId } });
+    const told = [
+      ...guardians.map((guardian) => guardian.userId),
+      ...(await membersOfClass(tx, classId, 'teacher')),
+    ];
+    change.emit(told, { type: 'slip_updated', classId, targetId: postId });
+    if (answer.disputed && !before.disputed)
+      await notify(change, told, {
+        kind: 'slip_disputed',
+        targetId: postId,
+        postId,
+        classId,
+        actorId: userId,
+      });
+    return answer;
+  });
+}
+
+async function saveOwnAnswer(
+  change: Change,
+  { postId, userId }: PostViewer,
+  childId: string,
+  values: AnswerValue[],
+): Promise<void> {
+  const own = { postId, childId, guardianId: userId };
+  const earlier = await change.tx.slipAnswer.findFirst({ where: { ...own, overruled: false } });
+  if (isDeepStrictEqual(earlier?.values, values)) return;
+  await dropAnswers(change, own);
+  await change.tx.slipAnswer.create({ data: { ...own, values, answeredAt: change.now } });
+}
+
+async function recordAnswer(
+  change: Change,
+  { postId, userId }: PostViewer,
+  childId: string,
+  values: AnswerValue[],
+): Promise<void> {
+  const { tx, now } = change;
+  await dropAnswers(change, { postId, childId, guardianId: null });
+  await tx.slipAnswer.updateMany({ where: { postId, childId }, data: { overruled: true } });
+  await tx.slipAnswer.create({ data: { postId, childId, recordedBy: userId, values, answeredAt: now } });
+}
+
+export async function answerSlip(
+  ctx: Context,
+  viewer: PostViewer,
+  childId: string,
+  { values, version = Infinity }: Answer,
+): Promise<ChildAnswer> {
+  const isParent = viewer.role === 'parent';
+  const answer = await changeAnswers(ctx, viewer, childId, async (change, slip) => {
+    if (isParent && !isSlipOpen(slip, change.now)) throw new AppError('slip_closed');
+    if (version < slip.version) throw new AppError('slip_changed');
+    const save = isParent ? saveOwnAnswer : recordAnswer;
+    await save(change, viewer, childId, checkedValues(slip.questions as Question[], values));
+  });
+  if (isParent) await markPostRead(ctx, viewer);
+  return answer;
+}
+
+export function removeRecordedAnswer(
+  ctx: Context,
+  teacher: PostViewer,
+  childId: string,
+): Promise<ChildAnswer> {
+  const where = { postId: teacher.postId, childId };
+  return changeAnswers(ctx, teacher, childId, async (change) => {
+    await dropAnswers(change, { ...where, guardianId: null });
+    await change.tx.slipAnswer.updateMany({ where, data: { overruled: false } });
+  });
+}
+
+/** For merging two entries of one child. Where the same person answered for both, their later answer is kept. */
+export async function moveAnswers({ tx }: Change, fromChildId: string, childId: string): Promise<void> {
+  const answers = await tx.slipAnswer.findMany({
+    where: { childId: { in: [fromChildId, childId] } },
+    orderBy: { answeredAt: 'desc' },
+  });
+  const byAuthor = groupBy(answers, ({ postId, guardianId }) => `${postId} ${guardianId}`);
+  const replaced = [...byAuthor.values()].flatMap((own) => own.slice(1));
+  await tx.slipAnswer.deleteMany({ where: { id: { in: replaced.map(({ id }) => id) } } });
+  await tx.slipAnswer.updateMany({ where: { childId: fromChildId }, data: { childId } });
+}

@@ -1,0 +1,90 @@
+// What a child's answer is, as SQL. The tally, the cards, the first screen and the reminders all use these.
+// Each takes the aliases of the rows that it is about.
+
+import type { Role } from '@school-family/contract';
+import { iso } from '../../db/sql.ts';
+import { isGuardianOf, isInAudience } from '../access/visibility.ts';
+
+/** An answer counts unless a teacher has taken its guardian off the child. */
+function counts(answer: string): string {
+  return `NOT EXISTS (
+    SELECT FROM "FormerGuardian" former
+    WHERE former."childId" = ${answer}."childId" AND former."userId" = ${answer}."guardianId" AND former."removedByTeacher"
+      AND NOT ${isGuardianOf('former', 'former."childId"')})`;
+}
+
+/** Two answers for one child that choose differently. Texts, and a question that either skipped, never clash. */
+function clash(one: string, other: string): string {
+  return `(${other}."postId" = ${one}."postId" AND ${other}."childId" = ${one}."childId" AND ${other}.id <> ${one}.id
+    AND EXISTS (
+      SELECT FROM ROWS FROM (jsonb_array_elements(${one}."values"), jsonb_array_elements(${other}."values")) pair(a, b)
+      WHERE jsonb_typeof(pair.a) = 'array' AND pair.a <> pair.b AND '[]' NOT IN (pair.a, pair.b)))`;
+}
+
+/**
+ * Whether a "SlipAnswer" row is part of its child's answer. A teacher's record takes the place of the guardians'
+ * earlier answers, until a guardian chooses against it: then the guardians' answers decide again.
+ */
+export function isInForce(answer: string): string {
+  const recordIsContested = `EXISTS (
+    SELECT FROM "SlipAnswer" recorded JOIN "SlipAnswer" later ON ${clash('recorded', 'later')}
+    WHERE recorded."postId" = ${answer}."postId" AND recorded."childId" = ${answer}."childId"
+      AND recorded."guardianId" IS NULL AND NOT later.overruled AND ${counts('later')})`;
+  return `CASE
+    WHEN ${answer}."guardianId" IS NULL THEN NOT ${recordIsContested}
+    WHEN ${answer}.overruled THEN ${counts(answer)} AND ${recordIsContested}
+    ELSE ${counts(answer)} END`;
+}
+
+/** True of a disputed child too. */
+export function hasAnswered(child: string, post: string): string {
+  return `EXISTS (
+    SELECT FROM "SlipAnswer" given
+    WHERE given."postId" = ${post}.id AND given."childId" = ${child}.id AND ${counts('given')})`;
+}
+
+export function isDisputed(child: string, post: string): string {
+  return `EXISTS (
+    SELECT FROM "SlipAnswer" one JOIN "SlipAnswer" other ON ${clash('one', 'other')}
+    WHERE one."postId" = ${post}.id AND one."childId" = ${child}.id AND ${isInForce('one')} AND ${isInForce('other')})`;
+}
+
+function isClosed(slip: string, post: string): string {
+  return `(${slip}.closed OR (SELECT archived FROM "Class" WHERE id = ${post}."classId"))`;
+}
+
+export function hasOpenSlip(post: string, now: string): string {
+  return `EXISTS (
+    SELECT FROM "Slip" asked
+    WHERE asked."postId" = ${post}.id AND coalesce(${now} < asked."dueAt", true) AND NOT ${isClosed('asked', post)})`;
+}
+
+/** Whether the post has a slip that this child's family can still answer, and has not. */
+export function awaitsAnswer(child: string, post: string, now: string): string {
+  return `(${hasOpenSlip(post, now)} AND ${isInAudience(child, post)} AND NOT ${hasAnswered(child, post)})`;
+}
+
+/** A subquery of one row, which counts the children in a post's audience that meet a condition on `pupil`. */
+export function answerCounts(post: string, condition = 'true'): string {
+  return `(
+    SELECT count(*)::int AS children,
+      count(*) FILTER (WHERE NOT ${hasAnswered('pupil', post)})::int AS unanswered,
+      count(*) FILTER (WHERE ${isDisputed('pupil', post)})::int AS disputed
+    FROM "Child" pupil WHERE ${isInAudience('pupil', post)} AND ${condition})`;
+}
+
+/** A post's `slip` as JSON, as a member with this role sees it, or null. */
+export function slipOfPost(membership: string, post: string, role: Role): string {
+  const progress = {
+    teacher: `'childCount', tally.children, 'disputedCount', tally.disputed,
+      'answeredCount', tally.children - tally.unanswered - tally.disputed`,
+    parent: `'state', CASE WHEN tally.unanswered > 0 THEN 'unanswered' WHEN tally.disputed > 0 THEN 'disputed' ELSE 'answered' END`,
+  };
+  const children = role === 'parent' ? isGuardianOf(membership, 'pupil.id') : undefined;
+  return `(
+    SELECT (
+      SELECT json_build_object('questions', slip.questions, 'dueAt', ${iso('slip."dueAt"')},
+        'closed', ${isClosed('slip', post)}, ${progress[role]})
+      FROM ${answerCounts(post, children)} tally)
+    FROM "Slip" slip WHERE slip."postId" = ${post}.id)`;
+}
