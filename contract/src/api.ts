@@ -12,6 +12,7 @@ import { reminderApi, reminderErrors } from './reminders.ts';
 import { requestApi, requestErrors } from './requests.ts';
 import { rosterImportApi, rosterImportErrors } from './roster-import.ts';
 import { rosterApi, rosterErrors } from './roster.ts';
+import { slipApi, slipErrors } from './slips.ts';
 import { submissionApi, submissionErrors } from './submissions.ts';
 
 export const api = {
@@ -28,6 +29,7 @@ export const api = {
   ...requestApi,
   ...rosterImportApi,
   ...rosterApi,
+  ...slipApi,
   ...submissionApi,
 };
 
@@ -43,6 +45,7 @@ export const errors = {
   ...requestErrors,
   ...rosterImportErrors,
   ...rosterErrors,
+  ...slipErrors,
   ...submissionErrors,
 };
 export type ErrorCode = keyof typeof errors;

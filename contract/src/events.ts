@@ -7,6 +7,7 @@ export const notificationTargets = {
   notice: 'post',
   learning: 'post',
   reminder: 'post',
+  slip_disputed: 'post',
   comment: 'post',
   submission: 'post',
   medication_request: 'request',
@@ -24,7 +25,7 @@ export const notificationKind = z.enum(Object.keys(notificationTargets) as [Noti
 /** The switches in Settings, and the pushes that each one silences. Inbox rows are written regardless. */
 export const pushToggles = {
   news: ['news'],
-  notice: ['notice', 'reminder'],
+  notice: ['notice', 'reminder', 'slip_disputed'],
   learning: ['learning', 'submission'],
   comment: ['comment'],
   request: ['medication_request', 'home_message', 'request_updated', 'request_withdrawn'],
@@ -39,6 +40,8 @@ export const classEvent = z.object({
     'post_updated',
     'post_deleted',
     'comment',
+    /** An answer changed, for a child that the caller can see. */
+    'slip_updated',
     'submission',
     'request_updated',
     /** The caller's pending invitations changed. */

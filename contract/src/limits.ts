@@ -10,6 +10,7 @@ export const limits = {
   postBody: 5000,
   contentUrl: 2000,
   comment: 1000,
+  slip: { questions: 10, prompt: 200, options: 30, option: 100, text: 1000 },
   audience: 1000,
   attachments: 20,
   mediaBytes: { photo: 20 * MB, video: 300 * MB, audio: 50 * MB },

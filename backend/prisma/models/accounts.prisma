@@ -28,6 +28,8 @@ model User {
   posts                Post[]
   comments             Comment[]
   receipts             ReadReceipt[]
+  answers              SlipAnswer[]      @relation("answerer")
+  recordedAnswers      SlipAnswer[]      @relation("recorder")
   causedNotifications  Notification[]    @relation("actor")
   sentInvitations      Invitation[]      @relation("inviter")
   joinedInvitations    Invitation[]      @relation("joiner")

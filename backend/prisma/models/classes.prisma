@@ -56,6 +56,7 @@ model Child {
   invitations     Invitation[]
   requests        Request[]
   submissions     Submission[]
+  answers         SlipAnswer[]
 
   @@index([classId])
 }

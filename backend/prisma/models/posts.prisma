@@ -30,6 +30,7 @@ model Post {
   comments    Comment[]
   receipts    ReadReceipt[]
   submissions Submission[]
+  slip        Slip?
 
   @@index([classId, createdAt, id])
   @@index([classId, kind, createdAt, id])

@@ -11,6 +11,7 @@ import { submissionRoutes } from './submission.routes.ts';
 import { reminderRoutes } from './reminder.routes.ts';
 import { deletionRoutes } from './deletion.routes.ts';
 import { operationRoutes } from './operations.routes.ts';
+import { slipRoutes } from './slip.routes.ts';
 import type { Route } from './route.ts';
 
 /** Express tries them in order, so the busiest come first. */
@@ -19,6 +20,7 @@ export const routes: Route[] = [
   ...classRoutes,
   ...mediaRoutes,
   ...inboxRoutes,
+  ...slipRoutes,
   ...authRoutes,
   ...rosterImportRoutes,
   ...invitationRoutes,

@@ -14,6 +14,7 @@ export type JournalEntry =
   | { kind: 'invitation_revoked'; invitationId: string }
   | { kind: 'number_changed'; userId: string; sealedNumber: string }
   | { kind: 'number_released'; userId: string }
+  | { kind: 'answers_dropped'; answerIds: string[] }
   | { kind: 'post_deleted'; postId: string }
   | { kind: 'media_erased'; mediaId: string }
   | { kind: 'comment_deleted'; commentId: string }

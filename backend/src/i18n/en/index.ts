@@ -2,9 +2,10 @@ import { deleteAccountPage } from './delete-account-page.ts';
 import { download } from './download.ts';
 import { pages } from './pages.ts';
 import { privacyPage } from './privacy-page.ts';
+import { slips } from './slips.ts';
 import { texts } from './texts.ts';
 
-export const en = { deleteAccountPage, download, pages, privacyPage, texts };
+export const en = { deleteAccountPage, download, pages, privacyPage, slips, texts };
 
 /** All that the server says in one language. */
 export type Catalogue = typeof en;

@@ -2,6 +2,7 @@ import { deleteAccountPage } from './delete-account-page.ts';
 import { download } from './download.ts';
 import { pages } from './pages.ts';
 import { privacyPage } from './privacy-page.ts';
+import { slips } from './slips.ts';
 import { texts } from './texts.ts';
 
-export const ko = { deleteAccountPage, download, pages, privacyPage, texts };
+export const ko = { deleteAccountPage, download, pages, privacyPage, slips, texts };

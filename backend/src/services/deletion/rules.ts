@@ -80,6 +80,12 @@ export const tableRules: { [T in Table]: TableRule<T> } = {
   Submission: { account: { parentId: 'delete' }, child: { childId: 'delete' }, goesWith: ['Media'] },
   ReadReceipt: { account: { userId: 'purge' }, goesWith: ['Post'] },
   Comment: { account: { authorId: 'hide' }, child: { childId: 'delete' }, goesWith: ['Post'] },
+  SlipAnswer: {
+    account: { guardianId: 'delete', recordedBy: 'clear' },
+    child: { childId: 'delete' },
+    goesWith: ['Slip'],
+  },
+  Slip: { goesWith: ['Post'] },
   PostAudience: { child: { childId: 'delete' }, goesWith: ['Post'] },
   Media: { account: { ownerId: 'purge' } },
   MediaErasure: {

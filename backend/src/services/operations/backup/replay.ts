@@ -11,6 +11,7 @@ import { hidePost } from '../../posts/publish.service.ts';
 import { markWithdrawn } from '../../requests/request.service.ts';
 import { absorbChild } from '../../roster/merge.service.ts';
 import { archiveClass, removeChild, removeMember, unlinkGuardian } from '../../roster/removal.ts';
+import { dropAnswers } from '../../slips/slip.service.ts';
 import { progressOf, type Report } from '../maintenance.ts';
 import { repeatBlock, repeatDecline, repeatEdit, repeatMove } from './repeat.ts';
 
@@ -36,6 +37,8 @@ function replay(change: Change, entry: JournalEntry): Promise<unknown> {
       return repeatNumberChange(change, entry.userId, entry.sealedNumber);
     case 'number_released':
       return releaseNumber(change, entry.userId);
+    case 'answers_dropped':
+      return dropAnswers(change, { id: { in: entry.answerIds } });
     case 'post_deleted':
       return hidePost(change, entry.postId);
     case 'media_erased':
