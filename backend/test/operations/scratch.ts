@@ -8,7 +8,7 @@ import { withConnection } from '../../src/db/connection.ts';
 import { claimInstallation } from '../../src/services/operations/installation.service.ts';
 import { runCommand, serve, type Settings } from '../support/command.ts';
 import { SmsSink } from '../support/sms-sink.ts';
-import { World } from '../support/world.ts';
+import { World, type WorldOptions } from '../support/world.ts';
 
 // What these start lasts until the test ends.
 
@@ -31,8 +31,8 @@ export async function serving(settings: Settings, program?: string) {
   return server;
 }
 
-export async function openInstallation(env: Settings) {
-  const world = await new World().start({ env });
+export async function openInstallation(env: Settings, options: WorldOptions = {}) {
+  const world = await new World().start({ ...options, env });
   await claimInstallation(env.DATABASE_URL!, await loadSecret(world.ctx.config));
   const stop = world.stop.bind(world);
   let stopped: Promise<void> | undefined;
