@@ -11,6 +11,8 @@ export const notification = z.object({
   className: z.string().nullable(),
   actorName: z.string().nullable(),
   postTitle: z.string().nullable(),
+  /** True for an invitation that its reader has joined: it now leads to the class. */
+  accepted: z.boolean(),
   createdAt: timestamp,
   readAt: timestamp.nullable(),
 });

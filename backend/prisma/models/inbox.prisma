@@ -1,28 +1,35 @@
-/// An inbox row. It holds no text, and goes with whatever it points at.
+/// An inbox row. It holds ids only, and is deleted with any row that it points at, or when it expires.
 model Notification {
   id           String    @id @default(dbgenerated("gen_random_uuid()")) @db.Uuid
-  /// Has no key, whose check would slow a post to a large class. A writer locks the account's row instead,
-  /// and a trigger deletes the rows with it.
   userId       String    @db.Uuid
   kind         String
   targetId     String    @db.Uuid
-  /// Has no key, for the same reason. The row goes with its reader's membership.
   classId      String?   @db.Uuid
-  /// Null for a post itself, whose author it would repeat.
+  /// Who caused it. Null for a new post, where that is the post's author.
   actorId      String?   @db.Uuid
-  /// Has no key, for the same reason. `notify` locks the post once, and a trigger deletes the rows with it.
   postId       String?   @db.Uuid
   commentId    String?   @db.Uuid
   requestId    String?   @db.Uuid
   invitationId String?   @db.Uuid
   createdAt    DateTime  @db.Timestamptz(3)
   readAt       DateTime? @db.Timestamptz(3)
-  /// When a text follows if the subject is still unread. Null once sent or dropped.
+  /// For a row that tells of a deletion: how much its reader lost, as counts.
+  lost         Json?
+  /// Which text follows this row, if any.
+  textKind     String?
+  /// When that text is due. Null once it is sent or dropped.
   textDueAt    DateTime? @db.Timestamptz(3)
   textedAt     DateTime? @db.Timestamptz(3)
-  /// How often the gateway has refused that text.
+  /// Why the latest try did not end in `textedAt`: `capped`, `failed` or `unconfirmed`.
+  textProblem  String?
+  /// How often the gateway has refused the text.
   textFailures Int       @default(0)
+  /// Set once a try got no answer, so that the text is repeated only once.
+  textIsRepeat Boolean   @default(false)
 
+  user       User        @relation("reader", fields: [userId], references: [id], onDelete: Cascade)
+  class      Class?      @relation(fields: [classId], references: [id], onDelete: Cascade)
+  post       Post?       @relation(fields: [postId], references: [id], onDelete: Cascade)
   actor      User?       @relation("actor", fields: [actorId], references: [id], onDelete: Cascade)
   comment    Comment?    @relation(fields: [commentId], references: [id], onDelete: Cascade)
   request    Request?    @relation(fields: [requestId], references: [id], onDelete: Cascade)
@@ -30,4 +37,5 @@ model Notification {
 
   @@index([userId, createdAt, id])
   @@index([postId, userId])
+  @@index([classId])
 }

@@ -14,5 +14,6 @@ export async function forgetExpired(ctx: Context): Promise<void> {
   await prisma.storedReply.deleteMany({ where: { createdAt: daysAgo(7) } });
   await prisma.refreshToken.deleteMany({ where: { spentAt: daysAgo(90) } });
   await prisma.session.deleteMany({ where: { lastUsedAt: daysAgo(365) } });
+  await prisma.notification.deleteMany({ where: { createdAt: daysAgo(90) } });
   await prisma.comment.deleteMany({ where: { deletedAt: daysAgo(7) } });
 }

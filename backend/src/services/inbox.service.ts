@@ -7,7 +7,8 @@ import {
   type PageQuery,
 } from '@school-family/contract';
 import type { Context } from '../context.ts';
-import { iso, statement } from '../db/statement.ts';
+import { bool, int, orNull, text, uuid, word } from '../db/columns.ts';
+import { iso, sql } from '../db/sql.ts';
 import { readCursor, toPage } from '../lib/cursor.ts';
 import type { Caller } from './access/callers.ts';
 import { canSeeComment, canSeePost, canSeeRequest } from './access/visibility.ts';
@@ -27,28 +28,54 @@ const IS_VISIBLE = `
       FROM "Membership" m WHERE m."classId" = n."classId" AND m."userId" = n."userId")
   END`;
 
-const inboxPage = statement<InboxItem>(`
-  SELECT n.id, n.kind, n."targetId", n."classId",
-    ${iso('n."createdAt"')} AS "createdAt", ${iso('n."readAt"')} AS "readAt",
-    (SELECT name FROM "Class" WHERE id = n."classId") AS "className",
-    (SELECT "displayName" FROM "User" WHERE id = coalesce(n."actorId", p."authorId")) AS "actorName",
-    p.title AS "postTitle"
-  FROM "Notification" n LEFT JOIN "Post" p ON p.id = n."postId"
-  WHERE n."userId" = $1 AND (n."createdAt", n.id) < ($2, $3) AND ${IS_VISIBLE}
-  ORDER BY n."createdAt" DESC, n.id DESC LIMIT $4`);
+const inboxPage = sql({
+  takes: { userId: uuid, beforeTime: text, beforeId: uuid, limit: int },
+  gives: {
+    id: uuid,
+    kind: word<InboxItem['kind']>(),
+    targetId: uuid,
+    classId: orNull(uuid),
+    createdAt: text,
+    readAt: orNull(text),
+    className: orNull(text),
+    actorName: orNull(text),
+    postTitle: orNull(text),
+    accepted: bool,
+  },
+  text: ($) => `
+    SELECT n.id, n.kind, n."targetId", n."classId",
+      ${iso('n."createdAt"')} AS "createdAt", ${iso('n."readAt"')} AS "readAt",
+      (SELECT name FROM "Class" WHERE id = n."classId") AS "className",
+      (SELECT "displayName" FROM "User" WHERE id = coalesce(n."actorId", p."authorId")) AS "actorName",
+      p.title AS "postTitle",
+      n.kind = 'invitation' AND (SELECT state = 'joined' FROM "Invitation" WHERE id = n."invitationId") AS accepted
+    FROM "Notification" n LEFT JOIN "Post" p ON p.id = n."postId"
+    WHERE n."userId" = ${$.userId} AND (n."createdAt", n.id) < (${$.beforeTime}::timestamptz, ${$.beforeId})
+      AND ${IS_VISIBLE}
+    ORDER BY n."createdAt" DESC, n.id DESC LIMIT ${$.limit}`,
+});
 
-const unreadCount = statement<{ count: number }>(`
-  SELECT count(*)::int FROM (
-    SELECT FROM "Notification" n WHERE n."userId" = $1 AND n."readAt" IS NULL AND ${IS_VISIBLE}
-    LIMIT ${limits.unreadCount}) unread`);
+const unreadCount = sql({
+  takes: { userId: uuid },
+  gives: { count: int },
+  text: ($) => `
+    SELECT count(*)::int FROM (
+      SELECT FROM "Notification" n WHERE n."userId" = ${$.userId} AND n."readAt" IS NULL AND ${IS_VISIBLE}
+      LIMIT ${limits.unreadCount}) unread`,
+});
 
-export async function listInbox(ctx: Context, caller: Caller, query: PageQuery): Promise<Page<InboxItem>> {
-  const rows = await inboxPage(ctx.pool, caller.userId, ...readCursor(query.cursor), query.limit + 1);
+export async function listInbox(
+  ctx: Context,
+  { userId }: Caller,
+  query: PageQuery,
+): Promise<Page<InboxItem>> {
+  const [beforeTime, beforeId] = readCursor(query.cursor);
+  const rows = await inboxPage(ctx.pool, { userId, beforeTime, beforeId, limit: query.limit + 1 });
   return toPage(rows, query.limit, (row) => row);
 }
 
 export async function countUnread(ctx: Context, caller: Caller): Promise<{ count: number }> {
-  const [unread] = await unreadCount(ctx.pool, caller.userId);
+  const [unread] = await unreadCount(ctx.pool, caller);
   return { count: unread?.count ?? 0 };
 }
 

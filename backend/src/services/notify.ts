@@ -1,5 +1,10 @@
 import { pushToggles, type NotificationKind } from '@school-family/contract';
+import { bool, orNull, text, time } from '../db/columns.ts';
+import { sql } from '../db/sql.ts';
+import { after } from '../lib/clock.ts';
 import type { Change } from './change.ts';
+import { followUps, type FollowUpKind } from './follow-up/kinds.ts';
+import { lanes } from './follow-up/lanes.ts';
 
 /** Name every row that the notification is about: it is hidden and deleted along with any of them. */
 export interface Subject {
@@ -11,6 +16,10 @@ export interface Subject {
   commentId?: string;
   requestId?: string;
   invitationId?: string;
+  /** For news of a deletion: how much each of these people lost. */
+  lost?: object;
+  /** The text message that follows, unless its subject is dealt with first. It needs `classId`. */
+  text?: FollowUpKind;
   textDueAt?: Date;
 }
 
@@ -18,26 +27,46 @@ function toggleOf(kind: NotificationKind): string {
   return Object.entries(pushToggles).find(([, kinds]) => kinds.some((own) => own === kind))?.[0] ?? '';
 }
 
-/** Writes an inbox row for each person but the actor, and pushes it to those who have not silenced its kind. */
-export async function notify(change: Change, userIds: string[], subject: Subject): Promise<void> {
-  const { kind, targetId, classId, actorId, postId, commentId, requestId, invitationId, textDueAt } = subject;
-  const recipients = userIds.filter((userId) => userId !== actorId);
-  if (recipients.length === 0) return;
-  // The ids travel as one text: Prisma spends milliseconds on a long array.
-  const groups = await change.tx.$queryRaw<{ muted: boolean; userIds: string }[]>`
+// The ids travel as one comma-separated text each way, because Prisma is slow with a long array.
+const insertRows = sql({
+  takes: { userIds: text, toggle: text, row: text, now: time, textDueAt: orNull(time) },
+  gives: { muted: bool, userIds: text },
+  text: ($) => `
     WITH recipient AS (
-      SELECT id, ${toggleOf(kind)} = ANY("mutedPushes") AS muted FROM "User"
-      WHERE id = ANY(string_to_array(${recipients.join()}, ',')::uuid[]) AND "deletionRequestedAt" IS NULL
-        AND (${postId}::uuid IS NULL OR EXISTS (SELECT FROM "Post" WHERE id = ${postId}::uuid FOR KEY SHARE))
-      FOR KEY SHARE
+      SELECT id, ${$.toggle} = ANY("mutedPushes") AS muted FROM "User"
+      WHERE id = ANY(string_to_array(${$.userIds}, ',')::uuid[]) AND "deletionRequestedAt" IS NULL
     ), written AS (
       INSERT INTO "Notification" ("userId", kind, "targetId", "classId", "actorId", "postId", "commentId",
-        "requestId", "invitationId", "createdAt", "textDueAt")
-      SELECT id, ${kind}, ${targetId}::uuid, ${classId}::uuid, ${actorId}::uuid, ${postId}::uuid, ${commentId}::uuid,
-        ${requestId}::uuid, ${invitationId}::uuid, ${change.now}::timestamptz, ${textDueAt}::timestamptz
-      FROM recipient
+        "requestId", "invitationId", lost, "textKind", "textDueAt", "createdAt")
+      SELECT recipient.id, kind, "targetId", "classId", "actorId", "postId", "commentId",
+        "requestId", "invitationId", lost, "textKind", ${$.textDueAt}, ${$.now}
+      FROM recipient, json_populate_record(NULL::"Notification", ${$.row}::json)
     )
-    SELECT muted, string_agg(id::text, ',') AS "userIds" FROM recipient GROUP BY muted`;
+    SELECT muted, string_agg(id::text, ',') AS "userIds" FROM recipient GROUP BY muted`,
+});
+
+/** Writes an inbox row for each person but the actor, and pushes it to those who have not silenced its kind. */
+export async function notify(change: Change, userIds: string[], subject: Subject): Promise<void> {
+  const { kind, targetId, actorId, text: textKind } = subject;
+  const recipients = userIds.filter((userId) => userId !== actorId);
+  if (recipients.length === 0) return;
+  const followUp = textKind && followUps[textKind];
+  const groups = await insertRows(change.tx, {
+    userIds: recipients.join(),
+    toggle: toggleOf(kind),
+    row: JSON.stringify({ ...subject, textKind }),
+    now: change.now,
+    textDueAt: followUp ? after(change.now, followUp.wait) : (subject.textDueAt ?? null),
+  });
+  if (followUp?.wait === 0) await change.enqueue(lanes[followUp.lane].job, {});
   for (const group of groups)
     change.emit(group.userIds.split(','), group.muted ? { type: 'inbox' } : { type: 'push', kind, targetId });
+}
+
+/** Drops the texts that are still waiting about a request. */
+export async function cancelTexts(
+  { tx }: Change,
+  where: { requestId: string; kind?: NotificationKind },
+): Promise<void> {
+  await tx.notification.updateMany({ where, data: { textDueAt: null } });
 }

@@ -1,8 +1,10 @@
 import type { ErrorCode } from '@school-family/contract';
 import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
 import type { Context } from '../context.ts';
+import type { RateLimit } from '../db/generated/client.ts';
 import { AppError } from '../lib/app-error.ts';
 import { SECOND } from '../lib/clock.ts';
+import type { Change } from './change.ts';
 
 /** At most `points` in each window, for each subject, across all processes. */
 export interface Limit {
@@ -11,9 +13,23 @@ export interface Limit {
   windowMs: number;
 }
 
-function limiter(ctx: Context, limit: Limit): RateLimiterPostgres {
+/** Inside a transaction, give the change: its points then roll back with it, so a retry spends them once. */
+type Scope = Context | Change;
+
+/** What the library needs of a database client. */
+function clientOf(scope: Scope): object {
+  if (!('tx' in scope)) return scope.pool;
+  return {
+    async query({ text, values }: { text: string; values: unknown[] }) {
+      const rows = await scope.tx.$queryRawUnsafe<RateLimit[]>(text, ...values);
+      return { rows: rows.map(({ points, expire }) => ({ points, expire: Number(expire) })) };
+    },
+  };
+}
+
+function limiter(scope: Scope, limit: Limit): RateLimiterPostgres {
   return new RateLimiterPostgres({
-    storeClient: ctx.pool,
+    storeClient: clientOf(scope),
     storeType: 'pool',
     tableName: 'RateLimit',
     tableCreated: true,
@@ -24,29 +40,34 @@ function limiter(ctx: Context, limit: Limit): RateLimiterPostgres {
   });
 }
 
-/** Spends points and returns 0 or, when they do not fit, the seconds to wait. The subject is stored hashed. */
-export async function spend(ctx: Context, limit: Limit, subject: string, points = 1): Promise<number> {
+/** A subject can be a number or an address, so only its keyed hash is stored. */
+function keyOf(scope: Scope, subject: string): string {
+  return ('tx' in scope ? scope.ctx : scope).keys.hash('rate-limit', subject);
+}
+
+/** Spends points and returns 0 or, when they do not fit, the seconds to wait. */
+export async function spend(scope: Scope, limit: Limit, subject: string, points = 1): Promise<number> {
   try {
-    await limiter(ctx, limit).consume(ctx.keys.hash('rate-limit', subject), points);
+    await limiter(scope, limit).consume(keyOf(scope, subject), points);
     return 0;
   } catch (refusal) {
     if (!(refusal instanceof RateLimiterRes)) throw refusal;
     // The library counts refused points too, so one large refusal would use up the rest of the window.
-    await refund(ctx, limit, subject, points);
+    await refund(scope, limit, subject, points);
     return Math.max(1, Math.ceil(refusal.msBeforeNext / SECOND));
   }
 }
 
 export async function spendOrRefuse(
-  ctx: Context,
+  scope: Scope,
   limit: Limit,
   subject: string,
   code: ErrorCode = 'rate_limited',
 ): Promise<void> {
-  const retryAfterSec = await spend(ctx, limit, subject);
+  const retryAfterSec = await spend(scope, limit, subject);
   if (retryAfterSec > 0) throw new AppError(code, { retryAfterSec });
 }
 
-export async function refund(ctx: Context, limit: Limit, subject: string, points = 1): Promise<void> {
-  await limiter(ctx, limit).reward(ctx.keys.hash('rate-limit', subject), points);
+export async function refund(scope: Scope, limit: Limit, subject: string, points = 1): Promise<void> {
+  await limiter(scope, limit).reward(keyOf(scope, subject), points);
 }

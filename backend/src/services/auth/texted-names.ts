@@ -1,8 +1,11 @@
-// Whoever holds a number now may have read our texts to it, long after their invitation was erased or their
-// sender renamed. So each text leaves hashes of the names in it, which an answer can be checked against.
+// A dormant account opens to whoever knows a child's name. Someone who took over its number may have read that name
+// in an invitation, as part of a class's or a teacher's name. So each invitation leaves hashes of the names in it,
+// and an answer that matches one is refused.
 
 import { acceptedAnswers, foldName, invitationRules, limits } from '@school-family/contract';
 import type { Context } from '../../context.ts';
+import { int, listOf, text, time, uuid } from '../../db/columns.ts';
+import { sql } from '../../db/sql.ts';
 import { after, DAY } from '../../lib/clock.ts';
 import type { Change } from '../change.ts';
 
@@ -21,7 +24,15 @@ function piecesOf(name: string): string[] {
   );
 }
 
-/** Locks the invitation, so that a deletion of the number's account either comes first or finds the new row. */
+// The lock on the invitation makes a deletion of the number's account either come first or find the new row.
+const insertHashes = sql({
+  takes: { id: uuid, phone: text, hashes: listOf(int), narrowAt: time },
+  text: ($) => `
+    INSERT INTO "TextedNames" (id, phone, hashes, "narrowAt")
+    SELECT gen_random_uuid(), phone, ${$.hashes}, ${$.narrowAt}
+    FROM "Invitation" WHERE id = ${$.id} AND phone = ${$.phone} FOR KEY SHARE`,
+});
+
 export async function rememberTexted(
   ctx: Context,
   { id, phone }: { id: string; phone: string },
@@ -29,10 +40,7 @@ export async function rememberTexted(
 ): Promise<void> {
   const hashes = [...new Set(names.flatMap(piecesOf))].map((piece) => hashOf(ctx, phone, piece));
   const narrowAt = after(ctx.clock.now(), invitationRules.lifetimeDays * DAY);
-  await ctx.prisma.$executeRaw`
-    INSERT INTO "TextedNames" (id, phone, hashes, "narrowAt")
-    SELECT gen_random_uuid(), phone, ${hashes.toSorted((a, b) => a - b)}::int[], ${narrowAt}::timestamptz
-    FROM "Invitation" WHERE id = ${id}::uuid AND phone = ${phone} FOR KEY SHARE`;
+  await insertHashes(ctx.pool, { id, phone, hashes: hashes.toSorted((a, b) => a - b), narrowAt });
 }
 
 export async function neverTexted({ ctx, tx }: Change, phone: string, answers: string[]): Promise<string[]> {

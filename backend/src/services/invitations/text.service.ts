@@ -37,7 +37,7 @@ export async function queueTexts(
   const textIds = new Map(phones.map((phone) => [phone, randomUUID()]));
   if (textIds.size === 0) return textIds;
   const cap = daily('invitations-by', change.ctx.config.caps.invitationTextsPerTeacherPerDay);
-  const retryAfterSec = await spend(change.ctx, cap, teacherId, textIds.size);
+  const retryAfterSec = await spend(change, cap, teacherId, textIds.size);
   if (retryAfterSec > 0) throw new AppError('invitation_limit', { retryAfterSec });
   await change.enqueue(invitationTextJob, ...[...textIds.values()].map((textId) => ({ textId })));
   return textIds;

@@ -9,7 +9,7 @@ interface FormerMember {
 
 export const clearInboxJob = jobKind<FormerMember>('roster.clear-inbox', { concurrency: 4 });
 
-/** The rows left the inbox with the membership. Later ones stay, since the person may have joined again. */
+/** Deletes a former member's inbox rows about a class. Newer rows stay, since they may have joined again. */
 export async function clearInbox(ctx: Context, { classId, userId, leftAt }: FormerMember): Promise<void> {
   await ctx.prisma.notification.deleteMany({
     where: { classId, userId, kind: { not: 'invitation' }, createdAt: { lte: leftAt } },
