@@ -21,6 +21,7 @@ export * from './requests.ts';
 export * from './roster-import.ts';
 export * from './roster.ts';
 export * from './seoul.ts';
+export * from './short-links.ts';
 export * from './slip-rules.ts';
 export * from './slips.ts';
 export * from './submissions.ts';

@@ -30,6 +30,7 @@ model User {
   receipts             ReadReceipt[]
   answers              SlipAnswer[]      @relation("answerer")
   recordedAnswers      SlipAnswer[]      @relation("recorder")
+  notifications        Notification[]    @relation("reader")
   causedNotifications  Notification[]    @relation("actor")
   sentInvitations      Invitation[]      @relation("inviter")
   joinedInvitations    Invitation[]      @relation("joiner")

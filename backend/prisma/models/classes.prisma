@@ -18,6 +18,7 @@ model Class {
   invitations     Invitation[]
   posts           Post[]
   requests        Request[]
+  notifications   Notification[]
 
   @@index([createdBy])
 }

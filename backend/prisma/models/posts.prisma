@@ -31,6 +31,7 @@ model Post {
   receipts    ReadReceipt[]
   submissions Submission[]
   slip        Slip?
+  notifications Notification[]
 
   @@index([classId, createdAt, id])
   @@index([classId, kind, createdAt, id])

@@ -8,6 +8,7 @@ import { errorHandler } from '../middleware/error-handler.ts';
 import { requestLog } from '../middleware/request-log.ts';
 import { routes } from '../routes/index.ts';
 import { openApiDocument } from './openapi.ts';
+import { followShortLink } from './short-links.ts';
 import { webApp } from './web-app.ts';
 
 export function createApp(ctx: Context): Express {
@@ -31,6 +32,7 @@ export function createApp(ctx: Context): Express {
   for (const { endpoint, handler } of routes) app[endpoint.method](endpoint.path, handler(ctx));
   let description: object | undefined;
   app.get('/openapi.json', (_req, res) => void res.json((description ??= openApiDocument(routes))));
+  app.get(['/p/:code', '/r/:code'], followShortLink);
   app.use(webApp(ctx.config));
 
   app.use(() => {

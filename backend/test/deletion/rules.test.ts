@@ -56,9 +56,6 @@ it('notices a new table, a new key, a bare id and a number', async () => {
 
 it('has only rules that the schema can carry out, without a scan', async () => {
   const columns = await liveColumns(world.ctx.pool);
-  const triggers = (await world.ctx.pool.query('SELECT tgname FROM pg_trigger')).rows.map(
-    (row) => row.tgname,
-  );
   for (const [table, rule] of Object.entries(rules)) {
     const own = columns.filter((live) => live.table === table);
     const live = (name) => own.find(({ column }) => column === name);
@@ -66,16 +63,14 @@ it('has only rules that the schema can carry out, without a scan', async () => {
     for (const [target, fates] of Object.entries({ User: rule.account, Child: rule.child }))
       for (const [column, fate] of Object.entries(fates ?? {})) {
         const label = `${table}.${column}`;
-        // An inbox row's reader has a trigger instead, which is checked below.
-        const hasNoKey = table === target || label === 'Notification.userId';
+        const hasNoKey = table === target;
         expect(live(column), label).toMatchObject({ indexed: true, target: hasNoKey ? null : target });
         if (fate === 'clear') expect(live(column).required, label).toBe(false);
         if (fate === 'hide') expect(live('deletedAt'), label).toBeDefined();
       }
     for (const parent of rule.goesWith ?? [])
       expect(
-        own.some(({ target, cascades }) => target === parent && cascades) ||
-          triggers.includes(`${table}_goes_with_${parent}`),
+        own.some(({ target, cascades }) => target === parent && cascades),
         `${table} with ${parent}`,
       ).toBe(true);
   }

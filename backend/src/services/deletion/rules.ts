@@ -18,7 +18,7 @@ export interface TableRule<T extends Table = Table> {
   number?: Column<T>;
   /** What happens, at once, to a row whose column points at an erased child. */
   child?: Partial<Record<Column<T>, 'delete' | 'clear'>>;
-  /** A row also goes when its row in one of these tables does, by a cascading key or a trigger. */
+  /** A row also goes when its row in one of these tables does, by a cascading key. */
   goesWith?: Table[];
   /** Columns that look as if they could point at a person, and why they need no rule of their own. */
   covered?: Partial<Record<Column<T>, string>>;
@@ -65,12 +65,8 @@ export const tableRules: { [T in Table]: TableRule<T> } = {
 
   Notification: {
     account: { userId: 'purge', actorId: 'purge' },
-    goesWith: ['User', 'Post', 'Comment', 'Request', 'Invitation'],
-    covered: {
-      targetId: 'Repeats one of the other ids.',
-      classId: "Goes with its reader's membership, by a job.",
-      postId: 'Goes with its post, by a trigger.',
-    },
+    goesWith: ['User', 'Class', 'Post', 'Comment', 'Request', 'Invitation'],
+    covered: { targetId: 'Repeats one of the other ids.' },
   },
   Request: {
     account: { parentId: 'delete', acknowledgedBy: 'clear', completedBy: 'clear' },
