@@ -9,6 +9,7 @@ export const comment = z.object({
   postId: id,
   authorId: id,
   author: person,
+  byTeacher: z.boolean(),
   body: z.string(),
   /** Set when only this child's family and the teachers see it. */
   childId: id.nullable(),
@@ -19,8 +20,9 @@ export type Comment = z.output<typeof comment>;
 export const newComment = z.object({
   body: required(paragraph(limits.comment)),
   /**
-   * Under a post for chosen children: whose family the comment is for. A teacher sends null to address all
-   * of them, and must say which once several families have commented.
+   * Keeps the comment to this child's family and the teachers. A parent's is always kept so under a post for chosen
+   * children or with private comments. A teacher sends null to address everyone, and must say whom they
+   * mean once several families have written in private.
    */
   childId: id.nullish(),
 });

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { limits } from './limits.ts';
+import { readableSymbols } from './symbols.ts';
 
 /**
  * The causes that `error.fields` gives for a field, and that the app's forms translate. `too_long` and
@@ -14,10 +15,12 @@ export const fieldProblems = [
   'https_only',
   'six_digits',
   'choose_a_child',
+  'in_the_past',
+  'too_far_ahead',
 ] as const;
 export type FieldProblem = (typeof fieldProblems)[number];
 
-// Control characters but tab and line break, and halves of a surrogate pair: PostgreSQL cannot store some, nobody can read any.
+// Control characters other than tab and line break, and halves of a surrogate pair. PostgreSQL cannot store some of them.
 const UNREADABLE = /(?![\t\n])[\p{Cc}\p{Cs}]/u;
 // Spaces, zero-width marks and the Hangul fillers that people use to fake an empty name.
 const BLANK = /^[\s\p{Cf}\u115f\u1160\u3164\uffa0]*$/u;
@@ -29,6 +32,7 @@ export function countCodePoints(value: string): number {
 function cleanText(max: number, foldLines: (value: string) => string): z.ZodString {
   return z
     .string()
+    .overwrite(readableSymbols)
     .overwrite((value) => (BLANK.test(value) ? '' : foldLines(value.normalize('NFC')).trim()))
     .refine((value) => !UNREADABLE.test(value), 'bad_character')
     .refine((value) => countCodePoints(value) <= max, `too_long:${max}`)

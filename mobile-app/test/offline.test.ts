@@ -4,9 +4,10 @@ import { waitFor } from '@testing-library/react-native';
 import { File, Paths } from 'expo-file-system';
 import { evictWhatIsGone } from '@/features/offline/eviction';
 import { keepQueriesSaved, restoreQueries } from '@/features/offline/persistence';
-import { flushReadOutbox, recordRead, restoreReadOutbox } from '@/features/offline/readOutbox';
+import { savedPages } from '@/features/posts/queries';
+import { flushReadOutbox, recordRead, restoreReadOutbox } from '@/features/posts/readOutbox';
 import { rowOrFile } from '@/features/offline/rowOrFile';
-import { allSavedPosts, savedPostsQuery, savedTimeline } from '@/features/offline/savedPosts';
+import { allSavedPosts, savedPostsQuery } from '@/features/offline/cache';
 import { thumbnailStore } from '@/features/offline/thumbnailStore';
 import { thumbnailUri } from '@/features/offline/thumbnails';
 import { storePost } from '@/features/posts/cache';
@@ -25,6 +26,7 @@ const post = (id: string, more = {}) =>
     kind: 'notice',
     body: `Post ${id}`,
     read: false,
+    version: 1,
     media: [],
     ...more,
   }) as unknown as Post;
@@ -61,7 +63,7 @@ test('posts come back after a restart, for their account only, and requests neve
   expect(await stored()).not.toContain('Amoxicillin');
 
   await restart();
-  expect(savedTimeline('a', 'notice').initialData()?.pages[0]?.data).toEqual([post('1')]);
+  expect(savedPages('a', { kind: 'notice' })?.pages[0]?.data).toEqual([post('1')]);
   await restart('someone-else');
   expect(allSavedPosts()).toEqual([]);
   expect(await stored()).not.toContain('Post 2');

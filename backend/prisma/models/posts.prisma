@@ -4,28 +4,46 @@ enum PostKind {
   learning
 }
 
+enum CommentMode {
+  open
+  private
+  off
+}
+
 model Post {
   /// Ordered by time, so that what belongs to recent posts lies together in the other tables' indexes.
-  id                 String    @id @default(uuid(7)) @db.Uuid
-  classId            String    @db.Uuid
-  authorId           String    @db.Uuid
+  id                 String      @id @default(uuid(7)) @db.Uuid
+  classId            String      @db.Uuid
+  authorId           String      @db.Uuid
   kind               PostKind
   title              String?
   body               String
   /// Stored, so that a post whose chosen children are all gone does not open to everyone.
   wholeClass         Boolean
   learningContentUrl String?
-  urgent             Boolean   @default(false)
-  createdAt          DateTime  @db.Timestamptz(3)
-  editedAt           DateTime? @db.Timestamptz(3)
-  remindedAt         DateTime? @db.Timestamptz(3)
-  deletedAt          DateTime? @db.Timestamptz(3)
+  urgent             Boolean     @default(false)
+  commentMode        CommentMode @default(open)
+  /// Goes up with each edit.
+  version            Int         @default(1)
+  /// The version at which families were last asked to read it. Opening an earlier one does not count.
+  rereadVersion      Int         @default(1)
+  /// Shared by the copies of a post that was sent to several classes.
+  batchId            String?     @db.Uuid
+  /// Set only while the post waits to go out. Until then, only teachers see it.
+  publishAt          DateTime?   @db.Timestamptz(3)
+  /// Its place in the timeline. A scheduled post gets a new one when it goes out.
+  createdAt          DateTime    @db.Timestamptz(3)
+  editedAt           DateTime?   @db.Timestamptz(3)
+  pinnedAt           DateTime?   @db.Timestamptz(3)
+  remindedAt         DateTime?   @db.Timestamptz(3)
+  deletedAt          DateTime?   @db.Timestamptz(3)
   /// Seals an edit for the journal.
-  journalKey String @default(dbgenerated("(gen_random_uuid())::text"))
+  journalKey         String      @default(dbgenerated("(gen_random_uuid())::text"))
 
   class       Class          @relation(fields: [classId], references: [id], onDelete: Restrict)
   author      User           @relation(fields: [authorId], references: [id], onDelete: Restrict)
   audience    PostAudience[]
+  replies     StoredReply[]
   media       Media[]
   comments    Comment[]
   receipts    ReadReceipt[]

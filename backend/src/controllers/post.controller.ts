@@ -1,7 +1,10 @@
 import type { api } from '@school-family/contract';
 import type { Member, PostViewer } from '../services/access/callers.ts';
 import * as comments from '../services/posts/comment.service.ts';
-import { deletePost, editPost, publishPost } from '../services/posts/publish.service.ts';
+import { listCopies } from '../services/posts/copies.service.ts';
+import { editPost } from '../services/posts/edit.service.ts';
+import { pinPost } from '../services/posts/pin.service.ts';
+import { deletePost, publishPost } from '../services/posts/publish.service.ts';
 import * as reads from '../services/posts/reads.service.ts';
 import { getPost, listPosts } from '../services/posts/timeline.service.ts';
 import type { Controller } from './controller.ts';
@@ -18,11 +21,17 @@ export const get: Controller<typeof api.getPost, PostViewer> = ({ ctx, caller })
 export const edit: Controller<typeof api.editPost, PostViewer> = ({ ctx, caller, body }) =>
   editPost(ctx, caller, body);
 
-export const remove: Controller<typeof api.deletePost, PostViewer> = ({ ctx, caller }) =>
-  deletePost(ctx, caller);
+export const remove: Controller<typeof api.deletePost, PostViewer> = ({ ctx, caller, query }) =>
+  deletePost(ctx, caller, query);
 
-export const markRead: Controller<typeof api.markPostRead, PostViewer> = ({ ctx, caller }) =>
-  reads.markPostRead(ctx, caller);
+export const pin: Controller<typeof api.pinPost, PostViewer> = ({ ctx, caller, body }) =>
+  pinPost(ctx, caller, body.pinned);
+
+export const copies: Controller<typeof api.listPostCopies, PostViewer> = ({ ctx, caller }) =>
+  listCopies(ctx, caller);
+
+export const markRead: Controller<typeof api.markPostRead, PostViewer> = ({ ctx, caller, body }) =>
+  reads.markPostRead(ctx, caller, body.version);
 
 export const listReads: Controller<typeof api.listReads, PostViewer> = ({ ctx, caller }) =>
   reads.listReads(ctx, caller);

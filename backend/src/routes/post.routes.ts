@@ -10,6 +10,8 @@ export const postRoutes: Route[] = [
   route(api.getPost, postViewer, posts.get),
   route(api.editPost, postTeacher, posts.edit),
   route(api.deletePost, postTeacher, posts.remove),
+  route(api.pinPost, postTeacher, posts.pin),
+  route(api.listPostCopies, postTeacher, posts.copies),
   route(api.listReads, postTeacher, posts.listReads),
   route(api.listComments, postViewer, posts.listComments),
   route(api.createComment, postViewer, posts.addComment),

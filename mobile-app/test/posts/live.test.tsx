@@ -2,8 +2,9 @@ import { api, type Page, type Post, type ServerMessage } from '@school-family/co
 import { QueryClientProvider } from '@tanstack/react-query';
 import { act, renderHook, waitFor } from '@testing-library/react-native';
 import type { ReactNode } from 'react';
+import { refreshFirstPage } from '@/features/posts/cache';
 import { followPosts } from '@/features/posts/live';
-import { refreshFirstPage, usePosts } from '@/features/posts/queries';
+import { usePosts } from '@/features/posts/queries';
 import { queryClient } from '@/lib/queries';
 import { onServerMessage, publishServerMessage } from '@/lib/serverMessages';
 import { signIn } from '../support/render';

@@ -5,12 +5,15 @@ export function isGuardianOf(membership: string, childId: string): string {
   return `EXISTS (SELECT FROM "Guardian" own WHERE own."childId" = ${childId} AND own."userId" = ${membership}."userId")`;
 }
 
-/** OFFSET 0 keeps the planner from first loading every post that the child was ever chosen for. */
+/**
+ * Teachers see all of a class's posts. A parent sees those that have gone out, to the whole class or to their child.
+ * OFFSET 0 makes PostgreSQL check one post at a time, where it would first load all that the child was ever sent.
+ */
 export function canSeePost(membership: string, post: string): string {
   return `(${post}."classId" = ${membership}."classId" AND ${post}."deletedAt" IS NULL AND (
-    ${post}."wholeClass" OR ${membership}.role = 'teacher' OR EXISTS (
+    ${membership}.role = 'teacher' OR (${post}."publishAt" IS NULL AND (${post}."wholeClass" OR EXISTS (
       SELECT FROM "PostAudience" chosen
-      WHERE chosen."postId" = ${post}.id AND ${isGuardianOf(membership, 'chosen."childId"')} OFFSET 0)))`;
+      WHERE chosen."postId" = ${post}.id AND ${isGuardianOf(membership, 'chosen."childId"')} OFFSET 0)))))`;
 }
 
 /** For a comment under a post that the viewer can see. */

@@ -1,7 +1,8 @@
-import type { api, BodyOf, Comment } from '@school-family/contract';
+import type { api, BodyOf, Comment, Role } from '@school-family/contract';
 import type { Context } from '../../context.ts';
+import { bool, orNull, text, uuid, word } from '../../db/columns.ts';
 import type { Comment as CommentRow, Post as PostRow } from '../../db/generated/client.ts';
-import { iso, statement } from '../../db/statement.ts';
+import { iso, sql } from '../../db/sql.ts';
 import { AppError, found, invalidField } from '../../lib/app-error.ts';
 import type { PostViewer } from '../access/callers.ts';
 import { userIdsOf, type Recipient } from '../access/recipients.ts';
@@ -13,18 +14,32 @@ import { enterClass, write, writeOnce } from '../write.ts';
 
 type NewComment = BodyOf<typeof api.createComment>;
 
-const visibleComments = statement<
-  Omit<Comment, 'author'> & { displayName: string; avatarMediaId: string | null }
->(`
-  SELECT c.id, c."postId", c."authorId", c.body, c."childId", ${iso('c."createdAt"')} AS "createdAt",
-    u."displayName", u."avatarMediaId"
-  FROM "Membership" m, "Comment" c JOIN "User" u ON u.id = c."authorId"
-  WHERE c."postId" = $1 AND m."classId" = $2 AND m."userId" = $3 AND ${canSeeComment('m', 'c')}
-  ORDER BY c."createdAt", c.id`);
+const visibleComments = sql({
+  takes: { postId: uuid, classId: uuid, userId: uuid },
+  gives: {
+    id: uuid,
+    postId: uuid,
+    authorId: uuid,
+    body: text,
+    childId: orNull(uuid),
+    createdAt: text,
+    displayName: text,
+    avatarMediaId: orNull(uuid),
+    byTeacher: bool,
+  },
+  text: ($) => `
+    SELECT c.id, c."postId", c."authorId", c.body, c."childId", ${iso('c."createdAt"')} AS "createdAt",
+      u."displayName", u."avatarMediaId", coalesce(writer.role = 'teacher', c."authorId" = p."authorId") AS "byTeacher"
+    FROM "Membership" m, "Comment" c JOIN "Post" p ON p.id = c."postId" JOIN "User" u ON u.id = c."authorId"
+    LEFT JOIN "Membership" writer ON writer."classId" = p."classId" AND writer."userId" = c."authorId"
+    WHERE c."postId" = ${$.postId} AND m."classId" = ${$.classId} AND m."userId" = ${$.userId}
+      AND ${canSeeComment('m', 'c')}
+    ORDER BY c."createdAt", c.id`,
+});
 
 export async function listComments(ctx: Context, viewer: PostViewer): Promise<Comment[]> {
   const links = mediaLinks(ctx, viewer);
-  const rows = await visibleComments(ctx.pool, viewer.postId, viewer.classId, viewer.userId);
+  const rows = await visibleComments(ctx.pool, viewer);
   return rows.map(({ displayName, avatarMediaId, ...row }) => ({
     ...row,
     author: { id: row.authorId, displayName, avatarUrl: links.avatar(avatarMediaId) },
@@ -42,14 +57,14 @@ async function familyFor(
   post: PostRow,
   { childId }: NewComment,
 ): Promise<string | null> {
-  if (post.wholeClass) {
-    if (childId) throw invalidField('childId');
-    return null;
-  }
   const isParent = viewer.role === 'parent';
+  const isOpen = post.wholeClass && post.commentMode === 'open';
+  if (isParent ? isOpen && !childId : childId === null) return null;
   const candidates = await tx.child.findMany({
     where: {
-      audiences: { some: { postId: post.id } },
+      ...(post.wholeClass
+        ? { classId: post.classId, removedAt: null }
+        : { audiences: { some: { postId: post.id } } }),
       guardians: isParent ? { some: { userId: viewer.userId } } : undefined,
     },
     include: { comments: { where: { postId: post.id }, select: { id: true } } },
@@ -60,19 +75,22 @@ async function familyFor(
     return childId;
   }
   if (isParent) return found(candidates[0]).id;
-  if (childId === null) return null;
   // A teacher who names nobody may be answering a family, and that answer must not reach the others.
   const talking = candidates.filter(({ comments }) => comments.length > 0);
   if (talking.length > 1) throw invalidField('childId', 'choose_a_child');
   return talking[0]?.id ?? null;
 }
 
+const readersOfComment = sql({
+  takes: { id: uuid },
+  gives: { userId: uuid, role: word<Role>() },
+  text: ($) => `
+    SELECT m."userId", m.role::text FROM "Comment" c JOIN "Post" p ON p.id = c."postId"
+    JOIN "Membership" m ON ${canSeePost('m', 'p')} AND ${canSeeComment('m', 'c')} WHERE c.id = ${$.id}`,
+});
+
 async function tellReaders(change: Change, comment: CommentRow, classId: string): Promise<Recipient[]> {
-  const readers = await change.tx.$queryRawUnsafe<Recipient[]>(
-    `SELECT m."userId", m.role::text FROM "Comment" c JOIN "Post" p ON p.id = c."postId"
-     JOIN "Membership" m ON ${canSeePost('m', 'p')} AND ${canSeeComment('m', 'c')} WHERE c.id = $1::uuid`,
-    comment.id,
-  );
+  const readers = await readersOfComment(change.tx, comment);
   change.emit(userIdsOf(readers), { type: 'comment', classId, targetId: comment.postId });
   return readers;
 }
@@ -82,10 +100,11 @@ async function whomToNotify(
   change: Change,
   author: PostViewer,
   post: PostRow,
+  comment: CommentRow,
   readers: Recipient[],
 ): Promise<string[]> {
   if (author.role === 'parent') return userIdsOf(readers, 'teacher');
-  if (!post.wholeClass) return userIdsOf(readers);
+  if (comment.childId || !post.wholeClass) return userIdsOf(readers);
   const earlier = await change.tx.comment.findMany({
     where: { postId: post.id, deletedAt: null },
     select: { authorId: true },
@@ -94,26 +113,34 @@ async function whomToNotify(
   return userIdsOf(readers.filter(({ userId, role }) => role === 'teacher' || talking.has(userId)));
 }
 
-export async function addComment(ctx: Context, viewer: PostViewer, draft: NewComment): Promise<Comment> {
+async function createComment(change: Change, viewer: PostViewer, draft: NewComment): Promise<string> {
   const { postId, classId, userId } = viewer;
-  const commentId = await writeOnce(ctx, viewer, async (change) => {
-    await enterClass(change, viewer);
-    const post = found(await change.tx.post.findUnique({ where: { id: postId, deletedAt: null } }));
-    const childId = await familyFor(change, viewer, post, draft);
-    const comment = await change.tx.comment.create({
-      data: { postId, authorId: userId, childId, body: draft.body, createdAt: change.now },
-    });
-    const recipients = await whomToNotify(change, viewer, post, await tellReaders(change, comment, classId));
-    await notify(change, recipients, {
-      kind: 'comment',
-      targetId: postId,
-      classId,
-      postId,
-      commentId: comment.id,
-      actorId: userId,
-    });
-    return comment.id;
+  await enterClass(change, viewer);
+  const post = found(await change.tx.post.findUnique({ where: { id: postId, deletedAt: null } }));
+  if (post.commentMode === 'off') throw new AppError('comments_off');
+  const childId = await familyFor(change, viewer, post, draft);
+  const comment = await change.tx.comment.create({
+    data: { postId, authorId: userId, childId, body: draft.body, createdAt: change.now },
   });
+  const readers = await tellReaders(change, comment, classId);
+  await notify(change, await whomToNotify(change, viewer, post, comment, readers), {
+    kind: 'comment',
+    targetId: postId,
+    classId,
+    postId,
+    commentId: comment.id,
+    actorId: userId,
+  });
+  return comment.id;
+}
+
+export async function addComment(ctx: Context, viewer: PostViewer, draft: NewComment): Promise<Comment> {
+  const commentId = await writeOnce(
+    ctx,
+    viewer,
+    (change) => createComment(change, viewer, draft),
+    () => viewer.postId,
+  );
   return getComment(ctx, viewer, commentId);
 }
 

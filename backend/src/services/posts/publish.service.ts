@@ -1,17 +1,21 @@
-import { postContentProblems, type api, type BodyOf, type Post } from '@school-family/contract';
+import { randomUUID } from 'node:crypto';
+import type { api, BodyOf, Post, QueryOf } from '@school-family/contract';
 import type { Context } from '../../context.ts';
 import type { Post as PostRow } from '../../db/generated/client.ts';
-import { AppError, found, invalidField } from '../../lib/app-error.ts';
+import { AppError, invalidField } from '../../lib/app-error.ts';
 import { after, DAY, secondsUntil } from '../../lib/clock.ts';
 import { startOfSeoulDay } from '../../lib/seoul.ts';
 import type { Member, PostViewer } from '../access/callers.ts';
-import { userIdsOf, viewersOfPost, type Recipient } from '../access/recipients.ts';
 import { hold, type Change } from '../change.ts';
-import { scheduleNoticeText } from '../follow-up/schedule.ts';
 import { setPostMedia } from '../media/attach.ts';
-import { notify } from '../notify.ts';
+import { saveSlip } from '../slips/slip.service.ts';
 import { enterClass, write, writeOnce } from '../write.ts';
-import { getPost, isDeletableBy } from './timeline.service.ts';
+import { announcePost, tellViewers } from './announce.ts';
+import { enterCopies } from './copies.service.ts';
+import { schedule } from './schedule.service.ts';
+import { getPost } from './timeline.service.ts';
+
+type NewPost = BodyOf<typeof api.createPost>;
 
 async function checkUrgentAllowance(change: Change, classId: string): Promise<void> {
   await hold(change, `urgent ${classId}`);
@@ -21,101 +25,82 @@ async function checkUrgentAllowance(change: Change, classId: string): Promise<vo
     throw new AppError('urgent_limit', { retryAfterSec: secondsUntil(after(today, DAY), change.now) });
 }
 
-async function tellViewers(
-  change: Change,
-  post: PostRow,
-  type: 'new_post' | 'post_updated' | 'post_deleted',
-): Promise<Recipient[]> {
-  const viewers = await viewersOfPost(change.tx, post.id);
-  change.emit(userIdsOf(viewers), { type, classId: post.classId, targetId: post.id });
-  return viewers;
+async function checkTeachesAll({ tx }: Change, userId: string, classIds: string[]): Promise<void> {
+  const taught = await tx.membership.count({
+    where: { userId, role: 'teacher', classId: { in: classIds }, class: { archived: false } },
+  });
+  if (taught < classIds.length) throw invalidField('otherClassIds');
 }
 
-async function notifyViewers(
-  change: Change,
-  post: PostRow,
-  viewers: Recipient[],
-  urgent: boolean,
-): Promise<void> {
-  const subject = { kind: post.kind, targetId: post.id, postId: post.id, classId: post.classId };
-  const textDueAt = post.kind === 'notice' ? await scheduleNoticeText(change, urgent) : undefined;
-  const readers = viewers.filter(({ userId }) => userId !== post.authorId);
-  await notify(change, userIdsOf(readers, 'parent'), { ...subject, textDueAt });
-  await notify(change, userIdsOf(readers, 'teacher'), subject);
+async function setAudience({ tx }: Change, post: PostRow, childIds: string[]): Promise<void> {
+  const present = await tx.child.count({
+    where: { id: { in: childIds }, classId: post.classId, removedAt: null },
+  });
+  if (present < childIds.length) throw invalidField('audienceChildIds');
+  await tx.postAudience.createMany({ data: childIds.map((childId) => ({ postId: post.id, childId })) });
 }
 
-export async function publishPost(
-  ctx: Context,
-  teacher: Member,
-  draft: BodyOf<typeof api.createPost>,
-): Promise<Post> {
-  const { classId } = teacher;
+/** Makes the post, and a copy of it in each other class. Returns the id of the one in the teacher's own class. */
+async function createPosts(change: Change, teacher: Member, draft: NewPost): Promise<string> {
   const childIds = [...new Set(draft.audienceChildIds)];
-  const postId = await writeOnce(ctx, teacher, async (change) => {
-    const { tx, now } = change;
-    await enterClass(change, teacher);
-    const present =
-      childIds.length &&
-      (await tx.child.count({ where: { id: { in: childIds }, classId, removedAt: null } }));
-    if (present < childIds.length) throw invalidField('audienceChildIds');
+  const otherClassIds = [...new Set(draft.otherClassIds)].filter((classId) => classId !== teacher.classId);
+  if (otherClassIds.length > 0) await checkTeachesAll(change, teacher.userId, otherClassIds);
+  // Sorted, so that two posts to the same classes take their locks in the same order.
+  for (const classId of [teacher.classId, ...otherClassIds].sort()) {
+    await enterClass(change, { ...teacher, classId });
     if (draft.urgent) await checkUrgentAllowance(change, classId);
+  }
 
-    const post = await tx.post.create({
-      data: {
-        classId,
-        authorId: teacher.userId,
-        kind: draft.kind,
-        title: draft.title || null,
-        body: draft.body,
-        learningContentUrl: draft.learningContentUrl || null,
-        urgent: draft.urgent,
-        wholeClass: childIds.length === 0,
-        createdAt: now,
-      },
-    });
-    await tx.postAudience.createMany({ data: childIds.map((childId) => ({ postId: post.id, childId })) });
-    if (draft.mediaIds.length > 0) await setPostMedia(change, post, draft.mediaIds);
-    await notifyViewers(change, post, await tellViewers(change, post, 'new_post'), post.urgent);
-    return post.id;
-  });
+  const shared = {
+    authorId: teacher.userId,
+    kind: draft.kind,
+    title: draft.title || null,
+    body: draft.body,
+    learningContentUrl: draft.learningContentUrl || null,
+    urgent: draft.urgent,
+    commentMode: draft.comments,
+    wholeClass: childIds.length === 0,
+    batchId: otherClassIds.length > 0 ? randomUUID() : null,
+    publishAt: await schedule(change, draft.publishAt),
+    createdAt: change.now,
+  };
+  const first = await change.tx.post.create({ data: { ...shared, classId: teacher.classId } });
+  if (childIds.length > 0) await setAudience(change, first, childIds);
+  if (draft.mediaIds.length > 0) await setPostMedia(change, first, draft.mediaIds);
+
+  const posts = [first];
+  for (const classId of otherClassIds) {
+    const copy = await change.tx.post.create({ data: { ...shared, classId } });
+    posts.push(copy);
+  }
+  for (const post of posts) {
+    if (draft.slip) await saveSlip(change, post, draft.slip);
+    await (post.publishAt ? tellViewers(change, post, 'new_post') : announcePost(change, post));
+  }
+  return first.id;
+}
+
+export async function publishPost(ctx: Context, teacher: Member, draft: NewPost): Promise<Post> {
+  const postId = await writeOnce(
+    ctx,
+    teacher,
+    (change) => createPosts(change, teacher, draft),
+    (id) => id,
+  );
   return getPost(ctx, teacher, postId);
 }
 
-export async function editPost(
-  ctx: Context,
-  teacher: PostViewer,
-  edit: BodyOf<typeof api.editPost>,
-): Promise<Post> {
-  const { postId } = teacher;
-  const { mediaIds, askToReread, title, body, learningContentUrl } = edit;
-  await write(ctx, teacher, async (change) => {
-    const { tx, now } = change;
-    await enterClass(change, teacher);
-    const post = await tx.post.update({
-      where: { id: postId, deletedAt: null },
-      data: {
-        title: title === '' ? null : title,
-        body,
-        learningContentUrl: learningContentUrl === '' ? null : learningContentUrl,
-        editedAt: now,
-      },
-    });
-    if (post.authorId !== teacher.userId) throw new AppError('forbidden');
-    if (mediaIds) await setPostMedia(change, post, mediaIds);
-    const fields = postContentProblems({
-      ...post,
-      hasMedia: (await tx.media.count({ where: { postId } })) > 0,
-    });
-    if (askToReread && post.kind !== 'notice') fields.askToReread = 'invalid';
-    if (Object.keys(fields).length > 0) throw new AppError('invalid_input', { fields });
-
-    const viewers = await tellViewers(change, post, 'post_updated');
-    if (!askToReread) return;
-    await tx.readReceipt.deleteMany({ where: { postId } });
-    await tx.notification.deleteMany({ where: { postId, kind: { in: ['notice', 'reminder'] } } });
-    await notifyViewers(change, post, viewers, false);
+/** Sends the whole class a plain post as part of another change, which has entered the class itself. */
+export async function addPost(
+  change: Change,
+  { classId, userId }: Pick<Member, 'classId' | 'userId'>,
+  content: Pick<PostRow, 'kind' | 'title' | 'body'>,
+): Promise<string> {
+  const post = await change.tx.post.create({
+    data: { ...content, classId, authorId: userId, wholeClass: true, createdAt: change.now },
   });
-  return getPost(ctx, teacher, postId);
+  await announcePost(change, post);
+  return post.id;
 }
 
 /** Hides a post from everyone. Its rows and files are swept later. */
@@ -127,16 +112,14 @@ export async function hidePost(change: Change, postId: string): Promise<void> {
   change.journal({ kind: 'post_deleted', postId });
 }
 
-export function deletePost(ctx: Context, teacher: PostViewer): Promise<void> {
+export function deletePost(
+  ctx: Context,
+  teacher: PostViewer,
+  { allClasses }: QueryOf<typeof api.deletePost>,
+): Promise<void> {
   return write(ctx, teacher, async (change) => {
-    await enterClass(change, teacher, { evenIfArchived: true });
-    const [post] = await change.tx.$queryRawUnsafe<{ deletable: boolean }[]>(
-      `SELECT ${isDeletableBy('m', 'p')} AS deletable
-       FROM "Post" p JOIN "Membership" m ON m."classId" = p."classId" AND m."userId" = $2::uuid WHERE p.id = $1::uuid`,
-      teacher.postId,
-      teacher.userId,
-    );
-    if (!found(post).deletable) throw new AppError('forbidden');
-    await hidePost(change, teacher.postId);
+    const posts = await enterCopies(change, teacher, { allClasses, evenIfArchived: true });
+    if (posts.some(({ deletable }) => !deletable)) throw new AppError('forbidden');
+    for (const { id } of posts) await hidePost(change, id);
   });
 }

@@ -1,6 +1,6 @@
 import { isInAudience } from '../access/visibility.ts';
 
-/** Not EXISTS, for which the planner may load every receipt that the person ever wrote. */
+/** SQL for whether a member has opened a post. With EXISTS, PostgreSQL may first load all of their receipts. */
 export function hasRead(membership: string, post: string): string {
   return `((SELECT true FROM "ReadReceipt" r WHERE r."postId" = ${post}.id AND r."userId" = ${membership}."userId") IS NOT NULL)`;
 }

@@ -59,6 +59,8 @@ export const rules: Rules = {
   getPost: { expect: postViewers, request: onPost },
   editPost: { expect: postTeachers, request: (scene) => ({ ...onPost(scene), body: { body: 'Edited' } }) },
   deletePost: { expect: postTeachers, request: onPost },
+  pinPost: { expect: postTeachers, request: (scene) => ({ ...onPost(scene), body: { pinned: true } }) },
+  listPostCopies: { expect: postTeachers, request: onPost },
   markPostRead: { expect: postViewers, request: onPost },
   listReads: { expect: postTeachers, request: onPost },
 

@@ -1,7 +1,7 @@
 import { api, type Comment, type Post } from '@school-family/contract';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useChildren } from '@/features/classes/queries';
-import { reloadPost } from '@/features/posts/live';
+import { postChanged } from '@/features/posts/cache';
 import { t } from '@/i18n';
 import { call } from '@/lib/api';
 import { postKey, queryClient } from '@/lib/queries';
@@ -20,7 +20,7 @@ export function changeComments(post: Post, change: (comments: Comment[]) => Comm
   const queryKey = postKey(post.id, 'comments');
   queryClient.setQueryData<Comment[]>(queryKey, (comments) => comments && change(comments));
   void queryClient.invalidateQueries({ queryKey });
-  void reloadPost(post);
+  void postChanged(post);
 }
 
 interface FamilyNames {

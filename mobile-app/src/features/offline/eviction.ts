@@ -1,9 +1,10 @@
 import type { Post, SchoolClass } from '@school-family/contract';
 import { matchQuery, type Query } from '@tanstack/react-query';
+import { refreshClasses } from '@/features/classes/queries';
 import { hasCode } from '@/lib/apiError';
 import { classListKey, queryClient } from '@/lib/queries';
+import { allSavedPosts, isSavedPostsKey, removeSavedClass, removeSavedPost } from './cache';
 import { changesData } from './persistence';
-import { allSavedPosts, changeSavedPost, isSavedPostsKey, savedPostsKey } from './savedPosts';
 import { keepThumbnails } from './thumbnails';
 
 function classOf({ queryKey, state }: Query): unknown {
@@ -16,18 +17,18 @@ function dropLostClasses(classes: SchoolClass[]): void {
   const lost = cache
     .getAll()
     .filter((query) => classOf(query) && !classes.some(({ id }) => id === classOf(query)));
-  // What is on screen was told to refetch by the same event, and gets its own 404.
+  // A query that a screen shows is left in place: it is being refetched, and its 404 tells that screen.
   for (const query of lost)
     if (isSavedPostsKey(query.queryKey) || query.getObserversCount() === 0) cache.remove(query);
 }
 
-/** Without this, the saved copy would seed the refused query again. */
+/** The server has answered 404 for this post or class, so its saved copy must not be shown again. */
 function dropRefused({ queryKey }: Query): void {
   const [scope, id] = queryKey as [string, string];
-  if (scope === 'post' && queryKey.length === 2) changeSavedPost(id, () => null);
+  if (scope === 'post' && queryKey.length === 2) removeSavedPost(id);
   if (scope !== 'class') return;
-  void queryClient.invalidateQueries({ queryKey: classListKey });
-  if (!isSavedPostsKey(queryKey)) void queryClient.resetQueries({ queryKey: savedPostsKey(id) });
+  void refreshClasses();
+  if (!isSavedPostsKey(queryKey)) removeSavedClass(id);
 }
 
 export function syncThumbnails(): void {

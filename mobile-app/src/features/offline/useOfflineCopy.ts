@@ -4,10 +4,9 @@ import { useClasses } from '@/features/classes/queries';
 import { dropOrphanedDrafts } from '@/features/drafts/draftStore';
 import { useServerMessage } from '@/lib/serverMessages';
 import { keepAppShell } from './appShell';
+import { savedPostsQuery } from './cache';
 import { evictWhatIsGone, syncThumbnails } from './eviction';
 import { keepQueriesSaved } from './persistence';
-import { flushReadOutbox } from './readOutbox';
-import { savedPostsQuery } from './savedPosts';
 
 interface Options {
   enabled: boolean;
@@ -35,7 +34,6 @@ export function useOfflineCopy(userId: string, { enabled, onAppSaved }: Options)
   }, [enabled, onAppSaved]);
 
   useServerMessage(({ type }) => {
-    if (type === 'ready' || type === 'pong') void flushReadOutbox();
     if (type === 'ready' || type === 'post_deleted' || type === 'class_updated') void dropOrphanedDrafts();
   });
 }

@@ -17,7 +17,7 @@ import { CommentBox } from '@/features/comments/CommentBox';
 import { Comments } from '@/features/comments/Comments';
 import type { Family } from '@/features/comments/threads';
 import { PostMediaList } from '@/features/media/PostMediaList';
-import { postKey, queryClient } from '@/lib/queries';
+import { refreshPostScreen } from '@/features/posts/cache';
 import { space } from '@/theme';
 import { LinkedText } from '@/features/posts/LinkedText';
 import { PostActions } from '@/features/posts/PostActions';
@@ -73,7 +73,7 @@ function PostDetail(subject: PostInClass): ReactElement {
   const { t } = useTranslation();
   const { post, schoolClass } = subject;
   const { error, refetch } = usePost(post.id);
-  const pull = usePullToRefresh(() => queryClient.invalidateQueries({ queryKey: postKey(post.id) }));
+  const pull = usePullToRefresh(() => refreshPostScreen(post.id));
   const [family, setFamily] = useState<Family>();
   const scroller = useRef<ScrollView>(null);
   const justCommented = useRef(false);

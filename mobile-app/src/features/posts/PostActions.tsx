@@ -9,7 +9,7 @@ import { call } from '@/lib/api';
 import { isGone } from '@/lib/apiError';
 import { useOnline } from '@/lib/network';
 import { useMe } from '@/lib/session';
-import { forgetPost, reloadPost } from './live';
+import { postChanged, postRemoved } from './cache';
 import type { PostInClass } from './PostGate';
 
 export function useCanEdit({ post, schoolClass }: PostInClass): boolean {
@@ -23,12 +23,12 @@ export function PostActions({ post, schoolClass }: PostInClass): ReactElement {
   const deletion = useMutation({
     mutationFn: () => call(api.deletePost, { params: { id: post.id } }),
     onSuccess() {
-      forgetPost(post);
+      postRemoved(post);
       toast.success(t('posts.detail.deleted'));
     },
     onError(error) {
       toast.error(error);
-      if (isGone(error)) void reloadPost(post);
+      if (isGone(error)) void postChanged(post);
     },
   });
 

@@ -7,8 +7,9 @@ import { ErrorCard, QueryState, useContentStyle, useRowsInViewFirst } from '@/co
 import { useMe } from '@/lib/session';
 import { useLoadMore } from '@/lib/useLoadMore';
 import { colors, size, space } from '@/theme';
+import { refreshFirstPage } from './cache';
 import { PostCard } from './PostCard';
-import { refreshFirstPage, usePosts } from './queries';
+import { usePosts } from './queries';
 import { usePullToRefresh } from '@/lib/usePullToRefresh';
 
 interface PostListProps {
@@ -30,10 +31,10 @@ function renderPost({ item }: { item: Post }): ReactElement {
 
 export function PostList({ classId, kind, empty }: PostListProps): ReactElement {
   const { t } = useTranslation();
-  const query = usePosts(classId, kind);
+  const query = usePosts(classId, { kind });
   const { data: posts = [], hasNextPage, isFetchNextPageError, error, fetchNextPage } = query;
   const loadMore = useLoadMore(query);
-  const pull = usePullToRefresh(() => refreshFirstPage(classId, kind));
+  const pull = usePullToRefresh(() => refreshFirstPage(classId, { kind }));
   const list = useRef<FlashListRef<Post>>(null);
 
   const myId = useMe().id;

@@ -1,4 +1,4 @@
-import { api, limits, type Post, type PostKind } from '@school-family/contract';
+import { api, limits, type Post } from '@school-family/contract';
 import {
   useInfiniteQuery,
   useQuery,
@@ -6,10 +6,10 @@ import {
   type UseInfiniteQueryResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { savedPost, savedTimeline } from '@/features/offline/savedPosts';
+import { allSavedPosts, savedPostsOf } from '@/features/offline/cache';
 import { call } from '@/lib/api';
 import { itemsIn, nextPage, postKey, queryClient } from '@/lib/queries';
-import { listedPost, postListKey } from './cache';
+import { fitsFilter, listedPost, postListKey, type PostFilter } from './cache';
 import type { PostPages } from './pages';
 
 /** A first page that came from the device holds up to 100 posts, and must not shrink under its reader. */
@@ -18,37 +18,37 @@ function firstPageSize(queryKey: QueryKey): number {
   return Math.min(Math.max(held, limits.pageSize), limits.maxPageSize);
 }
 
-export function usePosts(classId: string, kind?: PostKind): UseInfiniteQueryResult<Post[]> {
+/** As much of a list as is saved on the device. */
+export function savedPages(classId: string, filter: PostFilter): PostPages | undefined {
+  const saved = savedPostsOf(classId);
+  if (!saved || filter.q) return undefined;
+  const data = saved.filter((post) => fitsFilter(post, filter)).slice(0, limits.maxPageSize);
+  return { pages: [{ data, nextCursor: null }], pageParams: [undefined] };
+}
+
+// Both hooks show what the device has at once. That counts as out of date, so they fetch all the same.
+
+export function usePosts(classId: string, filter: PostFilter = {}): UseInfiniteQueryResult<Post[]> {
   return useInfiniteQuery({
-    queryKey: postListKey(classId, kind),
+    queryKey: postListKey(classId, filter),
     queryFn: ({ pageParam: cursor, signal, queryKey }) =>
       call(api.listPosts, {
         params: { id: classId },
-        query: { kind, cursor, limit: cursor ? undefined : firstPageSize(queryKey) },
+        query: { ...filter, cursor, limit: cursor ? undefined : firstPageSize(queryKey) },
         signal,
       }),
     ...nextPage,
-    ...savedTimeline(classId, kind),
+    initialData: () => savedPages(classId, filter),
+    initialDataUpdatedAt: 0,
     select: itemsIn,
   });
 }
 
-/** Whoever pulls to refresh is at the top, so one page is all that needs fetching. */
-export function refreshFirstPage(classId: string, kind?: PostKind): Promise<void> {
-  const queryKey = postListKey(classId, kind);
-  queryClient.setQueryData<PostPages>(
-    queryKey,
-    (list) => list && { pages: list.pages.slice(0, 1), pageParams: list.pageParams.slice(0, 1) },
-  );
-  return queryClient.invalidateQueries({ queryKey });
-}
-
 export function usePost(postId: string): UseQueryResult<Post> {
-  const saved = savedPost(postId);
   return useQuery({
     queryKey: postKey(postId),
     queryFn: ({ signal }) => call(api.getPost, { params: { id: postId }, signal }),
-    ...saved,
-    initialData: () => listedPost(postId) ?? saved.initialData(),
+    initialData: () => listedPost(postId) ?? allSavedPosts().find(({ id }) => id === postId),
+    initialDataUpdatedAt: 0,
   });
 }

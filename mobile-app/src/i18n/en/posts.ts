@@ -104,7 +104,14 @@ export const posts = {
     reminded: 'Reminder sent',
     remindedAt: 'Last reminder: {{time}}',
   },
+  problems: {
+    in_the_past: 'That time has passed. Choose a later one.',
+    too_far_ahead: 'Choose a time within {{max}} days.',
+  },
   errors: {
+    already_published: 'This post has already gone out, so it can no longer be scheduled.',
+    pin_limit: 'No more notices can be pinned. Unpin one first.',
+    comments_off: 'The teacher has switched comments off for this post.',
     urgent_limit:
       "This class has used today's urgent notices. Untick Urgent to send it as an ordinary notice.",
   },

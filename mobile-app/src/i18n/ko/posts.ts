@@ -105,7 +105,14 @@ export const posts: Strings['posts'] = {
     reminded: '다시 알렸어요',
     remindedAt: '마지막으로 알린 때: {{time}}',
   },
+  problems: {
+    in_the_past: '이미 지난 시각이에요. 날짜와 시각을 다시 골라 주세요.',
+    too_far_ahead: '{{max}}일 이내로 골라 주세요.',
+  },
   errors: {
+    already_published: '이미 가정에 보낸 글이라 예약할 수 없어요.',
+    pin_limit: '더 고정할 수 없어요. 다른 알림장의 고정을 먼저 풀어 주세요.',
+    comments_off: '댓글을 받지 않는 글이에요.',
     urgent_limit:
       '오늘 보낼 수 있는 긴급 알림장을 모두 썼어요. 긴급을 해제하면 일반 알림장으로 보낼 수 있어요.',
   },
