@@ -25,4 +25,5 @@ export * from './short-links.ts';
 export * from './slip-rules.ts';
 export * from './slips.ts';
 export * from './submissions.ts';
+export * from './symbols.ts';
 export * from './time-of-day.ts';

@@ -109,11 +109,15 @@ model StoredReply {
   key       String
   bodyHash  String
   result    Json
+  /// Set for a post or a comment, whose draft can be sent again at any time. The row does not expire while it is set.
+  postId    String?  @db.Uuid
   createdAt DateTime @db.Timestamptz(3)
 
-  user User @relation(fields: [userId], references: [id], onDelete: Cascade)
+  user User  @relation(fields: [userId], references: [id], onDelete: Cascade)
+  post Post? @relation(fields: [postId], references: [id], onDelete: SetNull)
 
   @@id([userId, key])
+  @@index([postId])
 }
 
 /// In the shape that rate-limiter-flexible expects, column order included. Keys are keyed hashes.

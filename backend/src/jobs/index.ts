@@ -4,6 +4,7 @@ import { followUpJobs } from './follow-up.jobs.ts';
 import { invitationJobs } from './invitation.jobs.ts';
 import { mediaJobs } from './media.jobs.ts';
 import { operationJobs } from './operations.jobs.ts';
+import { postJobs } from './post.jobs.ts';
 import { rosterJobs } from './roster.jobs.ts';
 import type { JobHandler } from './handler.ts';
 
@@ -14,5 +15,6 @@ export const jobHandlers: JobHandler[] = [
   ...invitationJobs,
   ...mediaJobs,
   ...operationJobs,
+  ...postJobs,
   ...rosterJobs,
 ];

@@ -11,7 +11,7 @@ export async function forgetExpired(ctx: Context): Promise<void> {
   await prisma.signInCode.deleteMany({ where: { forgetAt: { lt: now } } });
   await prisma.signInChallenge.deleteMany({ where: { expiresAt: { lt: now } } });
   await prisma.rateLimit.deleteMany({ where: { expire: { lt: Date.now() } } });
-  await prisma.storedReply.deleteMany({ where: { createdAt: daysAgo(7) } });
+  await prisma.storedReply.deleteMany({ where: { createdAt: daysAgo(7), postId: null } });
   await prisma.refreshToken.deleteMany({ where: { spentAt: daysAgo(90) } });
   await prisma.session.deleteMany({ where: { lastUsedAt: daysAgo(365) } });
   await prisma.notification.deleteMany({ where: { createdAt: daysAgo(90) } });

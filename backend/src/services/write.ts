@@ -29,12 +29,14 @@ export function write<T>(
 
 /**
  * A `write` that happens once for each Idempotency-Key. Its result is stored for a repeat, so it must hold
- * ids and outcomes only: build the reply from it afterwards.
+ * ids and outcomes only: build the reply from it afterwards. The key is forgotten after a week, unless
+ * `lastsWithPost` names a post to keep it with.
  */
 export function writeOnce<T extends Prisma.InputJsonValue>(
   ctx: Context,
   caller: Caller,
   work: (change: Change) => Promise<T>,
+  lastsWithPost?: (result: T) => string,
 ): Promise<T> {
   const { userId, idempotency } = caller;
   if (!idempotency) return write(ctx, caller, work);
@@ -45,7 +47,9 @@ export function writeOnce<T extends Prisma.InputJsonValue>(
     if (first && first.bodyHash !== bodyHash) throw new AppError('already_sent');
     if (first) return first.result as T;
     const result = await work(change);
-    await change.tx.storedReply.create({ data: { userId, key, bodyHash, result, createdAt: change.now } });
+    await change.tx.storedReply.create({
+      data: { userId, key, bodyHash, result, postId: lastsWithPost?.(result), createdAt: change.now },
+    });
     return result;
   });
 }

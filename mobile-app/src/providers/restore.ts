@@ -1,6 +1,6 @@
 import { upgradeDrafts } from '@/features/drafts/upgrade';
 import { restoreQueries } from '@/features/offline/persistence';
-import { restoreReadOutbox } from '@/features/offline/readOutbox';
+import { restoreReadOutbox } from '@/features/posts/readOutbox';
 import { restoreThumbnails } from '@/features/offline/thumbnails';
 import { restoreLanguage } from '@/features/settings/language';
 import { currentSession, restoreSession } from '@/lib/session';

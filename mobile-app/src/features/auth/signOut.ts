@@ -1,6 +1,6 @@
 import { api } from '@school-family/contract';
 import { confirm, toast } from '@/components';
-import { flushReadOutbox } from '@/features/offline/readOutbox';
+import { flushReadOutbox } from '@/features/posts/readOutbox';
 import { pushGateway } from '@/features/push/pushGateway';
 import { t } from '@/i18n';
 import { call } from '@/lib/api';
