@@ -3,10 +3,11 @@ import { once } from 'node:events';
 import { existsSync } from 'node:fs';
 import { chown, mkdir, mkdtemp, open, readFile, realpath, rm } from 'node:fs/promises';
 import path from 'node:path';
-import { publishFolder, run } from './embedded-programs.ts';
-import type { Programs } from './embedded-programs.ts';
+import { OperatorError } from '../config/operator-error.ts';
+import { MAJOR_VERSION, publishFolder, run, type Programs } from './embedded-programs.ts';
 
-export const SUPERUSER = 'school_family';
+const SUPERUSER = 'school_family';
+export const DATABASE = 'school_family';
 export const SOCKET_NAME = '.s.PGSQL.5432';
 
 const SETTINGS = {
@@ -31,8 +32,10 @@ const SETTINGS = {
 
 export const clusterFolder = (dataDir: string): string => path.join(dataDir, 'postgres');
 export const clusterLog = (dataDir: string): string => path.join(dataDir, 'postgres.log');
+export const clusterUrl = (socketFolder: string, database = DATABASE): string =>
+  `postgresql://${SUPERUSER}@localhost:5432/${database}?host=${encodeURIComponent(socketFolder)}`;
 
-/** Another user may not be allowed through the folders above, but can use the working folder it inherits. */
+/** The user `postgres` may be barred from DATA_DIR's parents, so it is given the folder as its working folder. */
 const asSeenBy = ({ owner }: Programs, folder: string): string => (owner ? '/proc/self/cwd' : folder);
 
 export async function createCluster(programs: Programs, dataDir: string): Promise<void> {
@@ -48,6 +51,21 @@ export async function createCluster(programs: Programs, dataDir: string): Promis
     cwd: draft,
   });
   await publishFolder(draft, folder);
+}
+
+export async function requireSameVersion(dataDir: string): Promise<void> {
+  const folder = clusterFolder(dataDir);
+  const version = (await readFile(path.join(folder, 'PG_VERSION'), 'utf8')).trim();
+  if (version === MAJOR_VERSION) return;
+  throw new OperatorError(
+    [
+      `The database in DATA_DIR is from PostgreSQL ${version}, which is incompatible with this release's ` +
+        `PostgreSQL ${MAJOR_VERSION}. Nothing was changed. To move it:`,
+      `1. Start it with PostgreSQL ${version}, as the folder's owner: postgres -D '${folder}' -h '' -k .`,
+      `2. Run "school-family backup DIR" with DATABASE_URL='${clusterUrl(folder)}'`,
+      '3. Run "school-family restore DIR" with an empty DATA_DIR and no DATABASE_URL.',
+    ].join('\n  '),
+  );
 }
 
 /** Starts PostgreSQL, and returns a way to ask whether that process has ended. */

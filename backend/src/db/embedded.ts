@@ -9,41 +9,40 @@ import {
   clusterFolder,
   clusterLog,
   clusterPid,
+  clusterUrl,
   createCluster,
+  DATABASE,
   launchCluster,
+  requireSameVersion,
   SOCKET_NAME,
-  SUPERUSER,
 } from './embedded-cluster.ts';
-import { findPrograms } from './embedded-programs.ts';
-import type { Programs } from './embedded-programs.ts';
+import { findPrograms, type Programs } from './embedded-programs.ts';
 
 export interface EmbeddedDatabase {
   url: string;
   stop(): Promise<void>;
 }
 
-const DATABASE = 'school_family';
 const LONGEST_SOCKET_PATH = 103;
 const MOST_LAUNCHES = 12;
 /** PostgreSQL is running but starting, recovering or stopping. */
 const CANNOT_CONNECT_NOW = '57P03';
 
 /**
- * Starts the PostgreSQL in `dataDir`, or joins it if it is running. Each user holds one connection with a
- * shared lock: when that drops it starts the database again, and the last user to leave stops it.
+ * Starts the PostgreSQL in `dataDir`, or joins it if it is running. Each process holds one connection with a
+ * shared lock: when that drops it starts the database again, and the last process to leave stops it.
  */
 export async function startEmbeddedDatabase(dataDir: string): Promise<EmbeddedDatabase> {
   dataDir = path.resolve(dataDir);
   const programs = await findPrograms();
   await createCluster(programs, dataDir);
+  await requireSameVersion(dataDir);
   const socket = await socketFolder(dataDir);
-  const urlOf = (database: string): string =>
-    `postgresql://${SUPERUSER}@localhost:5432/${database}?host=${encodeURIComponent(socket.path)}`;
 
   let stopped: Promise<void> | undefined;
   let holder: Promise<pg.Client | undefined>;
   const hold = async (): Promise<pg.Client> => {
-    const client = await reachCluster(programs, dataDir, urlOf('postgres'));
+    const client = await reachCluster(programs, dataDir, clusterUrl(socket.path, 'postgres'));
     client.once('end', () => {
       if (!stopped) holder = holdAgain();
     });
@@ -65,7 +64,7 @@ export async function startEmbeddedDatabase(dataDir: string): Promise<EmbeddedDa
     if (client) await stopIfLast(client, dataDir).finally(() => client.end());
     await socket.remove();
   };
-  return { url: urlOf(DATABASE), stop: () => (stopped ??= leave()) };
+  return { url: clusterUrl(socket.path), stop: () => (stopped ??= leave()) };
 }
 
 /** A socket's path has a short limit, so a deep data folder is reached through a link. */
@@ -119,7 +118,7 @@ async function createDatabase(client: pg.Client): Promise<void> {
 }
 
 async function isLastToLeave(client: pg.Client): Promise<boolean> {
-  // Released first, so that of two users who leave together one finds itself the last.
+  // Released first, so that of two processes that leave together one finds itself the last.
   await client.query('SELECT pg_advisory_unlock_all()');
   const { rowCount } = await client.query(
     `SELECT WHERE pg_try_advisory_lock(${advisoryLocks.embeddedUsers})`,
@@ -128,7 +127,7 @@ async function isLastToLeave(client: pg.Client): Promise<boolean> {
 }
 
 async function stopIfLast(client: pg.Client, dataDir: string): Promise<void> {
-  // Another user who is leaving may stop the database between those two queries.
+  // Another process that is leaving may stop the database between those two queries.
   const isLast = await isLastToLeave(client).catch(() => false);
   const pid = await clusterPid(dataDir);
   if (!isLast || !pid) return;

@@ -1,7 +1,8 @@
-import { readFile, writeFile } from 'node:fs/promises';
+import { chmod, readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { clusterFolder, clusterLog, clusterPid } from '../../src/db/embedded-cluster.ts';
+import { findPrograms } from '../../src/db/embedded-programs.ts';
 import { startEmbeddedDatabase } from '../../src/db/embedded.ts';
 import { embeddedIn, privateFolder, query } from './scratch.ts';
 
@@ -47,10 +48,30 @@ describe('the embedded database', () => {
     },
   );
 
-  it('says why it cannot start', async () => {
+  it('says why it cannot start, and what to do with the files of another major version', async () => {
     const dataDir = await privateFolder();
     await (await embeddedIn(dataDir)).stop();
-    await writeFile(path.join(clusterFolder(dataDir), 'PG_VERSION'), '9\n');
-    await expect(startEmbeddedDatabase(dataDir)).rejects.toThrow(/DATA_DIR[^]*incompatible/);
+    await writeFile(path.join(clusterFolder(dataDir), 'postgresql.auto.conf'), 'work_mem = plenty\n');
+    await expect(startEmbeddedDatabase(dataDir)).rejects.toThrow(/DATA_DIR[^]*work_mem/);
+    await writeFile(path.join(clusterFolder(dataDir), 'PG_VERSION'), '17\n');
+    await expect(startEmbeddedDatabase(dataDir)).rejects.toThrow(
+      /DATA_DIR is from PostgreSQL 17[^]*incompatible[^]*backup[^]*restore/,
+    );
+  });
+
+  it('takes an installed PostgreSQL 18 before the copy from npm, and passes over other versions', async () => {
+    async function install(version: string) {
+      const binDir = await privateFolder();
+      await chmod(binDir, 0o755);
+      for (const name of ['initdb', 'postgres'])
+        await writeFile(path.join(binDir, name), `#!/bin/sh\necho '${name} (PostgreSQL) ${version}'`, {
+          mode: 0o755,
+        });
+      return binDir;
+    }
+    const [older, current] = [await install('15.18'), await install('18.6')];
+    onTestFinished(() => void vi.unstubAllEnvs());
+    vi.stubEnv('PATH', [older, current, process.env.PATH].join(path.delimiter));
+    expect((await findPrograms()).binDir).toBe(current);
   });
 });
