@@ -38,4 +38,9 @@ export const submissionApi = {
     reply: submission,
     creates: true,
   }),
+  deleteSubmission: endpoint({
+    method: 'delete',
+    path: '/submissions/:id',
+    summary: 'Erase a recording that the caller sent',
+  }),
 };

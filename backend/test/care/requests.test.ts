@@ -100,8 +100,8 @@ describe('who sees it', () => {
     const sockets = await Promise.all([spouse.connect(), otherParent.connect()]);
     const [dose, message] = [await send(), await send(homeMessage)];
 
-    expect(await seenBy(teacher)).toEqual([message.id, dose.id]);
-    expect(await seenBy(parent)).toEqual([message.id, dose.id]);
+    expect(await seenBy(teacher)).toEqual([dose.id, message.id]);
+    expect(await seenBy(parent)).toEqual([dose.id, message.id]);
     expect(await seenBy(spouse)).toEqual([dose.id]);
     expect(await seenBy(otherParent)).toEqual([]);
     expect((await spouse.attempt(api.getRequest, { params: { id: message.id } })).status).toBe(404);
@@ -117,11 +117,9 @@ describe('who sees it', () => {
     const colleague = await world.addTeacher(classId);
     const { id } = await send();
     await move(id, 'acknowledged', colleague);
-    const leave = ({ id }) =>
-      world.ctx.prisma.user.update({ where: { id }, data: { deletionRequestedAt: new Date() } });
-    await leave(colleague);
+    await colleague.call(api.deleteMe);
     expect((await parent.call(api.getRequest, { params: { id } })).acknowledgedByName).toBeNull();
-    await leave(parent);
+    await parent.call(api.deleteMe);
     expect(await seenBy(teacher)).toEqual([]);
   });
 
@@ -181,29 +179,62 @@ describe('moving it', () => {
       (await Promise.all(teachers.map((by) => move(id, state, by)))).map(({ status }) => status).sort();
     expect(await statuses('acknowledged', [teacher, teacher])).toEqual([200, 200]);
     expect(await statuses('completed', [teacher, colleague])).toEqual([200, 409]);
-    expect(await inboxKinds(parent)).toEqual(['request_updated', 'request_updated']);
+    expect(await inboxKinds(parent)).toEqual(['request_completed', 'request_updated']);
   });
 
-  it('lists open ones first, and pages through that order', async () => {
-    const { send, move, seenBy, teacher, params } = await family();
-    const ids: string[] = [];
-    for (const body of [medication, homeMessage, medication, homeMessage, medication]) {
-      ids.push((await send(body)).id);
+  it("lists withdrawals to confirm, today's doses by time and other open ones first, and pages through that order", async () => {
+    await world.advanceToSeoulTime('08:00');
+    const { send, move, seenBy, teacher, parent, params } = await family();
+    const sent = async (body: object, ...states: string[]) => {
       await world.advance(1000);
-    }
-    for (const id of ids.slice(2)) await move(id, 'acknowledged');
-    await move(ids[4], 'completed');
-    const order = [ids[1], ids[0], ids[2], ids[3], ids[4]];
-    expect(await seenBy(teacher)).toEqual(order);
+      const { id } = await send(body);
+      for (const state of states) await move(id, state);
+      return id;
+    };
+    const yesterdays = await sent(medication, 'acknowledged');
+    const given = await sent(medication, 'acknowledged', 'completed');
+    const answered = await sent(homeMessage, 'acknowledged');
+    await world.advance(DAY);
+    const inDays = (days: number) => seoulDate(new Date(world.ctx.clock.now().getTime() + days * DAY));
+    const withdrawn = await sent(medication, 'acknowledged');
+    await parent.call(api.withdrawRequest, { params: { id: withdrawn } });
+    const atTen = await sent({ ...medication, times: ['10:00'] }, 'acknowledged');
+    const asNeeded = await sent({ ...medication, times: ['필요시'] });
+    const atThree = await sent({ ...medication, times: ['15:00'] });
+    const afterLunch = await sent({ ...medication, times: ['점심 식후'] });
+    const message = await sent(homeMessage);
+    const tomorrows = await sent({ ...medication, date: inDays(1) });
+    const nextWeeks = await sent({ ...medication, date: inDays(7) });
+    const todays = [atTen, afterLunch, atThree, asNeeded];
+    const order = [withdrawn, ...todays, message, tomorrows, nextWeeks, yesterdays, answered, given];
 
-    const paged: string[] = [];
-    let cursor: string | null | undefined;
-    while (cursor !== null) {
-      const page = await teacher.call(api.listRequests, { params, query: { limit: 2, cursor } });
-      paged.push(...page.data.map(({ id }) => id));
-      cursor = page.nextCursor;
+    for (const viewer of [teacher, parent]) {
+      expect(await seenBy(viewer, { withdrawn: 'include' })).toEqual(order);
+      const paged: string[] = [];
+      let cursor: string | null | undefined;
+      while (cursor !== null) {
+        const query = { limit: 2, cursor, withdrawn: 'include' };
+        const page = await viewer.call(api.listRequests, { params, query });
+        paged.push(...page.data.map(({ id }) => id));
+        cursor = page.nextCursor;
+      }
+      expect(paged).toEqual(order);
     }
-    expect(paged).toEqual(order);
+  });
+
+  it('answers a home message in a line, which only its sender reads', async () => {
+    const { send, move, teacher, parent, classId } = await family();
+    const [colleague, { id }] = [await world.addTeacher(classId), await send(homeMessage)];
+    const answer = (by, reply: string, on = id) =>
+      by.attempt(api.moveRequest, { params: { id: on }, body: { state: 'acknowledged', reply } });
+    await move(id, 'acknowledged', colleague);
+    expect((await answer(teacher, ' See you\nat four ')).status).toBe(200);
+    expect((await answer(colleague, 'At five')).error.code).toBe('wrong_request_state');
+    expect(await parent.call(api.getRequest, { params: { id } })).toMatchObject({
+      reply: 'See you at four',
+      acknowledgedByName: 'Teacher',
+    });
+    expect((await answer(teacher, 'Fine', (await send()).id)).error.fields).toEqual({ reply: 'invalid' });
   });
 
   it('clears the inbox row of whoever opens it, without acknowledging it', async () => {

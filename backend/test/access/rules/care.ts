@@ -1,3 +1,4 @@
+import { api } from '@school-family/contract';
 import { ask, medication, recording } from '../../care/support.ts';
 import {
   classMembers,
@@ -13,6 +14,11 @@ async function onRequest({ parent, classId, childId }: Scene) {
   return { params: { id: (await ask(parent, classId, childId)).id } };
 }
 
+async function onLesson({ post, parent, childId }: Scene) {
+  const { id } = await post({ kind: 'learning', audienceChildIds: [childId] });
+  return { params: { id }, body: { childId, mediaId: await recording(parent) } };
+}
+
 export const rules: Rules = {
   remindUnread: { expect: postTeachers, request: onPost },
   listRequests: { expect: classMembers, request: inClass },
@@ -20,6 +26,18 @@ export const rules: Rules = {
     // The other parent belongs to the class, but the child is not theirs.
     expect: [403, 201, 400, 404, 401],
     request: (scene) => ({ ...inClass(scene), body: { ...medication, childId: scene.childId } }),
+  },
+  checkRequest: {
+    expect: [403, 200, 200, 404, 401],
+    request: (scene) => ({ ...inClass(scene), body: { ...medication, childId: scene.childId } }),
+  },
+  confirmWithdrawal: {
+    expect: [200, 403, 404, 404, 401],
+    async request(scene) {
+      const request = await onRequest(scene);
+      await scene.parent.call(api.withdrawRequest, request);
+      return request;
+    },
   },
   getRequest: { expect: [200, 200, 404, 404, 401], request: onRequest },
   markRequestRead: { expect: [200, 200, 404, 404, 401], request: onRequest },
@@ -29,11 +47,12 @@ export const rules: Rules = {
   },
   withdrawRequest: { expect: [403, 200, 404, 404, 401], request: onRequest },
   listSubmissions: { expect: postViewers, request: onPost },
-  createSubmission: {
-    expect: [403, 201, 404, 404, 401],
-    async request({ post, parent, childId }) {
-      const { id } = await post({ kind: 'learning', audienceChildIds: [childId] });
-      return { params: { id }, body: { childId, mediaId: await recording(parent) } };
+  createSubmission: { expect: [403, 201, 404, 404, 401], request: onLesson },
+  deleteSubmission: {
+    expect: [404, 200, 404, 404, 401],
+    async request(scene) {
+      const { id } = await scene.parent.call(api.createSubmission, await onLesson(scene));
+      return { params: { id } };
     },
   },
 };

@@ -69,6 +69,7 @@ export const requests = {
     wrong_request_state: 'Another teacher has already done this. Check the request again.',
     request_withdrawn: 'The family has withdrawn this request.',
     request_completed: 'This request is already completed, so it cannot be withdrawn.',
+    dose_not_due: 'This dose is for a later day, so it cannot be completed yet.',
     reminded_recently: 'A notice can be reminded once an hour. Try again in {{wait}}.',
     not_a_notice: 'Only a notice can be reminded.',
   },

@@ -64,6 +64,7 @@ export const requests: Strings['requests'] = {
     wrong_request_state: '다른 선생님이 이미 처리했어요. 요청을 다시 확인해 주세요.',
     request_withdrawn: '가정에서 철회한 요청이에요.',
     request_completed: '이미 완료된 요청이라 철회할 수 없어요.',
+    dose_not_due: '아직 투약일이 아니라서 완료할 수 없어요.',
     reminded_recently: '다시 알리기는 한 시간에 한 번만 할 수 있어요. {{wait}} 후에 다시 시도해 주세요.',
     not_a_notice: '알림장만 다시 알릴 수 있어요.',
   },
