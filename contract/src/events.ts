@@ -13,10 +13,15 @@ export const notificationTargets = {
   medication_request: 'request',
   home_message: 'request',
   request_updated: 'request',
+  request_completed: 'request',
   request_withdrawn: 'request',
+  request_cancelled: 'request',
   invitation: 'invitation',
   invitation_missed: 'invitation',
   class_archived: 'class',
+  teacher_erased: 'class',
+  family_erased: 'class',
+  download_offered: 'download',
   new_sign_in: 'account',
 } as const;
 export type NotificationKind = keyof typeof notificationTargets;
@@ -28,7 +33,13 @@ export const pushToggles = {
   notice: ['notice', 'reminder', 'slip_disputed'],
   learning: ['learning', 'submission'],
   comment: ['comment'],
-  request: ['medication_request', 'home_message', 'request_updated', 'request_withdrawn'],
+  request: [
+    'medication_request',
+    'home_message',
+    'request_updated',
+    'request_completed',
+    'request_withdrawn',
+  ],
   invitation: ['invitation', 'invitation_missed'],
 } as const satisfies Record<string, readonly NotificationKind[]>;
 export type PushToggle = keyof typeof pushToggles;

@@ -39,6 +39,7 @@ model User {
   requests             Request[]         @relation("sender")
   acknowledgedRequests Request[]         @relation("acknowledger")
   completedRequests    Request[]         @relation("completer")
+  confirmedRequests    Request[]         @relation("confirmer")
   submissions          Submission[]
   deletionReceipt      DeletionReceipt?
 }

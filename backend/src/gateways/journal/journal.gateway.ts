@@ -19,6 +19,7 @@ export type JournalEntry =
   | { kind: 'media_erased'; mediaId: string }
   | { kind: 'comment_deleted'; commentId: string }
   | { kind: 'request_withdrawn'; requestId: string }
+  | { kind: 'withdrawal_confirmed'; requestId: string; teacherId: string; confirmedAt: string }
   | { kind: 'request_moved'; requestId: string; state: RequestState; teacherId: string; movedAt: string }
   | { kind: 'edited'; table: EditedTable; id: string; sealed: string }
   | { kind: 'invitation_declined'; invitationId: string }

@@ -69,7 +69,7 @@ export const tableRules: { [T in Table]: TableRule<T> } = {
     covered: { targetId: 'Repeats one of the other ids.' },
   },
   Request: {
-    account: { parentId: 'delete', acknowledgedBy: 'clear', completedBy: 'clear' },
+    account: { parentId: 'delete', acknowledgedBy: 'clear', completedBy: 'clear', confirmedBy: 'clear' },
     child: { childId: 'delete' },
     goesWith: ['Class'],
   },

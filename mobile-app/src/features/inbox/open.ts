@@ -16,6 +16,7 @@ export function screenOf({ kind, targetId, classId }: Subject): Href {
     invitation: '/invitations',
     class: `/classes/${targetId}`,
     account: '/inbox',
+    download: '/download',
   } as const;
   return screens[notificationTargets[kind]];
 }

@@ -8,7 +8,7 @@ import { revokeInvitation } from '../../invitations/revoke.ts';
 import { eraseMedia } from '../../media/erase.ts';
 import { hideComment } from '../../posts/comment.service.ts';
 import { hidePost } from '../../posts/publish.service.ts';
-import { markWithdrawn } from '../../requests/request.service.ts';
+import { markConfirmed, markWithdrawn } from '../../requests/cancel.ts';
 import { absorbChild } from '../../roster/merge.service.ts';
 import { archiveClass, removeChild, removeMember, unlinkGuardian } from '../../roster/removal.ts';
 import { dropAnswers } from '../../slips/slip.service.ts';
@@ -47,6 +47,8 @@ function replay(change: Change, entry: JournalEntry): Promise<unknown> {
       return hideComment(change, entry.commentId);
     case 'request_withdrawn':
       return markWithdrawn(change, entry.requestId);
+    case 'withdrawal_confirmed':
+      return markConfirmed(change, entry);
     case 'request_moved':
       return repeatMove(change, entry);
     case 'edited':
