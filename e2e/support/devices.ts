@@ -1,6 +1,7 @@
 import { api, type Language } from '@school-family/contract';
 import type { Browser, BrowserContext, BrowserContextOptions } from '@playwright/test';
 import type { Client } from '../../backend/test/support/client.ts';
+import { WITHOUT_NEWER_FEATURES } from './oldest-browsers.ts';
 import type { Server } from './server.ts';
 
 export const viewports = {
@@ -41,6 +42,7 @@ export class Devices {
       if (message.type() === 'error' && message.text().includes('Content Security Policy'))
         this.pageErrors.push(message.text());
     });
+    await context.addInitScript(WITHOUT_NEWER_FEATURES);
     const page = await context.newPage();
     await page.goto(path);
     return page;

@@ -8,9 +8,14 @@ export class Server {
   url = '';
   dataDir = '';
   sms = new SmsInbox();
-  private build = process.env.E2E_BUILD!;
+  private build: string;
   private settings: Settings = {};
   private runs: ServerProcess[] = [];
+
+  /** `build` is a built checkout, or a copy of one. */
+  constructor(build = process.env.E2E_BUILD!) {
+    this.build = build;
+  }
 
   /** All that it has printed. */
   get output() {
@@ -20,7 +25,7 @@ export class Server {
   async open(settings: Settings = {}) {
     const PORT = String(await freePort());
     this.url = `http://127.0.0.1:${PORT}`;
-    this.dataDir = await mkdtemp(path.join(this.build, 'data-'));
+    this.dataDir = await mkdtemp(path.join(process.env.E2E_BUILD!, 'data-'));
     await chmod(this.dataDir, 0o755);
     const SMS_URL = (await this.sms.gateway.start()).url;
     this.settings = { PORT, PUBLIC_URL: this.url, DATA_DIR: this.dataDir, SMS_URL, ...settings };
@@ -40,6 +45,13 @@ export class Server {
   /** Starts again after `stop`, at the same address and with the same data. */
   async start() {
     this.runs.push(await serve(this.settings, path.join(this.build, 'backend/dist/cli/main.js')));
+  }
+
+  /** Connections are still accepted, and nothing is answered. */
+  async whileFrozen(work: () => Promise<void>) {
+    const { child } = this.runs.at(-1)!;
+    child.kill('SIGSTOP');
+    await work().finally(() => child.kill('SIGCONT'));
   }
 
   async stop() {

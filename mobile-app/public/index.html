@@ -8,6 +8,8 @@
     />
     <meta name="robots" content="noindex" />
     <title>%WEB_TITLE%</title>
+    <link rel="manifest" href="/app/manifest.json" />
+    <link rel="apple-touch-icon" href="/app/icon-192.png" />
     <style>
       html,
       body,
@@ -51,10 +53,27 @@
         visibility: hidden;
         content-visibility: hidden;
       }
+      #too-old {
+        padding: 24px;
+        font: 16px/1.6 sans-serif;
+      }
+      /* This property came with the oldest browsers that run the app: Safari 15.4, Chrome 93 and Firefox 92. */
+      @supports (accent-color: auto) {
+        #too-old {
+          display: none;
+        }
+      }
     </style>
   </head>
   <body>
     <noscript>JavaScript를 켜 주세요. Turn on JavaScript to use this app.</noscript>
+    <div id="too-old">
+      <p>
+        브라우저가 오래되어 열 수 없어요. iPhone은 iOS 15.4 이상으로, Android는 Chrome을 최신 버전으로
+        업데이트해 주세요.
+      </p>
+      <p lang="en">This browser is too old. Update to iOS 15.4 or later, or to the latest Chrome.</p>
+    </div>
     <div id="root"></div>
   </body>
 </html>

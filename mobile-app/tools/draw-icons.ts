@@ -19,6 +19,9 @@ const icons: Icon[] = [
   { file: 'adaptive-icon.png', pixels: 1024, scale: 0.46 },
   { file: 'notification-icon.png', pixels: 96, scale: 1, silhouette: true },
   { file: 'favicon.png', pixels: 96, scale: 0.84, ground: colors.navy },
+  // For a home screen. Android may crop these to a circle.
+  { file: '../../public/icon-192.png', pixels: 192, scale: 0.66, ground: colors.navy },
+  { file: '../../public/icon-512.png', pixels: 512, scale: 0.56, ground: colors.navy },
 ];
 
 function draw({ pixels, scale, silhouette }: Icon): string {

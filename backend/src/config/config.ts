@@ -29,6 +29,8 @@ export interface Config {
   trustProxy: boolean | number | string;
   logLevel: Settings['LOG_LEVEL'];
   operatorContact?: string;
+  /** The phone app that may open this server's links. */
+  phoneApp: { id: string; appleTeamId?: string; androidCertificates?: string[] };
   journalDir: string;
   s3?: S3Config;
   caps: Caps;
@@ -69,6 +71,11 @@ export function loadConfig(env: NodeJS.ProcessEnv): Config {
     trustProxy: data.TRUST_PROXY,
     logLevel: data.LOG_LEVEL,
     operatorContact: data.OPERATOR_CONTACT,
+    phoneApp: {
+      id: data.APP_ID,
+      appleTeamId: data.APPLE_TEAM_ID,
+      androidCertificates: data.ANDROID_CERT_SHA256,
+    },
     journalDir: path.resolve(data.JOURNAL_DIR ?? path.join(data.DATA_DIR, 'journal')),
     s3: s3Config(data),
     caps: Object.fromEntries(

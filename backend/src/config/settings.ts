@@ -52,6 +52,14 @@ const trustProxy = z
     }
   }, 'must be a number of proxies, "loopback", or a list of addresses');
 
+const certificateFingerprints = z
+  .string()
+  .transform((list) => list.toUpperCase().split(/[\s,]+/))
+  .refine(
+    (prints) => prints.every((print) => /^[\dA-F]{2}(?::[\dA-F]{2}){31}$/.test(print)),
+    'must be SHA-256 fingerprints, such as 14:6D:E9:…, with commas between them',
+  );
+
 const logLevels = ['silent', 'fatal', 'error', 'warn', 'info', 'debug'] as const;
 
 export const settingsSchema = z.object({
@@ -71,6 +79,12 @@ export const settingsSchema = z.object({
   TRUST_PROXY: trustProxy.default(false),
   LOG_LEVEL: z.enum(logLevels, `must be one of ${logLevels.join(', ')}`).default('info'),
   OPERATOR_CONTACT: z.string().optional(),
+  APP_ID: z.string().default('kr.schoolfamily.app'),
+  APPLE_TEAM_ID: z
+    .string()
+    .regex(/^[A-Z\d]{10}$/, 'must be ten capital letters and digits')
+    .optional(),
+  ANDROID_CERT_SHA256: certificateFingerprints.optional(),
   JOURNAL_DIR: z.string().optional(),
   S3_ENDPOINT: webUrl.optional(),
   S3_BUCKET: z.string().optional(),

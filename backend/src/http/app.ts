@@ -7,6 +7,7 @@ import { AppError } from '../lib/app-error.ts';
 import { errorHandler } from '../middleware/error-handler.ts';
 import { requestLog } from '../middleware/request-log.ts';
 import { routes } from '../routes/index.ts';
+import { appLinks } from './app-links.ts';
 import { openApiDocument } from './openapi.ts';
 import { followShortLink } from './short-links.ts';
 import { webApp } from './web-app.ts';
@@ -33,6 +34,7 @@ export function createApp(ctx: Context): Express {
   let description: object | undefined;
   app.get('/openapi.json', (_req, res) => void res.json((description ??= openApiDocument(routes))));
   app.get(['/p/:code', '/r/:code'], followShortLink);
+  app.use('/.well-known', appLinks(ctx.config.phoneApp));
   app.use(webApp(ctx.config));
 
   app.use(() => {

@@ -1,3 +1,4 @@
+import { useLayoutEffect } from 'react';
 import { useAccountRefresh } from '@/features/auth/account';
 import { useOfflineCopy } from '@/features/offline/useOfflineCopy';
 import { followPosts } from '@/features/posts/live';
@@ -5,9 +6,11 @@ import { usePushes } from '@/features/inbox/usePushes';
 import { useRealtime } from '@/features/realtime/useRealtime';
 import { prefetchViewer } from '@/features/viewer/LazyViewer';
 import { useServerMessage } from '@/lib/serverMessages';
+import { loadTextFaces } from '@/theme/faces';
 
 /** All that runs behind the screens while someone is signed in. */
 export function SignedInServices({ userId }: { userId: string }): null {
+  useLayoutEffect(loadTextFaces, []);
   const enabled = useRealtime();
   useAccountRefresh({ enabled });
   useOfflineCopy(userId, { enabled, onAppSaved: prefetchViewer });

@@ -16,3 +16,6 @@ export function loadFaces(): Promise<void> {
     [faces.bold.fontFamily]: require('../assets/fonts/Pretendard-Bold.otf'),
   });
 }
+
+/** On a phone, `loadFaces` has loaded them from the app's own files. */
+export function loadTextFaces(): void {}

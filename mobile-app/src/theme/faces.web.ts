@@ -10,14 +10,19 @@ export const faces = {
 } as const;
 
 function addFace(family: string, file: string | number, descriptors: FontFaceDescriptors): void {
-  const face = new FontFace(family, `url("${Asset.fromModule(file).uri}")`, descriptors);
-  document.fonts.add(face);
-  // A font that is there before the first text saves laying that text out twice. Without it, the system's is used.
-  face.load().catch(() => {});
+  document.fonts.add(new FontFace(family, `url("${Asset.fromModule(file).uri}")`, descriptors));
 }
 
-/** Waits for no download: text shows in the system font until Pretendard arrives. */
 export async function loadFaces(): Promise<void> {
+  addFace(Feather.getFontFamily(), Feather.font[Feather.getFontFamily()], { display: 'block' });
+}
+
+let hasTextFaces = false;
+
+/** Pretendard is as large as the app's own script, so signing in does without it, in the system's font. */
+export function loadTextFaces(): void {
+  if (hasTextFaces) return;
+  hasTextFaces = true;
   addFace('Pretendard', require('../assets/fonts/Pretendard-Regular.subset.woff2'), {
     weight: '400',
     display: 'swap',
@@ -27,5 +32,4 @@ export async function loadFaces(): Promise<void> {
     weight: '600 700',
     display: 'swap',
   });
-  addFace(Feather.getFontFamily(), Feather.font[Feather.getFontFamily()], { display: 'block' });
 }

@@ -5,9 +5,10 @@ import { t } from '@/i18n';
 import { call } from '@/lib/api';
 import { markRead } from './queries';
 
-type Subject = Pick<InboxItem, 'kind' | 'targetId'> & { classId?: string | null };
+type Subject = Pick<InboxItem, 'kind' | 'targetId'> & Partial<Pick<InboxItem, 'classId' | 'accepted'>>;
 
-export function screenOf({ kind, targetId, classId }: Subject): Href {
+export function screenOf({ kind, targetId, classId, accepted }: Subject): Href {
+  if (accepted) return `/classes/${classId}`;
   if (kind === 'learning' || kind === 'submission') return `/learning/${targetId}`;
   if (kind === 'invitation_missed') return classId ? `/classes/${classId}/roster` : '/inbox';
   const screens = {

@@ -10,7 +10,7 @@ import { currentSession } from '@/lib/session';
 import { rowOrFile } from './rowOrFile';
 
 // Raise it when a kept reply changes shape.
-const FORMAT = 1;
+const FORMAT = 2;
 // Nothing outlives the 30 days within which deleted data must be gone.
 const MAX_AGE_MS = 30 * 24 * 3600 * 1000;
 const SAVE_AFTER_MS = 300;
