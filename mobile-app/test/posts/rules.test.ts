@@ -20,6 +20,35 @@ describe('links in text', () => {
     ['www.example.org or naver.me/x1!', ['https://www.example.org', 'https://naver.me/x1']],
     ['javascript:alert(1) intent://scan file:///etc https://', []],
     ['1.5ml/day, 3/2, kim@example.org, photo.jpg', []],
+    ['한글날 https://ko.example.org/wiki/훈민정음 를 읽어요', ['https://ko.example.org/wiki/훈민정음']],
+    [
+      'https://example.org/results?q=가을+동요&page=2에 있어요',
+      ['https://example.org/results?q=가을+동요&page=2'],
+    ],
+    ['https://example.org/@달님반/겨울-잔치-2026.', ['https://example.org/@달님반/겨울-잔치-2026']],
+    [
+      'https://example.org/files/2027학년도_3월식단.pdf를 보세요',
+      ['https://example.org/files/2027학년도_3월식단.pdf'],
+    ],
+    [
+      'https://example.org/wiki/배_(과일), example.org/wiki/가을',
+      ['https://example.org/wiki/배_(과일)', 'https://example.org/wiki/가을'],
+    ],
+    [
+      '(https://example.org/wiki/제주도)와 https://example.org/wiki/제주도에서',
+      ['https://example.org/wiki/제주도', 'https://example.org/wiki/제주도'],
+    ],
+    [
+      'https://example.org/wiki/한라산(사진) https://example.org/3학년',
+      ['https://example.org/wiki/한라산', 'https://example.org/3학년'],
+    ],
+    ['https://example.org/?검색=소풍#준비물', ['https://example.org/?검색=소풍#준비물']],
+    ['https://example.org/에서 www.example.org참고', ['https://example.org/', 'https://www.example.org']],
+    [
+      'https://forms.gle/a1신청해 주세요 https://example.org/12에서3/2까지',
+      ['https://forms.gle/a1', 'https://example.org/12'],
+    ],
+    ['https://example.org/a또는https://example.org/b', ['https://example.org/a', 'https://example.org/b']],
   ])('%s', (text, expected) => expect(urls(text)).toEqual(expected));
 
   it('keeps every character, and links to the web only', () => {

@@ -1,3 +1,4 @@
+import { readableSymbols } from '@school-family/contract';
 import { Link, type ExternalPathString } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
@@ -9,7 +10,7 @@ import { splitLinks } from './links';
 export function LinkedText({ text, ...look }: { text: string } & TextProps): ReactElement {
   return (
     <Text variant="post" selectable {...look}>
-      {splitLinks(text).map((part, index) =>
+      {splitLinks(readableSymbols(text)).map((part, index) =>
         part.url ? (
           <Link
             key={index}
