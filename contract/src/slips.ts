@@ -65,6 +65,8 @@ export const postSlip = z.object({
 });
 export type PostSlip = z.output<typeof postSlip>;
 
+export const answerText = paragraph(limits.slip.text);
+
 /** The indexes of the chosen options, or a text. A question that was skipped has an empty one. */
 const answerValue = z.union([z.array(z.number()), z.string()]);
 export type AnswerValue = z.output<typeof answerValue>;
@@ -101,9 +103,7 @@ export const slipApi = {
     summary: "Answer a slip for one's own child, or as a teacher record the answer for any child",
     body: z.object({
       values: z
-        .array(
-          z.union([z.array(z.int().min(0)).max(limits.slip.options), paragraph(limits.slip.text)]).nullable(),
-        )
+        .array(z.union([z.array(z.int().min(0)).max(limits.slip.options), answerText]).nullable())
         .max(limits.slip.questions),
       /** The version of the post that was seen. The current one if left out. */
       version: z.int().min(0).optional(),

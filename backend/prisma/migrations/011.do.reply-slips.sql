@@ -1,5 +1,6 @@
 CREATE TABLE "Slip" (
   "postId" UUID NOT NULL,
+  "classId" UUID NOT NULL,
   "questions" JSONB NOT NULL,
   "version" INTEGER NOT NULL,
   "dueAt" TIMESTAMPTZ(3),
@@ -7,6 +8,7 @@ CREATE TABLE "Slip" (
   CONSTRAINT "Slip_pkey" PRIMARY KEY ("postId"),
   CONSTRAINT "Slip_postId_fkey" FOREIGN KEY ("postId") REFERENCES "Post"("id") ON DELETE CASCADE ON UPDATE CASCADE
 );
+CREATE INDEX "Slip_classId_idx" ON "Slip"("classId");
 CREATE INDEX "Slip_dueAt_idx" ON "Slip"("dueAt");
 
 CREATE TABLE "SlipAnswer" (

@@ -1,6 +1,8 @@
 /// The questions under a notice.
 model Slip {
   postId    String    @id @db.Uuid
+  /// The post's class, repeated here so that the first screen finds a class's open slips at once.
+  classId   String    @db.Uuid
   questions Json
   /// The version of the post with which these questions came.
   version   Int
@@ -11,6 +13,7 @@ model Slip {
   post    Post         @relation(fields: [postId], references: [id], onDelete: Cascade)
   answers SlipAnswer[]
 
+  @@index([classId])
   @@index([dueAt])
 }
 

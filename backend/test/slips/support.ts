@@ -1,5 +1,6 @@
 import { api } from '@school-family/contract';
 import type { Client } from '../support/client.ts';
+import type { World } from '../support/world.ts';
 
 export const consent = {
   prompt: '현장학습에 동의하십니까?',
@@ -25,4 +26,28 @@ export async function answersSeenBy(person: Client, id: string) {
 
 export async function slipSeenBy(person: Client, id: string) {
   return (await person.call(api.getPost, { params: { id } })).slip;
+}
+
+/** A notice with a slip. 김민준 has two guardians, 이서연 has one, and 박하준's family has not joined. */
+export async function classWithSlip(world: World, slip: object = { questions: [consent, note] }) {
+  const { teacher, classId, params, parents, childIds, post } = await world.classroom('김민준', '이서연');
+  const [mother, other] = parents as [Client, Client];
+  const [minjun, seoyeon] = childIds as [string, string];
+  const father = await world.signIn('민준 아빠');
+  await world.enrol(classId, father, { id: minjun });
+  const rows = [{ childName: '박하준', phones: [world.newPhone()] }];
+  const [invited] = await teacher.call(api.createInvitations, { params, body: { rows } });
+  const { id } = await post({ slip });
+  return {
+    teacher,
+    mother,
+    father,
+    other,
+    classId,
+    post,
+    id,
+    minjun,
+    seoyeon,
+    unjoined: invited!.invitation!.familyId,
+  };
 }

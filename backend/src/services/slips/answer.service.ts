@@ -101,16 +101,17 @@ export async function answerSlip(
   ctx: Context,
   viewer: PostViewer,
   childId: string,
-  { values, version = Infinity }: Answer,
+  { values, version }: Answer,
 ): Promise<ChildAnswer> {
   const isParent = viewer.role === 'parent';
   const answer = await changeAnswers(ctx, viewer, childId, async (change, slip) => {
     if (isParent && !isSlipOpen(slip, change.now)) throw new AppError('slip_closed');
-    if (version < slip.version) throw new AppError('slip_changed');
+    if ((version ?? slip.post.version) < Math.max(slip.version, slip.post.rereadVersion))
+      throw new AppError('slip_changed');
     const save = isParent ? saveOwnAnswer : recordAnswer;
     await save(change, viewer, childId, checkedValues(slip.questions as Question[], values));
   });
-  if (isParent) await markPostRead(ctx, viewer);
+  if (isParent) await markPostRead(ctx, viewer, version);
   return answer;
 }
 

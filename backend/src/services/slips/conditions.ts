@@ -49,14 +49,16 @@ export function isDisputed(child: string, post: string): string {
     WHERE one."postId" = ${post}.id AND one."childId" = ${child}.id AND ${isInForce('one')} AND ${isInForce('other')})`;
 }
 
-function isClosed(slip: string, post: string): string {
-  return `(${slip}.closed OR (SELECT archived FROM "Class" WHERE id = ${post}."classId"))`;
+function isClosed(slip: string): string {
+  return `(${slip}.closed OR (SELECT archived FROM "Class" WHERE id = ${slip}."classId"))`;
+}
+
+export function isOpen(slip: string, now: string): string {
+  return `(coalesce(${now} < ${slip}."dueAt", true) AND NOT ${isClosed(slip)})`;
 }
 
 export function hasOpenSlip(post: string, now: string): string {
-  return `EXISTS (
-    SELECT FROM "Slip" asked
-    WHERE asked."postId" = ${post}.id AND coalesce(${now} < asked."dueAt", true) AND NOT ${isClosed('asked', post)})`;
+  return `EXISTS (SELECT FROM "Slip" asked WHERE asked."postId" = ${post}.id AND ${isOpen('asked', now)})`;
 }
 
 /** Whether the post has a slip that this child's family can still answer, and has not. */
@@ -84,7 +86,7 @@ export function slipOfPost(membership: string, post: string, role: Role): string
   return `(
     SELECT (
       SELECT json_build_object('questions', slip.questions, 'dueAt', ${iso('slip."dueAt"')},
-        'closed', ${isClosed('slip', post)}, ${progress[role]})
+        'closed', ${isClosed('slip')}, ${progress[role]})
       FROM ${answerCounts(post, children)} tally)
     FROM "Slip" slip WHERE slip."postId" = ${post}.id)`;
 }

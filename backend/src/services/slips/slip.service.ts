@@ -1,7 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { api, BodyOf, SlipDraft } from '@school-family/contract';
 import type { Context } from '../../context.ts';
-import type { Prisma } from '../../db/generated/client.ts';
+import type { Post, Prisma } from '../../db/generated/client.ts';
 import { AppError, invalidField } from '../../lib/app-error.ts';
 import type { PostViewer } from '../access/callers.ts';
 import { userIdsOf, viewersOfPost } from '../access/recipients.ts';
@@ -33,7 +33,7 @@ export interface SlipChange {
 /** Gives a new or edited post its slip, or with null takes it off. `post.version` is the one after the edit. */
 export async function saveSlip(
   change: Change,
-  post: { id: string; version: number; publishAt: Date | null },
+  post: Pick<Post, 'id' | 'classId' | 'version' | 'publishAt'>,
   draft: SlipDraft | null,
 ): Promise<SlipChange> {
   const { tx, now } = change;
@@ -59,7 +59,7 @@ export async function saveSlip(
 
   const dropped = await dropAnswers(change, where);
   const asked = { questions, dueAt, closed: false, version: post.version };
-  await tx.slip.upsert({ where, create: { ...where, ...asked }, update: asked });
+  await tx.slip.upsert({ where, create: { ...where, classId: post.classId, ...asked }, update: asked });
   return { changed: true, askAgain: !slip || dropped > 0 };
 }
 
