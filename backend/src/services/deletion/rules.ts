@@ -81,7 +81,7 @@ export const tableRules: { [T in Table]: TableRule<T> } = {
     child: { childId: 'delete' },
     goesWith: ['Slip'],
   },
-  Slip: { goesWith: ['Post'] },
+  Slip: { goesWith: ['Post'], covered: { classId: "Repeats the post's class." } },
   PostAudience: { child: { childId: 'delete' }, goesWith: ['Post'] },
   Media: { account: { ownerId: 'purge' } },
   MediaErasure: {

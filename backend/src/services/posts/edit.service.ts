@@ -83,7 +83,8 @@ async function editOne(change: Change, teacher: PostViewer, id: string, edit: Ed
     version: before.version + 1,
     publishAt: await publishAtAfter(change, before, edit),
   };
-  const slip = edit.slip === undefined ? undefined : await saveSlip(change, { id, ...next }, edit.slip);
+  const slip =
+    edit.slip === undefined ? undefined : await saveSlip(change, { ...before, ...next }, edit.slip);
   if (next.publishAt && (await tx.slip.count({ where: { postId: id, dueAt: { lte: next.publishAt } } })) > 0)
     throw invalidField('slip.dueAt', 'deadline_too_early');
 

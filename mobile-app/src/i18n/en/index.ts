@@ -11,6 +11,7 @@ import { posts } from './posts';
 import { requests } from './requests';
 import { roster } from './roster';
 import { settings } from './settings';
+import { slips } from './slips';
 
 export const en = {
   strings: {
@@ -26,6 +27,7 @@ export const en = {
     requests,
     roster,
     settings,
+    slips,
   },
   dates: {
     locale: enUS,
