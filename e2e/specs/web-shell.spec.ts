@@ -6,6 +6,9 @@ import { card } from '../support/posts.ts';
 import { button, expect, test } from '../support/test.ts';
 import { savedCopyHolds } from '../support/traces.ts';
 
+// All of them know \p{…}. esbuild doubts it wherever the newest Unicode scripts are missing.
+const supported = { 'regexp-unicode-property-escapes': true };
+
 test('the oldest browsers can parse every script', async () => {
   const folder = path.join(process.env.E2E_BUILD!, 'mobile-app/dist');
   const scripts = readdirSync(folder, { recursive: true, encoding: 'utf8' }).filter((name) =>
@@ -15,7 +18,7 @@ test('the oldest browsers can parse every script', async () => {
   for (const name of scripts) {
     const source = readFileSync(path.join(folder, name), 'utf8');
     const [asItIs, lowered] = await Promise.all(
-      [['esnext'], OLDEST_BROWSERS].map((target) => transform(source, { target })),
+      [['esnext'], OLDEST_BROWSERS].map((target) => transform(source, { target, supported })),
     );
     const kept = new Set(lowered!.code.split('\n'));
     expect(

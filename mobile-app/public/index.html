@@ -57,8 +57,8 @@
         padding: 24px;
         font: 16px/1.6 sans-serif;
       }
-      /* This property came with the oldest browsers that run the app: Safari 15.4, Chrome 93 and Firefox 92. */
-      @supports (accent-color: auto) {
+      /* This property came with the oldest browsers that run the app: Safari 15.4, Chrome 101 and Firefox 107. */
+      @supports (font-palette: normal) {
         #too-old {
           display: none;
         }
