@@ -1,4 +1,4 @@
-// Bundles the command and the contract into backend/dist/cli. Libraries stay in node_modules.
+// Bundles the command, the decoder process and the contract into backend/dist/cli. Libraries stay in node_modules.
 import { readFile, rm } from 'node:fs/promises';
 import { build } from 'esbuild';
 
@@ -6,7 +6,8 @@ const { dependencies } = JSON.parse(await readFile('package.json', 'utf8')) as {
 
 await rm('backend/dist', { recursive: true, force: true });
 await build({
-  entryPoints: ['backend/src/cli/main.ts'],
+  entryPoints: ['backend/src/cli/main.ts', 'backend/src/services/media/decoding/decoder.worker.ts'],
+  entryNames: '[name]',
   outdir: 'backend/dist/cli',
   bundle: true,
   splitting: true,

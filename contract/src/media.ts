@@ -1,15 +1,19 @@
 import { z } from 'zod';
+import { documentApi, documentErrors, postDocument } from './documents.ts';
 import { endpoint } from './endpoint.ts';
 import type { ErrorTable } from './errors.ts';
 import { id, line, pageQuery, required, timestamp } from './fields.ts';
 import { limits } from './limits.ts';
 
 export const mediaErrors = {
+  ...documentErrors,
   media_too_large: [
     413,
-    'The file is too large. The limits are 20 MB for a photo, 300 MB for a video and 50 MB for audio.',
+    'The file is too large. The limits are 20 MB for a photo, 300 MB for a video and 50 MB for audio or a document.',
   ],
   video_too_long: [413, 'The video is longer than 5 minutes.'],
+  audio_too_long: [413, 'The audio is longer than 2 hours.'],
+  media_too_complex: [413, 'The file takes more time or memory to open than the server allows.'],
   media_unsupported: [
     400,
     'The file is not the kind of media that it claims, or its format is not supported.',
@@ -18,6 +22,9 @@ export const mediaErrors = {
   media_dimensions: [400, 'The picture has more pixels than a camera makes.'],
   media_not_ready: [409, 'An attachment has not finished uploading, or is already in use.'],
   too_many_uploads: [429, 'This account has uploaded all that it may in one day.'],
+  upload_not_allowed: [403, 'This account has no class in which it could use this kind of file.'],
+  class_storage_full: [413, "Until a family has joined, a teacher's classes can store 1,000 MB in all."],
+  storage_full: [507, "The server's disk is full, so it takes no files for now."],
   bad_range: [416, 'That range lies outside the file.'],
 } as const satisfies ErrorTable;
 export type MediaErrorCode = keyof typeof mediaErrors;
@@ -25,7 +32,10 @@ export type MediaErrorCode = keyof typeof mediaErrors;
 export const mediaType = z.enum(['photo', 'video', 'audio']);
 export type MediaType = z.output<typeof mediaType>;
 
-/** `file` is the item itself; `thumb` is a photo's thumbnail or a video's poster. */
+export const uploadType = z.enum([...mediaType.options, 'document']);
+export type UploadType = z.output<typeof uploadType>;
+
+/** `file` is the item itself; `thumb` is a photo's thumbnail, a video's poster or a document's first page. */
 export const mediaVariant = z.enum(['file', 'thumb']);
 export type MediaVariant = z.output<typeof mediaVariant>;
 
@@ -49,11 +59,14 @@ export type MediaItem = z.output<typeof mediaItem>;
 export const albumItem = mediaItem.extend({ postId: id, postedAt: timestamp });
 export type AlbumItem = z.output<typeof albumItem>;
 
+export const upload = z.union([mediaItem, postDocument]);
+export type Upload = z.output<typeof upload>;
+
 /** An upload that nothing has used by then is erased. */
 export const UNUSED_UPLOAD_HOURS = 24;
 
 export interface MediaMeasure {
-  type: MediaType;
+  type: UploadType;
   sizeBytes: number;
   durationSec?: number | null;
 }
@@ -63,14 +76,16 @@ export function mediaLimitProblem(media: MediaMeasure): MediaErrorCode | null {
   if (media.sizeBytes === 0) return 'media_damaged';
   if (media.sizeBytes > limits.mediaBytes[media.type]) return 'media_too_large';
   // A camera stopped at 5:00 runs a few frames over.
-  if (media.type === 'video' && Math.round(media.durationSec ?? 0) > limits.videoSeconds)
-    return 'video_too_long';
+  const seconds = Math.round(media.durationSec ?? 0);
+  if (media.type === 'video' && seconds > limits.videoSeconds) return 'video_too_long';
+  if (media.type === 'audio' && seconds > limits.audioSeconds) return 'audio_too_long';
   return null;
 }
 
 /** The formats that the server serves, with the extension that a saved copy gets. */
 export const mediaExtensions = {
   'image/jpeg': 'jpg',
+  'image/webp': 'webp',
   'video/mp4': 'mp4',
   'video/webm': 'webm',
   'audio/mp4': 'm4a',
@@ -86,16 +101,21 @@ export function mediaFileName(media: Pick<MediaItem, 'id' | 'mimeType'>): string
 }
 
 export const mediaApi = {
+  ...documentApi,
   initUpload: endpoint({
     method: 'post',
     path: '/media/upload-init',
     summary: 'Announce a file; one that is over the limits is refused before it is sent',
-    body: z.object({
-      type: mediaType,
-      sizeBytes: z.int().min(0),
-      mimeType: required(line(255)),
-      durationSec: z.number().min(0).nullish(),
-    }),
+    body: z
+      .object({
+        type: uploadType,
+        /** A document's file name. No other type's is kept. */
+        name: line(limits.documentName).nullish(),
+        sizeBytes: z.int().min(0),
+        mimeType: required(line(255)),
+        durationSec: z.number().min(0).nullish(),
+      })
+      .refine(({ type, name }) => type !== 'document' || name, { path: ['name'], message: 'required' }),
     reply: z.object({ uploadId: id }),
     creates: true,
   }),
@@ -116,7 +136,14 @@ export const mediaApi = {
     path: '/media/complete',
     summary: 'Finish an upload, so that a post, a profile or a submission can use it. Safe to repeat',
     body: z.object({ uploadId: id }),
-    reply: mediaItem,
+    reply: upload,
+  }),
+  copyUpload: endpoint({
+    method: 'post',
+    path: '/media/:id/copy',
+    summary: "Make a finished, unused upload of an attachment of one's own post, for another post to use",
+    reply: upload,
+    creates: true,
   }),
   discardUpload: endpoint({
     method: 'delete',

@@ -25,6 +25,7 @@ export function incomingFile(req: Request, res: Response): IncomingFile {
       try {
         await promisify(multer({ storage, limits }).single('file'))(req, res);
       } catch (error) {
+        if (sinkFailure instanceof AppError) throw sinkFailure;
         if (sinkFailure) throw Object.assign(new AppError('unavailable'), { cause: sinkFailure });
         if (!(error instanceof multer.MulterError)) throw new AppError('media_damaged');
         throw error.code === 'LIMIT_FILE_SIZE' ? new AppError('media_too_large') : invalidField('file');

@@ -11,7 +11,7 @@ import { useWorld } from '../support/world.ts';
 
 const world = useWorld();
 let teacher: Client;
-beforeAll(async () => void (teacher = await world.signIn()));
+beforeAll(async () => void ({ teacher } = await world.classroom()));
 
 const hasLocation = (bytes: Buffer) => ['37.5665', 'loci', 'Exif'].some((mark) => bytes.includes(mark));
 const videoOf = async (seconds: number) =>

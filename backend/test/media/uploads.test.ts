@@ -11,6 +11,8 @@ import { useWorld } from '../support/world.ts';
 
 const world = useWorld({ env: { UPLOAD_MEGABYTES_PER_USER_PER_DAY: '20' } });
 
+const newTeacher = async () => (await world.classroom()).teacher;
+
 /** Sends the first half of a photo, and returns once the server has let the request in. */
 async function halfSent(client: Client) {
   const file = await photo();
@@ -45,7 +47,7 @@ it.each([
   [{ type: 'video', sizeBytes: limits.mediaBytes.video, durationSec: 300.4 }, 201, undefined],
   [{ type: 'audio', sizeBytes: 1, durationSec: 3600 }, 201, undefined],
 ] as const)('init answers %j with %i', async (file, status, code) => {
-  const reply = await (await world.signIn()).attempt(api.initUpload, { body: { ...file, mimeType: 'a/b' } });
+  const reply = await (await newTeacher()).attempt(api.initUpload, { body: { ...file, mimeType: 'a/b' } });
   expect([reply.status, reply.error?.code]).toEqual([status, code]);
 });
 
@@ -83,7 +85,7 @@ it('gives an upload to only one of several posts sent at once', async () => {
 });
 
 it('lets a PUT and a complete be repeated, but never changes a finished file', async () => {
-  const teacher = await world.signIn();
+  const teacher = await newTeacher();
   const params = await announce(teacher, 'photo', 1);
   const put = async (width: number) =>
     (await teacher.attempt(api.putUpload, { params, body: fileForm(await photo({ width })) })).status;
@@ -94,7 +96,7 @@ it('lets a PUT and a complete be repeated, but never changes a finished file', a
 });
 
 it('refuses fewer bytes than were announced, even in a format that cannot tell', async () => {
-  const teacher = await world.signIn();
+  const teacher = await newTeacher();
   const recording = fixture('recording.webm');
   const params = await announce(teacher, 'audio', recording.length);
   const reply = await teacher.attempt(api.putUpload, { params, body: fileForm(recording.subarray(0, 3000)) });
@@ -102,7 +104,7 @@ it('refuses fewer bytes than were announced, even in a format that cannot tell',
 });
 
 it('names the missing part when the body is not a form with one file', async () => {
-  const teacher = await world.signIn();
+  const teacher = await newTeacher();
   const params = await announce(teacher, 'photo', 1);
   const misnamed = new FormData();
   misnamed.append('picture', new Blob(['a']));
@@ -111,7 +113,7 @@ it('names the missing part when the body is not a form with one file', async () 
 });
 
 it('finishes an upload whose token expired on the way', async () => {
-  const teacher = await world.signIn();
+  const teacher = await newTeacher();
   const { params, finish } = await halfSent(teacher);
   await world.advance(2 * HOUR);
   expect((await teacher.fetch(api.getMe)).status).toBe(401);
@@ -120,7 +122,7 @@ it('finishes an upload whose token expired on the way', async () => {
 });
 
 it('keeps nothing of an upload that is cut off, and takes it again', async () => {
-  const teacher = await world.signIn();
+  const teacher = await newTeacher();
   const { params, file, hangUp } = await halfSent(teacher);
   await expect.poll(() => readdir(path.join(world.dataDir, 'spool'))).toEqual([]);
   hangUp();
@@ -130,7 +132,7 @@ it('keeps nothing of an upload that is cut off, and takes it again', async () =>
 });
 
 it('acknowledges nothing while storage is down, and recovers', async () => {
-  const teacher = await world.signIn();
+  const teacher = await newTeacher();
   const params = await announce(teacher, 'photo', 1);
   const put = async () => teacher.attempt(api.putUpload, { params, body: fileForm(await photo()) });
   const failing = vi.spyOn(world.ctx.storage, 'put').mockRejectedValue(new Error('No space left'));
@@ -145,19 +147,19 @@ it('acknowledges nothing while storage is down, and recovers', async () => {
 });
 
 it("bounds one account's uploads for a day", async () => {
-  const teacher = await world.signIn();
+  const teacher = await newTeacher();
   const sound = wave(450);
   await upload(teacher, 'audio', sound);
   await upload(teacher, 'audio', sound);
   const params = await announce(teacher, 'audio', sound.length);
   const { status, error } = await teacher.attempt(api.putUpload, { params, body: fileForm(sound) });
   expect([status, error.code]).toEqual([429, 'too_many_uploads']);
-  await upload(await world.signIn());
+  await upload(await newTeacher());
   await world.advance(DAY);
   await upload(teacher, 'audio', sound);
 });
 
 it("keeps the file's name out of the logs", async () => {
-  await upload(await world.signIn());
+  await upload(await newTeacher());
   expect(world.logLines.join()).not.toContain('민준');
 });

@@ -95,7 +95,7 @@ export async function upload(
     bytes ?? (type === 'photo' ? await photo() : fixture(type === 'video' ? 'video.mp4' : 'sound.m4a'));
   const params = await announce(client, type, file.length);
   await client.call(api.putUpload, { params, body: fileForm(file) });
-  return client.call(api.completeUpload, { body: params });
+  return (await client.call(api.completeUpload, { body: params })) as MediaItem;
 }
 
 /** Follows a media link as an image tag would, with no sign-in. */

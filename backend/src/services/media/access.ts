@@ -1,6 +1,6 @@
 import { canSeeComment, canSeePost, isGuardianOf } from '../access/visibility.ts';
 
-/** A recording is for the child's guardians, and for the class's teachers while its post stands. */
+/** A recording is for the child's guardians, and for the class's teachers until its post is deleted. */
 export function canHearSubmission(membership: string, submission: string): string {
   return `(${isGuardianOf(membership, `${submission}."childId"`)} OR (${membership}.role = 'teacher' AND EXISTS (
     SELECT FROM "Post" lesson WHERE lesson.id = ${submission}."postId" AND ${canSeePost(membership, 'lesson')})))`;

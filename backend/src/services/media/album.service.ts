@@ -1,30 +1,46 @@
-import type { AlbumItem, Page, PageQuery } from '@school-family/contract';
+import type { AlbumItem, MediaType, Page, PageQuery } from '@school-family/contract';
 import type { Context } from '../../context.ts';
-import { iso, statement } from '../../db/statement.ts';
+import { bool, float, int, orNull, text, uuid, word } from '../../db/columns.ts';
+import { iso, sql } from '../../db/sql.ts';
 import { invalidField } from '../../lib/app-error.ts';
 import { readCursor } from '../../lib/cursor.ts';
 import type { Member } from '../access/callers.ts';
 import { canSeePost } from '../access/visibility.ts';
-import { mediaColumns, mediaLinks, type MediaRow } from './links.ts';
-
-type AlbumRow = MediaRow & { postId: string; postedAt: string; position: number };
+import { mediaColumns, mediaLinks } from './links.ts';
 
 // Walks the timeline's index from the cursor and stops when the page is full. OFFSET 0 keeps the planner from
 // turning that walk into a join and a sort of the whole class.
-const albumPage = statement<AlbumRow>(`
+const albumPage = sql({
+  takes: { classId: uuid, userId: uuid, postedAt: text, postId: uuid, position: int, limit: int },
+  gives: {
+    id: uuid,
+    postId: uuid,
+    type: word<MediaType>(),
+    mimeType: text,
+    width: orNull(int),
+    height: orNull(int),
+    durationSec: orNull(float),
+    sizeBytes: int,
+    hasThumb: bool,
+    createdAt: text,
+    position: int,
+    postedAt: text,
+  },
+  text: ($) => `
   SELECT page.* FROM "Membership" m, LATERAL (
     SELECT ${mediaColumns('f')}, f.position, ${iso('p."createdAt"')} AS "postedAt"
     FROM (
       SELECT p.id, p."createdAt" FROM "Post" p
-      WHERE ${canSeePost('m', 'p')} AND (p."createdAt", p.id) <= ($3, $4)
+      WHERE ${canSeePost('m', 'p')} AND (p."createdAt", p.id) <= (${$.postedAt}::timestamptz, ${$.postId})
       ORDER BY p."createdAt" DESC, p.id DESC OFFSET 0
     ) p, LATERAL (
       SELECT * FROM "Media" f
-      WHERE f."postId" = p.id AND f.type <> 'audio' AND (p.id <> $4 OR f.position > $5) OFFSET 0
+      WHERE f."postId" = p.id AND f.type IN ('photo', 'video') AND (p.id <> ${$.postId} OR f.position > ${$.position}) OFFSET 0
     ) f
-    ORDER BY p."createdAt" DESC, p.id DESC, f.position LIMIT $6
+    ORDER BY p."createdAt" DESC, p.id DESC, f.position LIMIT ${$.limit}
   ) page
-  WHERE m."classId" = $1 AND m."userId" = $2`);
+  WHERE m."classId" = ${$.classId} AND m."userId" = ${$.userId}`,
+});
 
 /** A post's cursor, then the place within that post. */
 function readAlbumCursor(cursor: string | undefined): [postedAt: string, postId: string, position: number] {
@@ -39,13 +55,8 @@ export async function listAlbum(
   member: Member,
   { cursor, limit }: PageQuery,
 ): Promise<Page<AlbumItem>> {
-  const rows = await albumPage(
-    ctx.pool,
-    member.classId,
-    member.userId,
-    ...readAlbumCursor(cursor),
-    limit + 1,
-  );
+  const [postedAt, postId, position] = readAlbumCursor(cursor);
+  const rows = await albumPage(ctx.pool, { ...member, postedAt, postId, position, limit: limit + 1 });
   const links = mediaLinks(ctx, member);
   const last = rows.length > limit ? rows[limit - 1] : undefined;
   return {

@@ -1,39 +1,67 @@
 import type { Readable } from 'node:stream';
 import { mediaFileName, type MediaVariant } from '@school-family/contract';
 import type { Context } from '../../context.ts';
-import { statement } from '../../db/statement.ts';
+import { bool, int, orNull, text, uuid } from '../../db/columns.ts';
+import { sql, type RowOf } from '../../db/sql.ts';
 import type { ByteRange } from '../../gateways/storage/storage.gateway.ts';
 import { found } from '../../lib/app-error.ts';
 import { canSeeMedia } from './access.ts';
-import { fileKey } from './files.ts';
+import { fileKey, filesIdOf } from './files.ts';
 import { sessionOfLink } from './links.ts';
 import { reportOutage } from './storage-outage.ts';
+
+export interface Link {
+  id: string;
+  token: string;
+}
 
 export interface LinkedFile {
   mimeType: string;
   fileName: string;
-  /** Not recorded for a thumbnail. */
+  /** True for a file that is served as it was uploaded, which a browser must never open on our origin. */
+  downloadOnly: boolean;
+  /** Null where ranges are not offered: for a thumbnail or a page. */
   sizeBytes: number | null;
   open(range?: ByteRange): Promise<Readable>;
 }
 
-const visibleMedia = statement<{ mimeType: string; sizeBytes: number; hasThumb: boolean }>(`
-  SELECT f."mimeType", f."sizeBytes", f."hasThumb" FROM "Session" s, "Media" f
-  WHERE s.id = $1 AND f.id = $2 AND ${canSeeMedia('s."userId"', 'f')}`);
+const visibleMedia = sql({
+  takes: { sessionId: uuid, id: uuid },
+  gives: {
+    id: uuid,
+    sourceId: orNull(uuid),
+    name: orNull(text),
+    mimeType: text,
+    sizeBytes: int,
+    hasThumb: bool,
+  },
+  text: ($) => `
+    SELECT f.id, f."sourceId", f.name, f."mimeType", f."sizeBytes", f."hasThumb" FROM "Session" s, "Media" f
+    WHERE s.id = ${$.sessionId} AND f.id = ${$.id} AND ${canSeeMedia('s."userId"', 'f')}`,
+});
+type VisibleMedia = RowOf<typeof visibleMedia>;
 
-/** Checks access afresh on every request, so a link dies with the viewer's access. Every refusal is the same 404. */
-export async function findLinkedFile(
-  ctx: Context,
-  link: { id: string; variant: MediaVariant; token: string },
-): Promise<LinkedFile> {
-  const { id, variant } = link;
-  const [row] = await visibleMedia(ctx.pool, found(sessionOfLink(ctx, id, link.token)), id);
-  const media = found(variant === 'file' || row?.hasThumb ? row : undefined);
-  const mimeType = variant === 'file' ? media.mimeType : 'image/jpeg';
-  return {
-    mimeType,
-    fileName: mediaFileName({ id, mimeType }),
-    sizeBytes: variant === 'file' ? media.sizeBytes : null,
-    open: (range) => ctx.storage.read(fileKey(id, variant), range).catch(reportOutage),
-  };
+/** Every refusal is the same 404. */
+export async function findVisible(ctx: Context, sessionId: string, id: string): Promise<VisibleMedia> {
+  const [row] = await visibleMedia(ctx.pool, { sessionId, id });
+  return found(row);
+}
+
+/** Checks access afresh on every request, so a link dies with the viewer's access. */
+export async function findLinked(ctx: Context, { id, token }: Link): Promise<VisibleMedia> {
+  return findVisible(ctx, found(sessionOfLink(ctx, id, token)), id);
+}
+
+export async function findLinkedFile(ctx: Context, link: Link, variant: MediaVariant): Promise<LinkedFile> {
+  const media = await findLinked(ctx, link);
+  const isDocument = media.name !== null;
+  const open: LinkedFile['open'] = (range) =>
+    ctx.storage.read(fileKey(filesIdOf(media), variant), range).catch(reportOutage);
+  if (variant === 'file')
+    return { ...media, fileName: media.name ?? mediaFileName(media), downloadOnly: isDocument, open };
+  return picture(found(media.hasThumb ? media.id : null), isDocument ? 'image/webp' : 'image/jpeg', open);
+}
+
+export function picture(id: string, mimeType: string, open: LinkedFile['open']): LinkedFile {
+  return { mimeType, fileName: mediaFileName({ id, mimeType }), downloadOnly: false, sizeBytes: null, open };
 }

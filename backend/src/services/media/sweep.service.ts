@@ -1,27 +1,40 @@
 import { UNUSED_UPLOAD_HOURS } from '@school-family/contract';
 import type { Context } from '../../context.ts';
+import { orNull, time, uuid } from '../../db/columns.ts';
 import { OPERATIONS_SCHEMA } from '../../db/migrate.ts';
 import { jobKind } from '../../db/queue.ts';
+import { sql } from '../../db/sql.ts';
 import { after, DAY, HOUR } from '../../lib/clock.ts';
 import { transact, type Change } from '../change.ts';
-import { eraseMedia, erasePosts, removeErasedFiles, removeOrphanedFiles } from './erase.ts';
+import { eraseMedia, erasePosts, removeErasedFiles, removeOrphanedFiles, unusedAmong } from './erase.ts';
 import { mediaIdOfKey } from './files.ts';
 
 export const sweepMediaJob = jobKind('media.sweep', { cron: '20 * * * *', timeoutSec: 1800 });
 export const sweepStrayFilesJob = jobKind('media.sweep-strays', { cron: '40 3 * * *', timeoutSec: 4 * 3600 });
 
-/** The day's limits on urgent notices and texts count a deleted post too. */
+/** A deleted post's row is kept this long, so that it still counts towards the day's limit on urgent notices. */
 const DELETED_POST_KEPT_MS = DAY;
 const BATCH = 500;
 
-type Ids = { id: string }[];
-const idsOf = (rows: Ids): string[] => rows.map(({ id }) => id);
+const idsOf = (rows: { id: string }[]): string[] => rows.map(({ id }) => id);
+
+// The lock keeps a post that claims one at this moment from losing it.
+const lockUnusedUploads = sql({
+  takes: { before: time },
+  gives: { id: uuid },
+  text: ($) => `
+    SELECT id FROM "Media" WHERE use IS NULL AND "createdAt" <= ${$.before} LIMIT ${BATCH} FOR UPDATE SKIP LOCKED`,
+});
+
+const firstMigration = sql({
+  gives: { ranAt: orNull(time) },
+  text: () => `SELECT min(run_at) AS "ranAt" FROM ${OPERATIONS_SCHEMA}.migration`,
+});
 
 async function eraseUnusedUploads(change: Change): Promise<number> {
-  // The lock keeps a post that claims one at this moment from losing it.
-  const uploads = await change.tx.$queryRaw<Ids>`
-    SELECT id FROM "Media" WHERE use IS NULL AND "createdAt" <= ${after(change.now, -UNUSED_UPLOAD_HOURS * HOUR)}
-    LIMIT ${BATCH} FOR UPDATE SKIP LOCKED`;
+  const uploads = await lockUnusedUploads(change.tx, {
+    before: after(change.now, -UNUSED_UPLOAD_HOURS * HOUR),
+  });
   await eraseMedia(change, idsOf(uploads));
   return uploads.length;
 }
@@ -41,10 +54,7 @@ export async function sweepMedia(ctx: Context): Promise<void> {
 }
 
 async function removeUnknown(ctx: Context, mediaIds: string[]): Promise<void> {
-  const known = new Set(
-    idsOf(await ctx.prisma.media.findMany({ where: { id: { in: mediaIds } }, select: { id: true } })),
-  );
-  const strays = mediaIds.filter((id) => !known.has(id));
+  const strays = await unusedAmong(ctx, mediaIds);
   if (strays.length === 0) return;
   await removeOrphanedFiles(ctx, strays);
   ctx.log.warn({ count: strays.length }, 'removed media files that had no row');
@@ -56,10 +66,7 @@ async function removeUnknown(ctx: Context, mediaIds: string[]): Promise<void> {
  * once with an empty or wrong DATABASE_URL would erase every photo.
  */
 export async function sweepStrayFiles(ctx: Context): Promise<void> {
-  const { rows } = await ctx.pool.query<{ since: Date }>(
-    `SELECT min(run_at) AS since FROM ${OPERATIONS_SCHEMA}.migration`,
-  );
-  const databaseCreatedAt = rows[0]?.since;
+  const databaseCreatedAt = (await firstMigration(ctx.pool, {}))[0]?.ranAt;
   if (!databaseCreatedAt) return;
   const batch = new Set<string>();
   for await (const { key, modifiedAt } of ctx.storage.list()) {

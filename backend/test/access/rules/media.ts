@@ -28,6 +28,14 @@ export const rules: Rules = {
     expect: itsOwner,
     request: async ({ teacher }) => ({ body: { uploadId: (await upload(teacher)).id } }),
   },
+  copyUpload: {
+    expect: [201, 404, 404, 404, 401],
+    async request({ teacher, post }) {
+      const { id } = await upload(teacher);
+      await post({ mediaIds: [id] });
+      return { params: { id } };
+    },
+  },
   discardUpload: {
     expect: itsOwner,
     request: async ({ teacher }) => ({ params: await announce(teacher, 'photo', 1) }),

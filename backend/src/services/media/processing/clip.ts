@@ -5,8 +5,6 @@ import {
   CustomSource,
   FLAC,
   Input,
-  Logging,
-  LogLevel,
   MATROSKA,
   MP3,
   MP4,
@@ -20,10 +18,8 @@ import {
   type InputTrack,
   type StreamTargetChunk,
 } from 'mediabunny';
-import pLimit from 'p-limit';
+import { Refusal, type Source, type Target, type Task } from '../decoding/task.ts';
 import { audioContainer, videoContainer, type Container } from './containers.ts';
-import { AppError } from '../../../lib/app-error.ts';
-import type { Spool } from './spool.ts';
 import { endsBeforeDeclaredSize, endsBeforeDeclaredTime, mp3StatesDuration } from './truncation.ts';
 
 export interface PreparedClip {
@@ -41,10 +37,6 @@ interface Plan extends Container, Pick<PreparedClip, 'width' | 'height'> {
 const FORMATS = [MP4, QTFF, WEBM, MATROSKA, WAVE, OGG, FLAC, MP3, ADTS];
 const MAX_EDGE = 8192;
 const MB = 1024 * 1024;
-const clipTurns = pLimit(2);
-
-// Its warnings quote the file's own bytes.
-Logging.level = LogLevel.Silent;
 
 async function firstKnown<Track extends InputTrack>(tracks: Track[]): Promise<Track | undefined> {
   for (const track of tracks) if (await track.getCodec()) return track;
@@ -60,29 +52,29 @@ async function planFor(type: 'video' | 'audio', input: Input): Promise<Plan> {
   const videoCodec = await video?.getCodec();
 
   if (type === 'audio') {
-    if (video || !audio || !audioCodec) throw new AppError('media_unsupported');
+    if (video || !audio || !audioCodec) throw new Refusal('media_unsupported');
     return { ...audioContainer(audioCodec), tracks: [audio], width: null, height: null };
   }
   const container = videoCodec && videoContainer(videoCodec, audioCodec);
   const wouldLoseSound = audioTracks.length > 0 && !audio;
-  if (!video || !container || wouldLoseSound) throw new AppError('media_unsupported');
+  if (!video || !container || wouldLoseSound) throw new Refusal('media_unsupported');
   const [width, height] = [await video.getDisplayWidth(), await video.getDisplayHeight()];
-  if (Math.max(width, height) > MAX_EDGE) throw new AppError('media_dimensions');
+  if (Math.max(width, height) > MAX_EDGE) throw new Refusal('media_dimensions');
   return { ...container, tracks: audio ? [video, audio] : [video], width, height };
 }
 
 /** For the formats that declare a duration but no size. */
-async function declaredDuration(input: Input, source: Spool): Promise<number | null> {
+async function declaredDuration(input: Input, source: Source): Promise<number | null> {
   const format = await input.getFormat();
   const states = format === FLAC || (format === MP3 && (await mp3StatesDuration(source)));
   return states ? input.getDurationFromMetadata() : null;
 }
 
-async function copyTracks(input: Input, plan: Plan, target: Spool, maxBytes: number): Promise<void> {
+async function copyTracks(input: Input, plan: Plan, target: Target, maxBytes: number): Promise<void> {
   const sink = new WritableStream<StreamTargetChunk>({
     write({ data, position }): Promise<void> {
       // A broken index can point at the same bytes over and over.
-      if (position > maxBytes) throw new AppError('media_damaged');
+      if (position > maxBytes) throw new Refusal('media_damaged');
       return target.write(data, position);
     },
   });
@@ -101,25 +93,25 @@ async function copyTracks(input: Input, plan: Plan, target: Spool, maxBytes: num
     copy: { mode: 'forced', shiftTolerance: Infinity },
   });
   if (conversion.discardedTracks.some(({ track }) => plan.tracks.includes(track)))
-    throw new AppError('media_unsupported');
+    throw new Refusal('media_unsupported');
   await conversion.execute();
 }
 
 async function repack(
   type: 'video' | 'audio',
   input: Input,
-  source: Spool,
-  target: Spool,
+  source: Source,
+  target: Target,
 ): Promise<PreparedClip> {
-  if (await endsBeforeDeclaredSize(source)) throw new AppError('media_damaged');
+  if (await endsBeforeDeclaredSize(source)) throw new Refusal('media_damaged');
   const plan = await planFor(type, input);
   const durationSec =
     (await input.computeDuration(plan.tracks)) - Math.max(0, await input.getFirstTimestamp(plan.tracks));
   const declaredSec = await declaredDuration(input, source);
   if (!(durationSec > 0) || (declaredSec && endsBeforeDeclaredTime(declaredSec, durationSec)))
-    throw new AppError('media_damaged');
+    throw new Refusal('media_damaged');
   const problem = mediaLimitProblem({ type, sizeBytes: source.sizeBytes, durationSec });
-  if (problem) throw new AppError(problem);
+  if (problem) throw new Refusal(problem);
 
   await copyTracks(input, plan, target, source.sizeBytes * 2 + MB);
   return {
@@ -130,32 +122,24 @@ async function repack(
   };
 }
 
-function refusalFor(error: unknown): unknown {
-  const isDiskFailure = error instanceof Error && 'syscall' in error;
-  if (error instanceof AppError || isDiskFailure) return error;
-  return new AppError(error instanceof UnsupportedInputFormatError ? 'media_unsupported' : 'media_damaged');
-}
-
 /** Measures a video or sound file, and copies its frames, not re-encoded, into a new container with no tags. */
-export function prepareClip(type: 'video' | 'audio', source: Spool, target: Spool): Promise<PreparedClip> {
-  return clipTurns(async () => {
-    const input = new Input({
-      formats: FORMATS,
-      source: new CustomSource({
-        getSize: () => source.sizeBytes,
-        read: (start, end) => source.read(start, end),
-        prefetchProfile: 'fileSystem',
-        maxCacheSize: 4 * MB,
-        // A failed read-ahead fails again, and is reported, when those bytes are needed.
-        handleUnhandledError: () => undefined,
-      }),
-    });
-    try {
-      return await repack(type, input, source, target);
-    } catch (error) {
-      throw refusalFor(error);
-    } finally {
-      input.dispose();
-    }
+export async function prepareClip({ source, target }: Task, type: 'video' | 'audio'): Promise<PreparedClip> {
+  const input = new Input({
+    formats: FORMATS,
+    source: new CustomSource({
+      getSize: () => source.sizeBytes,
+      read: (start, end) => source.read(start, end),
+      prefetchProfile: 'fileSystem',
+      maxCacheSize: 4 * MB,
+      // A failed read-ahead fails again, and is reported, when those bytes are needed.
+      handleUnhandledError: () => undefined,
+    }),
   });
+  try {
+    return await repack(type, input, source, target);
+  } catch (error) {
+    throw error instanceof UnsupportedInputFormatError ? new Refusal('media_unsupported') : error;
+  } finally {
+    input.dispose();
+  }
 }

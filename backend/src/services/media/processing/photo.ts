@@ -1,11 +1,7 @@
-import { availableParallelism } from 'node:os';
-import pLimit from 'p-limit';
 import sharp, { type Metadata, type Sharp } from 'sharp';
+import { Refusal, type Task } from '../decoding/task.ts';
 import { withColourProfile } from './colour-profile.ts';
-import { decodeHeic } from './heic.ts';
-import { AppError } from '../../../lib/app-error.ts';
 import { sniffPhoto } from './sniff.ts';
-import type { Spool } from './spool.ts';
 import { endsBeforeDeclaredSize } from './truncation.ts';
 
 export interface PreparedPhoto {
@@ -25,15 +21,14 @@ const DISPLAY = { pixels: 2560 * 1920, edge: 8192, quality: 85 };
 const THUMB = { pixels: 640 * 480, edge: 1280, quality: 70 };
 /** A baseline JPEG is decoded in strips, so a 200 MP camera fits. The rest are held whole in memory. */
 const MAX_PIXELS = { inStrips: 210e6, whole: 65e6 };
+/** Past this, a picture that is held whole needs hundreds of megabytes. */
+const MANY_PIXELS = 10e6;
 const MAX_EDGE = 32_768;
 // Samsung cameras write harmless JPEG warnings, which sharp's default would refuse.
 const DECODING = { failOn: 'error', limitInputPixels: false } as const;
 
 // The cache would keep photos in memory after they are deleted.
 sharp.cache(false);
-// Each photo holds one of libuv's four threads; one thread and one core stay free for other requests.
-const photoTurns = pLimit(Math.max(1, Math.min(3, availableParallelism() - 1)));
-const heicTurns = pLimit(1);
 
 function shrunk({ width, height }: Size, bounds: typeof DISPLAY): Size {
   const scale = Math.min(
@@ -60,38 +55,34 @@ async function render(image: Sharp, upright: Size, profile?: Buffer): Promise<Pr
   return { display, thumb, ...size };
 }
 
-async function inspect(bytes: Buffer): Promise<Metadata> {
-  const metadata = await sharp(bytes, DECODING).metadata();
-  const { width, height, format, isProgressive } = metadata;
-  const maxPixels = format === 'jpeg' && !isProgressive ? MAX_PIXELS.inStrips : MAX_PIXELS.whole;
-  if (width * height > maxPixels || Math.max(width, height) > MAX_EDGE)
-    throw new AppError('media_dimensions');
-  return metadata;
+function checkSize({ width, height, format, isProgressive }: Metadata, hasMuchMemory: boolean): void {
+  const isHeldWhole = format !== 'jpeg' || isProgressive;
+  const pixels = width * height;
+  if (pixels > MAX_PIXELS[isHeldWhole ? 'whole' : 'inStrips'] || Math.max(width, height) > MAX_EDGE)
+    throw new Refusal('media_dimensions');
+  if (isHeldWhole && pixels > MANY_PIXELS && !hasMuchMemory) throw new Refusal('needs_much_memory');
 }
 
-async function renderCommon(bytes: Buffer): Promise<PreparedPhoto> {
-  const { autoOrient, space } = await inspect(bytes);
+function renderCommon(bytes: Buffer, { autoOrient, space }: Metadata): Promise<PreparedPhoto> {
   const image = sharp(bytes, DECODING).autoOrient();
   // Converting a phone's colour profile would double the work, and narrow its colours.
   return render(space === 'srgb' ? image.keepIccProfile() : image, autoOrient);
 }
 
-async function renderHeic(bytes: Buffer): Promise<PreparedPhoto> {
-  const { icc } = await inspect(bytes);
-  const { data, width, height } = await decodeHeic(bytes);
-  const image = sharp(data, { raw: { width, height, channels: 4 } });
-  return photoTurns(() => render(image, { width, height }, icc));
+/** sharp reads a HEIC file's header but not its pixels. This decoder gives them upright. */
+async function renderHeic(buffer: Buffer, { icc }: Metadata): Promise<PreparedPhoto> {
+  const { default: decodeHeic } = await import('heic-decode');
+  const { data, width, height } = await decodeHeic({ buffer });
+  return render(sharp(data, { raw: { width, height, channels: 4 } }), { width, height }, icc);
 }
 
-function refuseAsDamaged(error: unknown): never {
-  throw error instanceof AppError ? error : new AppError('media_damaged');
-}
-
-/** Makes the upright display copy and thumbnail. A waiting photo stays on disk until its turn. */
-export async function preparePhoto(source: Spool): Promise<PreparedPhoto> {
+/** Makes the upright display copy and thumbnail. */
+export async function preparePhoto({ source, hasMuchMemory }: Task): Promise<PreparedPhoto> {
   const format = sniffPhoto(await source.read(0, 32));
-  if (!format) throw new AppError('media_unsupported');
-  if (await endsBeforeDeclaredSize(source)) throw new AppError('media_damaged');
-  if (format === 'heic') return heicTurns(async () => renderHeic(await source.read()).catch(refuseAsDamaged));
-  return photoTurns(async () => renderCommon(await source.read()).catch(refuseAsDamaged));
+  if (!format) throw new Refusal('media_unsupported');
+  if (await endsBeforeDeclaredSize(source)) throw new Refusal('media_damaged');
+  const bytes = await source.read();
+  const metadata = await sharp(bytes, DECODING).metadata();
+  checkSize(metadata, hasMuchMemory);
+  return format === 'heic' ? renderHeic(bytes, metadata) : renderCommon(bytes, metadata);
 }

@@ -1,4 +1,4 @@
-import type { Spool } from './spool.ts';
+import type { Source } from '../decoding/task.ts';
 
 // The demuxer and the HEIC decoder stop quietly where a file ends early, so the lengths that a file declares are checked here.
 
@@ -9,7 +9,7 @@ const EBML_ID_BYTES = 4;
 const OGG_HEADER = 27;
 const MAX_OGG_PAGE = 65_307;
 
-async function boxesOverrun(file: Spool): Promise<boolean> {
+async function boxesOverrun(file: Source): Promise<boolean> {
   for (let at = 0, boxes = 0; boxes < MAX_SECTIONS; boxes += 1) {
     const header = await file.read(at, at + 16);
     if (header.length < 16) return false;
@@ -23,7 +23,7 @@ async function boxesOverrun(file: Spool): Promise<boolean> {
   return true;
 }
 
-async function waveDataOverruns(file: Spool): Promise<boolean> {
+async function waveDataOverruns(file: Source): Promise<boolean> {
   for (let at = 12, chunks = 0; chunks < MAX_SECTIONS; chunks += 1) {
     const header = await file.read(at, at + 8);
     if (header.length < 8) return true;
@@ -44,14 +44,14 @@ function ebmlLength(bytes: Buffer, at: number): { length: number | null; next: n
   return { length: unknown ? null : digits.reduce((sum, digit) => sum * 256 + digit), next: at + width };
 }
 
-async function segmentOverruns(file: Spool): Promise<boolean> {
+async function segmentOverruns(file: Source): Promise<boolean> {
   const head = await file.read(0, 256);
   const header = ebmlLength(head, EBML_ID_BYTES);
   const segment = ebmlLength(head, header.next + (header.length ?? 0) + EBML_ID_BYTES);
   return segment.length !== null && segment.next + segment.length > file.sizeBytes;
 }
 
-async function lastOggPageOverruns(file: Spool): Promise<boolean> {
+async function lastOggPageOverruns(file: Source): Promise<boolean> {
   const tail = await file.read(Math.max(0, file.sizeBytes - MAX_OGG_PAGE));
   const page = tail.subarray(Math.max(0, tail.lastIndexOf('OggS')));
   const bodyStart = OGG_HEADER + (page[OGG_HEADER - 1] ?? 0);
@@ -59,7 +59,7 @@ async function lastOggPageOverruns(file: Spool): Promise<boolean> {
 }
 
 /** For HEIC, MP4, QuickTime, WebM, Ogg and WAV, which declare their length in bytes. */
-export async function endsBeforeDeclaredSize(file: Spool): Promise<boolean> {
+export async function endsBeforeDeclaredSize(file: Source): Promise<boolean> {
   const head = (await file.read(0, 12)).toString('latin1');
   if (head.startsWith('RIFF') && head.endsWith('WAVE')) return waveDataOverruns(file);
   if (head.startsWith('\x1a\x45\xdf\xa3')) return segmentOverruns(file);
@@ -68,7 +68,7 @@ export async function endsBeforeDeclaredSize(file: Spool): Promise<boolean> {
 }
 
 /** An MP3 states its duration only in a Xing or Info frame. Without one, the demuxer's figure is a guess. */
-export async function mp3StatesDuration(file: Spool): Promise<boolean> {
+export async function mp3StatesDuration(file: Source): Promise<boolean> {
   const tag = await file.read(0, 10);
   const tagged = tag.toString('latin1', 0, 3) === 'ID3';
   const start = tagged ? 10 + tag.subarray(6).reduce((size, sevenBits) => size * 128 + sevenBits, 0) : 0;

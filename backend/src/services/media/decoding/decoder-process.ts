@@ -1,0 +1,87 @@
+import { fork, type ChildProcess } from 'node:child_process';
+import path from 'node:path';
+import { createBirpc, type BirpcReturn } from 'birpc';
+import { MINUTE } from '../../../lib/clock.ts';
+import type { DecoderSide, Order, Outcome, ServerSide } from './decoder.worker.ts';
+import type { Source, Target } from './task.ts';
+
+export interface Files {
+  source: Source;
+  target: Target;
+}
+
+const LONGEST_TASK_MS = 5 * MINUTE;
+
+// Tests and development run the TypeScript source. In the bundle, the worker is an entry of its own.
+const extension = path.extname(import.meta.filename);
+const PROGRAM = path.join(import.meta.dirname, `decoder.worker${extension}`);
+
+/**
+ * A child process that decodes one file at a time. A thread would not do: it shares the server's memory, cannot be
+ * stopped inside native code, and takes the server along when that code crashes.
+ */
+export class DecoderProcess {
+  private readonly child: ChildProcess;
+  private readonly remote: BirpcReturn<DecoderSide, ServerSide>;
+  private current?: Files & { abandon(error?: unknown): void };
+
+  constructor() {
+    this.child = fork(PROGRAM, {
+      execArgv: extension === '.ts' ? ['--import', import.meta.resolve('tsx')] : [],
+      env: {},
+      serialization: 'advanced',
+      // The libraries' warnings quote the file's own text.
+      stdio: ['ignore', 'ignore', 'ignore', 'ipc'],
+    });
+    this.child.on('exit', () => this.current?.abandon());
+    this.child.on('error', (error) => this.current?.abandon(error));
+    this.remote = createBirpc<DecoderSide, ServerSide>(
+      {
+        read: (start, end) => this.useFiles(({ source }) => source.read(start, end)),
+        write: (bytes, position) => this.useFiles(({ target }) => target.write(bytes, position)),
+      },
+      {
+        // A message fails only when the process has died, which its exit reports.
+        post: (message) => this.child.send(message, () => undefined),
+        on: (listener) => this.child.on('message', listener),
+        timeout: -1,
+      },
+    );
+    // An idle decoder must not keep the server from exiting.
+    this.child.unref();
+    this.child.channel?.unref();
+  }
+
+  get isAlive(): boolean {
+    return this.child.connected && !this.child.killed;
+  }
+
+  /** Gives undefined if the process died, or passed its bounds. Rejects if the server's own disk failed. */
+  async run(order: Order, files: Files): Promise<Outcome | undefined> {
+    const deadline = setTimeout(() => this.end(), LONGEST_TASK_MS);
+    try {
+      return await new Promise((resolve, reject) => {
+        this.current = { ...files, abandon: (error) => (error ? reject(error) : resolve(undefined)) };
+        this.remote.run(order).then(resolve, reject);
+      });
+    } catch (error) {
+      this.end();
+      throw error;
+    } finally {
+      clearTimeout(deadline);
+      this.current = undefined;
+    }
+  }
+
+  end(): void {
+    this.child.kill('SIGKILL');
+  }
+
+  private async useFiles<T>(use: (files: Files) => Promise<T>): Promise<T> {
+    const { current } = this;
+    if (!current) throw new Error('The task has ended.');
+    const using = use(current);
+    using.catch(current.abandon);
+    return using;
+  }
+}

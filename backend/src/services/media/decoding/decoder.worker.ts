@@ -1,0 +1,71 @@
+// The program of a decoder process. It is given no setting, secret or path: the server reads and writes for it.
+import { createBirpc } from 'birpc';
+import { Refusal, type RefusalCode, type Source, type Target, type Task } from './task.ts';
+import { startWatchdog, type Bounds } from './watchdog.ts';
+
+// Loaded on first use, so that a process holds only the libraries that its files need.
+const decoders = {
+  photo: async () => (await import('../processing/photo.ts')).preparePhoto,
+  clip: async () => (await import('../processing/clip.ts')).prepareClip,
+  document: async () => (await import('../../documents/reading/document.ts')).prepareDocument,
+} satisfies Record<string, () => Promise<(task: Task, detail: never) => Promise<object>>>;
+
+export type Decoders = { [Kind in keyof typeof decoders]: Awaited<ReturnType<(typeof decoders)[Kind]>> };
+
+export interface Order {
+  kind: keyof Decoders;
+  /** The decoder's second argument. */
+  detail: unknown;
+  sizeBytes: number;
+  bounds: Bounds;
+  hasMuchMemory: boolean;
+}
+
+/** `failed` means that a library threw, which is how they all answer a damaged file. */
+export type Outcome = ({ result: object } | { refusal: RefusalCode | 'failed' }) & { megabytes: number };
+
+export interface DecoderSide {
+  run(order: Order): Promise<Outcome>;
+}
+export type ServerSide = Pick<Source, 'read'> & Target;
+
+/** A larger message would hold up the server's event loop. */
+const MESSAGE_BYTES = 512 * 1024;
+
+const setBounds = startWatchdog();
+const server = createBirpc<ServerSide, DecoderSide>(
+  { run },
+  {
+    post: (message) => process.send?.(message),
+    on: (listener) => process.on('message', listener),
+    timeout: -1,
+  },
+);
+process.on('disconnect', () => process.exit());
+// Ctrl-C and service managers signal every process of the server, which still has requests to finish.
+for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => undefined);
+
+function taskFor({ sizeBytes, bounds, hasMuchMemory }: Order): Task {
+  async function read(start = 0, end = sizeBytes): Promise<Buffer> {
+    const bytes = Buffer.alloc(Math.max(0, Math.min(end, sizeBytes) - start));
+    for (let at = 0; at < bytes.length; at += MESSAGE_BYTES)
+      bytes.set(await server.read(start + at, start + Math.min(at + MESSAGE_BYTES, bytes.length)), at);
+    return bytes;
+  }
+  function write(bytes: Uint8Array, position: number): Promise<void> {
+    // Output is progress, so each page of a long document gets the whole allowance of time.
+    setBounds(bounds);
+    return server.write(bytes, position);
+  }
+  return { source: { sizeBytes, read }, target: { write }, hasMuchMemory };
+}
+
+async function run(order: Order): Promise<Outcome> {
+  setBounds(order.bounds);
+  const decode = await decoders[order.kind]();
+  const outcome = await decode(taskFor(order), order.detail as never).then(
+    (result) => ({ result }),
+    (error: unknown) => ({ refusal: error instanceof Refusal ? error.code : ('failed' as const) }),
+  );
+  return { ...outcome, megabytes: process.memoryUsage.rss() / 2 ** 20 };
+}

@@ -1,0 +1,86 @@
+import pLimit, { type LimitFunction } from 'p-limit';
+import { AppError } from '../../../lib/app-error.ts';
+import { MINUTE } from '../../../lib/clock.ts';
+import { DecoderProcess, type Files } from './decoder-process.ts';
+import type { Decoders, Order, Outcome } from './decoder.worker.ts';
+
+export interface Decoding<Kind extends keyof Decoders> extends Files {
+  kind: Kind;
+  detail?: Parameters<Decoders[Kind]>[1];
+  ownerId: string;
+}
+
+const CPU_SECONDS = 30;
+const MEGABYTES = { usual: 450, much: 1200 };
+/** WebAssembly never gives memory back, so a process that has grown past this is replaced. */
+const MEGABYTES_WORTH_KEEPING = 280;
+const IDLE_MS = MINUTE;
+
+const processTurns = pLimit(3);
+/** Documents and clips can take minutes, so they leave a process to photos. */
+const longTurns = pLimit(2);
+const muchMemoryTurns = pLimit(1);
+/** An account has one long task at a time, so that its files cannot keep everyone else's waiting. */
+const ownersTurns = new Map<string, LimitFunction>();
+const idle = new Map<DecoderProcess, NodeJS.Timeout>();
+
+function takeProcess(): DecoderProcess {
+  const latest = [...idle.keys()].at(-1);
+  if (!latest) return new DecoderProcess();
+  clearTimeout(idle.get(latest));
+  idle.delete(latest);
+  return latest.isAlive ? latest : takeProcess();
+}
+
+function keepForAWhile(decoder: DecoderProcess): void {
+  const retire = (): void => {
+    idle.delete(decoder);
+    decoder.end();
+  };
+  idle.set(decoder, setTimeout(retire, IDLE_MS).unref());
+}
+
+function refusalOf(outcome: Outcome): string | undefined {
+  return 'refusal' in outcome ? outcome.refusal : undefined;
+}
+
+function runOnce(order: Order, files: Files): Promise<Outcome | undefined> {
+  return processTurns(async () => {
+    const decoder = takeProcess();
+    const outcome = await decoder.run(order, files);
+    // A library that threw may have left its memory in any state.
+    const isSound = outcome && refusalOf(outcome) !== 'failed' && outcome.megabytes < MEGABYTES_WORTH_KEEPING;
+    if (isSound) keepForAWhile(decoder);
+    else decoder.end();
+    return outcome;
+  });
+}
+
+async function runWithinBounds({ kind, detail, source, target }: Decoding<keyof Decoders>): Promise<object> {
+  function attempt(memory: keyof typeof MEGABYTES): Promise<Outcome | undefined> {
+    const bounds = { megabytes: MEGABYTES[memory], cpuSeconds: CPU_SECONDS };
+    const order = { kind, detail, sizeBytes: source.sizeBytes, bounds, hasMuchMemory: memory === 'much' };
+    return runOnce(order, { source, target });
+  }
+  let outcome = await attempt('usual');
+  if (!outcome || refusalOf(outcome) === 'needs_much_memory')
+    outcome = await muchMemoryTurns(attempt, 'much');
+
+  if (outcome && 'result' in outcome) return outcome.result;
+  if (!outcome || outcome.refusal === 'needs_much_memory') throw new AppError('media_too_complex');
+  if (outcome.refusal !== 'failed') throw new AppError(outcome.refusal);
+  throw new AppError(kind === 'document' ? 'document_damaged' : 'media_damaged');
+}
+
+async function inOwnersTurn<T>(ownerId: string, work: () => Promise<T>): Promise<T> {
+  const turns = ownersTurns.get(ownerId) ?? pLimit(1);
+  ownersTurns.set(ownerId, turns);
+  return turns(() => work().finally(() => turns.pendingCount === 0 && ownersTurns.delete(ownerId)));
+}
+
+/** Decodes an upload in a child process whose time and memory are bounded. It stays on disk until its turn. */
+export function decode<Kind extends keyof Decoders>(decoding: Decoding<Kind>): ReturnType<Decoders[Kind]> {
+  const run = (): Promise<object> => runWithinBounds(decoding);
+  const result = decoding.kind === 'photo' ? run() : inOwnersTurn(decoding.ownerId, () => longTurns(run));
+  return result as ReturnType<Decoders[Kind]>;
+}

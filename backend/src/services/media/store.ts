@@ -1,0 +1,97 @@
+// Turns a received file into what is served, and stores that.
+import { Readable } from 'node:stream';
+import { documentFormatOf, documentFormats } from '@school-family/contract';
+import type { Context } from '../../context.ts';
+import type { Media, Prisma } from '../../db/generated/client.ts';
+import { AppError, found } from '../../lib/app-error.ts';
+import { safeFileName } from '../documents/file-name.ts';
+import { decode } from './decoding/pool.ts';
+import { removeOrphanedFiles } from './erase.ts';
+import { requireRoom } from './disk-reserve.ts';
+import { fileKey, type FilePart } from './files.ts';
+import { Spool } from './spool.ts';
+import { reportOutage } from './storage-outage.ts';
+
+interface Prepared {
+  files: Partial<Record<FilePart, Buffer | Spool>>;
+  facts: Prisma.MediaUpdateInput;
+}
+
+async function prepare({ type, name, ownerId }: Media, source: Spool, target: Spool): Promise<Prepared> {
+  const input = { ownerId, source, target };
+  if (type === 'photo') {
+    const { display, thumb, ...size } = await decode({ kind: 'photo', ...input });
+    const facts = { ...size, mimeType: 'image/jpeg', sizeBytes: display.length, hasThumb: true };
+    return { files: { file: display, thumb }, facts };
+  }
+  if (type !== 'document') {
+    const facts = await decode({ kind: 'clip', detail: type, ...input });
+    return { files: { file: target }, facts: { ...facts, sizeBytes: target.sizeBytes } };
+  }
+  const { format, thumb, ...content } = await decode({
+    kind: 'document',
+    detail: documentFormatOf(name ?? ''),
+    ...input,
+  });
+  const [firstPage] = content.pages;
+  return {
+    files: thumb ? { file: source, thumb, pages: target } : { file: source },
+    facts: {
+      name: safeFileName(name ?? '', format),
+      mimeType: documentFormats[format].mimeType,
+      sizeBytes: source.sizeBytes,
+      pageCount: content.pages.length,
+      hasThumb: thumb !== null,
+      width: firstPage?.width,
+      height: firstPage?.height,
+      content: { upsert: { create: content, update: content } },
+    },
+  };
+}
+
+async function putFiles(ctx: Context, id: string, files: Prepared['files']): Promise<void> {
+  for (const [part, content] of Object.entries(files)) {
+    const isSpool = content instanceof Spool;
+    const sizeBytes = isSpool ? content.sizeBytes : content.length;
+    await requireRoom(ctx, sizeBytes);
+    const body = isSpool ? content.stream() : Readable.from([content]);
+    await ctx.storage.put(fileKey(id, part as FilePart), body, sizeBytes).catch(reportOutage);
+  }
+}
+
+/** A finished item never changes, so what a family saw is what stays. */
+export async function findUnfinished(
+  ctx: Context,
+  { id, ownerId }: Pick<Media, 'id' | 'ownerId'>,
+): Promise<Media> {
+  const upload = found(await ctx.prisma.media.findUnique({ where: { id, ownerId } }));
+  if (upload.state === 'ready') throw new AppError('media_not_ready');
+  return upload;
+}
+
+/** Files first, then the row. If the row was erased meanwhile, its eraser may have missed the files, so they go here. */
+async function store(ctx: Context, upload: Media, { files, facts }: Prepared): Promise<void> {
+  const { id } = await findUnfinished(ctx, upload);
+  try {
+    await putFiles(ctx, id, files);
+    await ctx.prisma.media.update({ where: { id, state: { not: 'ready' } }, data: facts });
+  } catch (error) {
+    if ((await ctx.prisma.media.count({ where: { id } })) === 0)
+      await removeOrphanedFiles(ctx, [id]).catch(reportOutage);
+    throw error;
+  }
+}
+
+export function storeUpload(ctx: Context, upload: Media, received: Spool): Promise<void> {
+  return Spool.use(ctx, async (target) => {
+    const { files, facts } = await prepare(upload, received, target);
+    await store(ctx, upload, { files, facts: { ...facts, state: 'stored' } });
+  });
+}
+
+export function storePoster(ctx: Context, video: Media, source: Spool): Promise<void> {
+  return Spool.use(ctx, async (target) => {
+    const { thumb } = await decode({ kind: 'photo', ownerId: video.ownerId, source, target });
+    await store(ctx, video, { files: { thumb }, facts: { hasThumb: true } });
+  });
+}
