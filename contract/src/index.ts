@@ -4,6 +4,7 @@ export * from './classes.ts';
 export * from './comments.ts';
 export * from './deletion.ts';
 export * from './dosing.ts';
+export * from './documents.ts';
 export * from './endpoint.ts';
 export * from './errors.ts';
 export * from './events.ts';

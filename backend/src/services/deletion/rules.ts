@@ -83,10 +83,11 @@ export const tableRules: { [T in Table]: TableRule<T> } = {
   },
   Slip: { goesWith: ['Post'], covered: { classId: "Repeats the post's class." } },
   PostAudience: { child: { childId: 'delete' }, goesWith: ['Post'] },
-  Media: { account: { ownerId: 'purge' } },
+  Media: { account: { ownerId: 'purge' }, covered: { sourceId: "Names files of the same owner's." } },
+  DocumentContent: { goesWith: ['Media'] },
   MediaErasure: {
     stays: 'Ids of files that are still to be removed. A purge ends only when it is empty.',
-    covered: { mediaId: 'Names a file.' },
+    covered: { mediaId: 'Names a file.', sourceId: 'Names a file.' },
   },
   Post: { account: { authorId: 'hide' } },
 
