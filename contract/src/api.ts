@@ -5,6 +5,7 @@ import { commentApi } from './comments.ts';
 import { deletionApi, deletionErrors } from './deletion.ts';
 import { invitationApi, invitationErrors } from './invitations.ts';
 import { mediaApi, mediaErrors } from './media.ts';
+import { moderationApi, moderationErrors } from './moderation.ts';
 import { notificationApi } from './notifications.ts';
 import { operationApi, operationErrors } from './operations.ts';
 import { postApi, postErrors } from './posts.ts';
@@ -22,6 +23,7 @@ export const api = {
   ...deletionApi,
   ...invitationApi,
   ...mediaApi,
+  ...moderationApi,
   ...notificationApi,
   ...operationApi,
   ...postApi,
@@ -39,6 +41,7 @@ export const errors = {
   ...deletionErrors,
   ...invitationErrors,
   ...mediaErrors,
+  ...moderationErrors,
   ...operationErrors,
   ...postErrors,
   ...reminderErrors,

@@ -19,6 +19,7 @@ export const notificationTargets = {
   invitation: 'invitation',
   invitation_missed: 'invitation',
   class_archived: 'class',
+  report: 'class',
   teacher_erased: 'class',
   family_erased: 'class',
   download_offered: 'download',

@@ -11,6 +11,11 @@ model User {
   lastSeenAt          DateTime  @db.Timestamptz(3)
   lastFollowUpAt      DateTime? @db.Timestamptz(3)
   phoneLostAt         DateTime? @db.Timestamptz(3)
+  /// Null for an account that is older than the terms.
+  termsAcceptedAt     DateTime? @db.Timestamptz(3)
+  suspendedAt         DateTime? @db.Timestamptz(3)
+  /// Set on the accounts made for a store's reviewer, which cause no texts and are deleted at this time.
+  sampleUntil         DateTime? @db.Timestamptz(3)
   deletionRequestedAt DateTime? @db.Timestamptz(3)
   /// Seals a new number for the journal.
   journalKey          String    @default(dbgenerated("(gen_random_uuid())::text"))
@@ -41,6 +46,10 @@ model User {
   completedRequests    Request[]         @relation("completer")
   confirmedRequests    Request[]         @relation("confirmer")
   submissions          Submission[]
+  reportsMade          Report[]          @relation("reporter")
+  reportsReceived      Report[]          @relation("reported")
+  commentBlocks        CommentBlock[]    @relation("commentBlocker")
+  commentsBlockedBy    CommentBlock[]    @relation("blockedCommenter")
   deletionReceipt      DeletionReceipt?
 }
 

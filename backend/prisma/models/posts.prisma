@@ -50,6 +50,7 @@ model Post {
   submissions Submission[]
   slip        Slip?
   notifications Notification[]
+  reports     Report[]
 
   @@index([classId, createdAt, id])
   @@index([classId, kind, createdAt, id])
@@ -93,6 +94,7 @@ model Comment {
   author        User           @relation(fields: [authorId], references: [id], onDelete: Cascade)
   child         Child?         @relation(fields: [childId], references: [id], onDelete: Cascade)
   notifications Notification[]
+  reports       Report[]
 
   @@index([postId, createdAt])
   @@index([authorId, deletedAt, postId])

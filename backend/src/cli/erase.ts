@@ -9,7 +9,7 @@ import { findAccount } from '../services/operations/find-account.ts';
 import { requireExistingData, withContext, withDatabase } from './database.ts';
 
 /** A name is someone's own text, and must not steer the operator's terminal. */
-const quoted = (text: string): string => `"${text.replace(/\p{Cc}/gu, ' ')}"`;
+export const quoted = (text: string): string => `"${text.replace(/\p{Cc}/gu, ' ')}"`;
 
 function describe(preview: DeletionPreview): string[] {
   const counts = ['posts', 'photos', 'clips', 'comments', 'requests', 'recordings'] as const;

@@ -6,6 +6,7 @@ import type { Config } from '../config/config.ts';
 import { OperatorError } from '../config/operator-error.ts';
 import { packageRoot } from '../config/paths.ts';
 import type { RestoreChoices } from '../services/operations/backup/restore.service.ts';
+import { addModerationCommands } from './moderation-commands.ts';
 
 const manifest = readFileSync(path.join(packageRoot, 'package.json'), 'utf8');
 const { version, description } = JSON.parse(manifest) as { version: string; description: string };
@@ -59,6 +60,8 @@ program
   .action(async (account: string, { yes }: { yes: boolean }) =>
     (await import('./erase.ts')).erase(await settings(), account, yes),
   );
+
+addModerationCommands(program, settings);
 
 try {
   await program.parseAsync();

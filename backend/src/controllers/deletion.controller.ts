@@ -8,7 +8,7 @@ import { deleteChildData } from '../services/deletion/child.service.ts';
 import { previewDeletion } from '../services/deletion/preview.service.ts';
 import { getReceipt } from '../services/deletion/receipt.service.ts';
 import { exportAccount } from '../services/export/export.service.ts';
-import { deleteAccountPage, privacyPage } from '../services/pages/public-pages.ts';
+import { deleteAccountPage, privacyPage, termsPage } from '../services/pages/public-pages.ts';
 import type { Controller } from './controller.ts';
 
 export const preview: Controller<typeof api.previewDeletion, Caller> = ({ ctx, caller }) =>
@@ -42,7 +42,7 @@ export const download: Controller<typeof api.exportMyData, Caller> = async ({
 
 function page(
   render: (config: Config, first: Language) => string,
-): Controller<typeof api.privacyPage | typeof api.deleteAccountPage> {
+): Controller<typeof api.privacyPage | typeof api.termsPage | typeof api.deleteAccountPage> {
   return async ({ ctx, query, req, res }) => {
     const first = query.lang ?? firstSpoken([req.acceptsLanguages(languages)]);
     res.setHeader(
@@ -53,5 +53,6 @@ function page(
   };
 }
 
+export const terms = page(termsPage);
 export const privacy = page(privacyPage);
 export const deleteAccount = page(deleteAccountPage);

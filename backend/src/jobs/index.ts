@@ -3,6 +3,7 @@ import { expiryJobs } from './expiry.jobs.ts';
 import { followUpJobs } from './follow-up.jobs.ts';
 import { invitationJobs } from './invitation.jobs.ts';
 import { mediaJobs } from './media.jobs.ts';
+import { moderationJobs } from './moderation.jobs.ts';
 import { operationJobs } from './operations.jobs.ts';
 import { postJobs } from './post.jobs.ts';
 import { rosterJobs } from './roster.jobs.ts';
@@ -14,6 +15,7 @@ export const jobHandlers: JobHandler[] = [
   ...followUpJobs,
   ...invitationJobs,
   ...mediaJobs,
+  ...moderationJobs,
   ...operationJobs,
   ...postJobs,
   ...rosterJobs,

@@ -12,6 +12,7 @@ import { reminderRoutes } from './reminder.routes.ts';
 import { deletionRoutes } from './deletion.routes.ts';
 import { operationRoutes } from './operations.routes.ts';
 import { slipRoutes } from './slip.routes.ts';
+import { moderationRoutes } from './moderation.routes.ts';
 import type { Route } from './route.ts';
 
 /** Express tries them in order, so the busiest come first. */
@@ -29,5 +30,6 @@ export const routes: Route[] = [
   ...submissionRoutes,
   ...reminderRoutes,
   ...deletionRoutes,
+  ...moderationRoutes,
   ...operationRoutes,
 ];

@@ -17,6 +17,8 @@ export type JournalEntry =
   | { kind: 'answers_dropped'; answerIds: string[] }
   | { kind: 'post_deleted'; postId: string }
   | { kind: 'media_erased'; mediaId: string }
+  | { kind: 'suspension_set'; userId: string; suspended: boolean }
+  | { kind: 'comment_block_set'; userId: string; authorId: string; blocked: boolean }
   | { kind: 'comment_deleted'; commentId: string }
   | { kind: 'request_withdrawn'; requestId: string }
   | { kind: 'withdrawal_confirmed'; requestId: string; teacherId: string; confirmedAt: string }

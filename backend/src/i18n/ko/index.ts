@@ -3,6 +3,7 @@ import { download } from './download.ts';
 import { pages } from './pages.ts';
 import { privacyPage } from './privacy-page.ts';
 import { slips } from './slips.ts';
+import { termsPage } from './terms-page.ts';
 import { texts } from './texts.ts';
 
-export const ko = { deleteAccountPage, download, pages, privacyPage, slips, texts };
+export const ko = { deleteAccountPage, download, pages, privacyPage, slips, termsPage, texts };

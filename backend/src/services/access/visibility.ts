@@ -18,7 +18,9 @@ export function canSeePost(membership: string, post: string): string {
 
 /** For a comment under a post that the viewer can see. */
 export function canSeeComment(membership: string, comment: string): string {
-  return `(${comment}."deletedAt" IS NULL AND (
+  return `(${comment}."deletedAt" IS NULL AND NOT EXISTS (
+    SELECT FROM "CommentBlock" block WHERE block."userId" = ${membership}."userId" AND block."authorId" = ${comment}."authorId"
+  ) AND (
     ${comment}."childId" IS NULL OR ${membership}.role = 'teacher'
     OR ${isGuardianOf(membership, `${comment}."childId"`)}))`;
 }

@@ -32,6 +32,7 @@ async function issueTokens({ ctx, tx }: Change, caller: Caller, parentHash?: str
 export async function openSession(change: Change, userId: string): Promise<SignedIn> {
   const { ctx, tx, now } = change;
   const user = await tx.user.update({ where: { id: userId }, data: { lastSeenAt: now } });
+  if (user.suspendedAt) throw new AppError('account_suspended');
   const session = await tx.session.create({ data: { userId, createdAt: now, lastUsedAt: now } });
   const caller = { userId, sessionId: session.id };
   return {

@@ -29,7 +29,7 @@ async function holdAccountOf(change: Change, phone: string): Promise<User | null
 
 async function signUp(change: Change, phone: string): Promise<SignedIn> {
   const user = await change.tx.user.create({
-    data: { phone, createdAt: change.now, lastSeenAt: change.now },
+    data: { phone, createdAt: change.now, lastSeenAt: change.now, termsAcceptedAt: change.now },
   });
   return openSession(change, user.id);
 }

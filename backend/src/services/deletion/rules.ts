@@ -61,6 +61,8 @@ export const tableRules: { [T in Table]: TableRule<T> } = {
     },
   },
   TextedNames: { number: 'phone' },
+  Report: { account: { reporterId: 'delete', authorId: 'delete' }, goesWith: ['Class'] },
+  CommentBlock: { account: { userId: 'delete', authorId: 'delete' } },
   InvitationBlock: { account: { userId: 'delete', teacherId: 'delete' } },
 
   Notification: {

@@ -5,7 +5,7 @@ import type { Topic } from '../../i18n/page-wording.ts';
 import { html, pageStart, type Markup } from '../../lib/html.ts';
 
 /** Names both a page's endpoint and its part of the catalogue. */
-type PageName = 'privacyPage' | 'deleteAccountPage';
+type PageName = 'privacyPage' | 'termsPage' | 'deleteAccountPage';
 
 interface Page {
   name: PageName;
@@ -51,6 +51,10 @@ function render(page: Page, config: Config, first: Language): string {
   const sections = [first, ...othersThan(first)].map((language) => section(page, config, language));
   return html`${pageStart(first, `${words[page.name].title} · ${words.pages.appName}`)}
     <main>${sections}</main>`.source;
+}
+
+export function termsPage(config: Config, first: Language): string {
+  return render({ name: 'termsPage', related: 'privacyPage' }, config, first);
 }
 
 export function privacyPage(config: Config, first: Language): string {

@@ -46,7 +46,7 @@ export async function listComments(ctx: Context, viewer: PostViewer): Promise<Co
   }));
 }
 
-async function getComment(ctx: Context, viewer: PostViewer, commentId: string): Promise<Comment> {
+export async function getComment(ctx: Context, viewer: PostViewer, commentId: string): Promise<Comment> {
   return found((await listComments(ctx, viewer)).find(({ id }) => id === commentId));
 }
 

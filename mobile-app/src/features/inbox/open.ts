@@ -10,6 +10,7 @@ type Subject = Pick<InboxItem, 'kind' | 'targetId'> & Partial<Pick<InboxItem, 'c
 export function screenOf({ kind, targetId, classId, accepted }: Subject): Href {
   if (accepted) return `/classes/${classId}`;
   if (kind === 'learning' || kind === 'submission') return `/learning/${targetId}`;
+  if (kind === 'report') return `/classes/${targetId}/reports`;
   if (kind === 'invitation_missed') return classId ? `/classes/${classId}/roster` : '/inbox';
   const screens = {
     post: `/posts/${targetId}`,

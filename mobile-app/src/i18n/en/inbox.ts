@@ -40,6 +40,7 @@ export const inbox = {
     teacher_erased: 'Erased with a teacher’s account',
     family_erased: 'Erased at a guardian’s request',
     download_offered: 'Download your former class’s photos within 30 days',
+    report: 'A comment was reported',
     new_sign_in: 'Sign-in on another device',
   } satisfies ByKind,
   push: {
@@ -62,6 +63,7 @@ export const inbox = {
     teacher_erased: 'A teacher deleted their account, and what they posted is gone.',
     family_erased: 'A guardian had their data erased.',
     download_offered: 'You can download your former class’s posts and photos for 30 days.',
+    report: 'A comment in your class was reported.',
     new_sign_in: 'Your account was opened on another device.',
   } satisfies ByKind,
 };

@@ -36,6 +36,7 @@ export const inbox: Strings['inbox'] = {
     teacher_erased: '선생님이 탈퇴해 기록이 삭제되었어요',
     family_erased: '보호자의 요청으로 기록이 삭제되었어요',
     download_offered: '떠난 반의 글과 사진을 30일 안에 내려받으세요',
+    report: '댓글 신고',
     new_sign_in: '다른 기기에서 로그인',
   },
   push: {
@@ -58,6 +59,7 @@ export const inbox: Strings['inbox'] = {
     teacher_erased: '선생님이 탈퇴해 그 선생님이 올린 글과 사진이 삭제되었어요.',
     family_erased: '보호자의 요청으로 기록이 삭제되었어요.',
     download_offered: '떠난 반의 글과 사진은 30일 동안 내려받을 수 있어요.',
+    report: '우리 반에 신고된 댓글이 있어요.',
     new_sign_in: '다른 기기에서 내 계정에 로그인했어요.',
   },
 };

@@ -7,6 +7,7 @@ import { inbox } from './inbox';
 import { invite } from './invite';
 import { learning } from './learning';
 import { media } from './media';
+import { moderation } from './moderation';
 import { posts } from './posts';
 import { requests } from './requests';
 import { roster } from './roster';
@@ -23,6 +24,7 @@ export const ko = {
     invite,
     learning,
     media,
+    moderation,
     posts,
     requests,
     roster,

@@ -6,6 +6,8 @@ import { deleteAccount } from '../../deletion/account.service.ts';
 import { eraseChild } from '../../deletion/child.service.ts';
 import { revokeInvitation } from '../../invitations/revoke.ts';
 import { eraseMedia } from '../../media/erase.ts';
+import { setCommentBlock } from '../../moderation/block.service.ts';
+import { setSuspension } from '../../moderation/operator.service.ts';
 import { hideComment } from '../../posts/comment.service.ts';
 import { hidePost } from '../../posts/publish.service.ts';
 import { markConfirmed, markWithdrawn } from '../../requests/cancel.ts';
@@ -43,6 +45,10 @@ function replay(change: Change, entry: JournalEntry): Promise<unknown> {
       return hidePost(change, entry.postId);
     case 'media_erased':
       return eraseMedia(change, [entry.mediaId]);
+    case 'suspension_set':
+      return setSuspension(change, entry);
+    case 'comment_block_set':
+      return setCommentBlock(change, entry);
     case 'comment_deleted':
       return hideComment(change, entry.commentId);
     case 'request_withdrawn':
