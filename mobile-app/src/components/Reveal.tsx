@@ -8,7 +8,6 @@ import {
   useState,
   type ReactElement,
   type ReactNode,
-  type RefObject,
 } from 'react';
 import { ScrollView, View, type HostInstance, type ScrollViewProps } from 'react-native';
 
@@ -27,21 +26,21 @@ function spanOf(view: HostInstance): Promise<Span> {
 class ShownErrors {
   readonly views = new Set<HostInstance>();
   readonly scroller = createRef<ScrollView>();
-  readonly content = createRef<View>() as RefObject<View>;
+  private scrolled = 0;
+
+  readonly onScroll: ScrollViewProps['onScroll'] = ({ nativeEvent }) => {
+    this.scrolled = nativeEvent.contentOffset.y;
+  };
 
   readonly revealFirst = async (): Promise<void> => {
     const frame = this.scroller.current?.getNativeScrollRef();
     if (!frame || this.views.size === 0) return;
-    const [visible, content, ...errors] = await Promise.all([
-      spanOf(frame),
-      spanOf(this.content.current),
-      ...[...this.views].map(spanOf),
-    ]);
+    const [visible, ...errors] = await Promise.all([spanOf(frame), ...[...this.views].map(spanOf)]);
     const [first] = errors.sort((one, other) => one.top - other.top);
     if (!first || (first.top >= visible.top && first.bottom <= visible.bottom)) return;
     // In the middle, so that the field above the error shows too.
     const margin = Math.max(0, visible.bottom - visible.top - (first.bottom - first.top)) / 2;
-    this.scroller.current?.scrollTo({ y: Math.max(0, first.top - content.top - margin) });
+    this.scroller.current?.scrollTo({ y: Math.max(0, this.scrolled + first.top - visible.top - margin) });
   };
 }
 
@@ -66,7 +65,8 @@ export function RevealingScrollView(props: ScrollViewProps): ReactElement {
         keyboardShouldPersistTaps="handled"
         {...props}
         ref={errors?.scroller}
-        innerViewRef={errors?.content}
+        onScroll={errors?.onScroll}
+        scrollEventThrottle={16}
       />
     </IsInScroller>
   );
