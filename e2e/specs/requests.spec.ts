@@ -3,13 +3,14 @@ import type { Page } from '@playwright/test';
 import { ask, homeMessage } from '../../backend/test/care/requests.ts';
 import { button, expect, field, shown, test } from '../support/test.ts';
 import { savedCopyHolds, storedText } from '../support/traces.ts';
+import { stringsIn } from '../support/wording.ts';
 
 const consent = (page: Page) => page.getByRole('checkbox', { name: /I consent/ });
 const choice = (page: Page, name: string) => page.getByRole('radio', { name, exact: true });
 const confirmWith = (page: Page, name: string) =>
   page.getByRole('dialog').getByRole('button', { name, exact: true }).click();
 
-async function fillMedication(page: Page, time = '13:00') {
+async function fillMedication(page: Page, time = '23:59') {
   await field(page, 'Medicine').fill('Amoxicillin');
   await field(page, 'Dose').fill('7.5 ml');
   await field(page, 'Time 1').fill(time);
@@ -23,11 +24,11 @@ test("Acceptance 8: a medication request needs consent, is pushed to the teacher
   const { socket, messages } = await teacher.connect();
   const desk = await devices.signedIn(teacher, 'inbox');
   const home = await devices.signedIn(parents[0]!, `classes/${classId}`);
-  await button(home, /^Requests/).click();
+  await button(home, new RegExp(`^${stringsIn('en').classes.home.requests}`)).click();
   await button(home, 'New request').click();
   await fillMedication(home);
   await button(home, 'Send').click();
-  await expect(shown(home, 'The teacher cannot give medicine without your consent.')).toBeVisible();
+  await expect(shown(home, 'The teacher cannot give medicine without your consent.')).toBeInViewport();
   expect((await teacher.call(api.listRequests, { params })).data).toEqual([]);
 
   await consent(home).click();
@@ -42,7 +43,7 @@ test("Acceptance 8: a medication request needs consent, is pushed to the teacher
   await button(desk, /medication request/i)
     .last()
     .click();
-  await expect(desk.getByRole('article')).toContainText(/Minjun.*Today.*1:00\sPM.*Amoxicillin.*7\.5 ml/);
+  await expect(desk.getByRole('article')).toContainText(/Minjun.*Today.*11:59\sPM.*Amoxicillin.*7\.5 ml/);
   await button(desk, 'Acknowledge').click();
   await expect(shown(home, /^Acknowledged by Ms Kim/)).toBeVisible();
   await expect(shown(home, /No teacher has acknowledged this yet/)).toHaveCount(0);
@@ -111,7 +112,7 @@ test('a home message carries nothing of a half-written medication request, and i
   expect(data).toMatchObject([{ type: 'home', medicineName: null, times: [] }]);
 });
 
-test('a withdrawn request warns the teacher at once, and sinks below the open ones', async ({
+test('a withdrawn request warns the teacher at once, and is below the open ones when the list is next opened', async ({
   scenes,
   devices,
 }) => {
@@ -127,6 +128,7 @@ test('a withdrawn request warns the teacher at once, and sinks below the open on
   await expect(shown(home, 'Withdrawn')).toBeVisible();
   await expect(shown(desk, /Do not give this medicine/)).toBeVisible();
   await expect(button(desk, 'Acknowledge')).toHaveCount(1);
+  await desk.reload();
   const top = async (name: RegExp) => (await desk.getByRole('article', { name }).boundingBox())!.y;
   await expect.poll(async () => (await top(/Seoa/)) < (await top(/Minjun/))).toBe(true);
 

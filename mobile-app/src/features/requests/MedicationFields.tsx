@@ -3,7 +3,19 @@ import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Button, Choice, Field, FieldError, FormField, Grow, IconButton, Row, Stack } from '@/components';
+import {
+  Button,
+  Chip,
+  Choice,
+  Field,
+  FieldError,
+  FormField,
+  Grow,
+  IconButton,
+  Row,
+  Stack,
+  Text,
+} from '@/components';
 import { formatDate } from '@/i18n/dates';
 import { problemText } from '@/i18n/messages';
 import { space } from '@/theme';
@@ -13,6 +25,36 @@ import type { RequestForm } from './draft';
 /** Keeps a browser from saving what is typed, and a keyboard from "correcting" a medicine's name. */
 export const privateText = { autoComplete: 'off', autoCorrect: false } as const;
 
+const USUAL_TIMES = ['beforeLunch', 'afterLunch', 'beforeNap', 'afterSnack', 'asNeeded'] as const;
+
+/** A chip fills the first empty time field with its words, or takes them out again. */
+function UsualTimes({
+  times,
+  onChange,
+}: {
+  times: string[];
+  onChange: (times: string[]) => void;
+}): ReactElement {
+  const { t } = useTranslation();
+  function toggle(words: string): void {
+    const others = times.filter((time) => time.trim() && time !== words);
+    const next = times.includes(words) ? others : [...others, words];
+    onChange(next.length > 0 ? next : ['']);
+  }
+  return (
+    <Stack gap="xs">
+      <Text variant="label" color="secondary">
+        {t('requests.form.usualTimes')}
+      </Text>
+      <Row wrap>
+        {USUAL_TIMES.map((key) => t(`requests.usualTime.${key}`)).map((words) => (
+          <Chip key={words} label={words} selected={times.includes(words)} onPress={() => toggle(words)} />
+        ))}
+      </Row>
+    </Stack>
+  );
+}
+
 function DosingTimes({ control }: Pick<RequestForm, 'control'>): ReactElement {
   const { t } = useTranslation();
   const { field, formState } = useController({ control, name: 'times' });
@@ -20,6 +62,7 @@ function DosingTimes({ control }: Pick<RequestForm, 'control'>): ReactElement {
   const errors = formState.errors.times;
   return (
     <Stack gap="sm">
+      <UsualTimes times={times} onChange={onChange} />
       {times.map((typed, index) => {
         const number = index + 1;
         const reading = readTimeOfDay(typed);

@@ -1,6 +1,6 @@
-import { api, requestType, type Child, type SchoolClass } from '@school-family/contract';
+import { requestType, type Child, type FamilyRequest, type SchoolClass } from '@school-family/contract';
 import { useMutation } from '@tanstack/react-query';
-import { router } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -18,50 +18,50 @@ import {
   toast,
   useDiscardGuard,
 } from '@/components';
+import { ChildChoice, chosenChildId } from '@/features/classes/ChildChoice';
 import { ClassGate } from '@/features/classes/ClassGate';
 import { useChildren } from '@/features/classes/queries';
-import { call } from '@/lib/api';
-import { hasCode } from '@/lib/apiError';
 import { showFieldErrors, useSchemaForm } from '@/lib/forms';
-import { useIdempotencyKey } from '@/lib/idempotency';
-import { ChildChoice, chosenChildId } from '@/features/classes/ChildChoice';
-import { draftSchema, emptyDraft, hasTypedText, type RequestBody } from './draft';
+import { draftSchema, emptyDraft, hasTypedText, repeatOf } from './draft';
 import { MedicationFields, privateText } from './MedicationFields';
-import { refreshRequest } from './queries';
+import { refreshRequest, useRequests } from './queries';
+import { RecentDoses } from './RecentDoses';
 import { requestIcons } from './RequestCard';
+import { useSendRequest } from './useSendRequest';
 
-function NewRequestForm({
-  schoolClass,
-  family,
-}: {
+interface NewRequestFormProps {
   schoolClass: SchoolClass;
   family: Child[];
-}): ReactElement {
+  earlier: FamilyRequest[];
+  repeatId?: string;
+}
+
+function NewRequestForm({ schoolClass, family, earlier, repeatId }: NewRequestFormProps): ReactElement {
   const { t } = useTranslation();
-  const form = useSchemaForm(draftSchema, emptyDraft(chosenChildId(family, undefined)));
+  const repeated = earlier.find(({ id }) => id === repeatId);
+  const form = useSchemaForm(
+    draftSchema,
+    repeated ? repeatOf(repeated) : emptyDraft(chosenChildId(family, undefined)),
+  );
   const { control, formState } = form;
   const type = useController({ control, name: 'type' }).field;
   const child = useController({ control, name: 'childId' }).field;
   const consent = useController({ control, name: 'consent' }).field;
   const isMedication = type.value === 'medication';
-  const allowLeaving = useDiscardGuard(hasTypedText(useWatch({ control })));
-  const key = useIdempotencyKey();
+  const isStarted = hasTypedText(useWatch({ control }));
+  const allowLeaving = useDiscardGuard(isStarted);
 
   const sending = useMutation({
-    mutationFn: (body: RequestBody) =>
-      call(api.createRequest, { params: { id: schoolClass.id }, body, idempotencyKey: key.current() }),
+    mutationFn: useSendRequest(schoolClass.id),
     gcTime: 0,
     onSuccess(request) {
+      if (!request) return;
       void refreshRequest(request);
       toast.success(t('requests.form.sent'));
       allowLeaving();
       router.dismissTo(`/classes/${schoolClass.id}/requests`);
     },
-    onError(error) {
-      showFieldErrors(form, error);
-      // They have now been warned of the earlier one, so sending again is meant.
-      if (hasCode(error, 'already_sent')) key.renew();
-    },
+    onError: (error) => showFieldErrors(form, error),
   });
   const send = form.handleSubmit((body) => sending.mutate(body));
 
@@ -72,14 +72,6 @@ function NewRequestForm({
       footer={
         <>
           <ErrorCard error={sending.error} onRetry={send} />
-          {/* The field at fault may be out of sight. */}
-          {!sending.error && Object.keys(formState.errors).length > 0 && (
-            <FieldError
-              message={t(
-                formState.errors.consent ? 'requests.form.checkConsent' : 'requests.form.checkFields',
-              )}
-            />
-          )}
           <Button icon="send" accessibilityLabel={t('common.send')} busy={sending.isPending} onPress={send} />
         </>
       }
@@ -97,6 +89,9 @@ function NewRequestForm({
           form.clearErrors();
         }}
       />
+      {isMedication && !isStarted && (
+        <RecentDoses requests={earlier} onPick={(request) => form.reset(repeatOf(request))} />
+      )}
       <ChildChoice
         label={t('requests.field.child')}
         options={family}
@@ -131,15 +126,23 @@ function NewRequestForm({
 export function NewRequestScreen({ classId }: { classId: string }): ReactElement {
   const { t } = useTranslation();
   const title = t('requests.form.title');
+  const { repeat } = useLocalSearchParams<{ repeat?: string }>();
   const family = useChildren(classId);
+  const earlier = useRequests(classId);
+  const awaitsRepeated = !!repeat && !earlier.data;
   return (
     <ClassGate classId={classId} title={title}>
       {(schoolClass) =>
-        schoolClass.role === 'parent' && family.data?.length ? (
-          <NewRequestForm schoolClass={schoolClass} family={family.data} />
+        schoolClass.role === 'parent' && family.data?.length && !awaitsRepeated ? (
+          <NewRequestForm
+            schoolClass={schoolClass}
+            family={family.data}
+            earlier={earlier.data ?? []}
+            repeatId={repeat}
+          />
         ) : (
           <Screen title={title}>
-            <QueryState query={family}>
+            <QueryState<unknown> query={awaitsRepeated ? earlier : family}>
               {() => <Empty icon="users" title={t('requests.form.noChild')} />}
             </QueryState>
           </Screen>

@@ -1,60 +1,63 @@
-import type { FamilyRequest, Role } from '@school-family/contract';
+import type { FamilyRequest } from '@school-family/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Badge, Banner, Card, Divider, Grow, IconDisc, Row, Stack, Text } from '@/components';
+import { Banner, Card, Divider, Grow, IconDisc, Row, Stack, Text } from '@/components';
 import { formatDateTime } from '@/i18n/dates';
-import { dosingDayLabel, dosingTimeLabel } from './dosing';
-import { RequestActions } from './RequestActions';
+import { DoseWarning } from './DoseWarning';
+import { dosingDayLabel, dosingTimesLabel } from './dosing';
+import { ParentActions, TeacherActions, type ActionProps } from './RequestActions';
+import { RequestBadge } from './RequestBadge';
 
 export const requestIcons = { medication: 'thermometer', home: 'home' } as const;
-
-const stateLooks = {
-  sent: { tone: 'warning', icon: 'clock' },
-  acknowledged: { tone: 'info', icon: 'eye' },
-  completed: { tone: 'success', icon: 'check' },
-  withdrawn: { tone: 'danger', icon: 'x' },
-} as const;
 
 function Dosing({ request }: { request: FamilyRequest }): ReactElement {
   const { t } = useTranslation();
   const facts = [
     ['date', dosingDayLabel(request.date)],
-    ['times', request.times.map(dosingTimeLabel).join(', ')],
+    ['times', dosingTimesLabel(request.times)],
     ['medicineName', request.medicineName],
     ['dose', request.dose],
   ] as const;
   return (
     <Stack gap="xs">
-      {facts.map(([field, value]) => (
-        <Row key={field} style={styles.fact}>
-          <Text color="secondary" style={styles.factName}>
-            {t(`requests.field.${field}`)}
-          </Text>
-          <Grow>
-            <Text variant="bodyStrong" style={!!request.withdrawnAt && styles.struck}>
-              {value}
+      {facts
+        .filter(([, value]) => value)
+        .map(([field, value]) => (
+          <Row key={field} style={styles.fact}>
+            <Text color="secondary" style={styles.factName}>
+              {t(`requests.field.${field}`)}
             </Text>
-          </Grow>
-        </Row>
-      ))}
+            <Grow>
+              <Text variant="bodyStrong" style={!!request.withdrawnAt && styles.struck}>
+                {value}
+              </Text>
+            </Grow>
+          </Row>
+        ))}
     </Stack>
   );
 }
 
 function History({ request }: { request: FamilyRequest }): ReactElement {
   const { t } = useTranslation();
+  const { parentName, withdrawnAt, cancelReason } = request;
   const steps = [
-    [request.type === 'medication' ? 'sentWithConsent' : 'sent', request.createdAt, request.parentName],
+    [
+      request.type === 'medication' ? 'sentWithConsent' : 'sent',
+      request.parentId && request.createdAt,
+      parentName,
+    ],
     ['acknowledged', request.acknowledgedAt, request.acknowledgedByName],
     ['completed', request.completedAt, request.completedByName],
-    ['withdrawn', request.withdrawnAt, request.parentName],
+    [cancelReason ? 'cancelled' : 'withdrawn', withdrawnAt, parentName],
+    ['confirmed', request.confirmedAt, request.confirmedByName],
   ] as const;
   return (
     <View>
       {steps.map(
         ([step, at, name]) =>
-          at && (
+          !!at && (
             <Text key={step} variant="hint" color="muted">
               {t(`requests.history.${step}`, {
                 name: name ?? t('requests.history.formerTeacher'),
@@ -68,11 +71,15 @@ function History({ request }: { request: FamilyRequest }): ReactElement {
 }
 
 /** The whole request, never shortened: a teacher acts on what this card says. */
-export function RequestCard({ request, role }: { request: FamilyRequest; role: Role }): ReactElement {
+export function RequestCard(props: ActionProps): ReactElement {
   const { t } = useTranslation();
-  const { type, childName, notes } = request;
-  const state = request.withdrawnAt ? 'withdrawn' : request.state;
-  const isMedication = type === 'medication';
+  const {
+    request,
+    schoolClass: { role },
+  } = props;
+  const { type, notes, reply } = request;
+  const childName = request.childName ?? t('requests.erasedChild');
+  const Actions = role === 'teacher' ? TeacherActions : ParentActions;
   return (
     <Card role="article" aria-label={`${childName}, ${t(`requests.type.${type}`)}`}>
       <Row>
@@ -81,22 +88,32 @@ export function RequestCard({ request, role }: { request: FamilyRequest; role: R
           <Text variant="card">{childName}</Text>
           <Row wrap between gap="xs">
             <Text color="secondary">{t(`requests.type.${type}`)}</Text>
-            <Badge label={t(`requests.state.${state}`)} {...stateLooks[state]} />
+            <RequestBadge request={request} />
           </Row>
         </Grow>
       </Row>
-      {isMedication && role === 'teacher' && state === 'withdrawn' && (
-        <Banner tone="danger" icon="slash" message={t('requests.doNotGive')} />
+      {type === 'medication' && (
+        <>
+          <DoseWarning request={request} role={role} />
+          <Dosing request={request} />
+        </>
       )}
-      {isMedication && <Dosing request={request} />}
       {!!notes && <Text variant="post">{notes}</Text>}
+      {!!reply && (
+        <Card tone="info">
+          <Text variant="label" tone="info">
+            {t('requests.reply.title')}
+          </Text>
+          <Text variant="post">{reply}</Text>
+        </Card>
+      )}
       <Divider />
       <History request={request} />
-      {role === 'parent' && state === 'sent' && (
+      {role === 'parent' && request.state === 'sent' && !request.withdrawnAt && (
         <Banner tone="warning" icon="clock" message={t('requests.waiting')} />
       )}
       {/* The list reuses cards, and one request's pending step must not show on another. */}
-      <RequestActions key={request.id} request={request} role={role} />
+      <Actions key={request.id} {...props} />
     </Card>
   );
 }

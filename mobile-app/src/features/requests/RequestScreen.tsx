@@ -10,7 +10,7 @@ import { call } from '@/lib/api';
 import { useRequest } from './queries';
 import { RequestCard } from './RequestCard';
 
-/** A component, so that a change of focus does not render the screen. */
+/** Marks the request read whenever the screen is in view, and again after each change to the request. */
 function MarkRead({ id, version }: { id: string; version: string }): null {
   const watched = useIsWatched();
   // If this fails, the worst that follows is a text about a message that was already read.
@@ -36,16 +36,16 @@ export function RequestScreen({ requestId }: { requestId: string }): ReactElemen
     );
   return (
     <ClassGate classId={request.classId} title={t('requests.one')}>
-      {({ id, name, role }) => (
-        <Screen title={t('requests.one')} subtitle={name}>
+      {(schoolClass) => (
+        <Screen title={t('requests.one')} subtitle={schoolClass.name}>
           <MarkRead id={requestId} version={request.updatedAt} />
           <OfflineBanner />
           <ErrorCard error={query.error} onRetry={query.refetch} />
-          <RequestCard request={request} role={role} />
+          <RequestCard request={request} schoolClass={schoolClass} />
           <Button
             variant="quiet"
             accessibilityLabel={t('requests.all')}
-            onPress={() => router.navigate(`/classes/${id}/requests`)}
+            onPress={() => router.navigate(`/classes/${schoolClass.id}/requests`)}
           />
         </Screen>
       )}

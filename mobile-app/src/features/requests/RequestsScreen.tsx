@@ -4,21 +4,26 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Button, Empty, OfflineBanner, QueryState, Screen, Stack, useContentStyle } from '@/components';
+import { Button, Empty, OfflineBanner, QueryState, Screen, Stack, Text, useContentStyle } from '@/components';
 import { ClassGate } from '@/features/classes/ClassGate';
 import { usePullToRefresh } from '@/lib/usePullToRefresh';
 import { space } from '@/theme';
 import { useRequests } from './queries';
 import { RequestCard } from './RequestCard';
+import { useStillRows } from './useStillRows';
 
-// Following a card down the list once it is acknowledged would hide the open ones above it.
+// By default the list would scroll to keep the first card in place, and so hide a withdrawal that arrives above it.
 const STAY_AT_OFFSET = { disabled: true };
 
 function RequestList({ schoolClass }: { schoolClass: SchoolClass }): ReactElement {
   const { t } = useTranslation();
   const { id, name, role, archived } = schoolClass;
   const query = useRequests(id);
-  const pull = usePullToRefresh(query.refetch);
+  const { rows, areMoving, sortAgain } = useStillRows(query.data);
+  const pull = usePullToRefresh(() => {
+    sortAgain();
+    return query.refetch();
+  });
   const contentStyle = useContentStyle();
   return (
     <Screen
@@ -38,14 +43,21 @@ function RequestList({ schoolClass }: { schoolClass: SchoolClass }): ReactElemen
       }
     >
       <FlashList
-        data={query.data}
-        keyExtractor={(request) => request.id}
-        getItemType={(request) => request.type}
-        renderItem={({ item }) => (
+        data={rows}
+        extraData={areMoving}
+        keyExtractor={({ request }) => request.id}
+        getItemType={({ request }) => request.type}
+        renderItem={({ item: { request, group }, index }) => (
           <View style={styles.item}>
-            <RequestCard request={item} role={role} />
+            {group !== rows[index - 1]?.group && (
+              <Text variant="section" tone={group === 'unconfirmed' ? 'danger' : undefined}>
+                {t(`requests.group.${group}`)}
+              </Text>
+            )}
+            <RequestCard request={request} schoolClass={schoolClass} isMoving={areMoving} />
           </View>
         )}
+        keyboardShouldPersistTaps="handled"
         contentContainerStyle={{ ...contentStyle, paddingTop: 0 }}
         maintainVisibleContentPosition={STAY_AT_OFFSET}
         {...pull}
@@ -89,4 +101,4 @@ export function RequestsScreen({ classId }: { classId: string }): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ item: { paddingTop: space.md } });
+const styles = StyleSheet.create({ item: { paddingTop: space.md, gap: space.sm } });

@@ -1,4 +1,4 @@
-import { seoulDate } from '@school-family/contract';
+import { isClockTime, seoulDate, type FamilyRequest } from '@school-family/contract';
 import { t } from '@/i18n';
 import { formatDate, formatTime } from '@/i18n/dates';
 
@@ -19,8 +19,17 @@ export function dosingDayLabel(date: string): string {
   return [nearDayName(date), formatDate(date)].filter(Boolean).join(' · ');
 }
 
-/** `HH:mm` as the language writes it. The day is one on which no time zone changes its clocks. */
+/** Words as they were typed, or `HH:mm` as the language writes it. */
 export function dosingTimeLabel(time: string): string {
-  // A line must not break between a time and its half of the day.
+  if (!isClockTime(time)) return time;
+  // Any day will do on which no time zone changes its clocks. The no-break space keeps "PM" with its time.
   return formatTime(`2001-01-10T${time}`).replace(' ', '\u00a0');
+}
+
+export function dosingTimesLabel(times: string[]): string {
+  return times.map(dosingTimeLabel).join(', ');
+}
+
+export function doseSummary({ medicineName, dose, times }: FamilyRequest): string {
+  return [medicineName, dose, dosingTimesLabel(times)].join(' · ');
 }

@@ -1,6 +1,7 @@
-import { newRequest, seoulDate, type RequestType } from '@school-family/contract';
+import { newRequest, seoulDate, type FamilyRequest, type RequestType } from '@school-family/contract';
 import type { UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
+import { dosingDays } from './dosing';
 
 /** Both kinds of request in one form, so that switching between them loses nothing that was typed. */
 export interface RequestDraft {
@@ -28,6 +29,27 @@ export function emptyDraft(childId = ''): RequestDraft {
     date,
     notes: '',
     consent: false,
+  };
+}
+
+/** The same dose on the first day after its own that is still to come. Consent is asked for anew. */
+export function repeatOf({
+  childId,
+  medicineName,
+  dose,
+  times,
+  notes,
+  date,
+  withdrawnAt,
+}: FamilyRequest): RequestDraft {
+  return {
+    ...emptyDraft(childId ?? ''),
+    medicineName: medicineName ?? '',
+    dose: dose ?? '',
+    times,
+    notes: notes ?? '',
+    // A withdrawn dose was never given, so it may be wanted on its own day.
+    date: dosingDays().find((day) => day > date || (day === date && withdrawnAt)) ?? date,
   };
 }
 

@@ -1,4 +1,4 @@
-import { api, limits, type FamilyRequest } from '@school-family/contract';
+import { api, seoulDate, type FamilyRequest } from '@school-family/contract';
 import {
   useInfiniteQuery,
   useQuery,
@@ -8,17 +8,22 @@ import {
 import { refreshClasses } from '@/features/classes/queries';
 import { call } from '@/lib/api';
 import { classKey, itemsIn, nextPage, queryClient } from '@/lib/queries';
+import { useNow } from '@/lib/useNow';
 
-// These hold health details: never persisted, dropped when their screen closes, and so never shown stale.
+// Requests hold health details, so they are never saved on the device and are dropped when their screen closes.
 const inMemoryOnly = { gcTime: 0, staleTime: 0, meta: { refreshOn: ['request_updated'] } } as const;
+
+/** More than a class has open at once, so that no dose is left behind the "More" button. */
+const PAGE_SIZE = 50;
 
 export function useRequests(classId: string): UseInfiniteQueryResult<FamilyRequest[]> {
   return useInfiniteQuery({
-    queryKey: classKey(classId, 'requests'),
+    // With the day in the key, a screen left open overnight does not show yesterday's doses as today's.
+    queryKey: classKey(classId, 'requests', seoulDate(useNow())),
     queryFn: ({ pageParam: cursor, signal }) =>
       call(api.listRequests, {
         params: { id: classId },
-        query: { cursor, limit: limits.pageSize, withdrawn: 'include' },
+        query: { cursor, limit: PAGE_SIZE, withdrawn: 'include' },
         signal,
       }),
     ...nextPage,
