@@ -1,5 +1,6 @@
 import { api } from '@school-family/contract';
 import { expect, it } from 'vitest';
+import { actors, setScene } from './access/scene.ts';
 import { useWorld } from './support/world.ts';
 
 const world = useWorld();
@@ -57,4 +58,47 @@ it('takes a deleted comment out of the list and the inbox', async () => {
   await parents[0].call(api.deleteComment, { params: { ...params, commentId: data.id } });
   expect(await seenBy(teacher)).toEqual([]);
   expect((await teacher.call(api.listNotifications)).data).toEqual([]);
+});
+
+it.each([
+  ['the post has private comments', { comments: 'private' }, false],
+  ['the parent writes to the teachers alone', {}, true],
+])('keeps a thread from three of the five callers when %s', async (_when, options, namesChild) => {
+  const scene = await setScene(world);
+  const { teacher, parent, otherParent, childId } = scene;
+  const params = { id: (await scene.post(options)).id };
+  const live = await otherParent.connect();
+  await parent.call(api.createComment, {
+    params,
+    body: { body: '열이 나요', childId: namesChild ? childId : null },
+  });
+  await teacher.call(api.createComment, { params, body: { body: '살펴볼게요' } });
+  expect(await world.received(otherParent, live)).toEqual([]);
+  expect((await parent.call(api.listNotifications)).data[0]).toMatchObject({ kind: 'comment' });
+
+  await teacher.call(api.editPost, { params, body: { comments: 'open' } });
+  const replies = await Promise.all(
+    actors.map((actor) => scene[actor].attempt(api.listComments, { params })),
+  );
+  expect(replies.map(({ data, status }) => data?.length ?? status)).toEqual([2, 2, 0, 404, 401]);
+  expect((await otherParent.call(api.getPost, { params })).commentCount).toBe(0);
+  expect(
+    (await otherParent.attempt(api.createComment, { params, body: { body: '저도', childId } })).status,
+  ).toBe(400);
+});
+
+it('takes no comment once they are off, and keeps the earlier ones', async () => {
+  const { teacher, parents, params, say, seenBy } = await thread(false);
+  await say(parents[0], 'Thanks');
+  await teacher.call(api.editPost, { params, body: { comments: 'off' } });
+  for (const person of [teacher, parents[0]])
+    expect((await say(person, 'More')).error.code).toBe('comments_off');
+  expect(await seenBy(parents[1])).toEqual(['Thanks']);
+});
+
+it("marks every teacher's comment as a teacher's", async () => {
+  const { teacher, parents, classId, params, say } = await thread(false);
+  for (const person of [parents[0], teacher, await world.addTeacher(classId)]) await say(person, 'Hello');
+  const comments = await parents[1].call(api.listComments, { params });
+  expect(comments.map(({ byTeacher }) => byTeacher)).toEqual([false, true, true]);
 });

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { person } from './accounts.ts';
+import { postDocument } from './documents.ts';
 import { endpoint } from './endpoint.ts';
 import type { ErrorTable } from './errors.ts';
 import { id, line, pageQuery, paragraph, timestamp } from './fields.ts';
@@ -47,6 +48,7 @@ export const post = z.object({
   editedAt: timestamp.nullable(),
   pinned: z.boolean(),
   media: z.array(mediaItem),
+  documents: z.array(postDocument),
   slip: postSlip.nullable(),
   commentCount: z.number(),
   /** For a parent. */

@@ -7,7 +7,7 @@ import { sql } from '../../db/sql.ts';
 import { AppError, found, invalidField } from '../../lib/app-error.ts';
 import type { PostViewer } from '../access/callers.ts';
 import type { Change } from '../change.ts';
-import { setPostMedia } from '../media/attach.ts';
+import { copyPostMedia, setPostMedia } from '../media/attach.ts';
 import { journalEdit } from '../operations/journal/edits.ts';
 import { saveSlip } from '../slips/slip.service.ts';
 import { write } from '../write.ts';
@@ -46,8 +46,13 @@ function hasAlreadyAsked(post: PostRow, { version, title, body, mediaIds, slip }
   return hasContent && post.version > 1 && post.version === post.rereadVersion;
 }
 
-async function publishAtAfter(change: Change, post: PostRow, edit: Edit): Promise<Date | null> {
-  if (edit.publishAt === undefined) return post.publishAt;
+async function publishAtAfter(
+  change: Change,
+  post: PostRow,
+  edit: Edit,
+  isCopy: boolean,
+): Promise<Date | null> {
+  if (edit.publishAt === undefined || (isCopy && !post.publishAt)) return post.publishAt;
   const publishAt = await schedule(change, edit.publishAt);
   if (publishAt && !post.publishAt) throw new AppError('already_published');
   return publishAt;
@@ -61,12 +66,14 @@ async function forgetReads({ tx }: Change, postId: string): Promise<void> {
 
 async function editOne(change: Change, teacher: PostViewer, id: string, edit: Edit): Promise<void> {
   const { tx, now } = change;
+  const isCopy = id !== teacher.postId;
   await lockPost(tx, { id });
   const before = found(await tx.post.findUnique({ where: { id, deletedAt: null } }));
   if (before.authorId !== teacher.userId) throw new AppError('forbidden');
 
   const attachedBefore = await attachedIds(change, id);
-  if (edit.mediaIds && id === teacher.postId) await setPostMedia(change, before, edit.mediaIds);
+  if (edit.mediaIds)
+    await (isCopy ? copyPostMedia(change, teacher.postId, id) : setPostMedia(change, before, edit.mediaIds));
   const attached = await attachedIds(change, id);
   const wording = wordingAfter(before, edit);
   const fields = postContentProblems({
@@ -81,7 +88,7 @@ async function editOne(change: Change, teacher: PostViewer, id: string, edit: Ed
   const next = {
     ...wording,
     version: before.version + 1,
-    publishAt: await publishAtAfter(change, before, edit),
+    publishAt: await publishAtAfter(change, before, edit, isCopy),
   };
   const slip =
     edit.slip === undefined ? undefined : await saveSlip(change, { ...before, ...next }, edit.slip);

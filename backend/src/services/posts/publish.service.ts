@@ -7,7 +7,7 @@ import { after, DAY, secondsUntil } from '../../lib/clock.ts';
 import { startOfSeoulDay } from '../../lib/seoul.ts';
 import type { Member, PostViewer } from '../access/callers.ts';
 import { hold, type Change } from '../change.ts';
-import { setPostMedia } from '../media/attach.ts';
+import { copyPostMedia, setPostMedia } from '../media/attach.ts';
 import { saveSlip } from '../slips/slip.service.ts';
 import { enterClass, write, writeOnce } from '../write.ts';
 import { announcePost, tellViewers } from './announce.ts';
@@ -71,6 +71,7 @@ async function createPosts(change: Change, teacher: Member, draft: NewPost): Pro
   const posts = [first];
   for (const classId of otherClassIds) {
     const copy = await change.tx.post.create({ data: { ...shared, classId } });
+    if (draft.mediaIds.length > 0) await copyPostMedia(change, first.id, copy.id);
     posts.push(copy);
   }
   for (const post of posts) {

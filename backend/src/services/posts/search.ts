@@ -35,10 +35,13 @@ export function searchPatterns(query: string): Patterns<string[]> {
   };
 }
 
-/** SQL for whether each word is in a post's title or text. It takes the placeholders for `searchPatterns`. */
+/** SQL for whether each word is in a post's title, text or documents. It takes the placeholders for `searchPatterns`. */
 export function hasEveryWord(post: string, { rough, exact }: Patterns<string>): string {
   const hasWord = (text: string): string => `(${text} LIKE word.rough AND ${text} ~* word.exact)`;
   return `NOT EXISTS (
     SELECT FROM unnest(${rough}, ${exact}) word(rough, exact)
-    WHERE (${hasWord(`${post}.title`)} OR ${hasWord(`${post}.body`)}) IS NOT TRUE)`;
+    WHERE (${hasWord(`${post}.title`)} OR ${hasWord(`${post}.body`)} OR EXISTS (
+      SELECT FROM "Media" attached JOIN "DocumentContent" content ON content."mediaId" = attached.id
+      WHERE attached."postId" = ${post}.id AND attached.type = 'document' AND ${hasWord('content.text')} OFFSET 0
+    )) IS NOT TRUE)`;
 }

@@ -17,7 +17,7 @@ import { found } from '../../lib/app-error.ts';
 import { readCursor, toPage } from '../../lib/cursor.ts';
 import type { Member } from '../access/callers.ts';
 import { canSeeComment, canSeePost, isGuardianOf } from '../access/visibility.ts';
-import { mediaLinks, mediaOfPost, type MediaLinks, type MediaRow } from '../media/links.ts';
+import { mediaLinks, mediaOfPost, type AttachmentRow, type MediaLinks } from '../media/links.ts';
 import { slipOfPost } from '../slips/conditions.ts';
 import { audienceCountOf, hasRead, readCountOf } from './read-counts.ts';
 import { hasEveryWord, searchPatterns } from './search.ts';
@@ -47,7 +47,7 @@ const forEveryone = {
   editedAt: orNull(text),
   authorName: text,
   authorAvatarId: orNull(uuid),
-  media: orNull(json<MediaRow[]>()),
+  media: orNull(json<AttachmentRow[]>()),
   slip: orNull(json<PostSlip>()),
   commentCount: int,
   audienceChildIds: orNull(json<string[]>()),
@@ -145,7 +145,7 @@ function presentPost(links: MediaLinks, { authorName, authorAvatarId, ...row }: 
     ...row,
     author: { id: row.authorId, displayName: authorName, avatarUrl: links.avatar(authorAvatarId) },
     audienceChildIds: row.audienceChildIds ?? [],
-    media: row.media?.map(links.item) ?? [],
+    ...links.attachments(row.media),
   };
 }
 
