@@ -25,7 +25,8 @@ const newerFeatures = {
   Object: ['groupBy'],
   Promise: ['try', 'withResolvers'],
   RegExp: ['escape'],
-  URL: ['canParse', 'parse'],
+  // Playwright's stand-in for WebSocket needs URL.parse.
+  URL: ['canParse'],
 };
 
 /** Every browser test runs without what one of the oldest browsers lacks. */
