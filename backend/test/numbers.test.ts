@@ -25,8 +25,26 @@ describe('changing a number', () => {
     expect(await newcomer.call(api.listClasses)).toEqual([]);
   });
 
+  it('ends the other sign-ins', async () => {
+    const oldPhone = await world.signIn();
+    const newPhone = await world.signIn('', oldPhone.phone);
+    await moveTo(newPhone, world.newPhone());
+    expect((await oldPhone.attempt(api.getMe)).status).toBe(401);
+    expect((await newPhone.attempt(api.getMe)).status).toBe(200);
+  });
+
+  it("takes the place of an empty account, and keeps that number's invitations", async () => {
+    const { teacher, params } = await world.classroom();
+    const [mover, firstTry] = [await world.signIn(), await world.signIn()];
+    await teacher.call(api.createInvitations, { params, body: { phones: [firstTry.phone] } });
+    expect((await moveTo(mover, firstTry.phone)).data).toMatchObject({ id: mover.id, phone: firstTry.phone });
+    await world.drainJobs();
+    expect(await mover.call(api.listPendingInvitations)).toHaveLength(1);
+    expect(await world.ctx.prisma.user.count({ where: { id: firstTry.id } })).toBe(0);
+  });
+
   it('says that a number has an account only to someone who holds it, and merges nothing', async () => {
-    const [mover, holder] = [await world.signIn(), await world.signIn()];
+    const [mover, { teacher: holder }] = [await world.signIn(), await world.classroom()];
     const guess = await mover.attempt(api.changeNumber, { body: { phone: holder.phone, code: '123456' } });
     expect(guess.error.code).toBe('wrong_code');
     expect((await moveTo(mover, holder.phone)).error.code).toBe('number_taken');
@@ -63,6 +81,14 @@ describe('an account unused for 90 days', () => {
     expect((await answer(challenge, { answer: '민준' })).status).toBe(401);
   });
 
+  it('takes an answer as Join does, and counts no try for text that cannot be a name', async () => {
+    const { parent } = await dormantParent();
+    const challenge = await verify(parent.phone);
+    for (let time = 0; time < 6; time++)
+      expect((await answer(challenge, { answer: '123456' })).error.code).toBe('not_a_name');
+    expect((await answer(challenge, { answer: '민준이 엄마예요.' })).data.user.id).toBe(parent.id);
+  });
+
   it('is not one that an open app has kept refreshing', async () => {
     const someone = await world.signIn();
     await world.advance(60 * DAY);
@@ -80,7 +106,8 @@ describe('an account unused for 90 days', () => {
     const { parent, classId } = await dormantParent('김하늘');
     await world.ctx.prisma.class.update({ where: { id: classId }, data: { name: '하늘반' } });
     const challenge = await verify(parent.phone);
-    expect((await answer(challenge, { answer: '하늘' })).status).toBe(400);
+    for (const texted of ['하늘', '하늘이', 'Haneul'])
+      expect((await answer(challenge, { answer: texted })).status).toBe(400);
     expect((await answer(challenge, { answer: '김하늘' })).status).toBe(200);
   });
 

@@ -11,6 +11,7 @@ export const accountErrors = {
   wrong_code: [400, 'The code is wrong or has expired.'],
   code_locked: [429, 'Too many wrong codes. Wait and try again.'],
   sms_failed: [503, 'The code could not be sent. Try again.'],
+  sms_unconfirmed: [503, 'The text service did not answer in time. The code is valid, and may still arrive.'],
   wrong_answer: [400, 'That name does not match.'],
   challenge_locked: [429, 'Too many wrong answers. Wait, or start a new account.'],
   challenge_expired: [401, 'This sign-in has expired. Ask for a new code.'],

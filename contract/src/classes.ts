@@ -21,8 +21,14 @@ export const schoolClass = z.object({
 });
 export type SchoolClass = z.output<typeof schoolClass>;
 
+/** `name` is the roster's for a teacher, and the family's own for a guardian. */
 export const child = z.object({ id, classId: id, parentUserId: id.nullable(), name: z.string() });
 export type Child = z.output<typeof child>;
+
+const classNames = z.object({
+  name: required(line(limits.className)),
+  institutionName: line(limits.institutionName).nullish(),
+});
 
 export const classApi = {
   listClasses: endpoint({
@@ -36,12 +42,16 @@ export const classApi = {
     method: 'post',
     path: '/classes',
     summary: 'Create a class, with the caller as its teacher',
-    body: z.object({
-      name: required(line(limits.className)),
-      institutionName: line(limits.institutionName).nullish(),
-    }),
+    body: classNames,
     reply: schoolClass,
     creates: true,
+  }),
+  renameClass: endpoint({
+    method: 'patch',
+    path: '/classes/:id',
+    summary: 'Change the name of a class, or of its institution',
+    body: classNames.partial(),
+    reply: schoolClass,
   }),
   markClassSeen: endpoint({
     method: 'post',
@@ -51,7 +61,7 @@ export const classApi = {
   listChildren: endpoint({
     method: 'get',
     path: '/classes/:id/children',
-    summary: "All children for a teacher, one's own for a parent",
+    summary: "Every named child on the roster for a teacher, joined or not; one's own for a parent",
     reply: z.array(child),
   }),
 };

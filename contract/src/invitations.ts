@@ -8,11 +8,14 @@ import { phoneNumber, phoneProblems } from './phone.ts';
 
 export const invitationErrors = {
   wrong_name: [400, 'That name does not match the invitation.'],
+  not_a_name: [400, 'That cannot be a name. It did not count as a try.'],
   invitation_ended: [409, 'This invitation is no longer pending.'],
   removed_from_class: [409, 'You were removed from this class. Its teachers can invite you back.'],
   other_role: [409, 'You already have another role in this class.'],
   invitation_blocked: [409, 'This number has blocked your invitations.'],
   number_in_class: [409, 'This number is already invited to the class, or has joined it.'],
+  number_removed: [409, 'This number was removed from the class. Confirm to invite it again.'],
+  answer_gone: [409, 'This invitation no longer has that answer waiting.'],
   invitation_locked: [429, 'Too many wrong names. Wait and try again.'],
   invitation_needs_resend: [429, 'Too many wrong names. Ask the teacher to send the invitation again.'],
   invitation_limit: [429, 'This would pass your daily limit of invitation texts.'],
@@ -24,6 +27,7 @@ export const invitationRules = {
   missesPerLock: 5,
   missesUntilResend: 15,
   childrenPerGuardian: 10,
+  listNumberLength: 12,
 } as const;
 
 export const invitationState = z.enum(['pending', 'joined', 'declined', 'expired', 'revoked']);
@@ -48,12 +52,14 @@ const sharedFields = z.object({
 
 /** An invitation as the class's teachers see it. */
 export const invitation = sharedFields.extend({
-  /** Shared by one child's guardians. It becomes the child's id when the first of them joins. */
+  /** The child's id on the roster. For a co-teacher, the invitation's own id. */
   familyId: id,
   /** The name that Join must be given: the child's, or a co-teacher's own. */
   childName: z.string().nullable(),
-  /** `failed` is still being retried for a while; `capped` met a daily limit and is not. */
-  textState: z.enum(['queued', 'sent', 'failed', 'capped']),
+  /** `failed` is being retried, `capped` waits for an allowance, and for `unconfirmed` the gateway never answered. */
+  textState: z.enum(['queued', 'sent', 'failed', 'capped', 'unconfirmed']),
+  /** A teacher cleared the name, so any answer joins the child. */
+  checkWaived: z.boolean(),
   misses: z.number(),
   firstMiss: z.string().nullable(),
   /** Revoked at Join, because the number now belongs to someone who was removed from the class. */
@@ -72,20 +78,27 @@ export type PendingInvitation = z.output<typeof pendingInvitation>;
 
 const typedNumbers = z.array(z.string().max(200)).max(limits.rosterNumbers);
 
-const invitationRow = z.object({
+export const invitationRow = z.object({
   childName: line(limits.childName).nullish(),
   phones: typedNumbers,
   /** Adds the numbers to this child of the roster, whose name then need not be given. */
   familyId: id.optional(),
+  /** The teacher has said that this is none of the children on the roster, so it will not ask. */
+  newChild: z.boolean().optional(),
+  /** The child's number in the list, which tells them from a namesake. */
+  listNumber: line(invitationRules.listNumberLength).optional(),
 });
+export type InvitationRow = z.output<typeof invitationRow>;
+
+/** Numbers to invite although a teacher removed them earlier. */
+export const overriddenNumbers = z.array(phoneNumber).max(limits.rosterNumbers);
 
 const newInvitations = z
   .object({
     phones: typedNumbers.optional(),
     rows: z.array(invitationRow).max(limits.rosterNumbers).optional(),
     role: role.default('parent'),
-    /** Numbers to invite although a teacher removed them earlier. */
-    overrideRemoved: z.array(phoneNumber).max(limits.rosterNumbers).optional(),
+    overrideRemoved: overriddenNumbers.optional(),
   })
   .superRefine(({ phones, rows, role }, check) => {
     const refuse = (message: string, ...path: PropertyKey[]): void =>
@@ -159,8 +172,21 @@ export const invitationApi = {
   correctInvitationNumber: endpoint({
     method: 'put',
     path: '/classes/:id/invitations/:invitationId/phone',
-    summary: 'Revoke an invitation and send it to another number instead',
-    body: z.object({ phone: phoneNumber }),
+    summary: "Revoke an invitation, with its number's others in the class, and send them to another number",
+    body: z.object({
+      phone: phoneNumber,
+      /** The old number is right for its other children. */
+      onlyThisChild: z.boolean().optional(),
+      /** Invite the new number although a teacher removed it earlier. */
+      overrideRemoved: z.boolean().optional(),
+    }),
+    reply: invitation,
+  }),
+  acceptMissedAnswer: endpoint({
+    method: 'post',
+    path: '/classes/:id/invitations/:invitationId/accept',
+    summary: 'Accept the answer that Join refused (`firstMiss`), which lets its sender in at once',
+    body: z.object({ answer: childName }),
     reply: invitation,
   }),
   listPendingInvitations: endpoint({

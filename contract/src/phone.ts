@@ -12,7 +12,7 @@ export const phoneProblems = [
 export type PhoneProblem = (typeof phoneProblems)[number];
 export type PhoneResult = { ok: true; phone: string } | { ok: false; problem: PhoneProblem };
 
-const SCIENTIFIC = /(?<!\d)(\d+)(?:[.,](\d+))?e\+?(\d+)/i;
+const SCIENTIFIC = /(?:^|\D)(\d+)(?:[.,](\d+))?e\+?(\d+)/i;
 // A spreadsheet's "1020000001.0". Nine digits or more, so that the last group of "010.2000.00" stays.
 const DECIMAL_TAIL = /^(\+?\d{9,})[.,]0{1,2}$/;
 // From the first digit to the last; words around the number, such as "(엄마)", are left out.

@@ -4,6 +4,7 @@ import type { ErrorTable } from './errors.ts';
 import { childName, line } from './fields.ts';
 import { limits } from './limits.ts';
 import { phoneNumber, phoneProblems } from './phone.ts';
+import { numberStatus } from './roster-changes.ts';
 
 export const rosterImportErrors = {
   list_old_workbook: [400, 'This is an .xls workbook. Save it as .xlsx, or copy its table and paste it.'],
@@ -69,12 +70,9 @@ const classList = z.object({
 });
 export type ClassList = z.output<typeof classList>;
 
-const numberStanding = z.enum(['new', 'already_invited', 'already_member', 'removed']);
-export type NumberStanding = z.output<typeof numberStanding>;
-
 const listPreview = classList.extend({
   /** For each row, what each of its numbers already is in the class. */
-  standings: z.array(z.array(numberStanding)),
+  standings: z.array(z.array(numberStatus)),
 });
 export type ListPreview = z.output<typeof listPreview>;
 
@@ -101,7 +99,7 @@ export const rosterImportApi = {
           `too_many:${limits.rosterNumbers}`,
         ),
     }),
-    reply: z.array(z.array(numberStanding)),
+    reply: z.array(z.array(numberStatus)),
   }),
   getInvitationLink: endpoint({
     method: 'get',

@@ -8,6 +8,7 @@ import { invitation, invitationRules } from './invitations.ts';
 export const rosterErrors = {
   last_teacher: [409, 'The last teacher must archive the class, or have a co-teacher, before leaving.'],
   merge_restores_guardian: [409, 'One entry has a guardian who was removed from the other.'],
+  name_taken: [409, 'Another child of the class has this name. Add something that tells them apart.'],
   child_exists: [409, 'You already have a child of this name in the class.'],
   too_many_children: [
     409,
@@ -36,11 +37,16 @@ const people = z.object({
 
 /** One child with their guardians, joined or not. */
 const family = people.extend({
-  /** The child's id, once a guardian has joined. */
+  /** The child's id. */
   id,
+  /** Unique in the class. Null for a number alone, until someone joins. */
   name: z.string().nullable(),
-  /** The name that a teacher gave, when the family calls the child otherwise. */
+  /** The name as a teacher gave it, if `name` has a tag added to tell the child from a namesake. */
   listedName: z.string().nullable(),
+  /** False for a child who has left, or whose every invitation was revoked. */
+  onRoster: z.boolean(),
+  /** Another entry that could be the same child, until a teacher merges the two or keeps them apart. */
+  maybeSameAs: z.object({ id, name: z.string() }).nullable(),
 });
 export type Family = z.output<typeof family>;
 
@@ -74,6 +80,18 @@ export const rosterApi = {
     path: '/classes/:id/memberships/:membershipId',
     summary: 'Leave the class or, as a teacher, remove a member',
   }),
+  renameListedChild: endpoint({
+    method: 'patch',
+    path: '/classes/:id/children/:childId',
+    summary: 'Set the name that teachers see, which no other child of the class may have',
+    body: z.object({ name: childName }),
+    reply: child,
+  }),
+  keepChildApart: endpoint({
+    method: 'post',
+    path: '/classes/:id/children/:childId/keep-apart',
+    summary: 'Answer that this entry is not the child in its `maybeSameAs`',
+  }),
   removeChild: endpoint({
     method: 'delete',
     path: '/classes/:id/children/:childId',
@@ -87,7 +105,7 @@ export const rosterApi = {
   mergeChildren: endpoint({
     method: 'post',
     path: '/classes/:id/children/:childId/merge',
-    summary: 'Fold a second joined entry for the same child into this one',
+    summary: 'Fold a second entry for the same child into this one',
     body: z.object({ duplicateId: id }),
   }),
   archiveClass: endpoint({
@@ -105,7 +123,7 @@ export const rosterApi = {
   renameChild: endpoint({
     method: 'patch',
     path: '/children/:id',
-    summary: "Rename one of the caller's children",
+    summary: "Change the family's own name for one of the caller's children",
     body: z.object({ name: childName }),
     reply: ownChild,
   }),

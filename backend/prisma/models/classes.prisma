@@ -42,15 +42,31 @@ model Membership {
   @@index([userId])
 }
 
+/// A child of one class, from the moment that a teacher lists them.
 model Child {
-  id        String    @id @default(uuid()) @db.Uuid
-  classId   String    @db.Uuid
-  name      String
-  createdAt DateTime  @db.Timestamptz(3)
-  /// Set when the child has left the class. Such a child has no Guardian rows and is in no count.
-  removedAt DateTime? @db.Timestamptz(3)
+  id          String    @id @default(uuid()) @db.Uuid
+  classId     String    @db.Uuid
+  /// The name that teachers see, with its tag. No two children on a roster share one. Families never see it.
+  name        String
+  /// What the server put in brackets after the name, to tell the child from a namesake.
+  tag         String?
+  /// A namesake's number in the teacher's list, which makes the best tag.
+  listNumber  String?
+  /// Listed by number alone. Until someone joins, `name` shows the number's last digits.
+  unnamed     Boolean   @default(false)
+  /// Names before a correction or a merge, so that an older list still finds the child.
+  formerNames String[]  @default([])
+  /// The name that the child's guardians see. Null until the first of them joins.
+  homeName    String?
+  /// Another entry that could be the same child. The roster asks the teacher, who merges them or clears this.
+  maybeSameAs String?   @db.Uuid
+  createdAt   DateTime  @db.Timestamptz(3)
+  /// Set while the child is off the roster. Such a child has no Guardian rows and is in no count.
+  removedAt   DateTime? @db.Timestamptz(3)
 
   class           Class            @relation(fields: [classId], references: [id], onDelete: Cascade)
+  lookalike       Child?           @relation("lookalike", fields: [maybeSameAs], references: [id], onDelete: SetNull)
+  lookalikes      Child[]          @relation("lookalike")
   guardians       Guardian[]
   formerGuardians FormerGuardian[]
   audiences       PostAudience[]
@@ -61,6 +77,7 @@ model Child {
   answers         SlipAnswer[]
 
   @@index([classId])
+  @@index([maybeSameAs])
 }
 
 model Guardian {

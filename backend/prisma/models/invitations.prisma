@@ -11,24 +11,23 @@ enum TextState {
   sent
   failed
   capped
+  unconfirmed
 }
 
 model Invitation {
   id          String          @id @default(uuid()) @db.Uuid
   classId     String          @db.Uuid
-  /// Shared by one child's guardians. The Child row that the first of them makes takes this id.
-  familyId    String          @db.Uuid
-  /// Equal to familyId once that Child row exists.
+  /// Null for a co-teacher.
   childId     String?         @db.Uuid
   /// The number that can join. It follows an account to a new number, and is null if the account lost its own.
   phone       String?
-  /// The number that teachers see. It follows members only, so an invitation cannot trace anyone else.
+  /// The number that teachers see. It changes only for a member, so an invitation reveals nobody's new number.
   listedPhone String?
   role        Role            @default(parent)
   /// The name that Join must be given: the child's, or a co-teacher's own.
   childName   String?
-  /// The name before a teacher corrected or cleared it, so that the old list adds nothing when sent again.
-  formerName  String?
+  /// A teacher cleared `childName`, so any answer joins the child. Without this, a different name makes a new child.
+  checkWaived Boolean         @default(false)
   invitedBy   String?         @db.Uuid
   joinedBy    String?         @db.Uuid
   state       InvitationState @default(pending)
@@ -66,7 +65,7 @@ model Invitation {
 model InvitationBlock {
   userId    String   @db.Uuid
   teacherId String   @db.Uuid
-  /// Set when the blocker has a number that the teacher never knew: "blocked" would give it away.
+  /// Set once the blocker has changed number. The teacher is then not told "blocked", which would say whose it is.
   silent    Boolean  @default(false)
   createdAt DateTime @db.Timestamptz(3)
 
@@ -84,7 +83,9 @@ model FormerGuardian {
   userId           String   @db.Uuid
   childId          String?  @db.Uuid
   removedByTeacher Boolean
-  /// Set while they have a number that the teachers never knew: "removed" would give it away.
+  /// A teacher removed this person, and not just their child.
+  barred           Boolean  @default(false)
+  /// Set once they have changed number. Teachers are then not told "removed", which would say whose it is.
   silent           Boolean  @default(false)
   endedAt          DateTime @db.Timestamptz(3)
 

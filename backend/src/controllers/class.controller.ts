@@ -12,6 +12,9 @@ export const get: Controller<typeof api.getClass, Member> = ({ ctx, caller }) =>
 export const create: Controller<typeof api.createClass, Caller> = ({ ctx, caller, body }) =>
   classes.createClass(ctx, caller, body);
 
+export const rename: Controller<typeof api.renameClass, Member> = ({ ctx, caller, body }) =>
+  classes.renameClass(ctx, caller, body);
+
 export const markSeen: Controller<typeof api.markClassSeen, Member> = ({ ctx, caller }) =>
   classes.markClassSeen(ctx, caller);
 

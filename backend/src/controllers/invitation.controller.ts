@@ -1,5 +1,6 @@
 import type { api } from '@school-family/contract';
 import type { Caller, Member } from '../services/access/callers.ts';
+import * as corrections from '../services/invitations/correct.service.ts';
 import { invite } from '../services/invitations/invite.service.ts';
 import { join as joinClass } from '../services/invitations/join.service.ts';
 import * as manage from '../services/invitations/manage.service.ts';
@@ -26,14 +27,21 @@ export const correctName: Controller<typeof api.correctInvitationName, Member> =
   caller,
   params,
   body,
-}) => manage.correctName(ctx, caller, params.invitationId, body.childName);
+}) => corrections.correctName(ctx, caller, params.invitationId, body.childName);
 
 export const correctNumber: Controller<typeof api.correctInvitationNumber, Member> = ({
   ctx,
   caller,
   params,
   body,
-}) => manage.correctNumber(ctx, caller, params.invitationId, body.phone);
+}) => corrections.correctNumber(ctx, caller, params.invitationId, body);
+
+export const acceptAnswer: Controller<typeof api.acceptMissedAnswer, Member> = ({
+  ctx,
+  caller,
+  params,
+  body,
+}) => corrections.acceptMissedAnswer(ctx, caller, params.invitationId, body.answer);
 
 export const listPending: Controller<typeof api.listPendingInvitations, Caller> = ({ ctx, caller }) =>
   pending.listPending(ctx, caller);

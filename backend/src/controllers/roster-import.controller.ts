@@ -1,7 +1,7 @@
 import type { api } from '@school-family/contract';
 import { incomingFile } from '../middleware/incoming-file.ts';
 import type { Member } from '../services/access/callers.ts';
-import { standingsOf } from '../services/invitations/invite.service.ts';
+import { statusesOf } from '../services/invitations/invite.service.ts';
 import { invitationLink } from '../services/invitations/text.service.ts';
 import { previewFile, previewText } from '../services/roster-import/preview.service.ts';
 import type { Controller } from './controller.ts';
@@ -19,7 +19,7 @@ export const preview: Controller<typeof api.previewInvitations, Member> = ({
     : previewText(ctx, caller, body.text);
 
 export const check: Controller<typeof api.checkInvitations, Member> = ({ ctx, caller, body }) =>
-  standingsOf(ctx, caller, body.rows);
+  statusesOf(ctx, caller, body.rows);
 
 export const link: Controller<typeof api.getInvitationLink, Member> = async ({ ctx }) => ({
   url: invitationLink(ctx),

@@ -1,8 +1,9 @@
 import type { api } from '@school-family/contract';
 import type { Caller, Member } from '../services/access/callers.ts';
 import * as members from '../services/roster/members.service.ts';
-import { mergeChildren } from '../services/roster/merge.service.ts';
+import { keepApart, mergeChildren } from '../services/roster/merge.service.ts';
 import * as children from '../services/roster/own-children.service.ts';
+import { renameListedChild } from '../services/roster/rename.service.ts';
 import { getRoster } from '../services/roster/roster.service.ts';
 import type { Controller } from './controller.ts';
 
@@ -22,6 +23,16 @@ export const removeGuardian: Controller<typeof api.removeGuardian, Member> = ({ 
 
 export const merge: Controller<typeof api.mergeChildren, Member> = ({ ctx, caller, params, body }) =>
   mergeChildren(ctx, caller, params.childId, body.duplicateId);
+
+export const keepChildApart: Controller<typeof api.keepChildApart, Member> = ({ ctx, caller, params }) =>
+  keepApart(ctx, caller, params.childId);
+
+export const renameListed: Controller<typeof api.renameListedChild, Member> = ({
+  ctx,
+  caller,
+  params,
+  body,
+}) => renameListedChild(ctx, caller, params.childId, body.name);
 
 export const archive: Controller<typeof api.archiveClass, Member> = ({ ctx, caller }) =>
   members.archive(ctx, caller);

@@ -11,6 +11,7 @@ export const invitationRoutes: Route[] = [
   route(api.resendPendingInvitations, classTeacher, invitations.resendPending),
   route(api.correctInvitationName, classTeacher, invitations.correctName),
   route(api.correctInvitationNumber, classTeacher, invitations.correctNumber),
+  route(api.acceptMissedAnswer, classTeacher, invitations.acceptAnswer),
   route(api.listPendingInvitations, signedIn, invitations.listPending),
   route(api.joinInvitation, signedIn, invitations.join),
   route(api.declineInvitation, signedIn, invitations.decline),

@@ -10,6 +10,8 @@ export const rosterRoutes: Route[] = [
   route(api.removeChild, classTeacher, roster.removeChild),
   route(api.removeGuardian, classTeacher, roster.removeGuardian),
   route(api.mergeChildren, classTeacher, roster.merge),
+  route(api.keepChildApart, classTeacher, roster.keepChildApart),
+  route(api.renameListedChild, classTeacher, roster.renameListed),
   route(api.archiveClass, classTeacher, roster.archive),
   route(api.listOwnChildren, signedIn, roster.listOwnChildren),
   route(api.renameChild, signedIn, roster.renameChild),

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { planInvitations } from '../../src/services/invitations/plan.ts';
-import type { Tie } from '../../src/services/invitations/ties.ts';
+import type { ClassTies } from '../../src/services/invitations/ties.ts';
 
 // Few names and numbers, so that namesakes, siblings and repeats are the rule.
 const childName = fc.constantFrom('김민준', '김서준', '이서연', null);
@@ -13,20 +13,27 @@ const history = fc.array(fc.record({ rows: list, joins: fc.array(fc.nat(20), { m
 const settings = { seed: 4, numRuns: 2000 };
 
 function classAfter(steps) {
-  const known = { ties: [] as Tie[], childIds: new Set<string>(), blockers: new Set<string>() };
+  const known: ClassTies = { children: [], ties: [], blockers: new Set() };
+  /** The name that each invitation asks for. */
+  const asked = new Map<string | undefined, string | null>();
   const send = (rows) => {
     const plan = planInvitations(known, { rows, role: 'parent' });
-    known.ties.push(...plan.created);
+    const childOf = (id?: string) => known.children.find((child) => child.id === id);
+    for (const { id, name } of plan.children)
+      if (!childOf(id)) known.children.push({ id, shownAs: '', names: name ? [name] : [], onRoster: true });
+    for (const { id, phone, childId, childName } of plan.created) {
+      const pending = { role: 'parent', kind: 'pending', identifies: true } as const;
+      known.ties.push({ ...pending, phone, child: childOf(childId), invitationId: id, nameless: !childName });
+    }
+    for (const { id, childName } of [...plan.created, ...plan.changed]) asked.set(id, childName);
     return plan;
   };
   for (const { rows, joins } of steps) {
     send(rows);
-    for (const tie of joins.map((index) => known.ties[index]).filter((tie) => tie?.names[0])) {
-      tie.kind = 'member';
-      known.childIds.add(tie.familyId);
-    }
+    for (const tie of joins.map((index) => known.ties[index]))
+      if (asked.get(tie?.invitationId)) tie.kind = 'member';
   }
-  return { ties: known.ties, send };
+  return { ties: known.ties, asked, send };
 }
 
 it('creates nothing when a list is sent a second time, whatever came before', () => {
@@ -34,7 +41,7 @@ it('creates nothing when a list is sent a second time, whatever came before', ()
     fc.property(history, list, (steps, rows) => {
       const { send } = classAfter(steps);
       send(rows);
-      expect(send(rows).created).toEqual([]);
+      expect(send(rows)).toMatchObject({ created: [], children: [] });
     }),
     settings,
   );
@@ -43,12 +50,12 @@ it('creates nothing when a list is sent a second time, whatever came before', ()
 it('never puts two names in one family, moves a member, or invites a number twice for one name', () => {
   fc.assert(
     fc.property(history, list, (steps, rows) => {
-      const { ties, send } = classAfter(steps);
-      expect(send(rows).changed.filter(({ kind }) => kind === 'member')).toEqual([]);
-      const named = ties.filter(({ names }) => names[0]);
-      const distinct = (keyOf) => new Set(named.map(keyOf)).size;
-      expect(distinct((tie) => tie.familyId + tie.names[0])).toBe(distinct((tie) => tie.familyId));
-      expect(distinct((tie) => tie.phone + tie.names[0])).toBe(named.length);
+      const { ties, asked, send } = classAfter(steps);
+      const joined = ties.filter(({ kind }) => kind === 'member').map(({ invitationId }) => invitationId);
+      expect(send(rows).changed.filter(({ id }) => joined.includes(id))).toEqual([]);
+      const named = ties.filter(({ invitationId }) => asked.get(invitationId));
+      for (const { child, invitationId } of named) expect(child?.names).toEqual([asked.get(invitationId)]);
+      expect(new Set(named.map((tie) => tie.phone + tie.child?.names[0])).size).toBe(named.length);
     }),
     settings,
   );
@@ -62,8 +69,8 @@ it('gives rows that share no number a child each, whatever their names', () => {
         phones: row.phones.map((phone) => index + phone),
       }));
       const { created } = classAfter([]).send(rows);
-      expect(new Set(created.map(({ familyId }) => familyId)).size).toBe(rows.length);
-      expect(new Set(created.map(({ familyId, phone }) => familyId + phone[0])).size).toBe(rows.length);
+      expect(new Set(created.map(({ childId }) => childId)).size).toBe(rows.length);
+      expect(new Set(created.map(({ childId, phone }) => childId + phone[0])).size).toBe(rows.length);
     }),
     settings,
   );
@@ -71,7 +78,7 @@ it('gives rows that share no number a child each, whatever their names', () => {
 
 it('stops at ten children for one number', () => {
   const rows = Array.from({ length: 11 }, (_, index) => ({ childName: `Child ${index}`, phones: ['a'] }));
-  const { created, verdicts } = classAfter([]).send(rows);
-  expect(created).toHaveLength(10);
+  const { children, created, verdicts } = classAfter([]).send(rows);
+  expect([children.length, created.length]).toEqual([10, 10]);
   expect(verdicts[10]).toEqual([{ outcome: 'invalid', reason: 'too_many_children' }]);
 });

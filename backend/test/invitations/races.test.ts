@@ -58,7 +58,10 @@ describe.each([1, -1])('at once (order %i)', (order) => {
       () => answer(parent, invitation!.id, '민준'),
     );
     expect(statuses(replies)).toEqual([201, 409]);
-    expect(await childIdsOf(teacher)).toHaveLength(1);
+    expect([await childIdsOf(parent), await childIdsOf(teacher)]).toMatchObject([
+      { length: 1 },
+      { length: 2 },
+    ]);
     expect(await invitations()).toMatchObject([{ misses: 0 }, { misses: 0 }]);
   });
 

@@ -206,8 +206,8 @@ it('journals each removal once, however often it is repeated', async () => {
   await removeAll();
   expect(journal.splice(0)).toEqual(
     expect.arrayContaining([
-      { kind: 'member_removed', membershipId },
-      { kind: 'guardian_unlinked', childId: sharedId, userId: b.id },
+      { kind: 'member_removed', membershipId, how: 'removed' },
+      { kind: 'guardian_unlinked', childId: sharedId, userId: b.id, how: 'removed' },
       { kind: 'child_removed', childId },
       { kind: 'invitation_revoked', invitationId },
     ]),

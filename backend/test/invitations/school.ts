@@ -69,6 +69,8 @@ export async function school(world: World, teacher?: Client) {
     invitations: () => teacher.call(api.listInvitations, { params }),
     childIdsOf: async (person: Client) =>
       (await person.call(api.listChildren, { params })).map(({ id }) => id),
+    namesSeenBy: async (person: Client) =>
+      (await person.call(api.listChildren, { params })).map(({ name }) => name),
     post: (body = {}) =>
       teacher.call(api.createPost, {
         params,
@@ -78,12 +80,12 @@ export async function school(world: World, teacher?: Client) {
       const { membershipId } = await member.call(api.getClass, { params });
       return { params: { ...params, membershipId } };
     },
-    /** Each entry of the roster as its name and numbers. */
+    /** Each entry of the roster as its name, without a namesake's tag, and its numbers. */
     async families() {
       const { families } = await roster();
       return families
-        .map(({ name, members, invitations }) => [
-          name,
+        .map(({ name, listedName, members, invitations }) => [
+          listedName ?? name,
           ...[...members, ...invitations].map((p) => p.phone).sort(),
         ])
         .sort();

@@ -3,6 +3,7 @@ import type { Context } from '../../context.ts';
 import { AppError } from '../../lib/app-error.ts';
 import type { Caller } from '../access/callers.ts';
 import { hold, type Change } from '../change.ts';
+import { deleteAccount } from '../deletion/account.service.ts';
 import { followNumberChange } from '../invitations/number-change.ts';
 import { seal, unseal } from '../operations/journal/seal.ts';
 import { presentUser } from '../profile.service.ts';
@@ -44,14 +45,30 @@ export async function releaseNumber(change: Change, userId: string): Promise<voi
   await endSessions(change, userId);
 }
 
+/** Someone who tried their new number first made an account on it. If it never took part in a class, it goes. */
+async function clearEmptyAccount(change: Change, id: string): Promise<void> {
+  await hold(change, id);
+  const none = { none: {} };
+  const isEmpty = await change.tx.user.count({
+    where: { id, memberships: none, formerGuardianships: none, posts: none, comments: none },
+  });
+  if (!isEmpty) throw new AppError('number_taken');
+  // Released first, or the deletion would take the number's invitations along.
+  await releaseNumber(change, id);
+  await deleteAccount(change, id);
+}
+
+/** Ends the account's other sign-ins, since the old phone may have gone with the old number. */
 export function changeNumber(ctx: Context, caller: Caller, attempt: CodeAttempt): Promise<User> {
   return redeemCode(ctx, attempt, async (change) => {
     const { tx } = change;
     await hold(change, caller.userId);
     if (!(await tx.session.count({ where: { id: caller.sessionId } }))) throw new AppError('unauthenticated');
     const holder = await tx.user.findUnique({ where: { phone: attempt.phone } });
-    if (holder) throw new AppError(holder.id === caller.userId ? 'same_number' : 'number_taken');
+    if (holder?.id === caller.userId) throw new AppError('same_number');
+    if (holder) await clearEmptyAccount(change, holder.id);
     await setNumber(change, caller.userId, attempt.phone);
+    await endSessions(change, caller.userId, { not: caller.sessionId });
     return presentUser(ctx, caller, await tx.user.findUniqueOrThrow({ where: { id: caller.userId } }));
   });
 }

@@ -1,7 +1,9 @@
 import { timingSafeEqual } from 'node:crypto';
 import type { SignedIn, TokenPair } from '@school-family/contract';
 import type { Context } from '../../context.ts';
+import { listOf, text, time, uuid } from '../../db/columns.ts';
 import type { Prisma } from '../../db/generated/client.ts';
+import { sql } from '../../db/sql.ts';
 import { AppError } from '../../lib/app-error.ts';
 import { after, MINUTE } from '../../lib/clock.ts';
 import { randomToken } from '../../lib/keys.ts';
@@ -69,6 +71,14 @@ export function signOutOthers(ctx: Context, caller: Caller): Promise<void> {
   return transact(ctx, (change) => endSessions(change, caller.userId, { not: caller.sessionId }));
 }
 
+const spendOtherTokens = sql({
+  takes: { sessionId: uuid, hash: text, now: time },
+  text: ($) => `
+    UPDATE "RefreshToken" SET "spentAt" = ${$.now}
+    WHERE "sessionId" = ${$.sessionId} AND "spentAt" IS NULL
+      AND hash <> ${$.hash} AND "parentHash" IS DISTINCT FROM ${$.hash}`,
+});
+
 /** A token stays good until a later one is used, so a reply that was lost can be asked for again at any time. */
 export async function refreshTokens(ctx: Context, refreshToken: string): Promise<TokenPair> {
   const hash = ctx.keys.hash('refresh-token', refreshToken);
@@ -86,12 +96,8 @@ export async function refreshTokens(ctx: Context, refreshToken: string): Promise
       await endSessions(change, userId, sessionId);
       return null;
     }
-    // A latecomer within the grace must not spend the tokens of the tab that got there first.
-    if (!spentAt)
-      await tx.$executeRaw`
-        UPDATE "RefreshToken" SET "spentAt" = ${now}
-        WHERE "sessionId" = ${sessionId}::uuid AND "spentAt" IS NULL
-          AND hash <> ${hash} AND "parentHash" IS DISTINCT FROM ${hash}`;
+    // A spent token that is still within its grace must not spend the newer tokens of another tab.
+    if (!spentAt) await spendOtherTokens(tx, { sessionId, hash, now });
     await tx.user.update({ where: { id: userId }, data: { lastSeenAt: now } });
     return issueTokens(change, { userId, sessionId }, hash);
   });
@@ -99,9 +105,13 @@ export async function refreshTokens(ctx: Context, refreshToken: string): Promise
   return pair;
 }
 
+const sessionsAmong = sql({
+  takes: { sessionIds: listOf(uuid) },
+  gives: { id: uuid },
+  text: ($) => `SELECT id FROM "Session" WHERE id = ANY(${$.sessionIds})`,
+});
+
 export async function liveSessionIds(ctx: Context, sessionIds: string[]): Promise<Set<string>> {
-  const { rows } = await ctx.pool.query<{ id: string }>(`SELECT id FROM "Session" WHERE id = ANY($1)`, [
-    sessionIds,
-  ]);
+  const rows = await sessionsAmong(ctx.pool, { sessionIds });
   return new Set(rows.map(({ id }) => id));
 }

@@ -1,5 +1,4 @@
 import type { api, BodyOf, ReplyOf, SignedIn } from '@school-family/contract';
-import { foldName } from '@school-family/contract';
 import type { Context } from '../../context.ts';
 import type { User } from '../../db/generated/client.ts';
 import { AppError } from '../../lib/app-error.ts';
@@ -8,7 +7,7 @@ import { randomToken } from '../../lib/keys.ts';
 import { hold, transact, type Change } from '../change.ts';
 import { notify } from '../notify.ts';
 import { spendOrRefuse, type Limit } from '../rate-limit.ts';
-import { challengeAnswers } from './challenge-answers.ts';
+import { opensAccount } from './challenge-answers.ts';
 import { redeemCode, type CodeAttempt } from './code.service.ts';
 import { releaseNumber } from './number.service.ts';
 import { openSession } from './session.service.ts';
@@ -40,41 +39,56 @@ async function signInAgain(change: Change, userId: string): Promise<SignedIn> {
   return openSession(change, userId);
 }
 
-export function verifyCode(ctx: Context, attempt: CodeAttempt): Promise<ReplyOf<typeof api.verifyCode>> {
-  return redeemCode(ctx, attempt, async (change) => {
-    const user = await holdAccountOf(change, attempt.phone);
-    if (!user) return signUp(change, attempt.phone);
-    if (change.now < after(user.lastSeenAt, DORMANT_AFTER)) return signInAgain(change, user.id);
+type Verified = ReplyOf<typeof api.verifyCode>;
 
-    const challengeToken = randomToken();
-    await change.tx.signInChallenge.create({
-      data: {
-        tokenHash: ctx.keys.hash('challenge', challengeToken),
-        userId: user.id,
-        expiresAt: after(change.now, CHALLENGE_LIFETIME),
-      },
-    });
-    return { challengeToken };
+/** For a number that has just been proved. Null if it has no account. */
+export async function signInIfKnown(change: Change, phone: string): Promise<Verified | null> {
+  const user = await holdAccountOf(change, phone);
+  if (!user) return null;
+  if (change.now < after(user.lastSeenAt, DORMANT_AFTER)) return signInAgain(change, user.id);
+
+  const challengeToken = randomToken();
+  await change.tx.signInChallenge.create({
+    data: {
+      tokenHash: change.ctx.keys.hash('challenge', challengeToken),
+      userId: user.id,
+      expiresAt: after(change.now, CHALLENGE_LIFETIME),
+    },
   });
+  return { challengeToken };
 }
 
-export function answerChallenge(ctx: Context, reply: BodyOf<typeof api.answerChallenge>): Promise<SignedIn> {
-  return transact(ctx, async (change) => {
-    const tokenHash = ctx.keys.hash('challenge', reply.challengeToken);
+export function verifyCode(ctx: Context, attempt: CodeAttempt): Promise<Verified> {
+  const { phone } = attempt;
+  return redeemCode(
+    ctx,
+    attempt,
+    async (change) => (await signInIfKnown(change, phone)) ?? signUp(change, phone),
+  );
+}
+
+export async function answerChallenge(
+  ctx: Context,
+  { challengeToken, answer }: BodyOf<typeof api.answerChallenge>,
+): Promise<SignedIn> {
+  const signedIn = await transact(ctx, async (change) => {
+    const tokenHash = ctx.keys.hash('challenge', challengeToken);
     const challenged = { challenges: { some: { tokenHash, expiresAt: { gt: change.now } } } };
     const holder = await change.tx.user.findFirst({ where: challenged });
     if (holder) await hold(change, holder.id);
     const user = await change.tx.user.findFirst({ where: challenged });
     if (!user?.phone) throw new AppError('challenge_expired');
-    await change.tx.signInChallenge.deleteMany({ where: { userId: user.id } });
 
-    if (!reply.answer) {
+    if (!answer) {
       await releaseNumber(change, user.id);
       return signUp(change, user.phone);
     }
-    await spendOrRefuse(ctx, CHALLENGE_TRIES, user.id, 'challenge_locked');
-    const answers = await challengeAnswers(change, user, user.phone);
-    if (!answers.includes(foldName(reply.answer))) throw new AppError('wrong_answer');
+    await spendOrRefuse(change, CHALLENGE_TRIES, user.id, 'challenge_locked');
+    if (!(await opensAccount(change, { ...user, phone: user.phone }, answer))) return null;
+    await change.tx.signInChallenge.deleteMany({ where: { userId: user.id } });
     return signInAgain(change, user.id);
   });
+  // Thrown after the transaction, so that the spent try is committed.
+  if (!signedIn) throw new AppError('wrong_answer');
+  return signedIn;
 }

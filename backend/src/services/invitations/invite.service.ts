@@ -2,120 +2,142 @@ import {
   parsePhone,
   type api,
   type BodyOf,
+  type InvitationRow,
   type InviteResult,
-  type NumberStanding,
+  type NumberStatus,
+  type Role,
 } from '@school-family/contract';
 import type { Context } from '../../context.ts';
+import { text, time, uuid } from '../../db/columns.ts';
+import { sql } from '../../db/sql.ts';
 import { found } from '../../lib/app-error.ts';
 import type { Member } from '../access/callers.ts';
 import type { Change } from '../change.ts';
+import { absorbIfEmpty } from '../roster/merge.service.ts';
+import { settleRoster } from '../roster/settle.ts';
 import { enterClass, writeOnce } from '../write.ts';
-import { pushInvitations, tellInvitees, tellTeachers, type Addressed } from './announce.ts';
-import { planInvitations, type List, type ListedChild, type Verdict } from './plan.ts';
+import { addressed, pushInvitations, tellInvitees } from './announce.ts';
+import type { Row } from './match.ts';
+import { planInvitations, type List, type Plan, type Verdict } from './plan.ts';
 import { expiryFrom, presentToTeacher } from './state.ts';
 import { queueTexts } from './text.service.ts';
-import { loadTies, type Tie } from './ties.ts';
+import { loadTies } from './ties.ts';
 
-type NewInvitations = BodyOf<typeof api.createInvitations>;
-
-/** One statement with one JSON value: for 500 rows, Prisma's `createMany` spends longer compiling than running. */
-async function create(change: Change, teacher: Member, ties: Tie[]): Promise<void> {
-  const { now } = change;
-  const textIds = await queueTexts(
-    change,
-    teacher.userId,
-    ties.map(({ phone }) => phone),
-  );
-  const given = ties.map((tie) => ({ ...tie, name: tie.names[0], textId: textIds.get(tie.phone) }));
-  const rows = await change.tx.$queryRaw<Addressed[]>`
-    INSERT INTO "Invitation" (id, "classId", "familyId", "childId", phone, "listedPhone", role, "childName",
+// Each takes its rows as one JSON value: for 500 of them, Prisma's `createMany` spends longer compiling than running.
+const saveChildren = sql({
+  takes: { classId: uuid, now: time, rows: text },
+  text: ($) => `
+    INSERT INTO "Child" (id, "classId", name, unnamed, "listNumber", "maybeSameAs", "createdAt")
+    SELECT id, ${$.classId}, coalesce(name, ''), name IS NULL, "listNumber", "maybeSameAs", ${$.now}
+    FROM jsonb_to_recordset(${$.rows}::jsonb) AS given(id uuid, name text, "listNumber" text, "maybeSameAs" uuid)
+    ON CONFLICT (id) DO UPDATE SET name = excluded.name, unnamed = false, tag = NULL`,
+});
+const insertInvitations = sql({
+  takes: { classId: uuid, userId: uuid, role: text, now: time, expiresAt: time, rows: text },
+  gives: addressed,
+  text: ($) => `
+    INSERT INTO "Invitation" (id, "classId", "childId", phone, "listedPhone", role, "childName",
       "invitedBy", "invitedBack", "textId", "createdAt", "expiresAt")
-    SELECT "invitationId", ${teacher.classId}::uuid, "familyId", (SELECT id FROM "Child" WHERE id = "familyId"),
-      phone, phone, role, given.name, ${teacher.userId}::uuid, "invitedBack", "textId", ${now}::timestamptz,
-      ${expiryFrom(now)}::timestamptz
-    FROM jsonb_to_recordset(${JSON.stringify(given)}::jsonb)
-      AS given("invitationId" uuid, "familyId" uuid, phone text, role "Role", name text,
-        "invitedBack" boolean, "textId" uuid)
-    RETURNING id, "classId", phone, "invitedBy"`;
-  await pushInvitations(change, rows);
+    SELECT id, ${$.classId}, "childId", phone, phone, ${$.role}::"Role", "childName",
+      ${$.userId}, "invitedBack", "textId", ${$.now}, ${$.expiresAt}
+    FROM jsonb_to_recordset(${$.rows}::jsonb)
+      AS given(id uuid, "childId" uuid, phone text, "childName" text, "invitedBack" boolean, "textId" uuid)
+    RETURNING id, "classId", phone, "invitedBy"`,
+});
+const moveInvitations = sql({
+  takes: { rows: text },
+  gives: addressed,
+  text: ($) => `
+    UPDATE "Invitation" i SET "childId" = given."childId", "childName" = given."childName", "checkWaived" = false
+    FROM jsonb_to_recordset(${$.rows}::jsonb) AS given(id uuid, "childId" uuid, "childName" text)
+    WHERE i.id = given.id
+    RETURNING i.id, i."classId", i.phone, i."invitedBy"`,
+});
+
+async function create(change: Change, teacher: Member, role: Role, created: Plan['created']): Promise<void> {
+  const { tx, now } = change;
+  const phones = created.map(({ phone }) => phone);
+  const textIds = await queueTexts(change, teacher.userId, phones);
+  const rows = JSON.stringify(created.map((row) => ({ ...row, textId: textIds.get(row.phone) })));
+  const inserted = await insertInvitations(tx, { ...teacher, role, now, expiresAt: expiryFrom(now), rows });
+  await pushInvitations(change, inserted);
 }
 
-async function update(change: Change, ties: Tie[]): Promise<void> {
-  const changes = ties.map(({ invitationId, familyId, names }) => ({
-    invitationId,
-    familyId,
-    name: names[0],
-  }));
-  const rows = await change.tx.$queryRaw<Addressed[]>`
-    UPDATE "Invitation" i SET "familyId" = given."familyId", "childName" = given.name,
-      "childId" = (SELECT id FROM "Child" WHERE id = given."familyId")
-    FROM jsonb_to_recordset(${JSON.stringify(changes)}::jsonb) AS given("invitationId" uuid, "familyId" uuid, name text)
-    WHERE i.id = given."invitationId"
-    RETURNING i.id, i."classId", i.phone, i."invitedBy"`;
-  await tellInvitees(change, rows);
+async function move(change: Change, changed: Plan['changed']): Promise<void> {
+  await tellInvitees(change, await moveInvitations(change.tx, { rows: JSON.stringify(changed) }));
+  for (const { id, childId, formerChildId } of changed) {
+    if (!childId || !formerChildId || childId === formerChildId) continue;
+    // A backup from before the move has the number with the other child.
+    if (!(await absorbIfEmpty(change, { childId, duplicateId: formerChildId })))
+      change.journal({ kind: 'invitation_revoked', invitationId: id });
+  }
 }
 
 /** Invites a list of valid numbers. The caller holds the class exclusively. */
-export async function inviteList(change: Change, teacher: Member, list: List): Promise<Verdict[][]> {
-  const known = await loadTies(change.tx, teacher, change.now);
-  const { verdicts, created, changed } = planInvitations(known, list);
-  if (created.length > 0) await create(change, teacher, created);
-  if (changed.length > 0) await update(change, changed);
-  if (created.length + changed.length > 0) await tellTeachers(change, teacher.classId);
-  return verdicts;
+export async function inviteList(change: Change, teacher: Member, list: List): Promise<Verdict[]> {
+  const { tx, now } = change;
+  const { classId } = teacher;
+  const { matches, verdicts, children, created, changed } = planInvitations(
+    await loadTies(tx, teacher, now),
+    list,
+  );
+  for (const { row, child } of matches) if (row.familyId) found(child);
+  if (created.length + changed.length === 0) return verdicts.flat();
+
+  await saveChildren(tx, { classId, now, rows: JSON.stringify(children) });
+  if (created.length > 0) await create(change, teacher, list.role, created);
+  if (changed.length > 0) await move(change, changed);
+  await settleRoster(change, classId);
+  return verdicts.flat();
 }
 
-/** The name to check a further guardian against: a teacher's spelling before the family's own. */
-export async function nameOfFamily(
-  { tx }: Change,
-  classId: string,
-  familyId: string,
-): Promise<string | null> {
-  const child = await tx.child.findUnique({ where: { id: familyId, classId } });
-  const invitations = await tx.invitation.findMany({
-    where: { classId, familyId, role: 'parent' },
-    orderBy: { createdAt: 'desc' },
-  });
-  found(child ?? invitations[0]);
-  return invitations.find(({ childName }) => childName)?.childName ?? child?.name ?? null;
+/** The rows with their valid numbers only, in E.164. */
+export function validRows(given: InvitationRow[]): Row[] {
+  return given.map((row) => ({
+    ...row,
+    childName: row.childName || null,
+    phones: row.phones.map(parsePhone).flatMap((number) => (number.ok ? number.phone : [])),
+  }));
 }
 
-export async function invite(ctx: Context, teacher: Member, body: NewInvitations): Promise<InviteResult[]> {
-  const given: NonNullable<NewInvitations['rows']> =
-    body.rows ?? body.phones?.map((phone) => ({ phones: [phone] })) ?? [];
-  const numbers = given.map(({ phones }) => phones.map((input) => ({ input, ...parsePhone(input) })));
-
-  const verdicts = await writeOnce(ctx, teacher, async (change) => {
-    await enterClass(change, teacher, { lock: 'exclusive' });
-    const rows: ListedChild[] = [];
-    for (const [index, { childName, familyId }] of given.entries()) {
-      const familyName = familyId ? await nameOfFamily(change, teacher.classId, familyId) : null;
-      const phones = numbers[index]?.flatMap((number) => (number.ok ? number.phone : [])) ?? [];
-      rows.push({ childName: childName || familyName, phones, familyId });
-    }
-    return (await inviteList(change, teacher, { ...body, rows })).flat();
-  });
-
+/** One result for each number given, from the verdicts on those that were valid. */
+export async function presentResults(
+  ctx: Context,
+  given: InvitationRow[],
+  verdicts: Verdict[],
+): Promise<InviteResult[]> {
   const ids = verdicts.flatMap(({ invitationId }) => invitationId ?? []);
   const rows = await ctx.prisma.invitation.findMany({ where: { id: { in: ids } } });
   const invitations = new Map(rows.map((row) => [row.id, presentToTeacher(row, ctx.clock.now())]));
   let next = 0;
-  return numbers.flat().map((number) => {
-    if (!number.ok) return { input: number.input, outcome: 'invalid', reason: number.problem };
-    const { outcome, reason, invitationId = '' } = found(verdicts[next++]);
-    return { input: number.input, outcome, reason, invitation: invitations.get(invitationId) };
+  return given
+    .flatMap(({ phones }) => phones)
+    .map((input) => {
+      const number = parsePhone(input);
+      if (!number.ok) return { input, outcome: 'invalid', reason: number.problem };
+      const { outcome, reason, invitationId = '' } = found(verdicts[next++]);
+      return { input, outcome, reason, invitation: invitations.get(invitationId) };
+    });
+}
+
+export async function invite(
+  ctx: Context,
+  teacher: Member,
+  body: BodyOf<typeof api.createInvitations>,
+): Promise<InviteResult[]> {
+  const given = body.rows ?? body.phones?.map((phone) => ({ phones: [phone] })) ?? [];
+  const verdicts = await writeOnce(ctx, teacher, async (change) => {
+    await enterClass(change, teacher, { lock: 'exclusive' });
+    return inviteList(change, teacher, { ...body, rows: validRows(given) });
   });
+  return presentResults(ctx, given, verdicts);
 }
 
 /** What sending these rows would find, number by number. A block shows only once they are sent. */
-export async function standingsOf(
-  ctx: Context,
-  teacher: Member,
-  rows: ListedChild[],
-): Promise<NumberStanding[][]> {
+export async function statusesOf(ctx: Context, teacher: Member, rows: Row[]): Promise<NumberStatus[][]> {
   const known = await loadTies(ctx.prisma, teacher, ctx.clock.now());
   const { verdicts, created } = planInvitations(known, { rows, role: 'parent' });
-  const unsent = new Set(created.map(({ invitationId }) => invitationId));
+  const unsent = new Set<string | undefined>(created.map(({ id }) => id));
   return verdicts.map((row) =>
     row.map(({ outcome, reason, invitationId }) => {
       if (reason === 'removed') return 'removed';

@@ -1,4 +1,4 @@
-import { foldName, invitationRules, nameMatches } from '@school-family/contract';
+import { canBeName, foldName, invitationRules, nameMatches } from '@school-family/contract';
 import type { Invitation } from '../../db/generated/client.ts';
 import { AppError } from '../../lib/app-error.ts';
 import { after, HOUR, secondsUntil } from '../../lib/clock.ts';
@@ -38,10 +38,21 @@ async function recordMiss(change: Change, tried: Invitation[], answer: string): 
   if (tried[0]) await tellTeachers(change, tried[0].classId);
 }
 
+/** The invitations that ask for a name, and are not locked. */
+function openToAnswers(pending: Invitation[], now: Date): Invitation[] {
+  return pending.filter((invitation) => invitation.childName !== null && !lockOf(invitation, now));
+}
+
+/** The invitation whose name an answer gives. An exact spelling comes first, and then the earlier in `pending`. */
+export function invitationNamed(answer: string, pending: Invitation[], now: Date): Invitation | undefined {
+  const fitting = openToAnswers(pending, now).filter(({ childName }) => nameMatches(answer, childName ?? ''));
+  return fitting.find(({ childName }) => foldName(childName ?? '') === foldName(answer)) ?? fitting[0];
+}
+
 /**
  * The invitation that an answer joins, or null after a miss. `pending` holds all of the caller's in the class.
- * An answer is held against every one of them that is not locked, and a miss counts on each, so siblings'
- * invitations add no guesses. The class's lock keeps parallel answers in line.
+ * An answer is compared with every one of them that is not locked, and a miss counts on each, so siblings'
+ * invitations add no guesses. Answers sent in parallel wait for the class's lock, so they add none either.
  */
 export async function checkName(
   change: Change,
@@ -50,24 +61,22 @@ export async function checkName(
   answer: string,
 ): Promise<Invitation | null> {
   const isPending = pending.some(({ id }) => id === asked.id);
-  // A sibling's name may have joined the one asked for, which then still leads to the others.
+  // A client may keep answering through one id for all siblings, also after that invitation was joined.
   const leadsOn = asked.state === 'joined' && asked.childName !== null;
   const named = pending.filter(({ childName }) => childName !== null);
   if (!isPending && !(leadsOn && named[0])) throw new AppError('invitation_ended');
 
-  const tried = named.filter((invitation) => !lockOf(invitation, change.now));
-  const fitting = tried.filter(({ childName }) => nameMatches(answer, childName ?? ''));
-  const match =
-    fitting.find(({ childName }) => foldName(childName ?? '') === foldName(answer)) ??
-    fitting.find(({ id }) => id === asked.id) ??
-    fitting[0];
+  const match = invitationNamed(answer, isPending ? [asked, ...pending] : pending, change.now);
   if (match) return match;
   if (asked.childName === null) return asked;
   if (!isPending && nameMatches(answer, asked.childName)) throw new AppError('invitation_ended');
 
+  const tried = openToAnswers(pending, change.now);
   const lock = lockOf(isPending ? asked : (tried[0] ?? named[0] ?? asked), change.now);
-  // Refusing here with no miss recorded would make a locked invitation a free way to try its sibling's name.
+  // While a sibling's invitation is open, the answer was tried on it and has to count as a miss there.
   if (lock && tried.length === 0) throw lock;
+  if (!canBeName(answer) && tried.every(({ childName }) => canBeName(childName ?? '')))
+    throw new AppError('not_a_name');
   await recordMiss(change, tried, answer);
   return null;
 }

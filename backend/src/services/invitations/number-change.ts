@@ -1,5 +1,17 @@
+import { orNull, text } from '../../db/columns.ts';
+import { sql } from '../../db/sql.ts';
 import type { Change } from '../change.ts';
 import { tellTeachers } from './announce.ts';
+
+// If the account lost its number, an invitation goes back to the number that the teacher typed, without the
+// refused answer: a teacher who accepted that would let in the number's next holder.
+const readdress = sql({
+  takes: { from: text, to: orNull(text) },
+  text: ($) => `
+    UPDATE "Invitation" SET phone = coalesce(${$.to}, "listedPhone"),
+      "firstMiss" = CASE WHEN ${$.to} IS NOT NULL THEN "firstMiss" END
+    WHERE phone = ${$.from}`,
+});
 
 /**
  * Keeps invitations with the person when their account moves to another number, or loses its own. Only the
@@ -12,9 +24,7 @@ export async function followNumberChange(
   const { tx } = change;
   await tx.invitation.updateMany({ where: { joinedBy: userId }, data: { phone: to } });
   await tx.invitation.updateMany({ where: { joinedBy: userId, state: 'joined' }, data: { listedPhone: to } });
-  // With no account to follow, an invitation is for whoever holds the number that the teacher typed.
-  await tx.$executeRaw`
-    UPDATE "Invitation" SET phone = coalesce(${to}::text, "listedPhone") WHERE phone = ${from}`;
+  await readdress(tx, { from, to });
   await tx.invitationBlock.updateMany({ where: { userId }, data: { silent: true } });
 
   const classIds = (await tx.membership.findMany({ where: { userId } })).map(({ classId }) => classId);

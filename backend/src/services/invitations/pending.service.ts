@@ -5,18 +5,21 @@ import type { Invitation, Prisma } from '../../db/generated/client.ts';
 import { AppError, found } from '../../lib/app-error.ts';
 import type { Caller } from '../access/callers.ts';
 import { hold, type Change } from '../change.ts';
+import { settleRoster } from '../roster/settle.ts';
 import { write } from '../write.ts';
-import { tellInvitees, tellTeachers } from './announce.ts';
+import { tellInvitees } from './announce.ts';
 import { pendingAt, presentShared, stateAt } from './state.ts';
 
-async function numberOf(db: Transaction, { userId }: Caller): Promise<string> {
+type Invitee = Pick<Caller, 'userId'>;
+
+async function numberOf(db: Transaction, { userId }: Invitee): Promise<string> {
   return found((await db.user.findUnique({ where: { id: userId }, select: { phone: true } }))?.phone);
 }
 
 /** The invitations that the caller can join now. */
 export async function openTo(
   db: Transaction,
-  caller: Caller,
+  caller: Invitee,
   now: Date,
 ): Promise<Prisma.InvitationWhereInput> {
   return {
@@ -24,6 +27,18 @@ export async function openTo(
     ...pendingAt(now),
     OR: [{ invitedBy: null }, { inviter: { blocksReceived: { none: { userId: caller.userId } } } }],
   };
+}
+
+/** The invitations to one class that a person can join now, oldest first. */
+export async function pendingIn(
+  { tx, now }: Change,
+  invitee: Invitee,
+  classId: string,
+): Promise<Invitation[]> {
+  return tx.invitation.findMany({
+    where: { classId, ...(await openTo(tx, invitee, now)) },
+    orderBy: [{ createdAt: 'asc' }, { id: 'asc' }],
+  });
 }
 
 /** One of the invitations to the caller's number, in any state, read with its class held exclusively. */
@@ -50,7 +65,7 @@ export async function listPending(ctx: Context, caller: Caller): Promise<Pending
   }));
 }
 
-export function decline(ctx: Context, caller: Caller, id: string, block = false): Promise<void> {
+export function decline(ctx: Context, caller: Caller, id: string, blocks = false): Promise<void> {
   return write(ctx, caller, async (change) => {
     const { tx, now } = change;
     const invitation = await enterInvitation(change, caller, id);
@@ -58,18 +73,22 @@ export function decline(ctx: Context, caller: Caller, id: string, block = false)
     if (state !== 'pending' && state !== 'declined') throw new AppError('invitation_ended');
 
     const { phone, listedPhone } = invitation;
-    const teacherId = block ? invitation.invitedBy : null;
+    const teacherId = blocks ? invitation.invitedBy : null;
     const where = { phone, ...pendingAt(now), ...(teacherId ? { invitedBy: teacherId } : { id }) };
-    if (teacherId)
-      await tx.invitationBlock.createMany({
-        data: { userId: caller.userId, teacherId, silent: phone !== listedPhone, createdAt: now },
-        skipDuplicates: true,
-      });
+    if (teacherId) {
+      const block = { userId: caller.userId, teacherId, silent: phone !== listedPhone };
+      await tx.invitationBlock.createMany({ data: { ...block, createdAt: now }, skipDuplicates: true });
+      change.journal({ kind: 'teacher_blocked', ...block });
+    }
     const classIds = new Set((await tx.invitation.findMany({ where })).map(({ classId }) => classId));
     for (const classId of classIds) await hold(change, classId);
-    await tx.invitation.updateMany({ where, data: { state: 'declined', endedAt: now } });
+    const declined = await tx.invitation.updateManyAndReturn({
+      where,
+      data: { state: 'declined', endedAt: now },
+    });
+    for (const one of declined) change.journal({ kind: 'invitation_declined', invitationId: one.id });
     change.emit([caller.userId], { type: 'invitation', classId: invitation.classId, targetId: id });
-    for (const classId of classIds) await tellTeachers(change, classId);
+    for (const classId of classIds) await settleRoster(change, classId);
   });
 }
 
@@ -87,6 +106,7 @@ export function unblock(ctx: Context, caller: Caller, teacherId: string): Promis
     const { tx, now } = change;
     const { count } = await tx.invitationBlock.deleteMany({ where: { userId: caller.userId, teacherId } });
     if (count === 0) throw new AppError('not_found');
+    change.journal({ kind: 'teacher_unblocked', userId: caller.userId, teacherId });
     await tellInvitees(change, await tx.invitation.findMany({ where: await openTo(tx, caller, now) }));
   });
 }

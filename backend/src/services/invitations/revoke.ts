@@ -1,6 +1,7 @@
 import type { Prisma } from '../../db/generated/client.ts';
 import { hold, type Change } from '../change.ts';
-import { tellInvitees, tellTeachers } from './announce.ts';
+import { settleRoster } from '../roster/settle.ts';
+import { tellInvitees } from './announce.ts';
 
 /** Revokes the matching invitations that nobody holds as a member. The caller holds the class exclusively. */
 export async function revokeWhere(
@@ -13,14 +14,14 @@ export async function revokeWhere(
     data: { state: 'revoked', skipInLists },
   });
   if (revoked.length === 0) return;
-  // One that had ended already is still erased on its first date.
+  // The sweep counts from `endedAt`, so one that had expired or been declined keeps its earlier date.
   await change.tx.invitation.updateMany({
     where: { classId: where.classId, state: 'revoked', endedAt: null },
     data: { endedAt: change.now },
   });
   for (const { id } of revoked) change.journal({ kind: 'invitation_revoked', invitationId: id });
   await tellInvitees(change, revoked);
-  await tellTeachers(change, where.classId);
+  await settleRoster(change, where.classId);
 }
 
 /** Does nothing if the invitation is gone, joined or revoked. */

@@ -1,6 +1,5 @@
 import {
   invitationRules,
-  nameMatches,
   type Invitation,
   type InvitationState,
   type PendingInvitation,
@@ -31,11 +30,6 @@ export function lockedUntil(row: InvitationRow, now: Date): Date | null {
   return row.lockedUntil && row.lockedUntil > now ? row.lockedUntil : null;
 }
 
-/** Whether two spellings can be one child's name, as "민준" and "김민준" can. */
-export function sameName(one: string, other: string): boolean {
-  return nameMatches(one, other) || nameMatches(other, one);
-}
-
 export function knownNames(...names: (string | null | undefined)[]): string[] {
   return names.filter((name) => typeof name === 'string');
 }
@@ -61,6 +55,7 @@ export function presentShared(
 }
 
 export function presentToTeacher(row: InvitationRow, now: Date): Invitation {
-  const { familyId, childName, textState, misses, firstMiss, turnedAway } = row;
-  return { ...presentShared(row, now), familyId, childName, textState, misses, firstMiss, turnedAway };
+  const { childName, checkWaived, textState, misses, firstMiss, turnedAway } = row;
+  const forTeachers = { childName, checkWaived, textState, misses, firstMiss, turnedAway };
+  return { ...presentShared(row, now), familyId: row.childId ?? row.id, ...forTeachers };
 }

@@ -3,9 +3,9 @@ import type { Change } from '../change.ts';
 import { revokeWhere } from './revoke.ts';
 
 /**
- * A list cannot skip a removed guardian's new number without telling the teacher whose account it is. So that
- * number is invited like any other, and stopped here, once its holder has come forward. The teacher can then
- * invite it back. `pending` holds the caller's invitations to one class.
+ * Stops a removed guardian who was invited again under a new number, and says whether it did. A list does not skip
+ * that number, because that would tell the teacher whose it is. After this the teacher can invite them back knowingly.
+ * `pending` holds the person's invitations to one class.
  */
 export async function turnAwayIfRemoved(
   change: Change,

@@ -3,7 +3,7 @@ import type { Context } from '../../context.ts';
 import { AppError } from '../../lib/app-error.ts';
 import { HOUR } from '../../lib/clock.ts';
 import type { Member } from '../access/callers.ts';
-import { standingsOf } from '../invitations/invite.service.ts';
+import { statusesOf } from '../invitations/invite.service.ts';
 import type { IncomingFile } from '../media/upload.service.ts';
 import { spendOrRefuse, type Limit } from '../rate-limit.ts';
 import { readList } from './reader.ts';
@@ -15,7 +15,7 @@ const previews: Limit = { name: 'list-preview', points: 300, windowMs: HOUR };
 async function preview(ctx: Context, teacher: Member, input: ListInput): Promise<ListPreview> {
   await spendOrRefuse(ctx, previews, teacher.userId);
   const list = await readList(input);
-  return { ...list, standings: await standingsOf(ctx, teacher, list.rows) };
+  return { ...list, standings: await statusesOf(ctx, teacher, list.rows) };
 }
 
 export async function previewText(ctx: Context, teacher: Member, text: string): Promise<ListPreview> {

@@ -65,14 +65,10 @@ export function removeGuardian(
   });
 }
 
-/** Also takes a family that nobody has joined yet, which has invitations but no Child row. */
-export function removeFamily(ctx: Context, teacher: Member, familyId: string): Promise<void> {
-  const { classId } = teacher;
+export function removeFamily(ctx: Context, teacher: Member, childId: string): Promise<void> {
   return removing(ctx, teacher, async (change) => {
-    if (await change.tx.child.count({ where: { id: familyId, classId } }))
-      return removeChild(change, familyId);
-    found(await change.tx.invitation.findFirst({ where: { classId, familyId, role: 'parent' } }));
-    await revokeWhere(change, { classId, familyId }, { skipInLists: true });
+    found(await change.tx.child.findUnique({ where: { id: childId, classId: teacher.classId } }));
+    await removeChild(change, childId);
   });
 }
 

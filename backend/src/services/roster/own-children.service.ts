@@ -1,11 +1,17 @@
-import { foldName, invitationRules, type OwnChild } from '@school-family/contract';
+import { foldName, invitationRules, sameName, type OwnChild } from '@school-family/contract';
 import type { Context } from '../../context.ts';
 import type { Child } from '../../db/generated/client.ts';
 import { AppError, found } from '../../lib/app-error.ts';
 import type { Caller, Member } from '../access/callers.ts';
 import { hold, type Change } from '../change.ts';
+import { admit, lookalikeOf } from '../invitations/admit.ts';
+import { invitationNamed } from '../invitations/name-check.ts';
+import { pendingIn } from '../invitations/pending.service.ts';
+import { turnAwayIfRemoved } from '../invitations/turn-away.ts';
 import { enterClass, write, writeOnce } from '../write.ts';
+import { listedName, nameFor } from './child-name.ts';
 import { refreshClass } from './refresh.ts';
+import { settleRoster } from './settle.ts';
 
 export async function listOwnChildren(ctx: Context, { userId }: Caller): Promise<OwnChild[]> {
   const children = await ctx.prisma.child.findMany({
@@ -16,7 +22,7 @@ export async function listOwnChildren(ctx: Context, { userId }: Caller): Promise
   return children.map((child) => ({
     id: child.id,
     classId: child.classId,
-    name: child.name,
+    name: nameFor('parent', child),
     parentUserId: child.guardians[0]?.userId ?? null,
     className: child.class.name,
     archived: child.class.archived,
@@ -32,10 +38,11 @@ function childrenIn({ tx }: Change, classId: string, userId: string): Promise<Ch
 }
 
 function refuseNamesake(siblings: Child[], name: string): void {
-  if (siblings.some((sibling) => foldName(sibling.name) === foldName(name)))
+  if (siblings.some((sibling) => foldName(nameFor('parent', sibling)) === foldName(name)))
     throw new AppError('child_exists');
 }
 
+/** Teachers go on seeing the roster's name. */
 export async function renameChild(
   ctx: Context,
   caller: Caller,
@@ -53,7 +60,7 @@ export async function renameChild(
     );
     const { guardians } = await change.tx.child.update({
       where: { id: childId },
-      data: { name },
+      data: { homeName: name },
       include: { guardians: true },
     });
     await refreshClass(
@@ -65,19 +72,32 @@ export async function renameChild(
   return getOwnChild(ctx, caller, childId);
 }
 
-/** The sibling is the caller's alone. A second guardian is linked only by a teacher's invitation. */
+/**
+ * A sibling for whom the caller has an invitation is joined by it. Any other is a new entry, and the caller's alone:
+ * if a listed child has that name, the roster asks the teacher whether the two are one.
+ */
 export async function addSibling(ctx: Context, parent: Member, name: string): Promise<OwnChild> {
   const { classId, userId } = parent;
   const childId = await writeOnce(ctx, parent, async (change) => {
+    const { tx, now: createdAt } = change;
     await enterClass(change, parent, { lock: 'exclusive' });
     const own = await childrenIn(change, classId, userId);
     refuseNamesake(own, name);
+    const pending = await pendingIn(change, parent, classId);
+    const invitation = invitationNamed(name, pending, createdAt);
+    if (invitation?.childId && !(await turnAwayIfRemoved(change, userId, pending))) {
+      await admit(change, userId, invitation, name);
+      return invitation.childId;
+    }
+
+    if (own.some((child) => sameName(listedName(child) ?? '', name))) throw new AppError('child_exists');
     if (own.length >= invitationRules.childrenPerGuardian) throw new AppError('too_many_children');
-    const createdAt = change.now;
-    const { id } = await change.tx.child.create({
-      data: { classId, name, createdAt, guardians: { create: { classId, userId, createdAt } } },
+    const maybeSameAs = await lookalikeOf(change, classId, name);
+    const guardians = { create: { classId, userId, createdAt } };
+    const { id } = await tx.child.create({
+      data: { classId, name, homeName: name, maybeSameAs, createdAt, guardians },
     });
-    await refreshClass(change, classId, [userId]);
+    await settleRoster(change, classId, [userId]);
     return id;
   });
   return getOwnChild(ctx, parent, childId);

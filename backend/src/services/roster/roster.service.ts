@@ -3,27 +3,18 @@ import type { Context } from '../../context.ts';
 import { groupBy } from '../../lib/group.ts';
 import type { Member } from '../access/callers.ts';
 import { listInvitations } from '../invitations/manage.service.ts';
-import { knownNames, sameName } from '../invitations/state.ts';
+import { listedName } from './child-name.ts';
 import { listMemberships } from './members.service.ts';
 
 const byName = new Intl.Collator('ko', { numeric: true });
 
-function isForSameChild(one: Invitation, other: Invitation): boolean {
-  if (one.familyId === other.familyId || !one.childName || !other.childName) return true;
-  return sameName(one.childName, other.childName);
-}
-
-/** Of invitations given oldest first, the unjoined ones that no later one has taken the place of. */
+/** Of invitations given oldest first, the latest that each number has for each child, unless it was joined. */
 function outstanding(invitations: Invitation[]): Invitation[] {
-  return [...groupBy(invitations, ({ phone }) => phone).values()].flatMap((own) =>
-    own.filter((invitation) => {
-      if (invitation.state === 'pending' || invitation.state === 'joined')
-        return invitation.state === 'pending';
-      return !own.some(
-        (later) => later.createdAt > invitation.createdAt && isForSameChild(invitation, later),
-      );
-    }),
-  );
+  const keyOf = ({ phone, role, familyId }: Invitation): string =>
+    `${phone} ${role === 'parent' ? familyId : role}`;
+  return [...groupBy(invitations, keyOf).values()]
+    .flatMap((own) => own.find(({ state }) => state === 'joined' || state === 'pending') ?? own.slice(-1))
+    .filter(({ state }) => state !== 'joined');
 }
 
 export async function getRoster(ctx: Context, teacher: Member): Promise<Roster> {
@@ -33,27 +24,24 @@ export async function getRoster(ctx: Context, teacher: Member): Promise<Roster> 
     ctx.prisma.child.findMany({ where: { classId: teacher.classId }, include: { guardians: true } }),
   ]);
   const members = new Map<string, Membership>(memberships.map((member) => [member.userId, member]));
-  const childrenById = new Map(children.map((child) => [child.id, child]));
-  const waiting = outstanding(invitations);
-  const history = groupBy(invitations, ({ familyId }) => familyId);
-  const waitingByFamily = groupBy(
-    waiting.filter(({ role }) => role === 'parent'),
-    ({ familyId }) => familyId,
+  const names = new Map<string | null, Family['maybeSameAs']>(
+    children.map(({ id, name }) => [id, { id, name }]),
   );
+  const waiting = outstanding(invitations);
+  const waitingByChild = groupBy(waiting, ({ familyId }) => familyId);
 
-  const present = children.filter(({ removedAt }) => !removedAt).map(({ id }) => id);
-  const families = [...new Set([...present, ...waitingByFamily.keys()])].map((id): Family => {
-    const child = childrenById.get(id);
-    const listed = knownNames(...(history.get(id) ?? []).map(({ childName }) => childName));
-    const name = child?.name ?? listed.at(-1) ?? null;
-    return {
-      id,
-      name,
-      listedName: listed.some((other) => other === name) ? null : (listed.at(-1) ?? null),
-      members: child?.guardians.flatMap(({ userId }) => members.get(userId) ?? []) ?? [],
-      invitations: waitingByFamily.get(id) ?? [],
-    };
-  });
+  // A child who is off the roster still shows while an invitation is kept, so that a teacher can invite them back.
+  const families = children
+    .filter(({ id, removedAt }) => !removedAt || waitingByChild.has(id))
+    .map((child): Family => ({
+      id: child.id,
+      name: child.unnamed ? null : child.name,
+      listedName: child.tag === null ? null : listedName(child),
+      onRoster: !child.removedAt,
+      maybeSameAs: (!child.removedAt && names.get(child.maybeSameAs)) || null,
+      members: child.guardians.flatMap(({ userId }) => members.get(userId) ?? []),
+      invitations: waitingByChild.get(child.id) ?? [],
+    }));
   // Numbers without a name come last.
   const sortKey = ({ name, invitations }: Family): string => name ?? invitations[0]?.phone ?? '';
   families.sort(
@@ -64,8 +52,8 @@ export async function getRoster(ctx: Context, teacher: Member): Promise<Roster> 
   );
 
   const joined = families.filter((family) => family.members.length > 0);
-  const missing = families.filter(
-    (family) => family.members.length === 0 && family.invitations.some(({ state }) => state !== 'revoked'),
+  const expected = families.filter(
+    (family) => family.onRoster || family.invitations.some(({ state }) => state !== 'revoked'),
   );
   return {
     families,
@@ -74,6 +62,6 @@ export async function getRoster(ctx: Context, teacher: Member): Promise<Roster> 
       invitations: waiting.filter(({ role }) => role === 'teacher'),
     },
     joinedFamilies: joined.length,
-    expectedFamilies: joined.length + missing.length,
+    expectedFamilies: expected.length,
   };
 }

@@ -33,6 +33,15 @@ export const rules: Rules = {
     expect: classTeachers,
     request: async (scene) => ({ ...(await onInvitation(scene)), body: { phone: scene.world.newPhone() } }),
   },
+  acceptMissedAnswer: {
+    expect: classTeachers,
+    async request(scene) {
+      const invitee = await scene.world.signIn();
+      const id = await invite(scene, invitee.phone);
+      await invitee.attempt(api.joinInvitation, { params: { id }, body: { childName: '박지후' } });
+      return { params: { id: scene.classId, invitationId: id }, body: { answer: '박지후' } };
+    },
+  },
 
   listPendingInvitations: { expect: anyAccount },
   joinInvitation: {
@@ -63,6 +72,18 @@ export const rules: Rules = {
       const { membershipId } = await scene.parent.call(api.getClass, inClass(scene));
       return { params: { id: scene.classId, membershipId } };
     },
+  },
+  renameClass: {
+    expect: classTeachers,
+    request: (scene) => ({ ...inClass(scene), body: { name: '달님반' } }),
+  },
+  renameListedChild: {
+    expect: classTeachers,
+    request: ({ classId, childId }) => ({ params: { id: classId, childId }, body: { name: '김민준A' } }),
+  },
+  keepChildApart: {
+    expect: classTeachers,
+    request: ({ classId, childId }) => ({ params: { id: classId, childId } }),
   },
   removeChild: {
     expect: classTeachers,

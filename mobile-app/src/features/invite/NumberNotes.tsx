@@ -3,7 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { Badge, Checkbox } from '@/components';
 import type { ReviewedNumber } from './draft/review';
 
-const standingTones = { already_invited: 'warning', already_member: 'success', removed: 'danger' } as const;
+const standingTones = {
+  already_invited: 'warning',
+  already_member: 'success',
+  expired: 'neutral',
+  declined: 'danger',
+  revoked: 'danger',
+  removed: 'danger',
+} as const;
 
 export function NumberBadges({
   number: { duplicate, standing, siblings },

@@ -63,6 +63,7 @@ export const auth = {
     wrong_code: 'The code is wrong or has expired.',
     code_locked: 'Too many wrong codes. Try again in {{wait}}.',
     sms_failed: 'The code could not be sent. Try again.',
+    sms_unconfirmed: 'Texts are slow just now. Enter the code if it arrives, or ask for a new one.',
     wrong_answer: 'That name does not match.',
     challenge_locked: 'Too many wrong answers. Try again in {{wait}}, or start a new account.',
     challenge_expired: 'This sign-in has expired. Ask for a new code.',

@@ -87,6 +87,10 @@ export const roster = {
   join,
   errors: {
     wrong_name: "That name does not match the teacher's list. Check the spelling, or ask the teacher.",
+    not_a_name: 'Enter a name. This did not count as a try.',
+    number_removed: 'This number was taken off the class earlier.',
+    answer_gone: 'That answer is no longer waiting. Resend the invitation, so that they can answer again.',
+    name_taken: 'Another child has this name. Add something that tells them apart, as in “Minjun B”.',
     invitation_ended: 'This invitation is no longer pending.',
     removed_from_class:
       'You were removed from this class, so this invitation has ended. Its teacher can invite you back.',

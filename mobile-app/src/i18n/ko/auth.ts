@@ -63,6 +63,7 @@ export const auth: Strings['auth'] = {
     wrong_code: '인증번호가 틀렸거나 시간이 지났어요.',
     code_locked: '인증번호를 여러 번 틀렸어요. {{wait}} 후에 다시 시도해 주세요.',
     sms_failed: '인증번호를 보내지 못했어요. 다시 시도해 주세요.',
+    sms_unconfirmed: '문자가 늦어지고 있어요. 인증번호가 오면 입력하고, 오지 않으면 다시 받아 주세요.',
     wrong_answer: '이름이 일치하지 않아요.',
     challenge_locked: '여러 번 틀렸어요. {{wait}} 후에 다시 시도하거나 새 계정으로 시작해 주세요.',
     challenge_expired: '인증 시간이 지났어요. 인증번호를 다시 받아 주세요.',

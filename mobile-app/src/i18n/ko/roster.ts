@@ -87,6 +87,10 @@ export const roster: Strings['roster'] = {
   join,
   errors: {
     wrong_name: '선생님의 명단에 있는 이름과 달라요. 이름을 다시 확인하거나 선생님께 문의해 주세요.',
+    not_a_name: '이름을 입력해 주세요. 이번에는 틀린 횟수로 세지 않았어요.',
+    number_removed: '이 반에서 뺐던 번호예요.',
+    answer_gone: '이 답은 더 이상 인정할 수 없어요. 초대를 다시 보내면 새로 답할 수 있어요.',
+    name_taken: '같은 이름의 아이가 있어요. “김민준B”처럼 구분할 수 있게 적어 주세요.',
     invitation_ended: '더 이상 대기 중인 초대가 아니에요.',
     removed_from_class:
       '이 반에서 나가게 된 적이 있어 이 초대로는 참여할 수 없어요. 선생님께 다시 초대해 달라고 말씀해 주세요.',

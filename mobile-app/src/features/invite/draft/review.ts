@@ -1,10 +1,10 @@
-import { childName, foldName, parsePhone, type ListRow, type NumberStanding } from '@school-family/contract';
+import { childName, foldName, parsePhone, type ListRow, type NumberStatus } from '@school-family/contract';
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { isBlank, type DraftNumber, type DraftRow } from './draft';
 
 export interface ReviewedNumber extends DraftNumber {
   phone?: string;
-  standing?: NumberStanding;
+  standing?: NumberStatus;
   /** Stands elsewhere in the list for the same child, or for a named child while this row has no name. */
   duplicate: boolean;
   /** The other children who have this number. */
@@ -27,7 +27,7 @@ interface ReadRow {
   numbers: (DraftNumber & { phone?: string })[];
 }
 
-export type Standings = ReadonlyMap<string, NumberStanding>;
+export type Standings = ReadonlyMap<string, NumberStatus>;
 
 function keyOf(foldedName: string, phone: string): string {
   return `${phone} ${foldedName}`;
