@@ -113,7 +113,7 @@ describe('when the capacity runs out', () => {
     const invited = tight.newPhone();
     const now = tight.ctx.clock.now();
     await tight.ctx.prisma.invitation.create({
-      data: { classId, familyId: classId, phone: invited, createdAt: now, expiresAt: new Date(+now + DAY) },
+      data: { classId, phone: invited, createdAt: now, expiresAt: new Date(+now + DAY) },
     });
     await tight.advance(MINUTE);
     const outcomes: string[] = [];

@@ -22,6 +22,7 @@ export * from './phone.ts';
 export * from './posts.ts';
 export * from './reminders.ts';
 export * from './requests.ts';
+export * from './roster-changes.ts';
 export * from './roster-import.ts';
 export * from './roster.ts';
 export * from './seoul.ts';

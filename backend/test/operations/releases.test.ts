@@ -14,7 +14,9 @@ const releases: Record<string, RegExp[]> = {
     // Teachers can tell namesakes apart.
     /^(teacher|coTeacher) .* was "김민준", is "김민준.+"$/,
     // A child is on the roster from the moment that they are listed.
-    /^(teacher|coTeacher) \S+\/(children|reads \w+) gained .*"(한서아|오다온)"/,
+    /^(teacher|coTeacher) \S+\/(children|reads \w+) gained .*"(한서아|오다온|이지호)"/,
+    // A co-teacher's invitation has no child, so its `familyId` is its own id.
+    /^(teacher|coTeacher) \S+\/invitations (\S+) familyId was \S+ is "\2"$/,
   ],
 };
 

@@ -2,12 +2,15 @@ import type { RequestState } from '@school-family/contract';
 
 export type EditedTable = 'Post' | 'User';
 
+/** Why someone is out of a class: a teacher `removed` them, or `transferred` their child out, or they `left`. */
+export type Departure = 'removed' | 'transferred' | 'left';
+
 /** A change that must stay in force when an older backup is restored. Anything but ids, states and times is sealed. */
 export type JournalEntry =
   | { kind: 'account_deleted'; userId: string }
   | { kind: 'child_erased'; childId: string }
-  | { kind: 'guardian_unlinked'; childId: string; userId: string }
-  | { kind: 'member_removed'; membershipId: string }
+  | { kind: 'guardian_unlinked'; childId: string; userId: string; how?: Departure }
+  | { kind: 'member_removed'; membershipId: string; how?: Departure }
   | { kind: 'child_removed'; childId: string }
   | { kind: 'children_merged'; childId: string; duplicateId: string }
   | { kind: 'class_archived'; classId: string }

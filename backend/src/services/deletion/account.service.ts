@@ -7,6 +7,7 @@ import { hold, type Change } from '../change.ts';
 import { eraseMedia } from '../media/erase.ts';
 import { refreshClass } from '../roster/refresh.ts';
 import { archiveClass } from '../roster/removal.ts';
+import { eraseUnlistedChildren } from '../roster/unlisted.ts';
 import { write } from '../write.ts';
 import { applyAccountRules } from './apply-rules.ts';
 import { eraseChild, listChildrenOf } from './child.service.ts';
@@ -64,6 +65,7 @@ async function takeOutOfSight(change: Change, user: User): Promise<void> {
 
   for (const child of children) if (!child.stays) await eraseChild(change, child.id);
   for (const classId of classIds) {
+    await eraseUnlistedChildren(change, classId);
     if ((await membersOfClass(tx, classId, 'teacher')).length === 0) await archiveClass(change, classId);
     await refreshClass(change, classId, await membersOfClass(tx, classId));
   }

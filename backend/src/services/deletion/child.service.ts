@@ -1,12 +1,12 @@
-import { randomUUID } from 'node:crypto';
 import type { api, ReplyOf } from '@school-family/contract';
 import type { Context } from '../../context.ts';
 import { found } from '../../lib/app-error.ts';
 import type { Caller } from '../access/callers.ts';
 import { hold, type Change } from '../change.ts';
 import { eraseMedia, erasePosts } from '../media/erase.ts';
-import { refreshClass } from '../roster/refresh.ts';
+import { relistPending } from '../roster/relist.ts';
 import { removeChild, unlinkGuardian } from '../roster/removal.ts';
+import { settleRoster } from '../roster/settle.ts';
 import { write } from '../write.ts';
 import { applyChildRules } from './apply-rules.ts';
 import { childrenOf, isForChildAlone } from './custody.ts';
@@ -28,10 +28,7 @@ export async function eraseChild(change: Change, childId: string): Promise<void>
   await hold(change, child.classId);
   for (const guardian of await tx.guardian.findMany({ where: { childId } }))
     await unlinkGuardian(change, guardian, 'left');
-  await tx.invitation.updateMany({
-    where: { childId, state: 'pending' },
-    data: { childId: null, familyId: randomUUID() },
-  });
+  await relistPending(change, childId);
   for (const { id } of await tx.invitation.findMany({ where: { childId } }))
     change.journal({ kind: 'invitation_revoked', invitationId: id });
 
@@ -50,7 +47,7 @@ export async function eraseChild(change: Change, childId: string): Promise<void>
   );
   await applyChildRules(change, childId);
   change.journal({ kind: 'child_erased', childId });
-  await refreshClass(change, child.classId, []);
+  await settleRoster(change, child.classId);
 }
 
 export function deleteChildData(

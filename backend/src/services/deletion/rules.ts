@@ -56,7 +56,6 @@ export const tableRules: { [T in Table]: TableRule<T> } = {
     goesWith: ['Class'],
     covered: {
       listedPhone: 'Goes with its row, which `phone` or `joinedBy` finds.',
-      familyId: 'Equals `childId` once the child exists.',
       textId: 'Names a text message.',
     },
   },
@@ -93,7 +92,7 @@ export const tableRules: { [T in Table]: TableRule<T> } = {
   },
   Post: { account: { authorId: 'hide' } },
 
-  Child: { child: { id: 'delete' }, goesWith: ['Class'] },
+  Child: { child: { id: 'delete' }, goesWith: ['Class'], covered: { maybeSameAs: 'Emptied by its key.' } },
   Class: { account: { createdBy: 'clear' } },
   DeletionReceipt: {
     stays: 'Holds no personal data once purged.',

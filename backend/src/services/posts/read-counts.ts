@@ -1,4 +1,5 @@
 import { isInAudience } from '../access/visibility.ts';
+import { hasJoined } from '../roster/child-name.ts';
 
 /** SQL for whether a member has opened a post. With EXISTS, PostgreSQL may first load all of their receipts. */
 export function hasRead(membership: string, post: string): string {
@@ -8,7 +9,7 @@ export function hasRead(membership: string, post: string): string {
 // "12/18 read", as SQL. Both count children, and a child has read once any guardian has.
 
 export function audienceCountOf(post: string): string {
-  return `(SELECT count(*)::int FROM "Child" k WHERE ${isInAudience('k', post)})`;
+  return `(SELECT count(*)::int FROM "Child" k WHERE ${isInAudience('k', post)} AND ${hasJoined('k')})`;
 }
 
 export function readCountOf(post: string): string {

@@ -6,6 +6,7 @@ import { iso, sql } from '../../db/sql.ts';
 import { found } from '../../lib/app-error.ts';
 import type { PostViewer } from '../access/callers.ts';
 import { isInAudience } from '../access/visibility.ts';
+import { hasJoined } from '../roster/child-name.ts';
 import { audienceCountOf, readCountOf } from './read-counts.ts';
 
 // The lock waits for an edit that is under way, and the version is then compared with that edit's result.
@@ -47,7 +48,7 @@ const readList = sql({
   },
   text: ($) => `
   SELECT ${COUNTS}, ${iso('p."remindedAt"')} AS "remindedAt",
-    (SELECT count(DISTINCT i."familyId")::int FROM "Invitation" i
+    (SELECT count(DISTINCT i."childId")::int FROM "Invitation" i
       WHERE p."wholeClass" AND i."classId" = p."classId" AND i.role = 'parent' AND i.state = 'pending'
         AND i."expiresAt" > ${$.now} AND NOT EXISTS (SELECT FROM "Guardian" g WHERE g."childId" = i."childId")
     ) AS "notJoinedCount",
@@ -58,7 +59,7 @@ const readList = sql({
             (SELECT ${iso('"readAt"')} FROM "ReadReceipt" WHERE "postId" = p.id AND "userId" = g."userId") AS "readAt",
             (SELECT ${iso('max("textedAt")')} FROM "Notification" WHERE "postId" = p.id AND "userId" = g."userId") AS "textedAt"
           FROM "Guardian" g WHERE g."childId" = k.id ORDER BY g."createdAt") guardian) family
-      WHERE ${isInAudience('k', 'p')}) child
+      WHERE ${isInAudience('k', 'p')} AND ${hasJoined('k')}) child
     ) AS children
   FROM "Post" p WHERE p.id = ${$.postId}`,
 });

@@ -24,9 +24,9 @@ function replay(change: Change, entry: JournalEntry): Promise<unknown> {
     case 'child_erased':
       return eraseChild(change, entry.childId);
     case 'guardian_unlinked':
-      return unlinkGuardian(change, entry);
+      return unlinkGuardian(change, entry, entry.how);
     case 'member_removed':
-      return removeMember(change, entry.membershipId);
+      return removeMember(change, entry.membershipId, entry.how);
     case 'child_removed':
       return removeChild(change, entry.childId);
     case 'children_merged':
