@@ -1,25 +1,51 @@
 import type { ExpoConfig } from 'expo/config';
-import { withEntitlementsPlist } from 'expo/config-plugins';
+import { require as requireSource } from 'tsx/cjs/api';
+import type * as Registry from '../contract/src/languages';
+import type { Strings } from './src/i18n/en';
+import type * as Palette from './src/theme/colors';
+import type * as Plugin from './tools/localNotificationsOnly';
 
-// Expo loads this file by itself, without the theme.
-const NAVY = '#1f3f8f';
+/** Expo compiles only this file, and none that it imports. */
+function source<Exports>(path: string): Exports {
+  return requireSource(`${path}.ts`, __filename);
+}
+
+const { languages, firstSpoken } = source<typeof Registry>('../contract/src/languages');
+const { navy: NAVY } = source<typeof Palette>('./src/theme/colors').colors;
+const { withLocalNotificationsOnly } = source<typeof Plugin>('./tools/localNotificationsOnly');
+
 const APP_ID = process.env.APP_ID ?? 'kr.schoolfamily.app';
 
-const en = {
-  CFBundleDisplayName: 'School Family',
-  NSCameraUsageDescription: 'The camera takes photos and videos for a post, and your profile photo.',
-  NSMicrophoneUsageDescription: 'The microphone records learning activities, and the sound of videos.',
-  NSPhotoLibraryAddUsageDescription: 'Class photos and videos that you save are added to your library.',
-  NSContactsUsageDescription:
-    'You can pick parents to invite from your contacts. Only those that you pick are sent.',
-};
+function systemTexts(language: Registry.Language): {
+  ios: Record<string, string>;
+  android: { app_name: string };
+} {
+  const { appName } = source<Strings>(`./src/i18n/${language}/common`).common;
+  const { system } = source<Strings>(`./src/i18n/${language}/system`);
+  return {
+    android: { app_name: appName },
+    ios: {
+      CFBundleDisplayName: appName,
+      NSCameraUsageDescription: system.camera,
+      NSContactsUsageDescription: system.contacts,
+      NSMicrophoneUsageDescription: system.microphone,
+      NSPhotoLibraryAddUsageDescription: system.savePhotos,
+      // The app never asks to read the library, but Apple refuses a build whose modules could and that lacks this.
+      NSPhotoLibraryUsageDescription: system.pickPhotos,
+    },
+  };
+}
+/** For a phone that is set to none of the product's languages. */
+const fallback = systemTexts(firstSpoken([]));
 
-const ko: typeof en = {
-  CFBundleDisplayName: '스쿨패밀리',
-  NSCameraUsageDescription: '게시글에 올릴 사진과 동영상, 프로필 사진을 찍을 때 카메라를 사용해요.',
-  NSMicrophoneUsageDescription: '학습 활동을 녹음하거나 동영상을 찍을 때 마이크를 사용해요.',
-  NSPhotoLibraryAddUsageDescription: '우리 반 사진과 동영상을 사진 보관함에 저장해요.',
-  NSContactsUsageDescription: '초대할 보호자를 연락처에서 고를 수 있어요. 고른 번호만 전송돼요.',
+/** Links to these paths on the server open the installed app. Both systems allow that only over https. */
+const LINK_PREFIXES = ['/app', '/p/', '/r/'];
+const linkHost = /^https:\/\/([^/:]+)/.exec(process.env.EXPO_PUBLIC_SERVER_URL ?? '')?.[1];
+const appLinks = {
+  action: 'VIEW',
+  autoVerify: true,
+  category: ['BROWSABLE', 'DEFAULT'],
+  data: LINK_PREFIXES.map((pathPrefix) => ({ scheme: 'https', host: linkHost, pathPrefix })),
 };
 
 /** Libraries and the project template ask for these, and the app uses none. */
@@ -29,68 +55,51 @@ const unusedOnAndroid = [
   'READ_MEDIA_IMAGES',
   'READ_MEDIA_VIDEO',
   'READ_MEDIA_VISUAL_USER_SELECTED',
-  'RECEIVE_BOOT_COMPLETED',
   'SYSTEM_ALERT_WINDOW',
   'WRITE_CONTACTS',
 ];
 
 const config: ExpoConfig = {
-  name: en.CFBundleDisplayName,
+  name: fallback.android.app_name,
   slug: 'school-family',
   scheme: 'schoolfamily',
   version: '0.1.0',
   userInterfaceStyle: 'light',
   icon: './src/assets/icon.png',
-  locales: {
-    en: { ios: en, android: { app_name: en.CFBundleDisplayName } },
-    ko: { ios: ko, android: { app_name: ko.CFBundleDisplayName } },
+  orientation: 'default',
+  locales: Object.fromEntries(languages.map((language) => [language, systemTexts(language)])),
+  ios: {
+    bundleIdentifier: APP_ID,
+    supportsTablet: true,
+    infoPlist: fallback.ios,
+    associatedDomains: linkHost ? [`applinks:${linkHost}`] : undefined,
   },
-  ios: { bundleIdentifier: APP_ID, supportsTablet: true },
   android: {
     package: APP_ID,
     // A cloud backup would keep saved posts after their deletion.
     allowBackup: false,
     adaptiveIcon: { foregroundImage: './src/assets/adaptive-icon.png', backgroundColor: NAVY },
+    intentFilters: linkHost ? [appLinks] : undefined,
     blockedPermissions: unusedOnAndroid.map((name) => `android.permission.${name}`),
   },
   web: { bundler: 'metro', output: 'single', favicon: './src/assets/favicon.png', themeColor: NAVY },
   experiments: { baseUrl: '/app', typedRoutes: true },
   plugins: [
     ['expo-router', { sitemap: false }],
-    ['expo-localization', { supportedLocales: ['ko', 'en'] }],
+    ['expo-localization', { supportedLocales: languages }],
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
     ['expo-notifications', { icon: './src/assets/notification-icon.png', color: NAVY }],
     [
-      'expo-audio',
-      {
-        microphonePermission: en.NSMicrophoneUsageDescription,
-        enableBackgroundPlayback: false,
-        enableBackgroundRecording: false,
-      },
+      'expo-splash-screen',
+      { image: './src/assets/adaptive-icon.png', imageWidth: 240, backgroundColor: NAVY },
     ],
-    [
-      'expo-image-picker',
-      {
-        photosPermission: false,
-        cameraPermission: en.NSCameraUsageDescription,
-        microphonePermission: en.NSMicrophoneUsageDescription,
-      },
-    ],
-    [
-      'expo-media-library',
-      {
-        photosPermission: false,
-        savePhotosPermission: en.NSPhotoLibraryAddUsageDescription,
-        granularPermissions: [],
-      },
-    ],
-    ['expo-contacts', { contactsPermission: en.NSContactsUsageDescription }],
+    ['expo-audio', { enableBackgroundPlayback: false, enableBackgroundRecording: false }],
+    ['expo-media-library', { granularPermissions: [] }],
+    'expo-image-picker',
+    'expo-contacts',
+    'expo-background-task',
   ],
 };
 
-// expo-notifications always asks for remote pushes, which need a paid account's profile. Ours are all local.
-// Changes run from the last added to the first, so this one follows the plugins above.
-export default withEntitlementsPlist(config, (ios) => {
-  delete ios.modResults['aps-environment'];
-  return ios;
-});
+// Plugins run from the last added to the first, so this one follows those above.
+export default withLocalNotificationsOnly(config);

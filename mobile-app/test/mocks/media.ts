@@ -1,4 +1,4 @@
-import type { UploadOptions } from 'expo-file-system';
+import type { DownloadTaskOptions, File, UploadOptions } from 'expo-file-system';
 import type { SeenUpload } from '../support/device';
 
 // Each mock refuses what its native module refuses. Tests steer them through `phone` in support/device.ts.
@@ -16,7 +16,7 @@ const mockRequire = (name: 'camera' | 'microphone' | 'addPhotos') => {
 };
 const mockPick = () => ({ canceled: !mockDevice().phone.picks, assets: mockDevice().phone.picks });
 
-// Expo's own in-memory file system, with sizes that need no memory and an upload that a test answers.
+// Expo's own in-memory file system, with sizes that need no memory and transfers that a test answers.
 jest.mock('expo-file-system', () => {
   const actual = jest.requireActual('expo-file-system');
   const { prototype } = actual.File;
@@ -37,12 +37,34 @@ jest.mock('expo-file-system', () => {
       mockDevice().phone.answerUpload(upload).then(resolve, reject);
     });
   };
+  actual.File.createDownloadTask = (
+    url: string,
+    file: File,
+    { headers = {}, onProgress }: DownloadTaskOptions,
+  ) => ({
+    // Like Android's, it never settles once it is cancelled.
+    async downloadAsync() {
+      if (/[[\]|^]/.test(file.uri)) throw new Error('java.net.URISyntaxException: Illegal character in path');
+      mockDevice().phone.downloads.push({ url, headers });
+      const { status, body } = await mockDevice().phone.answerDownload(url);
+      if (status !== 200) throw new Error(`Unable to download a file: HTTP ${status}`);
+      file.write(body);
+      onProgress?.({ bytesWritten: body.length, totalBytes: body.length });
+      return file;
+    },
+  });
   return actual;
 });
 
 jest.mock('expo-image-picker', () => ({
   UIImagePickerPreferredAssetRepresentationMode: { Compatible: 'compatible' },
   requestCameraPermissionsAsync: async () => mockPermission('camera'),
+  async getPendingResultAsync() {
+    const { phone } = mockDevice();
+    const assets = require('react-native').Platform.OS === 'android' ? phone.lostPicks : null;
+    phone.lostPicks = null;
+    return assets && { canceled: false, assets };
+  },
   launchImageLibraryAsync: jest.fn(async () => mockPick()),
   launchCameraAsync: jest.fn(async () => (mockRequire('camera'), mockPick())),
 }));
@@ -57,9 +79,10 @@ jest.mock('expo-media-library', () => ({
   Asset: {
     async create(uri: string) {
       mockRequire('addPhotos');
-      if (!/^file:.*\.(?:jpg|mp4)$/.test(uri)) throw new Error('Not a local photo or video');
+      if (!/^file:.*\.(?:jpg|mp4|mov)$/.test(uri)) throw new Error('Not a local photo or video');
       const file = new (require('expo-file-system').File)(uri);
       mockDevice().phone.cameraRoll.push({ name: file.name, content: await file.text() });
+      return { id: uri };
     },
   },
 }));
@@ -88,7 +111,10 @@ const mockPlayer = (source: string) => {
     },
     play: () => player.setPlaying(true),
     pause: () => player.setPlaying(false),
-    seekTo: async () => {},
+    async seekTo(currentTime: number) {
+      player.state = { ...player.state, currentTime };
+      player.setPlaying(player.state.playing);
+    },
     release: () => void mockDevice().phone.playing.delete(source),
     // As on iOS, there are no frames until the video has loaded.
     generateThumbnailsAsync: async () => (player.status === 'readyToPlay' ? [{}] : []),

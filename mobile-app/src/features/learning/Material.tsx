@@ -7,6 +7,7 @@ import { useOnline } from '@/lib/network';
 import { colors, radius, size } from '@/theme';
 import { materialFrame } from '@/theme/learning';
 import { MaterialPage } from './MaterialPage';
+import { youtubePlayerUrl } from './youtube';
 
 export function Material({ url }: { url: string }): ReactElement {
   const { t } = useTranslation();
@@ -17,11 +18,19 @@ export function Material({ url }: { url: string }): ReactElement {
   const online = useOnline();
   const [started, setStarted] = useState(online);
   if (online && !started) setStarted(true);
+  const player = youtubePlayerUrl(url);
 
   if (!started) return <Empty icon="wifi-off" title={t('learning.material.offline')} />;
   return (
     <Stack gap="sm">
-      {focused && <MaterialPage key={url} url={url} style={{ ...styles.frame, height }} />}
+      {focused && (
+        <MaterialPage
+          key={url}
+          url={player ?? url}
+          sendsReferrer={!!player}
+          style={{ ...styles.frame, height }}
+        />
+      )}
       <Row wrap between>
         <Text variant="hint" color="muted" style={styles.hint}>
           {t('learning.material.refusedHint')}

@@ -3,9 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { Platform, View, type ViewStyle } from 'react-native';
 import { WebView } from 'react-native-webview';
 import { Banner } from '@/components';
+import { serverUrl } from '@/lib/server';
 
 export interface MaterialPageProps {
   url: string;
+  /** YouTube's player refuses to play unless it is told which site shows it. It learns nothing but the origin. */
+  sendsReferrer: boolean;
   style: ViewStyle;
 }
 
@@ -15,7 +18,7 @@ const STAYS_IN_PAGE = /^(?:https|about|blob):/i;
  * iOS asks before a page gets the microphone. Android's web view hands the microphone and camera to any script
  * once the app may use them, and offers no hook to refuse. So there, no script runs until the person agrees.
  */
-export function MaterialPage({ url, style }: MaterialPageProps): ReactElement {
+export function MaterialPage({ url, sendsReferrer, style }: MaterialPageProps): ReactElement {
   const { t } = useTranslation();
   const [scriptsAllowed, setScriptsAllowed] = useState(Platform.OS !== 'android');
   const [failed, setFailed] = useState(false);
@@ -40,7 +43,7 @@ export function MaterialPage({ url, style }: MaterialPageProps): ReactElement {
           // A page that has loaded without its scripts must load again.
           key={String(scriptsAllowed)}
           accessibilityLabel={t('learning.material.label')}
-          source={{ uri: url }}
+          source={{ uri: url, headers: sendsReferrer ? { Referer: `${serverUrl}/` } : undefined }}
           javaScriptEnabled={scriptsAllowed}
           mediaCapturePermissionGrantType="prompt"
           // An address outside this list would not be refused, but opened in whichever app claims it.
@@ -49,6 +52,7 @@ export function MaterialPage({ url, style }: MaterialPageProps): ReactElement {
           onError={() => setFailed(true)}
           incognito
           allowsInlineMediaPlayback
+          allowsFullscreenVideo
           nestedScrollEnabled
           startInLoadingState
         />

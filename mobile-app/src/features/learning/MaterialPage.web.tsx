@@ -4,10 +4,10 @@ import { View } from 'react-native';
 import type { MaterialPageProps } from './MaterialPage';
 
 const SANDBOX = 'allow-scripts allow-forms allow-popups';
-const FEATURES = "microphone 'none'; camera 'none'; geolocation 'none'; fullscreen";
+const FEATURES = "microphone 'none'; camera 'none'; geolocation 'none'; encrypted-media; fullscreen";
 const fill = { flex: 1, border: 0 };
 
-export function MaterialPage({ url, style }: MaterialPageProps): ReactElement {
+export function MaterialPage({ url, sendsReferrer, style }: MaterialPageProps): ReactElement {
   const { t } = useTranslation();
   // Most pages need their own storage. For a page at the app's own origin, that storage holds the tokens.
   const isElsewhere = new URL(url).origin !== window.location.origin;
@@ -18,7 +18,7 @@ export function MaterialPage({ url, style }: MaterialPageProps): ReactElement {
         src={url}
         sandbox={isElsewhere ? `${SANDBOX} allow-same-origin` : SANDBOX}
         allow={FEATURES}
-        referrerPolicy="no-referrer"
+        referrerPolicy={sendsReferrer ? 'strict-origin' : 'no-referrer'}
         style={fill}
       />
     </View>

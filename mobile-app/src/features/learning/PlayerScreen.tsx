@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, IconButton, OfflineBanner, Screen, Text, useDiscardGuard } from '@/components';
+import { PostDocuments } from '@/features/documents/PostDocuments';
 import { PostMediaList } from '@/features/media/PostMediaList';
 import { LinkedText } from '@/features/posts/LinkedText';
 import { PostGate, type PostInClass } from '@/features/posts/PostGate';
@@ -19,7 +20,7 @@ function Player({ post, schoolClass }: PostInClass): ReactElement {
   const mayRecord = post.kind === 'learning' && schoolClass.role === 'parent' && !schoolClass.archived;
   // On an iPhone, starting one of the app's players ends the recording and loses it.
   const mayPlay = phase === 'idle' || phase === 'recorded';
-  const media = mayPlay ? post.media : post.media.filter(({ type }) => type !== 'audio');
+  const media = mayPlay ? post.media : post.media.filter(({ type }) => type === 'photo');
   useDiscardGuard(phase !== 'idle' && phase !== 'starting', recorder.askToDiscard);
   useReadOnOpen(post);
 
@@ -41,6 +42,7 @@ function Player({ post, schoolClass }: PostInClass): ReactElement {
         <PostAudience post={post} full />
         <Text variant="section">{post.title}</Text>
         {!!post.body && <LinkedText text={post.body} />}
+        <PostDocuments post={post} />
         <PostMediaList post={{ ...post, media }} />
       </Card>
       {!!post.learningContentUrl && <Material url={post.learningContentUrl} />}

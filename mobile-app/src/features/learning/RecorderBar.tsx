@@ -13,6 +13,7 @@ import { ApiError, hasCode } from '@/lib/apiError';
 import { refreshSubmissions } from './queries';
 import type { Take } from './useKeptTake';
 import type { Recorder } from './useRecorder';
+import { useWhileRecording } from './useWhileRecording';
 
 interface ReviewProps {
   post: Post;
@@ -91,28 +92,33 @@ function Review({ post, take, recorder }: ReviewProps): ReactElement {
   );
 }
 
+function UnderWay({ durationSec, recorder }: { durationSec: number; recorder: Recorder }): ReactElement {
+  const { t } = useTranslation();
+  useWhileRecording(recorder.stop);
+  return (
+    <Row>
+      <Icon name="mic" color="destructive" />
+      <Grow>
+        <Text variant="bodyStrong" role="timer">
+          {t('learning.recorder.recording', { time: clockTime(durationSec) })}
+        </Text>
+      </Grow>
+      <Button
+        variant="danger"
+        icon="square"
+        accessibilityLabel={t('learning.recorder.stop')}
+        busy={recorder.state.phase === 'stopping'}
+        onPress={recorder.stop}
+      />
+    </Row>
+  );
+}
+
 export function RecorderBar({ post, recorder }: { post: Post; recorder: Recorder }): ReactElement {
   const { t } = useTranslation();
   const { state } = recorder;
   if (state.phase === 'recorded') return <Review post={post} take={state.take} recorder={recorder} />;
-  if ('durationSec' in state)
-    return (
-      <Row>
-        <Icon name="mic" color="destructive" />
-        <Grow>
-          <Text variant="bodyStrong" role="timer">
-            {t('learning.recorder.recording', { time: clockTime(state.durationSec) })}
-          </Text>
-        </Grow>
-        <Button
-          variant="danger"
-          icon="square"
-          accessibilityLabel={t('learning.recorder.stop')}
-          busy={state.phase === 'stopping'}
-          onPress={recorder.stop}
-        />
-      </Row>
-    );
+  if ('durationSec' in state) return <UnderWay durationSec={state.durationSec} recorder={recorder} />;
   return (
     <Button
       icon="mic"

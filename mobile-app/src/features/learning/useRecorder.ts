@@ -2,7 +2,6 @@ import { RecordingPresets, setAudioModeAsync, useAudioRecorder } from 'expo-audi
 import { useEffect, useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
 import { confirm, toast } from '@/components';
 import { deleteLocalFile } from '@/features/media/device/localFiles';
-import { useIsWatched } from '@/lib/useIsWatched';
 import { t } from '@/i18n';
 import { newKey } from '@/lib/idempotency';
 import { ensurePermission } from '@/lib/permissions';
@@ -17,7 +16,8 @@ export interface Recorder {
   state: RecorderState;
   restored: boolean;
   start(): Promise<void>;
-  stop(): Promise<void>;
+  /** Resolves to whether it left a take to send. */
+  stop(): Promise<boolean>;
   discard(): void;
   /** Asks first, and tells whether they agreed. */
   askToDiscard(): Promise<boolean>;
@@ -71,8 +71,8 @@ export function useRecorder(postId: string): Recorder {
     }
   }
 
-  async function stop(): Promise<void> {
-    if (!microphoneOpen.current) return;
+  async function stop(): Promise<boolean> {
+    if (!microphoneOpen.current) return false;
     microphoneOpen.current = false;
     try {
       // Stopping resets the duration.
@@ -85,13 +85,15 @@ export function useRecorder(postId: string): Recorder {
       if (uri && mounted.current && durationSec >= SHORTEST_SEC) {
         const take = { uri, durationSec, idempotencyKey: newKey() };
         await kept.keep(take);
-        return setState({ phase: 'recorded', take });
+        setState({ phase: 'recorded', take });
+        return true;
       }
       if (uri) deleteLocalFile(uri);
       fail(t('learning.recorder.tooShort'));
     } catch {
       fail(t('learning.recorder.failed'));
     }
+    return false;
   }
 
   const finish = useEffectEvent(() => void stop());
@@ -102,16 +104,15 @@ export function useRecorder(postId: string): Recorder {
     else setState({ phase: 'recording', durationSec });
   });
 
-  const watched = useIsWatched();
   const isRecording = state.phase === 'recording';
   useEffect(() => {
     if (!isRecording) return undefined;
-    if (!watched) finish();
     const timer = setInterval(tick, TICK_MS);
     return () => clearInterval(timer);
-  }, [isRecording, watched]);
+  }, [isRecording]);
 
-  // A browser keeps listening after its recorder is gone. A layout effect ends before a phone's is released.
+  // Stops when the screen closes, since a browser would keep the microphone open. It is a layout effect because
+  // those end first, while the phone's recorder has not been released yet.
   useLayoutEffect(() => {
     mounted.current = true;
     return () => {

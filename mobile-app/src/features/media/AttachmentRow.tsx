@@ -2,34 +2,49 @@ import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Grow, Icon, IconButton, Row, Text } from '@/components';
+import { FieldError, Grow, Icon, IconButton, Row, Text } from '@/components';
 import { errorText } from '@/i18n/messages';
+import { ApiError } from '@/lib/apiError';
 import { colors, radius, size } from '@/theme';
 import { mediaSize } from '@/theme/media';
+import { FileTypeTile } from './FileTypeTile';
 import { mediaIcons } from './labels';
 import { Thumbnail } from './Thumbnail';
-import type { UploadState } from './upload/uploadMachine';
-import type { Upload } from './upload/uploadQueue';
+import { SENDING_SHARE } from './upload/sendFile';
+import { uploadProgress } from './upload/uploadMachine';
+import type { UploadEntry } from './upload/uploadQueue';
 
-function Status({ state }: { state: UploadState }): ReactElement {
+function Status({ upload: { type, state } }: { upload: UploadEntry }): ReactElement {
   const { t } = useTranslation();
-  if (state.status === 'failed') {
-    return (
-      <Text variant="hint" tone="danger" role="alert">
-        {errorText(state.error)}
-      </Text>
-    );
-  }
-  const percent = state.status === 'uploading' ? Math.round(state.progress * 100) : 0;
+  if (state.status === 'failed') return <FieldError message={errorText(state.error)} />;
+  const progress = uploadProgress(state);
+  const isMakingPages = type === 'document' && state.status === 'uploading' && progress >= SENDING_SHARE;
   return (
     <Text variant="hint" color="muted" tone={state.status === 'done' ? 'success' : undefined}>
-      {t(`media.picker.${state.status}`, { percent })}
+      {t(`media.picker.${isMakingPages ? 'makingPages' : state.status}`, {
+        percent: Math.round(progress * 100),
+      })}
     </Text>
   );
 }
 
-function Preview({ upload: { type, file, state } }: { upload: Upload }): ReactElement {
-  if (state.status === 'done') return <Thumbnail item={state.media} bare />;
+/** Sending a locked or damaged file again would only get the same answer. */
+function isFaultOfFile(error: unknown): boolean {
+  return (
+    error instanceof ApiError && [400, 413].includes(error.status) && error.code !== 'class_storage_full'
+  );
+}
+
+function Preview({
+  upload: { type, file, state },
+  name,
+}: {
+  upload: UploadEntry;
+  name: string;
+}): ReactElement {
+  if (type === 'document') return <FileTypeTile name={name} size={mediaSize.attachmentThumb} />;
+  if (state.status === 'done' && state.media.type !== 'document')
+    return <Thumbnail item={state.media} bare />;
   return (
     <>
       <Icon name={mediaIcons[type]} color="action" size={size.iconLarge} />
@@ -46,7 +61,7 @@ function Preview({ upload: { type, file, state } }: { upload: Upload }): ReactEl
 }
 
 interface AttachmentRowProps {
-  upload: Upload;
+  upload: UploadEntry;
   name: string;
   disabled?: boolean;
   onRetry: () => void;
@@ -61,20 +76,21 @@ export function AttachmentRow({
   onRemove,
 }: AttachmentRowProps): ReactElement {
   const { t } = useTranslation();
-  const failed = upload.state.status === 'failed';
+  const { state } = upload;
+  const failed = state.status === 'failed';
   return (
-    <Row role="listitem">
+    <Row>
       <View aria-hidden style={styles.preview}>
-        <Preview upload={upload} />
+        <Preview upload={upload} name={name} />
       </View>
       <Grow>
         <Text variant="bodyStrong" numberOfLines={1}>
           {name}
         </Text>
-        <Status state={upload.state} />
+        <Status upload={upload} />
       </Grow>
       <Row gap="xxs">
-        {failed && (
+        {failed && !isFaultOfFile(state.error) && (
           <IconButton
             icon="rotate-cw"
             color="action"

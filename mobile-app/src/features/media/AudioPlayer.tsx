@@ -8,6 +8,7 @@ import { absoluteUrl } from '@/lib/server';
 import { createStore, useStore } from '@/lib/store';
 import { colors, radius, size, space } from '@/theme';
 import { clockTime } from './labels';
+import { SeekBar } from './SeekBar';
 
 interface AudioPlayerProps {
   url: string;
@@ -20,7 +21,8 @@ interface ControlsProps extends Pick<AudioPlayerProps, 'durationSec'> {
   playing?: boolean;
   positionSec?: number;
   onToggle: () => unknown;
-  onRestart?: () => unknown;
+  /** Given once the sound has been started. */
+  onSeek?: (positionSec: number) => unknown;
 }
 
 function Controls({
@@ -29,7 +31,7 @@ function Controls({
   positionSec = 0,
   durationSec,
   onToggle,
-  onRestart,
+  onSeek,
 }: ControlsProps): ReactElement {
   const { t } = useTranslation();
   const totalSec = durationSec ?? 0;
@@ -47,19 +49,28 @@ function Controls({
             {name}
           </Text>
           <Text variant="label" color="secondary" style={styles.time}>
-            {onRestart
+            {onSeek
               ? `${clockTime(Math.min(positionSec, totalSec))} / ${clockTime(totalSec)}`
               : clockTime(totalSec)}
           </Text>
         </Row>
-        <ProgressBar value={positionSec / totalSec} label={name} />
+        {onSeek ? (
+          <SeekBar
+            label={t('media.player.position', { name })}
+            positionSec={positionSec}
+            durationSec={totalSec}
+            onSeek={onSeek}
+          />
+        ) : (
+          <ProgressBar value={0} label={name} />
+        )}
       </Grow>
-      {onRestart && (
+      {onSeek && (
         <IconButton
           icon="skip-back"
           color="secondary"
           accessibilityLabel={t('media.player.restart', { name })}
-          onPress={onRestart}
+          onPress={() => onSeek(0)}
         />
       )}
     </Row>
@@ -84,7 +95,7 @@ function Playback({ uri, onEnd, ...shown }: PlaybackProps): ReactElement {
       playing={playing}
       positionSec={currentTime}
       onToggle={() => (playing ? player.pause() : player.play())}
-      onRestart={() => player.seekTo(0)}
+      onSeek={(seconds) => player.seekTo(seconds)}
     />
   );
 }
@@ -127,7 +138,7 @@ function Player({ url, durationSec, label }: AudioPlayerProps): ReactElement {
   );
 }
 
-/** Loads nothing until it is played. It starts afresh for another sound, but not for a link signed anew. */
+/** Loads nothing until it is played. The key leaves out the link's signature, whose renewal must not stop the sound. */
 export function AudioPlayer(props: AudioPlayerProps): ReactElement {
   return <Player key={props.url.split('?')[0]} {...props} />;
 }

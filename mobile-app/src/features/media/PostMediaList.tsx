@@ -6,6 +6,7 @@ import { AudioPlayer } from './AudioPlayer';
 import { FullPhoto } from './FullPhoto';
 import { positionLabel } from './labels';
 import { aspectRatioOf, MediaTile } from './MediaTile';
+import { SaveAllButton } from './SaveAllButton';
 import { SaveButton } from './SaveButton';
 
 /** Twenty full photos are some 15 MB of a family's data plan, so a long list shows thumbnails until tapped. */
@@ -14,8 +15,10 @@ const MOST_FULL_PHOTOS = 4;
 export function PostMediaList({ post }: { post: Pick<Post, 'id' | 'media'> }): ReactElement | null {
   const { media } = post;
   if (media.length === 0) return null;
+  const photos = media.filter(({ type }) => type === 'photo');
   return (
-    <Stack gap="xs">
+    <Stack gap="sm">
+      {photos.length > 1 && <SaveAllButton photos={photos} />}
       {media.map((item, index) => {
         const name = positionLabel(item.type, index, media.length);
         return (

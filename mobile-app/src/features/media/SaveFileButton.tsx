@@ -2,7 +2,6 @@ import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import type { ComponentProps, ReactElement } from 'react';
 import { Button, toast } from '@/components';
 import { t } from '@/i18n';
-import { errorText } from '@/i18n/messages';
 import { ApiError } from '@/lib/apiError';
 import { saveFile } from '@/lib/files/saveFile';
 import type { SaveOutcome, ServerFile } from '@/lib/files/types';
@@ -14,7 +13,7 @@ export function reportSave(outcome: SaveOutcome, saved: string): void {
 }
 
 export function reportFailedSave(error: unknown): void {
-  toast.error(error instanceof ApiError ? errorText(error) : t('media.save.failed'));
+  toast.error(error instanceof ApiError ? error : t('media.save.failed'));
 }
 
 export function useSaveFile(): UseMutationResult<SaveOutcome, Error, ServerFile> {

@@ -1,45 +1,44 @@
-import { limits, type MediaItem } from '@school-family/contract';
+import { limits, titleFromFileName, type Upload } from '@school-family/contract';
 import { useEffect, useRef, useState } from 'react';
+import { confirm } from '@/components';
 import { t } from '@/i18n';
 import { ApiError } from '@/lib/apiError';
-import { deleteLocalFile } from './device/localFiles';
 import { pickFiles } from './device/pick';
 import type { LocalFile, PickSource } from './device/types';
 import { limitMessage } from './labels';
-import type { Upload } from './upload/uploadQueue';
+import { turnAway } from './turnAway';
+import type { UploadEntry } from './upload/uploadQueue';
 import { useUploadQueue, type UploadStatus } from './upload/useUploadQueue';
 
 export interface Attachments extends UploadStatus {
-  uploads: Upload[];
-  /** The finished ones, in order. A draft can keep them for a day. The array is the same until they change. */
-  uploaded: MediaItem[];
+  uploads: UploadEntry[];
+  /** The finished ones, in order, for a draft to keep. The array is the same until they change. */
+  uploaded: Upload[];
   count: number;
   changed: boolean;
   /** Why some of the files last picked were left out. */
   refusals: string[];
+  dismissRefusals(): void;
+  /** Asks before the post goes without a refused file. Resolves to whether it may go. */
+  confirmRefusals(): Promise<boolean>;
   pick(source: PickSource): Promise<void>;
+  add(files: LocalFile[]): Promise<void>;
   retry(key: string): void;
   remove(key: string): void;
   /** Waits for the uploads and gives their ids in order. Rejects unless every one is done. */
   finish(): Promise<string[]>;
 }
 
-function admit(files: LocalFile[], room: number): { accepted: LocalFile[]; refusals: string[] } {
-  const withinLimits = files.filter((file) => !limitMessage(file));
-  const refusals = files.flatMap((file) => {
-    const message = limitMessage(file);
-    return message ? [file.name ? `${file.name}: ${message}` : message] : [];
-  });
-  const left = withinLimits.length - room;
-  if (left > 0) refusals.push(t('media.picker.tooMany', { max: limits.attachments, left }));
-  return { accepted: withinLimits.slice(0, room), refusals };
+interface Options {
+  /** Called when a document is added, with a title made from its name. */
+  onDocument?: (title: string) => void;
 }
 
-function finished(uploads: Upload[]): MediaItem[] {
+function finished(uploads: UploadEntry[]): Upload[] {
   return uploads.flatMap(({ state }) => (state.status === 'done' ? [state.media] : []));
 }
 
-function useFinished(uploads: Upload[]): MediaItem[] {
+function useFinished(uploads: UploadEntry[]): Upload[] {
   const now = finished(uploads);
   const [kept, setKept] = useState(now);
   if (kept.length === now.length && kept.every((item, index) => item === now[index])) return kept;
@@ -48,7 +47,7 @@ function useFinished(uploads: Upload[]): MediaItem[] {
 }
 
 /** A post's attachments while it is written. Each file starts to upload as soon as it is picked. */
-export function useAttachments(existing: MediaItem[] = []): Attachments {
+export function useAttachments(existing: Upload[] = [], { onDocument }: Options = {}): Attachments {
   const { queue, uploads, uploading, progress } = useUploadQueue(existing);
   const [original] = useState(uploads);
   const [refusals, setRefusals] = useState<string[]>([]);
@@ -60,13 +59,35 @@ export function useAttachments(existing: MediaItem[] = []): Attachments {
   // A picker can take long to hand over a large video, and the form may have closed by then.
   const room = (): number => (open.current ? limits.attachments - queue.uploads.get().length : 0);
 
+  async function add(files: LocalFile[]): Promise<void> {
+    const withinLimits = files.filter((file) => !limitMessage(file));
+    const accepted = withinLimits.slice(0, room());
+    queue.add(accepted);
+    const documentName = accepted.find(({ type }) => type === 'document')?.name;
+    if (documentName) onDocument?.(titleFromFileName(documentName));
+
+    const reasons = await Promise.all(files.filter((file) => !accepted.includes(file)).map(turnAway));
+    const left = withinLimits.length - accepted.length;
+    if (left > 0) reasons.push(t('media.picker.tooMany', { max: limits.attachments, left }));
+    setRefusals(reasons.filter(Boolean));
+  }
+
   async function pick(source: PickSource): Promise<void> {
     const files = await pickFiles(source, room()).catch(() => null);
-    if (!files) return setRefusals([t('media.picker.failed')]);
-    const outcome = admit(files, room());
-    for (const file of files) if (!outcome.accepted.includes(file)) deleteLocalFile(file.uri);
-    queue.add(outcome.accepted);
-    setRefusals(outcome.refusals);
+    if (!files) setRefusals([t('media.picker.failed')]);
+    else if (files.length > 0) await add(files);
+  }
+
+  async function confirmRefusals(): Promise<boolean> {
+    if (refusals.length === 0) return true;
+    const agreed = await confirm({
+      icon: 'paperclip',
+      title: t('media.picker.goWithoutTitle'),
+      message: refusals.join('\n'),
+      confirmLabel: t('media.picker.goWithout'),
+    });
+    if (agreed) setRefusals([]);
+    return agreed;
   }
 
   async function finish(): Promise<string[]> {
@@ -83,9 +104,12 @@ export function useAttachments(existing: MediaItem[] = []): Attachments {
     count: uploads.length,
     changed: uploads.length !== original.length || uploads.some((upload) => upload.file),
     refusals,
+    dismissRefusals: () => setRefusals([]),
+    confirmRefusals,
     uploading,
     progress,
     pick,
+    add,
     retry: (key) => queue.retry(key),
     remove: (key) => queue.remove(key),
     finish,

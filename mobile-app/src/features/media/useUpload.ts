@@ -1,21 +1,21 @@
-import type { MediaItem } from '@school-family/contract';
+import type { Upload } from '@school-family/contract';
 import { ApiError } from '@/lib/apiError';
 import { localFileSize } from './device/localFiles';
 import type { LocalFile } from './device/types';
-import type { Upload } from './upload/uploadQueue';
+import type { UploadEntry } from './upload/uploadQueue';
 import { useUploadQueue, type UploadStatus } from './upload/useUploadQueue';
 
 export interface SingleUpload extends UploadStatus {
   /** The same file again carries on where it stopped. Another file replaces it, and deletes its local copy. */
-  start(file: Omit<LocalFile, 'sizeBytes'>): Promise<MediaItem>;
+  start(file: Omit<LocalFile, 'sizeBytes'>): Promise<Upload>;
 }
 
 export function useUpload(): SingleUpload {
   const { queue, uploading, progress } = useUploadQueue();
 
-  async function start(file: Omit<LocalFile, 'sizeBytes'>): Promise<MediaItem> {
+  async function start(file: Omit<LocalFile, 'sizeBytes'>): Promise<Upload> {
     const sizeBytes = await localFileSize(file.uri);
-    const isThisFile = (upload: Upload): boolean => upload.file?.uri === file.uri;
+    const isThisFile = (upload: UploadEntry): boolean => upload.file?.uri === file.uri;
     const current = queue.uploads.get().find(isThisFile);
     if (current) {
       queue.retry(current.key);

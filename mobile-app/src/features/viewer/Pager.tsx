@@ -1,19 +1,13 @@
-import type { MediaItem } from '@school-family/contract';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
-import { positionLabel } from '@/features/media/labels';
-import { pageFor } from './pages';
-import { usePagerGestures, type Zoom } from './usePagerGestures';
-import type { Size } from './zoomMath';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import type { PagerGestures, Viewable } from './usePagerGestures';
 
-interface SlideProps {
+interface SlideProps extends Pick<PagerGestures, 'position' | 'zoom'> {
   index: number;
   active: boolean;
   width: number;
-  position: SharedValue<number>;
-  zoom: SharedValue<Zoom>;
   children: ReactNode;
 }
 
@@ -35,35 +29,28 @@ function Slide({ index, active, width, position, zoom, children }: SlideProps): 
   );
 }
 
-interface PagerProps {
-  items: MediaItem[];
-  item: MediaItem;
+export type RenderItem<Item> = (item: Item, place: { index: number; active: boolean }) => ReactNode;
+
+interface PagerProps<Item> {
+  items: Item[];
   index: number;
-  page: Size;
-  onTurn: (index: number) => void;
+  width: number;
+  gestures: PagerGestures;
+  renderItem: RenderItem<Item>;
 }
 
 /** Holds the current item and its two neighbours, however long the album is. */
-export function Pager({ items, ...state }: PagerProps): ReactElement {
-  const { gesture, position, zoom } = usePagerGestures({ ...state, count: items.length });
-  const first = Math.max(0, state.index - 1);
+export function Pager<Item extends Viewable>(props: PagerProps<Item>): ReactElement {
+  const { gesture, position, zoom } = props.gestures;
+  const first = Math.max(0, props.index - 1);
   return (
     <GestureDetector gesture={gesture}>
       <View collapsable={false} style={StyleSheet.absoluteFill}>
-        {items.slice(first, state.index + 2).map((item, offset) => {
-          const index = first + offset;
-          const active = index === state.index;
-          const Page = pageFor[item.type];
+        {props.items.slice(first, props.index + 2).map((item, offset) => {
+          const place = { index: first + offset, active: first + offset === props.index };
           return (
-            <Slide
-              key={item.id}
-              index={index}
-              active={active}
-              width={state.page.width}
-              position={position}
-              zoom={zoom}
-            >
-              <Page item={item} active={active} label={positionLabel(item.type, index, items.length)} />
+            <Slide key={item.id} {...place} width={props.width} position={position} zoom={zoom}>
+              {props.renderItem(item, place)}
             </Slide>
           );
         })}

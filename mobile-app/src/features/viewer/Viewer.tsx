@@ -1,30 +1,30 @@
-import type { MediaItem } from '@school-family/contract';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { StyleSheet, View } from 'react-native';
 import { Empty, IconButton, Row } from '@/components';
 import { size, space } from '@/theme';
-import { SaveButton } from '@/features/media/SaveButton';
-import { Pager } from './Pager';
+import type { RenderItem } from './Pager';
+import { Stage } from './Stage';
+import type { Viewable } from './usePagerGestures';
 import { ViewerFrame, ViewerMessage } from './ViewerFrame';
-import type { Size } from './zoomMath';
 
-interface ViewerProps {
-  items: MediaItem[];
+interface ViewerProps<Item> {
+  items: Item[];
   startId: string;
+  name?: string;
+  renderItem: RenderItem<Item>;
+  renderActions: (item: Item) => ReactNode;
   /** Given while more items can be loaded. */
   onNeedMore?: () => void;
 }
 
 const LOOK_AHEAD = 5;
 
-export function Viewer({ items, startId, onNeedMore }: ViewerProps): ReactElement {
+export function Viewer<Item extends Viewable>(props: ViewerProps<Item>): ReactElement {
+  const { items, onNeedMore } = props;
   const { t } = useTranslation();
   // By id, since a new post or a deletion moves every index.
-  const [currentId, setCurrentId] = useState(startId);
-  const [measured, setMeasured] = useState<Size>();
-  const window = useWindowDimensions();
+  const [currentId, setCurrentId] = useState(props.startId);
   const index = items.findIndex(({ id }) => id === currentId);
   const item = items[index];
   const needsMore = !item || index >= items.length - LOOK_AHEAD;
@@ -38,27 +38,22 @@ export function Viewer({ items, startId, onNeedMore }: ViewerProps): ReactElemen
     );
   const turnTo = (next: number): void => setCurrentId(items[next]?.id ?? currentId);
   return (
-    <ViewerFrame title={`${index + 1} / ${items.length}${onNeedMore ? '+' : ''}`}>
-      <GestureHandlerRootView
-        style={styles.stage}
-        onLayout={({ nativeEvent: { layout } }) =>
-          setMeasured({ width: layout.width, height: layout.height })
-        }
-      >
-        <Pager items={items} item={item} index={index} page={measured ?? window} onTurn={turnTo} />
-      </GestureHandlerRootView>
-      <Row between style={styles.bar}>
+    <ViewerFrame name={props.name} place={`${index + 1} / ${items.length}${onNeedMore ? '+' : ''}`}>
+      <Stage items={items} item={item} index={index} renderItem={props.renderItem} onTurn={turnTo} />
+      <Row between gap="xxs" style={styles.bar}>
         <IconButton
+          repeatable
           icon="chevron-left"
           color="onDark"
           accessibilityLabel={t('media.viewer.previous')}
           disabled={index === 0}
           onPress={() => turnTo(index - 1)}
         />
-        <View style={styles.save}>
-          <SaveButton key={item.id} item={item} variant="secondary" />
+        <View key={item.id} style={styles.actions}>
+          {props.renderActions(item)}
         </View>
         <IconButton
+          repeatable
           icon="chevron-right"
           color="onDark"
           accessibilityLabel={t('media.viewer.next')}
@@ -71,7 +66,6 @@ export function Viewer({ items, startId, onNeedMore }: ViewerProps): ReactElemen
 }
 
 const styles = StyleSheet.create({
-  stage: { flex: 1, overflow: 'hidden' },
   bar: { width: '100%', maxWidth: size.content, alignSelf: 'center', padding: space.sm },
-  save: { flexShrink: 1 },
+  actions: { flexShrink: 1 },
 });

@@ -3,19 +3,40 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
-import { goBack, IconButton, QueryState, Row, Text, type QueryLike } from '@/components';
+import { Badge, goBack, Grow, IconButton, QueryState, Row, Text, type QueryLike } from '@/components';
+import { isRecording } from '@/features/media/microphone';
+import { useStore } from '@/lib/store';
 import { size, space } from '@/theme';
+import { TurnScreenButton } from './TurnScreenButton';
 
-export function ViewerFrame({ title, children }: { title?: string; children?: ReactNode }): ReactElement {
+interface ViewerFrameProps {
+  name?: string;
+  /** Such as "2 / 5". */
+  place?: string;
+  children?: ReactNode;
+}
+
+export function ViewerFrame({ name, place, children }: ViewerFrameProps): ReactElement {
   const { t } = useTranslation();
+  const recording = useStore(isRecording);
   return (
     <SafeAreaView style={styles.fill}>
       <StatusBar style="light" />
-      <Row between style={styles.bar}>
+      <Row gap="xs" style={styles.bar}>
         <IconButton icon="x" color="onDark" accessibilityLabel={t('media.viewer.close')} onPress={goBack} />
-        <Text variant="bodyStrong" color="onDark" aria-live="polite" style={styles.title}>
-          {title}
+        <Grow>
+          {recording ? (
+            <Badge tone="danger" icon="mic" label={t('media.viewer.recording')} />
+          ) : (
+            <Text variant="bodyStrong" color="onDark" numberOfLines={1}>
+              {name}
+            </Text>
+          )}
+        </Grow>
+        <Text variant="bodyStrong" color="onDark" aria-live="polite" style={styles.place}>
+          {place}
         </Text>
+        <TurnScreenButton />
       </Row>
       {children}
     </SafeAreaView>
@@ -44,7 +65,7 @@ export function ViewerWaiting({ query }: { query: QueryLike<unknown> }): ReactEl
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   bar: { padding: space.sm },
-  title: { paddingHorizontal: space.sm },
+  place: { paddingHorizontal: space.sm },
   message: {
     flex: 1,
     justifyContent: 'center',

@@ -1,7 +1,11 @@
+/** Zooming out past this ends the zoom, so that a picture that looks whole also swipes. */
+export const LEAST_ZOOM = 1.05;
 export const MAX_ZOOM = 8;
 export const DOUBLE_TAP_ZOOM = 2.5;
+export const ZOOM_STEP = 1.6;
 const TURN_SHARE = 0.25;
-const FLICK_SECONDS = 0.15;
+/** A released drag counts as going on for this long. */
+export const FLICK_SECONDS = 0.15;
 
 export interface Size {
   width: number;

@@ -37,5 +37,5 @@ export async function shareFile(file: ServerFile): Promise<SaveOutcome> {
   const shared = fileIn(sharedFolder(), name);
   await withDownloaded({ ...file, name }, (copy) => copy.move(shared));
   await shareAsync(shared.uri, { mimeType: file.mimeType });
-  return 'handedOver';
+  return 'shared';
 }

@@ -14,7 +14,7 @@ export interface DownloadWatch {
 }
 
 /**
- * Only `saved` may be reported as a save. With `handedOver`, a browser or a share sheet was given the file, and
- * neither says whether it kept it.
+ * Only `saved` may be reported as a save. With `handedOver` a browser was given the file, and with `shared` a share
+ * sheet. Neither says whether it was kept.
  */
-export type SaveOutcome = 'saved' | 'handedOver' | 'cancelled';
+export type SaveOutcome = 'saved' | 'handedOver' | 'shared' | 'cancelled';

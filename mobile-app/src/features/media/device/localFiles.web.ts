@@ -1,9 +1,6 @@
 import axios from 'axios';
 import type { FileReply, FileRequest } from './types';
 
-/** Long enough for the server to work through a queue of large files after the last byte. */
-const SILENCE_LIMIT_MS = 180_000;
-
 // Fetching a chosen file's own blob: address would copy all of it.
 const kept = new Map<string, Blob>();
 
@@ -26,7 +23,7 @@ export function deleteLocalFile(uri: string): void {
   URL.revokeObjectURL(uri);
 }
 
-/** Resolves whatever the status. A slow upload may take as long as it needs; a silent one is given up. */
+/** Resolves whatever the status. */
 export async function putLocalFile({
   url,
   uri,
@@ -36,27 +33,12 @@ export async function putLocalFile({
 }: FileRequest): Promise<FileReply> {
   const form = new FormData();
   form.append('file', await blobAt(uri), 'upload');
-  signal.throwIfAborted();
-
-  const request = new AbortController();
-  const abort = (): void => request.abort();
-  signal.addEventListener('abort', abort);
-  let watchdog = setTimeout(abort, SILENCE_LIMIT_MS);
-  try {
-    const { status, data } = await axios.put<string>(url, form, {
-      headers,
-      signal: request.signal,
-      responseType: 'text',
-      validateStatus: null,
-      onUploadProgress: ({ progress }) => {
-        clearTimeout(watchdog);
-        watchdog = setTimeout(abort, SILENCE_LIMIT_MS);
-        onProgress(progress ?? 0);
-      },
-    });
-    return { status, body: data };
-  } finally {
-    clearTimeout(watchdog);
-    signal.removeEventListener('abort', abort);
-  }
+  const { status, data } = await axios.put<string>(url, form, {
+    headers,
+    signal,
+    responseType: 'text',
+    validateStatus: null,
+    onUploadProgress: ({ progress }) => onProgress(progress ?? 0),
+  });
+  return { status, body: data };
 }

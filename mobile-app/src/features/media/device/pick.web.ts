@@ -1,17 +1,23 @@
-import type { MediaType } from '@school-family/contract';
+import { documentFormats } from '@school-family/contract';
 import { keepBlob } from './localFiles.web';
+import { typeOfFile } from './typeOfFile';
 import type { LocalFile, PickSource } from './types';
 import { withVideoElement } from './videoElement';
 
 // expo-image-picker's web version refuses a whole selection when one file has no media type, and on
 // Windows a HEIC photo has none. So this uses the file input directly.
 const PHOTOS = 'image/*,.heic,.heif';
+const DOCUMENTS = Object.keys(documentFormats)
+  .map((extension) => `.${extension}`)
+  .join();
 const choosers: Record<PickSource, Record<string, string>> = {
   gallery: { accept: `${PHOTOS},video/*,.mov`, multiple: '' },
   onePhoto: { accept: PHOTOS },
   takePhoto: { accept: 'image/*', capture: 'environment' },
   recordVideo: { accept: 'video/*', capture: 'environment' },
   audioFile: { accept: 'audio/*,.mp3,.m4a,.wav,.aac,.flac,.ogg,.opus', multiple: '' },
+  // A phone's chooser knows no HWP, and would grey those files out.
+  document: { accept: navigator.maxTouchPoints > 0 ? '' : DOCUMENTS, multiple: '' },
 };
 
 function choose(source: PickSource): Promise<File[]> {
@@ -30,20 +36,22 @@ function choose(source: PickSource): Promise<File[]> {
   });
 }
 
-function typeOf(file: File, source: PickSource): MediaType {
-  if (source === 'onePhoto') return 'photo';
-  if (source === 'audioFile' || file.type.startsWith('audio/')) return 'audio';
-  return file.type.startsWith('video/') || /\.(?:mov|mp4|m4v)$/i.test(file.name) ? 'video' : 'photo';
-}
-
-async function describe(file: File, type: MediaType): Promise<LocalFile> {
+async function describe(file: File, source: PickSource): Promise<LocalFile> {
+  // A Mac spells a Korean name letter by letter.
+  const name = file.name.normalize();
+  const type = typeOfFile(name, file.type, source);
   const uri = keepBlob(file);
   const duration =
     type === 'video' ? await withVideoElement(uri, 'loadedmetadata', (video) => video.duration) : null;
   const durationSec = Number.isFinite(duration) ? duration : null;
-  return { type, uri, name: file.name, mimeType: file.type, sizeBytes: file.size, durationSec };
+  const isOnlyCopy = 'capture' in choosers[source] && navigator.maxTouchPoints > 0;
+  return { type, uri, name, mimeType: file.type, sizeBytes: file.size, durationSec, isOnlyCopy };
+}
+
+export function describeFiles(files: File[], source: PickSource): Promise<LocalFile[]> {
+  return Promise.all(files.map((file) => describe(file, source)));
 }
 
 export async function pickFiles(source: PickSource): Promise<LocalFile[]> {
-  return Promise.all((await choose(source)).map((file) => describe(file, typeOf(file, source))));
+  return describeFiles(await choose(source), source);
 }

@@ -3,12 +3,14 @@ import type { MediaMeasure } from '@school-family/contract';
 /** A file on this device: `file://` on a phone, `blob:` in a browser. */
 export interface LocalFile extends MediaMeasure {
   uri: string;
-  /** Shown to the uploader only; it is never sent. */
+  /** Only a document's name is sent. */
   name?: string | null;
   mimeType?: string;
+  /** Made by the in-app camera, which puts nothing in the camera roll. */
+  isOnlyCopy?: boolean;
 }
 
-export type PickSource = 'gallery' | 'onePhoto' | 'takePhoto' | 'recordVideo' | 'audioFile';
+export type PickSource = 'gallery' | 'onePhoto' | 'takePhoto' | 'recordVideo' | 'audioFile' | 'document';
 
 export interface FileRequest {
   url: string;

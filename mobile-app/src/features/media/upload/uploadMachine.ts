@@ -1,9 +1,9 @@
-import type { MediaItem } from '@school-family/contract';
+import type { Upload } from '@school-family/contract';
 
 export type UploadState = { attempt: number } & (
   | { status: 'queued' }
   | { status: 'uploading'; progress: number }
-  | { status: 'done'; media: MediaItem }
+  | { status: 'done'; media: Upload }
   | { status: 'failed'; error: unknown }
 );
 
@@ -11,7 +11,7 @@ export type UploadEvent =
   | { type: 'start' }
   | { type: 'requeue' }
   | { type: 'progress'; attempt: number; progress: number }
-  | { type: 'succeed'; attempt: number; media: MediaItem }
+  | { type: 'succeed'; attempt: number; media: Upload }
   | { type: 'fail'; attempt: number; error: unknown };
 
 export const queuedUpload: UploadState = { status: 'queued', attempt: 0 };

@@ -1,4 +1,4 @@
-import { UNUSED_UPLOAD_HOURS, type MediaItem, type MediaType } from '@school-family/contract';
+import { UNUSED_UPLOAD_HOURS, type Upload, type UploadType } from '@school-family/contract';
 import { differenceInHours } from 'date-fns/differenceInHours';
 import { createStore, type Store } from '@/lib/store';
 import { deleteLocalFile } from '../device/localFiles';
@@ -6,9 +6,9 @@ import type { LocalFile } from '../device/types';
 import { discardUpload, sendFile, startOver, type Transfer } from './sendFile';
 import { nextUploadState, queuedUpload, type UploadEvent, type UploadState } from './uploadMachine';
 
-export interface Upload {
+export interface UploadEntry {
   key: string;
-  type: MediaType;
+  type: UploadType;
   /** Absent for an item that the post already has. */
   file?: LocalFile;
   state: UploadState;
@@ -21,18 +21,18 @@ interface Job extends Transfer {
 
 const AT_ONCE = 3;
 
-export function isPending({ state }: Upload): boolean {
+export function isPending({ state }: UploadEntry): boolean {
   return state.status === 'queued' || state.status === 'uploading';
 }
 
 /** An ordered list of uploads, sent a few at a time. */
 export class UploadQueue {
-  readonly uploads: Store<Upload[]>;
+  readonly uploads: Store<UploadEntry[]>;
   private readonly jobs = new Map<string, Job>();
   private added = 0;
 
-  constructor(existing: MediaItem[] = []) {
-    this.uploads = createStore<Upload[]>(
+  constructor(existing: Upload[] = []) {
+    this.uploads = createStore<UploadEntry[]>(
       existing.map((media) => ({
         key: media.id,
         type: media.type,
@@ -73,7 +73,7 @@ export class UploadQueue {
   }
 
   /** Waits until each upload is done or has failed. */
-  async settle(): Promise<Upload[]> {
+  async settle(): Promise<UploadEntry[]> {
     this.resendExpired();
     while (this.uploads.get().some(isPending)) await this.nextChange();
     return this.uploads.get();
@@ -88,7 +88,7 @@ export class UploadQueue {
     deleteLocalFile(job.file.uri);
   }
 
-  /** A form left open over the weekend outlasts its uploads on the server. */
+  /** The server erases uploads that no post uses, and a form can lie open for longer than it waits. */
   private resendExpired(): void {
     for (const [key, job] of this.jobs) {
       const age = differenceInHours(Date.now(), job.startedAt ?? Date.now());
@@ -108,7 +108,7 @@ export class UploadQueue {
     });
   }
 
-  private find(key: string): Upload | undefined {
+  private find(key: string): UploadEntry | undefined {
     return this.uploads.get().find((upload) => upload.key === key);
   }
 

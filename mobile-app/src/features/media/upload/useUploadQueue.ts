@@ -1,9 +1,9 @@
-import type { MediaItem } from '@school-family/contract';
+import type { Upload } from '@school-family/contract';
 import { useEffect, useState } from 'react';
 import { useStore } from '@/lib/store';
 import { onWipe } from '@/lib/wipe';
 import { uploadProgress } from './uploadMachine';
-import { isPending, UploadQueue, type Upload } from './uploadQueue';
+import { isPending, UploadQueue, type UploadEntry } from './uploadQueue';
 
 export interface UploadStatus {
   uploading: boolean;
@@ -11,7 +11,7 @@ export interface UploadStatus {
   progress: number;
 }
 
-function overallProgress(uploads: Upload[]): number {
+function overallProgress(uploads: UploadEntry[]): number {
   const total = uploads.reduce((sum, { file }) => sum + (file?.sizeBytes ?? 0), 0);
   const sent = uploads.reduce(
     (sum, { file, state }) => sum + (file?.sizeBytes ?? 0) * uploadProgress(state),
@@ -22,8 +22,8 @@ function overallProgress(uploads: Upload[]): number {
 
 /** A queue that ends with its screen, or with the sign-in. */
 export function useUploadQueue(
-  existing?: MediaItem[],
-): UploadStatus & { queue: UploadQueue; uploads: Upload[] } {
+  existing?: Upload[],
+): UploadStatus & { queue: UploadQueue; uploads: UploadEntry[] } {
   const [queue] = useState(() => new UploadQueue(existing));
   useEffect(() => {
     const stopWatching = onWipe(() => queue.clear());

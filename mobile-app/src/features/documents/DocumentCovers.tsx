@@ -1,0 +1,67 @@
+import type { PostDocument } from '@school-family/contract';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Stack, Text } from '@/components';
+import { colors, radius, size, space } from '@/theme';
+import { mediaShape } from '@/theme/media';
+import { DocumentHeading } from './DocumentHeading';
+import { FirstPage, pageShape } from './Paper';
+
+const MOST_NAMED = 3;
+
+/** For a timeline card: the top of the first page, and the files' names. A tap goes to the card, which opens the post. */
+export function DocumentCovers({
+  post: { documents },
+}: {
+  post: { documents: PostDocument[] };
+}): ReactElement | null {
+  const { t } = useTranslation();
+  if (documents.length === 0) return null;
+  const cover = documents.find(({ pageCount }) => pageCount > 0);
+  const inOrder = cover ? [cover, ...documents.filter((other) => other !== cover)] : documents;
+  return (
+    <View style={styles.frame}>
+      {cover && (
+        <View
+          accessible
+          role="img"
+          aria-label={t('documents.firstPage', { name: cover.name })}
+          style={[styles.window, { aspectRatio: Math.max(mediaShape.usual, pageShape(cover)) }]}
+        >
+          <View style={[styles.page, { aspectRatio: pageShape(cover) }]}>
+            <FirstPage document={cover} />
+          </View>
+        </View>
+      )}
+      <Stack gap="sm" style={styles.names}>
+        {inOrder.slice(0, MOST_NAMED).map((document) => (
+          <DocumentHeading key={document.id} document={document} lines={1} />
+        ))}
+        {documents.length > MOST_NAMED && (
+          <Text variant="label" color="muted">
+            {t('documents.more', { number: documents.length - MOST_NAMED })}
+          </Text>
+        )}
+      </Stack>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: {
+    overflow: 'hidden',
+    borderRadius: radius.control,
+    borderWidth: size.hairline,
+    borderColor: colors.divider,
+    backgroundColor: colors.page,
+  },
+  window: {
+    overflow: 'hidden',
+    borderBottomWidth: size.hairline,
+    borderColor: colors.divider,
+    backgroundColor: colors.card,
+  },
+  page: { position: 'absolute', top: 0, width: '100%' },
+  names: { padding: space.sm },
+});

@@ -1,0 +1,49 @@
+import type { PostDocument } from '@school-family/contract';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet } from 'react-native';
+import { Banner, QueryState, Stack, Text } from '@/components';
+import { colors, radius, size, space } from '@/theme';
+import { mediaSize } from '@/theme/media';
+import { Paper } from './Paper';
+import { useDocument } from './queries';
+
+function PageStrip({ id }: { id: string }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <QueryState query={useDocument(id)}>
+      {(detail) => (
+        <Stack gap="sm" style={styles.desk}>
+          <FlatList
+            horizontal
+            data={detail.pages}
+            initialNumToRender={4}
+            windowSize={3}
+            contentContainerStyle={styles.strip}
+            renderItem={({ index }) => <Paper detail={detail} index={index} style={styles.page} />}
+          />
+          <Text variant="hint" color="secondary" style={styles.hint}>
+            {t('documents.previewHint')}
+          </Text>
+        </Stack>
+      )}
+    </QueryState>
+  );
+}
+
+/** For Compose: the very pages that families will get, or that they will get none. */
+export function DocumentPreview({ document }: { document: PostDocument }): ReactElement {
+  const { t } = useTranslation();
+  return document.pageCount > 0 ? (
+    <PageStrip id={document.id} />
+  ) : (
+    <Banner message={t('documents.preferPdf')} />
+  );
+}
+
+const styles = StyleSheet.create({
+  desk: { paddingVertical: space.sm, borderRadius: radius.control, backgroundColor: colors.divider },
+  strip: { gap: space.sm, paddingHorizontal: space.sm },
+  page: { height: mediaSize.previewPage, borderRadius: size.line },
+  hint: { paddingHorizontal: space.sm },
+});

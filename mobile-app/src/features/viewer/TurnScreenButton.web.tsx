@@ -1,0 +1,4 @@
+/** A page turns with its browser, and cannot turn it. */
+export function TurnScreenButton(): null {
+  return null;
+}
