@@ -1,7 +1,9 @@
 import 'expo-router/entry';
+import { defineBackgroundNews } from '@/features/push/backgroundNews';
 import { followOtherTabs } from '@/lib/session';
-import { beginRestoring } from '@/providers/restore';
+import { beginRestoring, finishRestoring } from '@/providers/restore';
 
+defineBackgroundNews(finishRestoring);
 followOtherTabs();
 // The device is read while the router starts.
 beginRestoring();

@@ -19,6 +19,7 @@ export function Dialog({ label, onClose, atBottom, children }: DialogProps): Rea
       transparent
       statusBarTranslucent
       navigationBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
       animationType="fade"
       aria-label={label}
       onRequestClose={onClose}

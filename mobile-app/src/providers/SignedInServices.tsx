@@ -1,8 +1,11 @@
-import { useLayoutEffect } from 'react';
+import { useEffect, useLayoutEffect } from 'react';
 import { useAccountRefresh } from '@/features/auth/account';
+import { evictGoneDocuments } from '@/features/documents/cache';
+import { recoverPicks } from '@/features/media/recovered';
 import { useOfflineCopy } from '@/features/offline/useOfflineCopy';
 import { followPosts } from '@/features/posts/live';
 import { usePushes } from '@/features/inbox/usePushes';
+import { useBackgroundNews } from '@/features/push/backgroundNews';
 import { useRealtime } from '@/features/realtime/useRealtime';
 import { prefetchViewer } from '@/features/viewer/LazyViewer';
 import { useServerMessage } from '@/lib/serverMessages';
@@ -16,5 +19,8 @@ export function SignedInServices({ userId }: { userId: string }): null {
   useOfflineCopy(userId, { enabled, onAppSaved: prefetchViewer });
   useServerMessage(followPosts);
   usePushes();
+  useBackgroundNews();
+  useEffect(evictGoneDocuments, []);
+  useEffect(() => void recoverPicks(), []);
   return null;
 }

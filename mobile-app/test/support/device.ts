@@ -22,6 +22,17 @@ const fresh = () => ({
   uploads: [] as SeenUpload[],
   /** The server's end of a file upload, which does not pass through `fakeServer`. */
   answerUpload: async (_upload: SeenUpload): Promise<Reply> => ({ status: 200, body: '{"data":null}' }),
+  downloads: [] as { url: string; headers: Record<string, string> }[],
+  /** The server's end of a file download. */
+  answerDownload: async (url: string): Promise<Reply> => ({ status: 200, body: `mock:${url}` }),
+  /** What Android holds for an app that it ended while the camera was open. */
+  lostPicks: null as Partial<ImagePickerAsset>[] | null,
+  keptAwake: false,
+  orientationLock: null as string | null,
+  /** Runs the app's background task, as the system would. */
+  backgroundTask: undefined as (() => Promise<unknown>) | undefined,
+  printed: [] as string[],
+  closesPrintDialog: false,
   /** How long the recorder says that it has run. */
   recordedMs: 3000,
   /** The sources of the audio and video players that are playing. */

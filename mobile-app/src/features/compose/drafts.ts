@@ -1,4 +1,4 @@
-import { UNUSED_UPLOAD_HOURS, type MediaItem } from '@school-family/contract';
+import { UNUSED_UPLOAD_HOURS, type Upload } from '@school-family/contract';
 import { differenceInHours } from 'date-fns/differenceInHours';
 import { draftSlot, type DraftSlot } from '@/features/drafts/draftStore';
 import { hasText, type PostValues } from './postForm';
@@ -7,11 +7,11 @@ export interface Draft {
   /** Kept with the text, so that sending again after a restart cannot post twice. */
   idempotencyKey: string;
   values: PostValues;
-  media: MediaItem[];
+  media: Upload[];
 }
 
 /** The server erases an upload that no post has used in time. */
-function isStillStored({ createdAt }: MediaItem): boolean {
+function isStillStored({ createdAt }: Upload): boolean {
   return differenceInHours(Date.now(), createdAt) < UNUSED_UPLOAD_HOURS;
 }
 

@@ -3,9 +3,11 @@ import { auth } from './auth';
 import { classes } from './classes';
 import { common } from './common';
 import { deletion } from './deletion';
+import { documents } from './documents';
 import { inbox } from './inbox';
 import { invite } from './invite';
 import { learning } from './learning';
+import { letter } from './letter';
 import { media } from './media';
 import { moderation } from './moderation';
 import { posts } from './posts';
@@ -13,6 +15,7 @@ import { requests } from './requests';
 import { roster } from './roster';
 import { settings } from './settings';
 import { slips } from './slips';
+import { system } from './system';
 
 export const en = {
   strings: {
@@ -20,9 +23,11 @@ export const en = {
     auth,
     classes,
     deletion,
+    documents,
     inbox,
     invite,
     learning,
+    letter,
     media,
     moderation,
     posts,
@@ -30,6 +35,7 @@ export const en = {
     roster,
     settings,
     slips,
+    system,
   },
   dates: {
     locale: enUS,
