@@ -37,6 +37,8 @@ export const post = z.object({
   wholeClass: z.boolean(),
   /** A parent gets only their own children. */
   audienceChildIds: z.array(id),
+  /** Those children's names as the caller knows them. */
+  audienceNames: z.array(z.string()),
   learningContentUrl: z.string().nullable(),
   urgent: z.boolean(),
   comments: commentMode,

@@ -1,21 +1,9 @@
 import { api } from '@school-family/contract';
-import type { Page } from '@playwright/test';
+import type { Route } from '@playwright/test';
+import { pdf } from '../../backend/test/support/documents.ts';
 import { drawPicture } from '../../demo/pictures.ts';
-import { card, choose, titlesInOrder, writeNotice } from '../support/posts.ts';
+import { attachDocument, breakNextSend, card, choose, titlesInOrder, writeNotice } from '../support/posts.ts';
 import { button, expect, field, shown, test } from '../support/test.ts';
-
-/** Breaks the next send: before it reaches the server, or after, so that only the answer is lost. */
-function breakNextSend(page: Page, lose: 'request' | 'answer') {
-  return page.route(
-    (url) => url.pathname.endsWith('/posts') && !url.search,
-    async (route) => {
-      if (route.request().method() !== 'POST') return route.fallback();
-      if (lose === 'answer') await route.fetch();
-      await route.abort();
-      await page.unrouteAll();
-    },
-  );
-}
 
 const unreachable = /^Could not reach the server/;
 
@@ -77,7 +65,7 @@ test('a draft that changed after a lost answer is explained, kept, and can go as
   scenes,
   devices,
 }) => {
-  const { teacher, classId } = await scenes.classroom('Minjun');
+  const { teacher, classId, params } = await scenes.classroom('Minjun');
   const page = await devices.signedIn(teacher, `classes/${classId}`);
   await writeNotice(page, 'First wording', '');
   await breakNextSend(page, 'answer');
@@ -88,8 +76,9 @@ test('a draft that changed after a lost answer is explained, kept, and can go as
   await button(page, 'Send').click();
   await expect(shown(page, 'An earlier version was already sent')).toBeVisible();
   await expect(field(page, 'Title')).toHaveValue('Second wording');
-  await button(page, 'Send as a new post').click();
+  await button(page, 'Send as a new post').evaluate((send: HTMLElement) => [send.click(), send.click()]);
   await expect.poll(() => titlesInOrder(page)).toEqual(['Second wording', 'First wording']);
+  expect((await teacher.call(api.listPosts, { params })).data).toHaveLength(2);
 });
 
 test('choosing no child is refused, and a chosen family alone gets the post', async ({ scenes, devices }) => {
@@ -136,4 +125,103 @@ test('a learning post needs a title and a secure link, and opens in the player',
   const [sent] = (await teacher.call(api.listPosts, { params })).data;
   expect(sent).toMatchObject({ kind: 'learning', learningContentUrl: 'https://notebook.test/story' });
   await expect(page).toHaveURL(`learning/${sent!.id}`);
+});
+
+test('what is typed while an earlier post is still on its way stays', async ({ scenes, devices }) => {
+  const { teacher, classId } = await scenes.classroom();
+  const page = await devices.signedIn(teacher, `classes/${classId}`);
+  await writeNotice(page, 'Slow', '');
+  const held = new Promise<Route>((resolve) => void page.route(/\/posts$/, resolve));
+  await button(page, 'Send').click();
+  const route = await held;
+  await button(page, 'Back').click();
+  await writeNotice(page, 'Typed meanwhile', '');
+  await expect(shown(page, /^Your previous post is still being sent/)).toBeVisible();
+
+  await route.continue();
+  await expect(shown(page, 'Sent')).toBeVisible();
+  await expect(field(page, 'Title')).toHaveValue('Typed meanwhile');
+  await page.reload();
+  await expect(field(page, 'Title')).toHaveValue('Typed meanwhile');
+  await expect(button(page, /^Drafts/)).toHaveCount(0);
+});
+
+test('several drafts are kept, with their documents and slips, and a sent post starts another', async ({
+  scenes,
+  devices,
+}) => {
+  const { teacher, classId, params } = await scenes.classroom('Minjun');
+  const page = await devices.signedIn(teacher, `classes/${classId}/notices`);
+  await button(page, 'New post').click();
+  await attachDocument(page, '현장체험학습_안내.pdf', Buffer.from(await pdf([['현장체험학습 안내']])));
+  await expect(field(page, 'Title')).toHaveValue('현장체험학습 안내');
+  await button(page, /Agree \/ Do not agree/).click();
+  await expect(page.getByText(/1 page/).first()).toBeVisible();
+
+  await page.reload();
+  await button(page, 'Keep it and start another').click();
+  await expect(field(page, 'Title')).toHaveValue('');
+  await field(page, 'Title').fill('Next week');
+  await button(page, 'Drafts (1)').click();
+  await button(page, /^현장체험학습 안내/).click();
+  await button(page, 'Send').click();
+  await expect(shown(page, 'Sent')).toBeVisible();
+
+  await page.goto(`classes/${classId}`);
+  await button(page, '현장체험학습 안내').click();
+  await button(page, 'Use for a new post').click();
+  await expect(button(page, 'Drafts (1)')).toBeVisible();
+  await field(page, 'Title').fill('Again');
+  await button(page, 'Send').click();
+  await expect(shown(page, 'Sent')).toBeVisible();
+  const whole = { documents: [{ name: '현장체험학습_안내.pdf' }], slip: { questions: [{ type: 'one' }] } };
+  const { data } = await teacher.call(api.listPosts, { params });
+  expect(data).toMatchObject([{ ...whole, title: 'Again' }, whole]);
+});
+
+test('a class list is not sent, or edited in, until the teacher has been asked', async ({
+  scenes,
+  devices,
+}) => {
+  const { teacher, parents, classId, params } = await scenes.classroom('Minjun', 'Seoa', 'Jiho');
+  const sent = async () => (await teacher.call(api.listPosts, { params })).data;
+  const page = await devices.signedIn(teacher, `classes/${classId}`);
+  await writeNotice(page, 'Trip', '');
+  await attachDocument(
+    page,
+    '명렬표.pdf',
+    Buffer.from(await pdf([parents.map(({ phone }) => phone.replace('+82', '0'))])),
+  );
+  await button(page, 'Send').click();
+  await expect(shown(page, /명렬표.pdf: 3 guardians' phone numbers/)).toBeVisible();
+  await button(page, 'Go back').click();
+  await expect(button(page, 'Send')).toBeEnabled();
+  expect(await sent()).toEqual([]);
+  await button(page, 'Send').click();
+  await button(page, 'Send anyway').click();
+
+  await button(page, 'Trip').click();
+  await button(page, 'Edit post').click();
+  await field(page, 'Message').fill('김민준 200304-3123456');
+  await button(page, 'Save').click();
+  await expect(shown(page, /Your text: a resident registration number/)).toBeVisible();
+  await button(page, 'Go back').click();
+  await expect(button(page, 'Save')).toBeEnabled();
+  expect(await sent()).toMatchObject([{ body: '' }]);
+});
+
+test('with the server down, nothing can be sent until it is back', async ({ scenes, devices, server }) => {
+  const { teacher, classId } = await scenes.classroom();
+  const page = await devices.signedIn(teacher, `classes/${classId}`);
+  await writeNotice(page, 'Kept', '');
+  await server.stop();
+  await expect(button(page, 'Send')).toBeDisabled();
+  await expect(shown(page, /^The server cannot be reached. Your draft is kept/)).toBeVisible();
+  await button(page, 'Back').click();
+  await expect(button(page, 'New post')).toBeDisabled();
+
+  await server.start();
+  await button(page, 'New post').click({ timeout: 60_000 });
+  await button(page, 'Send').click();
+  await expect(card(page, 'Kept')).toBeVisible();
 });

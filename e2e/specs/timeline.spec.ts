@@ -1,7 +1,7 @@
 import { api } from '@school-family/contract';
 import type { Page } from '@playwright/test';
-import { card, cards, titlesInOrder } from '../support/posts.ts';
-import { button, expect, shown, test } from '../support/test.ts';
+import { card, cards, titlesInOrder, writeNotice } from '../support/posts.ts';
+import { button, expect, shown, tab, test } from '../support/test.ts';
 
 async function scrollBy(page: Page, pixels: number) {
   await page.mouse.move(200, 500);
@@ -106,4 +106,109 @@ test('text stays text, and its links open apart from the app', async ({ scenes, 
   ]);
   await expect(opened).toHaveURL(link);
   expect(await opened.evaluate(() => window.opener)).toBeNull();
+});
+
+test('a new notice is in view at the top of a long list, also after a reconnect and a relaunch', async ({
+  scenes,
+  devices,
+}) => {
+  const { parents, classId, post } = await scenes.classroom('Minjun');
+  for (let n = 1; n <= 12; n++) await post({ title: `Old ${n}` });
+  const page = await devices.signedIn(parents[0]!, `classes/${classId}`);
+  const isInView = (title: string) => expect(card(page, title)).toBeInViewport({ ratio: 1 });
+  await isInView('Old 12');
+  await post({ title: 'In the timeline' });
+  await isInView('In the timeline');
+  await tab(page, 'Notices').click();
+  await isInView('In the timeline');
+  await post({ title: 'In both' });
+  await isInView('In both');
+  await tab(page, 'Timeline').click();
+  await isInView('In both');
+
+  await page.context().setOffline(true);
+  for (let n = 1; n <= 5; n++) await post({ title: `Missed ${n}` });
+  await page.context().setOffline(false);
+  await isInView('Missed 5');
+
+  await expect.poll(() => page.evaluate(() => localStorage.queries)).toContain('Missed 5');
+  await page.goto('about:blank');
+  await post({ title: 'While closed' });
+  await page.goto(`classes/${classId}`);
+  await isInView('While closed');
+  await expect(button(page, 'Show new posts')).toHaveCount(0);
+});
+
+test('a reader further down keeps their place, and a marker leads to the new post', async ({
+  scenes,
+  devices,
+}) => {
+  const { teacher, parents, classId, post } = await scenes.classroom('Minjun');
+  for (let n = 1; n <= 12; n++) await post({ title: `Old ${n}` });
+  const desk = await devices.signedIn(teacher, `classes/${classId}`);
+  const phone = await devices.signedIn(parents[0]!, `classes/${classId}`);
+  for (const page of [desk, phone]) {
+    await expect(card(page, 'Old 12')).toBeVisible();
+    await expect(async () => {
+      await scrollBy(page, 5000);
+      await expect(card(page, 'Old 1')).toBeInViewport({ timeout: 500 });
+    }).toPass();
+  }
+  await writeNotice(desk, 'Fresh', '');
+  await button(desk, 'Send').click();
+  await expect(card(desk, 'Fresh')).toBeInViewport();
+
+  await expect(button(phone, 'Show new posts')).toBeInViewport();
+  await expect(card(phone, 'Old 1')).toBeInViewport();
+  await button(phone, 'Show new posts').click();
+  await expect(card(phone, 'Fresh')).toBeInViewport({ ratio: 1 });
+  await expect(button(phone, 'Show new posts')).toHaveCount(0);
+});
+
+test('a connected parent downloads at most 10 kB when a text post is sent, edited or deleted', async ({
+  scenes,
+  devices,
+}) => {
+  const { teacher, parents, classId, post } = await scenes.classroom('Minjun');
+  for (let n = 1; n <= 105; n++) await post({ title: `Old ${n}` });
+  const page = await devices.signedIn(parents[0]!, 'inbox');
+  await tab(page, 'Classes').click();
+  await button(page, /^Sunflower 5/).click();
+  for (const name of ['Notices', 'Album', 'Timeline']) await tab(page, name).click();
+  await expect.poll(() => page.evaluate(() => localStorage.queries)).toContain('Old 6');
+
+  let replies: Promise<[string, number]>[] = [];
+  page.on('response', (response) => {
+    if (response.request().resourceType() === 'xhr')
+      replies.push(
+        response.body().then(
+          ({ length }) => [response.url(), length],
+          () => [response.url(), 0],
+        ),
+      );
+  });
+  /** What the page fetches from now until it has been quiet for a second. */
+  async function downloads() {
+    for (let count = -1; count < replies.length; await page.waitForTimeout(1000)) count = replies.length;
+    return Promise.all(replies).finally(() => (replies = []));
+  }
+  async function expectLittle() {
+    const sizes = await downloads();
+    expect(
+      sizes.reduce((sum, [, bytes]) => sum + bytes, 0),
+      sizes.join('\n'),
+    ).toBeLessThan(10_000);
+    return sizes.map(([url]) => url);
+  }
+  await downloads();
+
+  const params = { id: (await post({ title: 'Fresh' })).id };
+  await expect(card(page, 'Fresh')).toBeVisible();
+  expect((await expectLittle()).join()).not.toContain('/album');
+  await teacher.call(api.editPost, { params, body: { title: 'Edited' } });
+  await expect(card(page, 'Edited')).toBeVisible();
+  await expectLittle();
+  await teacher.call(api.deletePost, { params });
+  await expect(card(page, 'Edited')).toHaveCount(0);
+  await expectLittle();
 });

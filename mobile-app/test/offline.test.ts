@@ -10,12 +10,12 @@ import { rowOrFile } from '@/features/offline/rowOrFile';
 import { allSavedPosts, savedPostsQuery } from '@/features/offline/cache';
 import { thumbnailStore } from '@/features/offline/thumbnailStore';
 import { thumbnailUri } from '@/features/offline/thumbnails';
-import { storePost } from '@/features/posts/cache';
+import { storePost, type PostFilter } from '@/features/posts/cache';
 import { followPosts } from '@/features/posts/live';
 import { classKey, classListKey, queryClient } from '@/lib/queries';
 import { restoreSession } from '@/lib/session';
 import { forgetInMemory } from '@/lib/wipe';
-import { heldBack } from './posts/fixtures';
+import { CLASS_ID, heldBack, postNumber } from './posts/fixtures';
 import { me, signIn } from './support/render';
 import { fakeServer, refusal } from './support/server';
 
@@ -28,6 +28,7 @@ const post = (id: string, more = {}) =>
     read: false,
     version: 1,
     media: [],
+    documents: [],
     ...more,
   }) as unknown as Post;
 const photo = (id: string) => ({ id, thumbUrl: `/media/${id}/thumb?t=signed` });
@@ -146,4 +147,31 @@ test('a notice opened offline outlasts a restart, and is sent once', async () =>
   await restart();
   await flushReadOutbox();
   expect(fakeServer.calls(api.markPostRead).map(({ params }) => params.id)).toEqual(['1', 'deleted']);
+});
+
+test('a receipt names the version that was opened, and does not mark a later one as read', async () => {
+  await recordRead(post('1'));
+  await fetchPosts('a', [post('1', { version: 2 })]);
+  fakeServer.on(api.markPostRead, () => null);
+  fakeServer.on(api.getPost, () => post('1', { version: 2 }));
+  await flushReadOutbox();
+  expect(fakeServer.calls(api.markPostRead)).toMatchObject([{ body: { version: 1 } }]);
+  expect(allSavedPosts()[0]?.read).toBe(false);
+});
+
+test('notices and learning posts from before the last 100 are saved for their tabs, and stay as news arrives', async () => {
+  const older = [postNumber(3, { kind: 'learning' }), postNumber(2), postNumber(1, { pinned: true })];
+  const latest = Array.from({ length: 100 }, (_, n) => postNumber(200 - n, { kind: 'news' }));
+  fakeServer.on(api.listPosts, ({ query: { cursor, kind } }) =>
+    cursor
+      ? { data: older.filter((each) => (kind ? each.kind === kind : each.pinned)), nextCursor: null }
+      : { data: latest, nextCursor: 'older' },
+  );
+  await queryClient.fetchQuery(savedPostsQuery(CLASS_ID));
+  storePost(postNumber(201, { kind: 'news' }));
+  const shown = (filter: PostFilter) => savedPages(CLASS_ID, filter)?.pages[0]?.data;
+  expect(shown({})).toEqual([postNumber(201, { kind: 'news' }), ...latest.slice(0, 99)]);
+  expect(shown({ kind: 'learning' })).toEqual(older.slice(0, 1));
+  expect(shown({ kind: 'notice' })).toEqual(older.slice(1));
+  expect(shown({ only: 'pinned' })).toEqual(older.slice(2));
 });

@@ -6,8 +6,9 @@ import { router } from 'expo-router';
 import { Text } from '@/components';
 import { ComposeScreen } from '@/features/compose/ComposeScreen';
 import { EditPostScreen } from '@/features/compose/EditPostScreen';
-import { postDraftSlot } from '@/features/compose/drafts';
+import { blankDraft, loadDrafts, saveDraft } from '@/features/compose/drafts';
 import { blankValues } from '@/features/compose/postForm';
+import { draftSlot } from '@/features/drafts/draftStore';
 import { wipeDevice } from '@/lib/wipe';
 import { renderRoutes, signIn } from '../support/render';
 import { fakeServer, noReply, refusal } from '../support/server';
@@ -20,7 +21,8 @@ const press = async (role: string, name: string) => {
 const type = async (label: string, text: string) =>
   fireEvent.changeText(await screen.findByLabelText(label), text);
 const keysSent = () => fakeServer.calls(api.createPost).map(({ headers }) => headers['Idempotency-Key']);
-const slot = postDraftSlot(CLASS_ID);
+const draftBodies = async (classId = CLASS_ID) =>
+  (await loadDrafts(classId)).map(({ values }) => values.body);
 
 async function openCompose() {
   await renderRoutes(
@@ -30,7 +32,10 @@ async function openCompose() {
   await screen.findByLabelText('Message');
 }
 
-beforeEach(() => void serveClass());
+beforeEach(() => {
+  serveClass();
+  fakeServer.on(api.checkPost, () => ({ findings: [] }));
+});
 
 it('keeps the text, the audience and the key through a failed send and a restart', async () => {
   fakeServer.on(api.createPost, () => Promise.reject(noReply('ETIMEDOUT')));
@@ -55,7 +60,7 @@ it('keeps the text, the audience and the key through a failed send and a restart
     audienceChildIds: [children[0]!.id],
   });
   expect(keysSent()).toEqual([expect.any(String), keysSent()[0]]);
-  expect(await slot.load()).toBeNull();
+  expect(await draftBodies()).toEqual([]);
 });
 
 it('refuses a draft whose only chosen child has left, and does not send it to everyone', async () => {
@@ -66,7 +71,7 @@ it('refuses a draft whose only chosen child has left, and does not send it to ev
     wholeClass: false,
     audienceChildIds: [uuid(999)],
   };
-  await slot.save({ idempotencyKey: 'key', values, media: [] });
+  await saveDraft({ ...blankDraft(CLASS_ID, 'news'), values });
   await openCompose();
   await screen.findByRole('checkbox', { name: 'Minjun' });
   await press('button', 'Send');
@@ -77,11 +82,11 @@ it('refuses a draft whose only chosen child has left, and does not send it to ev
 it('does not offer a draft to another class, or to whoever signs in next', async () => {
   await openCompose();
   await type('Message', 'Mine');
-  await waitFor(async () => expect((await slot.load())?.values.body).toBe('Mine'));
-  expect(await postDraftSlot(uuid(7)).load()).toBeNull();
+  await waitFor(async () => expect(await draftBodies()).toEqual(['Mine']));
+  expect(await draftBodies(uuid(7))).toEqual([]);
   screen.unmount();
   await act(wipeDevice);
-  expect(await slot.load()).toBeNull();
+  expect(await draftBodies()).toEqual([]);
 });
 
 it('asks before leaving when the device could not keep the draft', async () => {
@@ -105,7 +110,9 @@ it('an edit sends only what was changed', async () => {
   await type('Message', '');
   await press('button', 'Save');
   await screen.findByText('Home');
-  expect(fakeServer.calls(api.editPost).map(({ body }) => body)).toEqual([{ body: '', askToReread: false }]);
+  expect(fakeServer.calls(api.editPost).map(({ body }) => body)).toEqual([
+    { body: '', askToReread: false, allClasses: false, version: 1 },
+  ]);
 });
 
 it('cannot send offline', async () => {
@@ -138,5 +145,36 @@ it('takes the form away after a 403, and keeps the draft', async () => {
   fakeServer.on(api.createPost, () => Promise.reject(refusal('forbidden')));
   await press('button', 'Send');
   await screen.findByText('Only a teacher of this class can post here');
-  expect((await slot.load())?.values.body).toBe('Hello');
+  expect(await draftBodies()).toEqual(['Hello']);
+});
+
+it('opens a draft from when a class had one, with its key, and says which of its photos have expired', async () => {
+  await signIn();
+  const photo = (n: number, daysOld: number) => ({
+    id: uuid(n),
+    type: 'photo',
+    thumbUrl: null,
+    createdAt: new Date(Date.now() - daysOld * 86_400_000).toISOString(),
+  });
+  const values = {
+    kind: 'news',
+    wholeClass: true,
+    audienceChildIds: [],
+    title: '',
+    body: 'Snow',
+    learningContentUrl: '',
+    urgent: false,
+  };
+  await draftSlot(CLASS_ID, 'post').save({
+    idempotencyKey: 'key',
+    values,
+    media: [photo(1, 3), photo(2, 60)],
+  });
+  fakeServer.on(api.createPost, () => postNumber(1));
+  await openCompose();
+  await screen.findByText(/^1 attachment is missing/);
+  await press('button', 'Send');
+  await screen.findByText('Home');
+  expect(fakeServer.calls(api.createPost)).toMatchObject([{ body: { body: 'Snow', mediaIds: [uuid(1)] } }]);
+  expect([keysSent(), await draftBodies()]).toEqual([['key'], []]);
 });

@@ -7,7 +7,7 @@ export const CLASS_ID = uuid(100);
 export const children = ['Minjun', 'Seoa'].map((name, index) => ({
   id: uuid(200 + index),
   classId: CLASS_ID,
-  parentUserId: null,
+  parentUserId: uuid(300 + index),
   name,
 }));
 
@@ -41,6 +41,7 @@ export function postNumber(n: number, changes: Partial<Post> = {}): Post {
     body: '',
     wholeClass: true,
     audienceChildIds: [],
+    audienceNames: [],
     learningContentUrl: null,
     urgent: false,
     comments: 'open',

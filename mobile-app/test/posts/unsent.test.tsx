@@ -1,6 +1,6 @@
 import { api } from '@school-family/contract';
 import { act, cleanup, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { postDraftSlot } from '@/features/compose/drafts';
+import { blankDraft, loadDrafts, saveDraft } from '@/features/compose/drafts';
 import { blankValues } from '@/features/compose/postForm';
 import { EditPostScreen } from '@/features/compose/EditPostScreen';
 import { dropOrphanedDrafts } from '@/features/drafts/draftStore';
@@ -28,6 +28,7 @@ beforeEach(() => {
   fakeServer.on(api.getPost, () => post);
   fakeServer.on(api.listComments, () => []);
   fakeServer.on(api.markPostRead, () => null);
+  fakeServer.on(api.checkPost, () => ({ findings: [] }));
 });
 
 it('brings a comment back after a restart, with the key that keeps it from going twice', async () => {
@@ -57,7 +58,12 @@ it('brings an edit back, without undoing a change made elsewhere to another fiel
   expect(screen.getByLabelText('Title')).toHaveDisplayValue('Renamed');
   await press('Save');
   await waitFor(async () => expect(await unsent()).toEqual([]));
-  expect(fakeServer.calls(api.editPost)[0]!.body).toEqual({ body: 'Bring two hats', askToReread: false });
+  expect(fakeServer.calls(api.editPost)[0]!.body).toEqual({
+    body: 'Bring two hats',
+    askToReread: false,
+    allClasses: false,
+    version: 1,
+  });
 });
 
 it('drops what was begun on a post once the server says that the post is gone, and not before', async () => {
@@ -73,12 +79,12 @@ it('drops what was begun on a post once the server says that the post is gone, a
 
 it('drops the draft of a lost class, and keeps that of another', async () => {
   await signIn();
-  const draft = { idempotencyKey: 'key', values: { ...blankValues('news'), body: 'Snow' }, media: [] };
-  const slots = [CLASS_ID, uuid(77)].map((classId) => postDraftSlot(classId));
-  for (const slot of slots) await slot.save(draft);
+  const values = { ...blankValues('news'), body: 'Snow' };
+  const classIds = [CLASS_ID, uuid(77)];
+  for (const classId of classIds) await saveDraft({ ...blankDraft(classId, 'news'), values });
   fakeServer.on(api.getClass, ({ params }) =>
     params.id === CLASS_ID ? {} : Promise.reject(refusal('not_found')),
   );
   await dropOrphanedDrafts();
-  expect(await Promise.all(slots.map((slot) => slot.load()))).toEqual([draft, null]);
+  expect(await Promise.all(classIds.map(loadDrafts))).toMatchObject([[{ values }], []]);
 });

@@ -18,6 +18,7 @@ import { readCursor, toPage } from '../../lib/cursor.ts';
 import type { Member } from '../access/callers.ts';
 import { canSeeComment, canSeePost, isGuardianOf } from '../access/visibility.ts';
 import { mediaLinks, mediaOfPost, type AttachmentRow, type MediaLinks } from '../media/links.ts';
+import { childNameFor } from '../roster/child-name.ts';
 import { slipOfPost } from '../slips/conditions.ts';
 import { audienceCountOf, hasRead, readCountOf } from './read-counts.ts';
 import { hasEveryWord, searchPatterns } from './search.ts';
@@ -50,7 +51,7 @@ const forEveryone = {
   media: orNull(json<AttachmentRow[]>()),
   slip: orNull(json<PostSlip>()),
   commentCount: int,
-  audienceChildIds: orNull(json<string[]>()),
+  audience: orNull(json<{ id: string; name: string }[]>()),
   deletable: bool,
 };
 type PostRow = ValuesOf<typeof forEveryone>;
@@ -83,9 +84,10 @@ function postsWhere<Takes extends Columns>(
           ${mediaOfPost('p')} AS media,
           (SELECT count(*)::int FROM "Comment" c WHERE c."postId" = p.id AND ${canSeeComment('m', 'c')}) AS "commentCount",
           CASE WHEN NOT p."wholeClass" THEN (
-            SELECT json_agg(a."childId") FROM "PostAudience" a
-            WHERE a."postId" = p.id AND (m.role = 'teacher' OR ${isGuardianOf('m', 'a."childId"')})
-          ) END AS "audienceChildIds",
+            SELECT json_agg(child ORDER BY child.name) FROM (
+              SELECT k.id, ${childNameFor('m.role', 'k')} AS name FROM "PostAudience" a JOIN "Child" k ON k.id = a."childId"
+              WHERE a."postId" = p.id AND (m.role = 'teacher' OR ${isGuardianOf('m', 'a."childId"')})) child
+          ) END AS audience,
           ${slipOfPost('m', 'p', role)} AS slip, ${forRole[role].columns}
         FROM "Membership" m, LATERAL (
           SELECT * FROM "Post" p WHERE ${canSeePost('m', 'p')} AND ${condition($ as Record<keyof Takes, string>)}) p
@@ -140,11 +142,12 @@ function selectPage(
   return kind ? pageOfKind(ctx, member, { ...place, kind }) : pageOfAll(ctx, member, place);
 }
 
-function presentPost(links: MediaLinks, { authorName, authorAvatarId, ...row }: PostRow): Post {
+function presentPost(links: MediaLinks, { authorName, authorAvatarId, audience, ...row }: PostRow): Post {
   return {
     ...row,
     author: { id: row.authorId, displayName: authorName, avatarUrl: links.avatar(authorAvatarId) },
-    audienceChildIds: row.audienceChildIds ?? [],
+    audienceChildIds: audience?.map(({ id }) => id) ?? [],
+    audienceNames: audience?.map(({ name }) => name) ?? [],
     ...links.attachments(row.media),
   };
 }

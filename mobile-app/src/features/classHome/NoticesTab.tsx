@@ -4,18 +4,23 @@ import { useTranslation } from 'react-i18next';
 import { Empty } from '@/components';
 import { kindLooks } from '@/features/posts/kinds';
 import { PostList } from '@/features/posts/PostList';
+import { ListTools } from './ListTools';
+import { PinnedStrip } from './PinnedStrip';
 
-export function NoticesTab({
-  schoolClass: { id, role, archived },
-}: {
-  schoolClass: SchoolClass;
-}): ReactElement {
+export function NoticesTab({ schoolClass }: { schoolClass: SchoolClass }): ReactElement {
   const { t } = useTranslation();
+  const { id, role, archived } = schoolClass;
   const hint = archived ? undefined : t(`classes.notices.${role}Hint`);
   return (
     <PostList
       classId={id}
       kind="notice"
+      header={
+        <>
+          <ListTools schoolClass={schoolClass} />
+          <PinnedStrip classId={id} />
+        </>
+      }
       empty={<Empty icon={kindLooks.notice.icon} title={t('classes.notices.empty')} hint={hint} />}
     />
   );

@@ -9,6 +9,7 @@ import { useIsWatched } from '@/lib/useIsWatched';
 import { call } from '@/lib/api';
 import { useOnline } from '@/lib/network';
 import { canPostIn, refreshClasses, useChildren } from '@/features/classes/queries';
+import { ListTools } from './ListTools';
 
 /**
  * Takes the news off the class's unread count while its timeline is in view.
@@ -18,12 +19,12 @@ function MarkSeen({ classId }: { classId: string }): null {
   const { data, isFetchedAfterMount, isStale } = usePosts(classId);
   const watched = useIsWatched();
   const online = useOnline();
-  const newestId = isFetchedAfterMount || !isStale ? data?.[0]?.id : undefined;
+  const newestAt = isFetchedAfterMount || !isStale ? data?.[0]?.createdAt : undefined;
   useEffect(() => {
     // If this fails, the count stays until the next look.
-    if (watched && online && newestId)
+    if (watched && online && newestAt)
       call(api.markClassSeen, { params: { id: classId } }).then(refreshClasses, () => {});
-  }, [watched, online, newestId, classId]);
+  }, [watched, online, newestAt, classId]);
   return null;
 }
 
@@ -60,7 +61,7 @@ export function TimelineTab({ schoolClass }: { schoolClass: SchoolClass }): Reac
   );
   return (
     <>
-      <PostList classId={id} empty={empty} />
+      <PostList classId={id} header={<ListTools schoolClass={schoolClass} />} empty={empty} />
       <MarkSeen classId={id} />
     </>
   );

@@ -4,7 +4,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Button, Choice, ErrorCard, FormField, Grow, IconButton, Row, Sheet } from '@/components';
+import { Choice, ErrorCard, FormField, Grow, IconButton, Row, Sheet } from '@/components';
 import type { PostInClass } from '@/features/posts/PostGate';
 import { call } from '@/lib/api';
 import { hasCode } from '@/lib/apiError';
@@ -12,14 +12,17 @@ import { showFieldErrors, useSchemaForm } from '@/lib/forms';
 import { useOnline } from '@/lib/network';
 import { size, space } from '@/theme';
 import { growsWithText } from '@/theme/posts';
-import { changeComments, useFamilyNames } from './queries';
-import { addresseeOf, familiesOpenTo, type Family } from './threads';
+import { changeComments } from './queries';
+import { ReadersRow } from './ReadersRow';
+import type { Family } from './threads';
 import { useCommentDraft } from './useCommentDraft';
+import { useReaders } from './useReaders';
 
 interface CommentBoxProps extends PostInClass {
   chosen: Family | undefined;
   onChoose: (family: Family) => void;
-  onSent: () => unknown;
+  /** Is told whether the new comment is the last one on the screen. */
+  onSent: (isLast: boolean) => unknown;
 }
 
 export function CommentBox({
@@ -31,14 +34,16 @@ export function CommentBox({
 }: CommentBoxProps): ReactElement | null {
   const { t } = useTranslation();
   const online = useOnline();
-  const names = useFamilyNames(post);
+  const readers = useReaders({ post, schoolClass }, chosen);
+  const { open, family: childId, isPrivate } = readers;
   const [choosing, setChoosing] = useState(false);
   const form = useSchemaForm(api.createComment.body, { body: '' });
   const text = useWatch({ control: form.control, name: 'body' });
-  const key = useCommentDraft(post.id, text, (body) => form.setValue('body', body));
+  const key = useCommentDraft(post.id, { body: text, isPrivate }, (draft) => {
+    form.setValue('body', draft.body);
+    if (draft.isPrivate) readers.setPrivate(true);
+  });
 
-  const open = familiesOpenTo(schoolClass.role, post);
-  const childId = addresseeOf(open, chosen);
   useEffect(() => {
     if (chosen !== undefined) form.setFocus('body');
   }, [chosen, form]);
@@ -54,7 +59,7 @@ export function CommentBox({
       // The field stays open while sending, so that the keyboard does too. What was typed since is kept.
       const now = form.getValues('body');
       form.reset({ body: now.startsWith(typed) ? now.slice(typed.length) : now });
-      onSent();
+      onSent(readers.isLast);
       changeComments(post, (comments) => [...comments.filter(({ id }) => id !== comment.id), comment]);
     },
     onError(error) {
@@ -69,40 +74,18 @@ export function CommentBox({
     else sending.mutate({ body: { body, childId }, typed: form.getValues('body') });
   });
 
-  function whoSeesIt(): string {
-    if (post.wholeClass) return t('posts.comments.seenByClass');
-    if (childId === undefined) return t('posts.comments.field');
-    if (childId === null) return t('posts.comments.seenByChosen');
-    const name = names.childName(childId);
-    if (schoolClass.role === 'parent') return t('posts.comments.seenByFamily');
-    return name ? t('posts.comments.seenByChild', { name }) : t('posts.comments.field');
-  }
-
-  if (open.length === 0) return null;
+  if (!post.wholeClass && open.length === 0) return null;
   return (
     <>
       <ErrorCard error={sending.error} onRetry={send} />
-      {(open.length > 1 || childId === undefined) && (
-        <Row>
-          <Button
-            compact
-            pill
-            variant="secondary"
-            icon="chevron-down"
-            accessibilityLabel={childId === undefined ? t('posts.comments.choose') : names.label(childId)}
-            disabled={!names.ready}
-            onPress={() => setChoosing(true)}
-          />
-        </Row>
-      )}
       <Row gap="xs" style={styles.entry}>
         <Grow>
           <FormField
             control={form.control}
             name="body"
-            label={whoSeesIt()}
+            label=""
             accessibilityLabel={t('posts.comments.field')}
-            accessibilityHint={whoSeesIt()}
+            accessibilityHint={readers.sentence}
             placeholder={t('posts.comments.placeholder')}
             multiline
             style={[styles.input, growsWithText]}
@@ -118,13 +101,14 @@ export function CommentBox({
           />
         </View>
       </Row>
+      <ReadersRow readers={readers} onChoose={() => setChoosing(true)} />
       <Sheet visible={choosing} title={t('posts.comments.to')} onClose={() => setChoosing(false)}>
         <Choice
           hideLabel
           label={t('posts.comments.to')}
           options={open.map((family) => ({
             value: family,
-            label: names.label(family),
+            label: readers.label(family),
             icon: family ? 'lock' : 'users',
           }))}
           value={childId}

@@ -4,21 +4,24 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Avatar, Badge, confirm, Grow, Icon, Row, Text, toast, Touchable } from '@/components';
+import { CommentMenu } from '@/features/moderation/CommentMenu';
 import { LinkedText } from '@/features/posts/LinkedText';
 import type { PostInClass } from '@/features/posts/PostGate';
-import { formatWhen } from '@/i18n/dates';
 import { call } from '@/lib/api';
 import { hasCode } from '@/lib/apiError';
 import { useOnline } from '@/lib/network';
 import { useMe } from '@/lib/session';
+import { useFormatWhen } from '@/lib/useFormatWhen';
 import { size, space } from '@/theme';
 import { changeComments } from './queries';
 
 export function CommentRow({ post, schoolClass, comment }: PostInClass & { comment: Comment }): ReactElement {
   const { t } = useTranslation();
   const online = useOnline();
+  const formatWhen = useFormatWhen();
   const { displayName: name, avatarUrl } = comment.author;
-  const canDelete = useMe().id === comment.authorId || schoolClass.role === 'teacher';
+  const isOwn = useMe().id === comment.authorId;
+  const canDelete = isOwn || schoolClass.role === 'teacher';
   const deletion = useMutation({
     mutationFn: () => call(api.deleteComment, { params: { id: post.id, commentId: comment.id } }),
     onSettled(_reply, error) {
@@ -40,7 +43,7 @@ export function CommentRow({ post, schoolClass, comment }: PostInClass & { comme
           <Text variant="bodyStrong" style={styles.name}>
             {name}
           </Text>
-          {comment.authorId === post.authorId && <Badge label={t('common.teacher')} />}
+          {comment.byTeacher && <Badge label={t('common.teacher')} />}
           <Text variant="hint" color="muted">
             {formatWhen(comment.createdAt)}
           </Text>
@@ -57,6 +60,7 @@ export function CommentRow({ post, schoolClass, comment }: PostInClass & { comme
           <Icon name="trash-2" size={size.iconSmall} color="muted" />
         </Touchable>
       )}
+      {!isOwn && <CommentMenu comment={comment} />}
     </Row>
   );
 }

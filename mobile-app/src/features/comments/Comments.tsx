@@ -7,7 +7,7 @@ import type { PostInClass } from '@/features/posts/PostGate';
 import { size, space } from '@/theme';
 import { CommentRow } from './CommentRow';
 import { useComments, useFamilyNames } from './queries';
-import { familiesOpenTo, threadsOf, type Family } from './threads';
+import { familiesOpenTo, privateFamiliesIn, threadsOf, type Family } from './threads';
 
 interface CommentsProps extends PostInClass {
   onReply: (family: Family) => void;
@@ -17,9 +17,12 @@ export function Comments({ onReply, ...subject }: CommentsProps): ReactElement {
   const { t } = useTranslation();
   const { post, schoolClass } = subject;
   const query = useComments(post.id);
-  const names = useFamilyNames(post);
-  const open = familiesOpenTo(schoolClass.role, post);
-  const isThreaded = !post.wholeClass && schoolClass.role === 'teacher';
+  const isTeacher = schoolClass.role === 'teacher';
+  const privateFamilies = privateFamiliesIn(query.data);
+  const isThreaded = post.wholeClass ? privateFamilies.length > 0 : isTeacher;
+  const names = useFamilyNames(post, isThreaded);
+  const canReply = isTeacher && !schoolClass.archived && post.comments !== 'off';
+  const open = canReply ? familiesOpenTo('teacher', post, privateFamilies) : [];
   const rows = (comments: Comment[]): ReactElement[] =>
     comments.map((comment) => <CommentRow key={comment.id} {...subject} comment={comment} />);
 
@@ -34,7 +37,7 @@ export function Comments({ onReply, ...subject }: CommentsProps): ReactElement {
               {label}
             </Text>
           </Grow>
-          {!schoolClass.archived && open.length > 1 && open.includes(family) && (
+          {open.length > 1 && open.includes(family) && (
             <Row style={styles.reply}>
               <Button
                 compact
@@ -58,11 +61,13 @@ export function Comments({ onReply, ...subject }: CommentsProps): ReactElement {
       </Text>
       <QueryState query={query}>
         {(comments) => {
-          if (comments.length === 0) return <Text color="muted">{t('posts.comments.none')}</Text>;
+          if (comments.length === 0)
+            return post.comments !== 'off' && <Text color="muted">{t('posts.comments.none')}</Text>;
           if (isThreaded) return threadsOf(comments).map((each) => thread(each.family, each.comments));
           return <Card style={styles.thread}>{rows(comments)}</Card>;
         }}
       </QueryState>
+      {post.comments === 'off' && <Text color="muted">{t('posts.errors.comments_off')}</Text>}
     </>
   );
 }

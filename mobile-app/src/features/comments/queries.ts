@@ -24,20 +24,21 @@ export function changeComments(post: Post, change: (comments: Comment[]) => Comm
 }
 
 interface FamilyNames {
-  /** False until the children's names are known. */
-  ready: boolean;
+  /** Undefined until they are known. A parent gets only their own. */
+  childIds: string[] | undefined;
   childName: (family: Family) => string | undefined;
   label: (family: Family) => string;
 }
 
-export function useFamilyNames(post: Post): FamilyNames {
-  const children = useChildren(post.classId, { enabled: !post.wholeClass }).data;
+export function useFamilyNames(post: Post, isNeeded: boolean): FamilyNames {
+  const children = useChildren(post.classId, { enabled: isNeeded }).data;
   const childName = (family: Family): string | undefined => children?.find(({ id }) => id === family)?.name;
   return {
-    ready: children !== undefined,
+    childIds: children?.map(({ id }) => id),
     childName,
     label(family) {
-      if (family === null) return t('posts.comments.everyFamily');
+      if (family === null)
+        return t(post.wholeClass ? 'posts.compose.wholeClass' : 'posts.comments.everyFamily');
       const name = childName(family);
       if (name) return t('posts.comments.family', { name });
       return t(children ? 'posts.comments.formerFamily' : 'common.loading');

@@ -15,10 +15,23 @@ export function threadsOf(comments: Comment[]): Thread[] {
     .filter((thread) => thread.comments.length > 0);
 }
 
-/** Whom someone can write to under a post. */
-export function familiesOpenTo(role: Role, { wholeClass, audienceChildIds }: Post): Family[] {
-  if (wholeClass) return [null];
-  return role === 'teacher' && audienceChildIds.length > 1 ? [...audienceChildIds, null] : audienceChildIds;
+/**
+ * Whom someone can write to under a post. Under one for the whole class, `privateTo` holds the families that have
+ * written to a teacher in private, or the own children of a parent who is writing in private.
+ */
+export function familiesOpenTo(
+  role: Role,
+  { wholeClass, audienceChildIds }: Post,
+  privateTo?: string[],
+): Family[] {
+  if (role === 'parent') return wholeClass ? (privateTo ?? [null]) : audienceChildIds;
+  if (wholeClass) return [...(privateTo ?? []), null];
+  return audienceChildIds.length > 1 ? [...audienceChildIds, null] : audienceChildIds;
+}
+
+/** The children whose families have a private thread. */
+export function privateFamiliesIn(comments: Comment[] = []): string[] {
+  return threadsOf(comments).flatMap(({ family }) => family ?? []);
 }
 
 /** With more than one possible reader nothing is assumed: an answer must never reach the wrong family. */

@@ -3,8 +3,13 @@ import { confirmDiscard, useDiscardGuard } from '@/components';
 import { useUnsent } from '@/features/drafts/useUnsent';
 import { newKey, type IdempotencyKey } from '@/lib/idempotency';
 
-interface CommentDraft {
+interface Typed {
   body: string;
+  /** Kept with the text, so that a note for the teachers does not come back addressed to the class. */
+  isPrivate?: boolean;
+}
+
+interface CommentDraft extends Typed {
   /** Kept with the text, so that sending again after a restart cannot comment twice. */
   idempotencyKey: string;
 }
@@ -12,24 +17,24 @@ interface CommentDraft {
 /** Keeps what is typed until it is sent or discarded, and gives the key to send it with. */
 export function useCommentDraft(
   postId: string,
-  typed: string,
-  onRestore: (body: string) => void,
+  { body, isPrivate }: Typed,
+  onRestore: (typed: Typed) => void,
 ): IdempotencyKey {
   const key = useRef<string>(undefined);
   const current = (): string => (key.current ??= newKey());
   const unsent = useUnsent<CommentDraft>(postId, 'comment', (draft) => {
-    if (typed) return;
+    if (body) return;
     key.current = draft.idempotencyKey;
-    onRestore(draft.body);
+    onRestore(draft);
   });
 
-  const hasText = typed.trim() !== '';
+  const hasText = body.trim() !== '';
   const isKept = useRef(false);
   useEffect(() => {
-    if (hasText) unsent.keep({ body: typed, idempotencyKey: current() });
+    if (hasText) unsent.keep({ body, isPrivate, idempotencyKey: current() });
     else if (isKept.current) unsent.drop();
     isKept.current = hasText;
-  }, [unsent, hasText, typed]);
+  }, [unsent, hasText, body, isPrivate]);
 
   useDiscardGuard(hasText, () => unsent.dropIf(confirmDiscard()));
   return { current, renew: () => void (key.current = undefined) };

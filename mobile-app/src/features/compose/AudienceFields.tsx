@@ -5,7 +5,7 @@ import { Chip, Choice, FieldError, QueryState, Row, Stack, Text } from '@/compon
 import { useChildren } from '@/features/classes/queries';
 import { childNames } from '@/features/posts/childNames';
 import { problemText } from '@/i18n/messages';
-import type { PostForm } from './postForm';
+import { toggled, type PostForm } from './postForm';
 
 interface AudienceFieldsProps {
   classId: string;
@@ -19,7 +19,9 @@ export function AudienceFields({ classId, form: { control }, locked }: AudienceF
   const wholeClass = useController({ control, name: 'wholeClass' }).field;
   const { field, fieldState } = useController({ control, name: 'audienceChildIds' });
   const { value: chosen, onChange: choose } = field;
-  const names = childNames(children.data, chosen);
+  const names = childNames(
+    children.data?.filter(({ id }) => chosen.includes(id)).map(({ name }) => name) ?? [],
+  );
 
   // A chosen child who has left would have no chip to untick. With none left, sending is refused.
   useEffect(() => {
@@ -48,15 +50,13 @@ export function AudienceFields({ classId, form: { control }, locked }: AudienceF
             {(list) => (
               <Row wrap role="group" aria-label={t('posts.compose.chosen')}>
                 {list.length === 0 && <Text color="secondary">{t('posts.compose.noChildren')}</Text>}
-                {list.map(({ id, name }) => (
+                {list.map(({ id, name, parentUserId }) => (
                   <Chip
                     key={id}
-                    label={name}
+                    label={parentUserId ? name : t('posts.compose.notJoined', { name })}
                     selected={chosen.includes(id)}
                     disabled={locked}
-                    onPress={() =>
-                      choose(chosen.includes(id) ? chosen.filter((other) => other !== id) : [...chosen, id])
-                    }
+                    onPress={() => choose(toggled(chosen, id))}
                   />
                 ))}
               </Row>

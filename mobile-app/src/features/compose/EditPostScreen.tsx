@@ -1,68 +1,25 @@
-import { api } from '@school-family/contract';
-import { useMutation } from '@tanstack/react-query';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import {
-  Card,
-  Checkbox,
-  confirmDiscard,
-  Empty,
-  goBack,
-  OfflineBanner,
-  Screen,
-  Text,
-  toast,
-  useDiscardGuard,
-} from '@/components';
-import { useAttachments } from '@/features/media/useAttachments';
-import { storePost } from '@/features/posts/cache';
-import { useCanEdit } from '@/features/posts/PostActions';
-import { PostGate, type PostInClass } from '@/features/posts/PostGate';
+import { Card, Checkbox, Empty, OfflineBanner, Screen, Text } from '@/components';
+import { PostGate, useCanEdit, type PostInClass } from '@/features/posts/PostGate';
 import { PostAudience } from '@/features/posts/PostParts';
-import { call } from '@/lib/api';
-import { showFieldErrors } from '@/lib/forms';
 import { ContentFields } from './ContentFields';
-import { usePostForm, valuesOf, type NewPost } from './postForm';
+import { attachmentsFor, editSlot, type EditDraft } from './editDraft';
+import { MoreOptions } from './MoreOptions';
+import { valuesOf } from './postForm';
 import { SubmitBar } from './SubmitBar';
-import { useEditDraft } from './useEditDraft';
+import { usePostForm } from './usePostForm';
+import { useSaveEdit } from './useSaveEdit';
 
-function Editor({ post, schoolClass }: PostInClass): ReactElement {
+function Editor({ post, schoolClass, restored }: PostInClass & { restored: EditDraft }): ReactElement {
   const { t } = useTranslation();
-  const attachments = useAttachments(post.media);
-  const form = usePostForm(valuesOf(post), attachments.count > 0);
-  const [askToReread, setAskToReread] = useState(false);
-  const { isDirty, dirtyFields } = form.formState;
-  const changed = isDirty || attachments.changed;
-  const draft = useEditDraft(post.id, form);
-  const allowLeaving = useDiscardGuard(changed, () => draft.dropIf(confirmDiscard()));
-
-  const saving = useMutation({
-    async mutationFn({ title, body, learningContentUrl }: NewPost) {
-      // Only what was changed, since the form may have started from an older copy on the device.
-      const edit = {
-        ...(dirtyFields.title && { title }),
-        ...(dirtyFields.body && { body }),
-        ...(dirtyFields.learningContentUrl && { learningContentUrl }),
-        ...(attachments.changed && { mediaIds: await attachments.finish() }),
-        askToReread,
-      };
-      return call(api.editPost, { params: { id: post.id }, body: edit });
-    },
-    onSuccess(saved) {
-      draft.drop();
-      storePost(saved);
-      toast.success(t('common.saved'));
-    },
-    onError: (error) => showFieldErrors(form, error),
-  });
-  const leave = (): void => {
-    allowLeaving();
-    goBack();
-  };
-  const save = form.handleSubmit((request) =>
-    changed || askToReread ? saving.mutate(request, { onSuccess: leave }) : leave(),
-  );
-  const busy = saving.isPending || saving.isSuccess;
+  const [attached] = useState(() => attachmentsFor(post, restored));
+  const { form, attachments } = usePostForm({ ...valuesOf(post), ...restored }, attached);
+  const [askToReread, setAskToReread] = useState(!!restored.askToReread);
+  const saver = useSaveEdit({ post, restored, form, attachments, askToReread });
+  const fields = { form, locked: saver.busy };
+  const goesOut = !useWatch({ control: form.control, name: 'publishAt' }) && !!post.publishAt;
 
   return (
     <Screen
@@ -70,41 +27,58 @@ function Editor({ post, schoolClass }: PostInClass): ReactElement {
       subtitle={schoolClass.name}
       footer={
         <SubmitBar
-          label={t('common.save')}
-          icon="check"
+          label={t(goesOut ? 'posts.scheduled.sendNow' : 'common.save')}
+          icon={goesOut ? 'send' : 'check'}
           form={form}
           attachments={attachments}
-          error={saving.error}
-          busy={busy}
-          onSubmit={save}
+          error={saver.error}
+          busy={saver.busy}
+          onSubmit={saver.save}
         />
       }
     >
       <OfflineBanner />
-      {draft.restored && <Text color="secondary">{t('posts.compose.restored')}</Text>}
+      {Object.keys(restored).length > 0 && <Text color="secondary">{t('posts.compose.restored')}</Text>}
       <PostAudience post={post} full />
-      <ContentFields form={form} attachments={attachments} locked={busy} />
-      {post.kind === 'notice' && (
+      <ContentFields
+        {...fields}
+        attachments={attachments}
+        lostCount={(restored.media ?? attached).length - attached.length}
+      />
+      {post.kind === 'notice' && !post.publishAt && (
         <Card>
           <Checkbox
             label={t('posts.edit.askToReread')}
             hint={t('posts.edit.askToRereadHint')}
             checked={askToReread}
             onChange={setAskToReread}
-            disabled={busy}
+            disabled={saver.busy}
           />
         </Card>
       )}
+      <MoreOptions {...fields} canSchedule={!!(post.publishAt ?? form.formState.defaultValues?.publishAt)} />
+      {saver.sheet}
     </Screen>
   );
 }
 
 function EditorIfAllowed(subject: PostInClass): ReactElement {
   const { t } = useTranslation();
-  if (useCanEdit(subject)) return <Editor {...subject} />;
+  const postId = subject.post.id;
+  const canEdit = useCanEdit(subject);
+  const [restored, setRestored] = useState<EditDraft>();
+  useEffect(
+    () =>
+      void editSlot(postId)
+        .load()
+        .then((draft) => setRestored(draft ?? {})),
+    [postId],
+  );
+
+  if (canEdit && restored) return <Editor {...subject} restored={restored} />;
   return (
     <Screen title={t('posts.detail.edit')}>
-      <Empty icon="lock" title={t('posts.edit.notAllowed')} />
+      {!canEdit && <Empty icon="lock" title={t('posts.edit.notAllowed')} />}
     </Screen>
   );
 }

@@ -26,9 +26,9 @@ export function recordingFile(postId: string): string {
   return `recording-${postId}.m4a`;
 }
 
-/** The place on the device for one kind of unsent work in one class, or on one post. */
-export function draftSlot<Value>(subjectId: string, kind: DraftKind): DraftSlot<Value> {
-  const key = `unsent:${subjectId}:${kind}`;
+/** The place on the device for unsent work in a class, or on a post. An `id` tells several of one kind apart. */
+export function draftSlot<Value>(subjectId: string, kind: DraftKind, id?: string): DraftSlot<Value> {
+  const key = `unsent:${subjectId}:${kind}${id ? `:${id}` : ''}`;
   return {
     load: () => deviceStore.get<Value>(key).catch(() => null),
     save: (value) => deviceStore.set(key, value),
@@ -39,11 +39,25 @@ export function draftSlot<Value>(subjectId: string, kind: DraftKind): DraftSlot<
   };
 }
 
+async function usedSlots(): Promise<{ subjectId: string; kind: DraftKind; id?: string }[]> {
+  return (await deviceStore.keys(/^unsent:/)).map((key) => {
+    const [, subjectId, kind, id] = key.split(':') as [string, string, DraftKind, string?];
+    return { subjectId, kind, id };
+  });
+}
+
+/** The `id` of each slot that holds work of this kind. */
+export async function draftIds(subjectId: string, kind: DraftKind): Promise<(string | undefined)[]> {
+  return (await usedSlots())
+    .filter((slot) => slot.subjectId === subjectId && slot.kind === kind)
+    .map(({ id }) => id);
+}
+
 /** Unsent work can hold a post's text or families' numbers, which must leave with the post or the class. */
 export async function dropOrphanedDrafts(): Promise<void> {
-  for (const key of await deviceStore.keys(/^unsent:/)) {
-    const [, id, kind] = key.split(':') as [string, string, DraftKind];
+  for (const { subjectId, kind, id } of await usedSlots()) {
     const subject = subjects[kind] === 'post' ? api.getPost : api.getClass;
-    if (await call(subject, { params: { id } }).then(() => false, isGone)) await draftSlot(id, kind).clear();
+    const isOrphaned = await call(subject, { params: { id: subjectId } }).then(() => false, isGone);
+    if (isOrphaned) await draftSlot(subjectId, kind, id).clear();
   }
 }

@@ -32,7 +32,7 @@ function dropRefused({ queryKey }: Query): void {
 }
 
 export function syncThumbnails(): void {
-  void keepThumbnails(allSavedPosts().flatMap((post) => post.media));
+  void keepThumbnails(allSavedPosts().flatMap((post) => [...post.media, ...post.documents]));
 }
 
 /** Takes refused posts and lost classes off the device, and keeps the thumbnails in step with the saved posts. */

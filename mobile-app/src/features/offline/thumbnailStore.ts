@@ -1,4 +1,5 @@
 import { Directory, File, Paths } from 'expo-file-system';
+import { withDownloaded } from '@/lib/files/download';
 
 function folder(): Directory {
   return new Directory(Paths.cache, 'thumbnails');
@@ -15,11 +16,7 @@ export const thumbnailStore = {
   uri: (mediaId: string): string => new File(folder(), mediaId).uri,
   async save(mediaId: string, url: string): Promise<void> {
     folder().create({ idempotent: true });
-    // Android leaves a partial file behind when a download breaks off.
-    const download = await File.downloadFileAsync(url, new File(folder(), 'unfinished'), {
-      idempotent: true,
-    });
-    download.rename(mediaId);
+    await withDownloaded({ url, name: mediaId }, (file) => file.move(new File(folder(), mediaId)));
   },
   remove: async (mediaId: string): Promise<void> => new File(folder(), mediaId).delete(),
 };

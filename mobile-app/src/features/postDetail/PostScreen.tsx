@@ -1,12 +1,15 @@
 import { router } from 'expo-router';
-import { useRef, useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { RefreshControl, ScrollView, StyleSheet } from 'react-native';
+import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 import {
+  Banner,
   Button,
   Card,
   Divider,
   ErrorCard,
+  goBack,
+  IconButton,
   ListRow,
   OfflineBanner,
   Screen,
@@ -16,16 +19,26 @@ import {
 import { CommentBox } from '@/features/comments/CommentBox';
 import { Comments } from '@/features/comments/Comments';
 import type { Family } from '@/features/comments/threads';
+import { PostDocuments } from '@/features/documents/PostDocuments';
 import { PostMediaList } from '@/features/media/PostMediaList';
+import { ReportButton } from '@/features/moderation/ReportButton';
 import { refreshPostScreen } from '@/features/posts/cache';
+import { recordRead } from '@/features/posts/readOutbox';
+import { SlipBadge } from '@/features/posts/SlipBadge';
+import { SlipSection } from '@/features/slips/SlipSection';
+import { useOnline } from '@/lib/network';
+import { useMe } from '@/lib/session';
 import { space } from '@/theme';
 import { LinkedText } from '@/features/posts/LinkedText';
-import { PostActions } from '@/features/posts/PostActions';
-import { PostGate, type PostInClass } from '@/features/posts/PostGate';
+import { PostGate, useCanEdit, type PostInClass } from '@/features/posts/PostGate';
 import { PostAudience, PostByline } from '@/features/posts/PostParts';
 import { usePost } from '@/features/posts/queries';
 import { usePullToRefresh } from '@/lib/usePullToRefresh';
 import { useReadOnOpen } from '@/features/posts/useReadOnOpen';
+import { CopiesCard } from './CopiesCard';
+import { DeletePostButton } from './DeletePostButton';
+import { ScheduledBanner } from './ScheduledBanner';
+import { TeacherTools } from './TeacherTools';
 
 function FullPost({ post }: Pick<PostInClass, 'post'>): ReactElement {
   const { t } = useTranslation();
@@ -39,7 +52,9 @@ function FullPost({ post }: Pick<PostInClass, 'post'>): ReactElement {
           {post.title}
         </Text>
       )}
+      <SlipBadge post={post} />
       {!!post.body && <LinkedText text={post.body} />}
+      <PostDocuments post={post} />
       <PostMediaList post={post} />
       {post.kind === 'learning' && (
         <Button
@@ -48,7 +63,7 @@ function FullPost({ post }: Pick<PostInClass, 'post'>): ReactElement {
           onPress={() => router.navigate(`/learning/${post.id}`)}
         />
       )}
-      {post.kind === 'notice' && readCount !== undefined && (
+      {post.kind === 'notice' && readCount !== undefined && !post.publishAt && (
         <>
           <Divider />
           <ListRow
@@ -63,13 +78,51 @@ function FullPost({ post }: Pick<PostInClass, 'post'>): ReactElement {
   );
 }
 
-/** A component, so that a change of focus does not render the whole post. */
-function Receipt({ post }: Pick<PostInClass, 'post'>): null {
-  useReadOnOpen(post);
-  return null;
+/**
+ * Opening a post sends its receipt. A correction that arrives while it is open has to be confirmed, since the screen
+ * may have been left on with nobody looking.
+ */
+function Receipt({ post }: Pick<PostInClass, 'post'>): ReactElement | null {
+  const { t } = useTranslation();
+  const { paddingHorizontal } = useContentStyle();
+  if (!useReadOnOpen(post)) return null;
+  return (
+    <View style={{ paddingHorizontal }}>
+      <Banner
+        tone="warning"
+        icon="refresh-cw"
+        message={t('posts.detail.corrected')}
+        action={{ label: t('posts.confirm'), onPress: () => recordRead(post) }}
+      />
+    </View>
+  );
 }
 
-function PostDetail(subject: PostInClass): ReactElement {
+interface PostDetailProps extends PostInClass {
+  onDeleted: () => void;
+}
+
+function Actions({ onDeleted, ...subject }: PostDetailProps): ReactElement {
+  const { t } = useTranslation();
+  const { post } = subject;
+  const online = useOnline();
+  return (
+    <>
+      {useCanEdit(subject) && (
+        <IconButton
+          icon="edit-2"
+          accessibilityLabel={t('posts.detail.edit')}
+          disabled={!online}
+          onPress={() => router.navigate(`/posts/${post.id}/edit`)}
+        />
+      )}
+      {useMe().id !== post.authorId && <ReportButton postId={post.id} />}
+      {post.deletable && <DeletePostButton post={post} onDeleted={onDeleted} />}
+    </>
+  );
+}
+
+function PostDetail({ onDeleted, ...subject }: PostDetailProps): ReactElement {
   const { t } = useTranslation();
   const { post, schoolClass } = subject;
   const { error, refetch } = usePost(post.id);
@@ -78,25 +131,27 @@ function PostDetail(subject: PostInClass): ReactElement {
   const scroller = useRef<ScrollView>(null);
   const justCommented = useRef(false);
 
+  function showComment(isLast: boolean): void {
+    justCommented.current = isLast;
+    // Whoever comments has seen the post as it is now.
+    if (post.read === false) void recordRead(post);
+  }
+
   return (
     <Screen
       title={t(`posts.kind.${post.kind}`)}
       subtitle={schoolClass.name}
-      actions={<PostActions {...subject} />}
+      actions={<Actions {...subject} onDeleted={onDeleted} />}
       scroll={false}
       padded={false}
       footer={
-        !schoolClass.archived && (
-          <CommentBox
-            {...subject}
-            chosen={family}
-            onChoose={setFamily}
-            // In a private thread, the new comment is not at the end.
-            onSent={() => (justCommented.current = post.wholeClass || schoolClass.role === 'parent')}
-          />
+        !schoolClass.archived &&
+        post.comments !== 'off' && (
+          <CommentBox {...subject} chosen={family} onChoose={setFamily} onSent={showComment} />
         )
       }
     >
+      <Receipt post={post} />
       <ScrollView
         ref={scroller}
         keyboardShouldPersistTaps="handled"
@@ -108,9 +163,12 @@ function PostDetail(subject: PostInClass): ReactElement {
         }}
       >
         <OfflineBanner />
-        <ErrorCard error={error} onRetry={refetch} />
+        <ErrorCard inBackground error={error} onRetry={refetch} />
+        {!!post.publishAt && <ScheduledBanner {...subject} publishAt={post.publishAt} />}
         <FullPost post={post} />
-        <Receipt post={post} />
+        <SlipSection post={post} />
+        {!!post.batchId && <CopiesCard post={post} />}
+        {schoolClass.role === 'teacher' && <TeacherTools {...subject} />}
         <Comments {...subject} onReply={setFamily} />
       </ScrollView>
     </Screen>
@@ -119,9 +177,16 @@ function PostDetail(subject: PostInClass): ReactElement {
 
 export function PostScreen({ postId }: { postId: string }): ReactElement {
   const { t } = useTranslation();
+  const [isDeleted, setDeleted] = useState(false);
+  // The screen is emptied before it is left, so that it does not ask about a comment for a post that is gone.
+  useEffect(() => {
+    if (isDeleted) goBack();
+  }, [isDeleted]);
+
+  if (isDeleted) return <Screen title={t('posts.title')} />;
   return (
     <PostGate postId={postId} title={t('posts.title')}>
-      {(subject) => <PostDetail key={postId} {...subject} />}
+      {(subject) => <PostDetail key={postId} {...subject} onDeleted={() => setDeleted(true)} />}
     </PostGate>
   );
 }

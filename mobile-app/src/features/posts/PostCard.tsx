@@ -3,13 +3,17 @@ import { router } from 'expo-router';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Badge, Card, Icon, ProgressBar, Row, Stack, Text, Touchable } from '@/components';
+import { Badge, Button, Card, Icon, ProgressBar, Row, Stack, Text, Touchable } from '@/components';
+import { DocumentCovers } from '@/features/documents/DocumentCovers';
 import { MediaGrid } from '@/features/media/MediaGrid';
 import { colors, size, space } from '@/theme';
 import { postSize } from '@/theme/posts';
 import { PostAudience, PostByline } from './PostParts';
+import { fitsOnCard, previewOf } from './preview';
+import { recordRead } from './readOutbox';
+import { SlipBadge } from './SlipBadge';
 
-// A notice shows only its start, since it counts as read when it is opened.
+// A longer notice shows only its start, since it counts as read when it is opened.
 const PREVIEW_LINES = { news: 4, notice: 2, learning: 2 };
 
 function ReadState({ post }: { post: Post }): ReactElement {
@@ -47,9 +51,14 @@ export const PostCard = memo(function PostCard({ post }: { post: Post }): ReactE
   const open = post.kind === 'learning' ? () => router.navigate(`/learning/${post.id}`) : openDetail;
   const isUnread = post.kind === 'notice' && post.read === false;
   const comments = t('posts.comments.count', { count: post.commentCount });
+  const isWhole = fitsOnCard(post);
   const preview = !!post.body && (
-    <Text variant="post" color={post.title ? 'secondary' : 'text'} numberOfLines={PREVIEW_LINES[post.kind]}>
-      {post.body.replace(/\s+/g, ' ')}
+    <Text
+      variant="post"
+      color={post.title ? 'secondary' : 'text'}
+      numberOfLines={isWhole ? undefined : PREVIEW_LINES[post.kind]}
+    >
+      {previewOf(post)}
     </Text>
   );
   return (
@@ -61,7 +70,7 @@ export const PostCard = memo(function PostCard({ post }: { post: Post }): ReactE
         <Stack gap="xs">
           <Touchable onPress={open}>
             {post.title ? (
-              <Text variant="card" numberOfLines={3}>
+              <Text variant="card" numberOfLines={isWhole ? undefined : 3}>
                 {post.title}
               </Text>
             ) : (
@@ -71,7 +80,18 @@ export const PostCard = memo(function PostCard({ post }: { post: Post }): ReactE
           {!!post.title && preview}
         </Stack>
       )}
+      <DocumentCovers post={post} />
       <MediaGrid post={post} />
+      <SlipBadge post={post} />
+      {isUnread && isWhole && (
+        <Button
+          compact
+          variant="secondary"
+          icon="check"
+          accessibilityLabel={t('posts.confirm')}
+          onPress={() => recordRead(post)}
+        />
+      )}
       <Row between wrap gap="xxs" style={styles.footer}>
         <Touchable aria-label={comments} onPress={openDetail} style={styles.action}>
           <Icon name="message-circle" size={size.iconSmall} color="muted" />
@@ -79,7 +99,7 @@ export const PostCard = memo(function PostCard({ post }: { post: Post }): ReactE
             {comments}
           </Text>
         </Touchable>
-        {post.kind === 'notice' && <ReadState post={post} />}
+        {post.kind === 'notice' && !post.publishAt && <ReadState post={post} />}
       </Row>
     </Card>
   );

@@ -3,11 +3,17 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { QueryState, Screen } from '@/components';
 import { ClassGate } from '@/features/classes/ClassGate';
+import { canPostIn } from '@/features/classes/queries';
+import { useMe } from '@/lib/session';
 import { usePost } from './queries';
 
 export interface PostInClass {
   post: Post;
   schoolClass: SchoolClass;
+}
+
+export function useCanEdit({ post, schoolClass }: PostInClass): boolean {
+  return useMe().id === post.authorId && canPostIn(schoolClass);
 }
 
 interface PostGateProps {
@@ -16,7 +22,7 @@ interface PostGateProps {
   children: (subject: PostInClass) => ReactElement;
 }
 
-/** Stands in for a post's screen while the post is loading, unreachable or gone. */
+/** Shows a post's screen once the post is there, and until then that it is loading, unreachable or gone. */
 export function PostGate({ postId, title, children }: PostGateProps): ReactElement {
   const { t } = useTranslation();
   const query = usePost(postId);

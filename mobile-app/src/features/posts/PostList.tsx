@@ -1,27 +1,32 @@
-import type { Post, PostKind } from '@school-family/contract';
+import type { Post } from '@school-family/contract';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, type ReactElement } from 'react';
+import { useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { ErrorCard, QueryState, useContentStyle, useRowsInViewFirst } from '@/components';
-import { useMe } from '@/lib/session';
+import { Button, ErrorCard, QueryState, useContentStyle, useRowsInViewFirst } from '@/components';
 import { useLoadMore } from '@/lib/useLoadMore';
-import { colors, size, space } from '@/theme';
-import { refreshFirstPage } from './cache';
+import { usePullToRefresh } from '@/lib/usePullToRefresh';
+import { colors, radius, shadow, size, space } from '@/theme';
+import { refreshFirstPage, type PostFilter } from './cache';
 import { PostCard } from './PostCard';
 import { usePosts } from './queries';
-import { usePullToRefresh } from '@/lib/usePullToRefresh';
+import { useNewPostMarker } from './useNewPostMarker';
 
-interface PostListProps {
+interface PostListProps extends PostFilter {
   classId: string;
-  kind?: PostKind;
+  /** Shown above the posts, if there are any. */
+  header?: ReactNode;
   empty: ReactElement;
 }
 
-// A new post comes into view for a reader who is at the top, and moves nothing for one further down.
-const STAY_IN_PLACE = { autoscrollToTopThreshold: size.header };
+/**
+ * FlashList holds its first visible row still when rows are added. So the top of the list is a row too: a reader who
+ * is there sees a new post arrive under it, and nothing moves for one further down.
+ */
+type ListRow = Post | { id: 'top'; top: ReactElement };
 
-function renderPost({ item }: { item: Post }): ReactElement {
+function renderRow({ item }: { item: ListRow }): ReactElement {
+  if ('top' in item) return item.top;
   return (
     <View style={styles.item}>
       <PostCard post={item} />
@@ -29,58 +34,78 @@ function renderPost({ item }: { item: Post }): ReactElement {
   );
 }
 
-export function PostList({ classId, kind, empty }: PostListProps): ReactElement {
+function typeOf(row: ListRow): string {
+  if ('top' in row) return 'top';
+  return row.media.length + row.documents.length > 0 ? 'media' : 'text';
+}
+
+export function PostList({ classId, header, empty, ...filter }: PostListProps): ReactElement {
   const { t } = useTranslation();
-  const query = usePosts(classId, { kind });
+  const query = usePosts(classId, filter);
   const { data: posts = [], hasNextPage, isFetchNextPageError, error, fetchNextPage } = query;
   const loadMore = useLoadMore(query);
-  const pull = usePullToRefresh(() => refreshFirstPage(classId, { kind }));
-  const list = useRef<FlashListRef<Post>>(null);
+  const pull = usePullToRefresh(() => refreshFirstPage(classId, filter));
+  const list = useRef<FlashListRef<ListRow>>(null);
+  const { hasNewPost, scrollToTop, onScroll } = useNewPostMarker(list, posts[0]);
 
-  const myId = useMe().id;
-  const newestOwn = posts[0]?.authorId === myId ? posts[0].createdAt : '';
-  const latestShown = useRef(newestOwn);
-  useEffect(() => {
-    if (newestOwn <= latestShown.current) return;
-    latestShown.current = newestOwn;
-    list.current?.scrollToOffset({ offset: 0 });
-  }, [newestOwn]);
-
+  const firstPageError = isFetchNextPageError ? null : error;
+  const top = (
+    <View style={[styles.top, !!(header || firstPageError) && styles.item]}>
+      <QueryState query={{ ...query, error: firstPageError }}>
+        {({ length }) => (length > 0 ? header : !hasNextPage && empty)}
+      </QueryState>
+    </View>
+  );
   return (
-    <FlashList
-      ref={list}
-      data={posts}
-      renderItem={renderPost}
-      keyExtractor={(post) => post.id}
-      getItemType={(post) => (post.media.length > 0 ? 'media' : 'text')}
-      contentContainerStyle={useContentStyle()}
-      maintainVisibleContentPosition={STAY_IN_PLACE}
-      onEndReached={loadMore}
-      onEndReachedThreshold={1.5}
-      {...useRowsInViewFirst()}
-      {...pull}
-      ListHeaderComponent={
-        <View style={[styles.header, !!error && !isFetchNextPageError && styles.item]}>
-          <QueryState query={{ ...query, error: isFetchNextPageError ? null : error }}>
-            {({ length }) => length === 0 && !hasNextPage && empty}
-          </QueryState>
+    <View style={styles.fill}>
+      <FlashList<ListRow>
+        ref={list}
+        data={[{ id: 'top', top }, ...posts]}
+        renderItem={renderRow}
+        keyExtractor={({ id }) => id}
+        getItemType={typeOf}
+        contentContainerStyle={{ ...useContentStyle(), paddingTop: 0 }}
+        keyboardShouldPersistTaps="handled"
+        onScroll={onScroll}
+        onEndReached={loadMore}
+        onEndReachedThreshold={1.5}
+        {...useRowsInViewFirst()}
+        {...pull}
+        ListFooterComponent={
+          <View style={styles.footer}>
+            {query.isFetchingNextPage ? (
+              <ActivityIndicator color={colors.action} aria-label={t('posts.loadOlder')} />
+            ) : (
+              isFetchNextPageError && <ErrorCard error={error} onRetry={fetchNextPage} />
+            )}
+          </View>
+        }
+      />
+      {hasNewPost && (
+        <View aria-live="polite" style={styles.marker}>
+          <Button
+            compact
+            pill
+            icon="arrow-up"
+            accessibilityLabel={t('posts.newAbove')}
+            onPress={scrollToTop}
+          />
         </View>
-      }
-      ListFooterComponent={
-        <View style={styles.footer}>
-          {query.isFetchingNextPage ? (
-            <ActivityIndicator color={colors.action} aria-label={t('posts.loadOlder')} />
-          ) : (
-            isFetchNextPageError && <ErrorCard error={error} onRetry={fetchNextPage} />
-          )}
-        </View>
-      }
-    />
+      )}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  top: { gap: space.md, paddingTop: space.md },
   item: { paddingBottom: space.md },
-  header: { gap: space.md },
   footer: { paddingBottom: size.fab },
+  marker: {
+    ...shadow.floating,
+    position: 'absolute',
+    top: space.md,
+    alignSelf: 'center',
+    borderRadius: radius.pill,
+  },
 });

@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Avatar, Badge, Grow, Icon, Row, Text } from '@/components';
-import { useChildren } from '@/features/classes/queries';
-import { formatDateTime, formatWhen } from '@/i18n/dates';
+import { formatDateTime } from '@/i18n/dates';
+import { useFormatWhen } from '@/lib/useFormatWhen';
 import { colors, radius, size, space, tones } from '@/theme';
 import { childNames } from './childNames';
 import { kindLooks } from './kinds';
@@ -17,6 +17,7 @@ interface PartProps {
 
 export function PostByline({ post, full }: PartProps): ReactElement {
   const { t } = useTranslation();
+  const formatWhen = useFormatWhen();
   const time = (full ? formatDateTime : formatWhen)(post.createdAt);
   return (
     <Row>
@@ -37,8 +38,7 @@ export function PostByline({ post, full }: PartProps): ReactElement {
 /** Says who a post for chosen children is for. The server tells a parent of their own children only. */
 function ChosenChildren({ post, full }: PartProps): ReactElement {
   const { t } = useTranslation();
-  const children = useChildren(post.classId).data;
-  const names = childNames(children, post.audienceChildIds, full ? Infinity : undefined);
+  const names = childNames(post.audienceNames, full ? Infinity : undefined);
   return (
     <Row gap="xs" style={styles.audience}>
       <Icon name="lock" size={size.skeleton} color={colors.secondary} />
@@ -49,12 +49,19 @@ function ChosenChildren({ post, full }: PartProps): ReactElement {
   );
 }
 
-/** Whom a post went to and how urgently, unless it is an ordinary one to the whole class. */
+/** To whom a post goes, when and how urgently. An ordinary one that the whole class has shows nothing. */
 export function PostAudience({ post, full }: PartProps): ReactElement | null {
   const { t } = useTranslation();
-  if (post.wholeClass && !post.urgent) return null;
+  if (post.wholeClass && !post.urgent && !post.publishAt) return null;
   return (
     <Row wrap gap="xs">
+      {!!post.publishAt && (
+        <Badge
+          label={t('posts.scheduled.badge', { time: formatDateTime(post.publishAt) })}
+          tone="warning"
+          icon="clock"
+        />
+      )}
       {post.urgent && <Badge label={t('posts.urgent')} tone="danger" icon="alert-triangle" />}
       {!post.wholeClass && <ChosenChildren post={post} full={full} />}
     </Row>

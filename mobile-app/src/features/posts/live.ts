@@ -1,6 +1,23 @@
 import type { ServerMessage } from '@school-family/contract';
-import { changePost, isBeingFetched, isLoaded, postChanged, postRemoved, refreshPostsOf } from './cache';
+import { refreshAlbum } from '@/features/media/queries';
+import { savedPostsOf } from '@/features/offline/cache';
+import {
+  changePost,
+  isBeingFetched,
+  isLoaded,
+  postChanged,
+  postRemoved,
+  refreshPostsOf,
+  type PostRef,
+} from './cache';
 import { flushReadOutbox } from './readOutbox';
+
+/** The album is a long list, so it is left alone for a post that is known to have no pictures. */
+async function addPost(ref: PostRef): Promise<void> {
+  await postChanged(ref);
+  const post = savedPostsOf(ref.classId)?.find(({ id }) => id === ref.id);
+  if (post?.media.length !== 0) refreshAlbum(ref.classId);
+}
 
 /** Keeps the posts that the app holds in step with the server's events. */
 export function followPosts(message: ServerMessage): void {
@@ -9,6 +26,7 @@ export function followPosts(message: ServerMessage): void {
   const ref = { id: message.targetId, classId: message.classId };
   switch (message.type) {
     case 'new_post':
+      return void addPost(ref);
     case 'post_updated':
     case 'slip_updated':
       return void postChanged(ref);

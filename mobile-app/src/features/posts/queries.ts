@@ -1,7 +1,9 @@
-import { api, limits, type Post } from '@school-family/contract';
+import { api, limits, type Post, type PostCopy } from '@school-family/contract';
 import {
+  onlineManager,
   useInfiniteQuery,
   useQuery,
+  type QueryFunction,
   type QueryKey,
   type UseInfiniteQueryResult,
   type UseQueryResult,
@@ -26,8 +28,7 @@ export function savedPages(classId: string, filter: PostFilter): PostPages | und
   return { pages: [{ data, nextCursor: null }], pageParams: [undefined] };
 }
 
-// Both hooks show what the device has at once. That counts as out of date, so they fetch all the same.
-
+/** Shows what the device has at once, as `usePost` does. That counts as out of date, so it fetches all the same. */
 export function usePosts(classId: string, filter: PostFilter = {}): UseInfiniteQueryResult<Post[]> {
   return useInfiniteQuery({
     queryKey: postListKey(classId, filter),
@@ -44,11 +45,37 @@ export function usePosts(classId: string, filter: PostFilter = {}): UseInfiniteQ
   });
 }
 
-export function usePost(postId: string): UseQueryResult<Post> {
-  return useQuery({
+function postQuery(postId: string): { queryKey: QueryKey; queryFn: QueryFunction<Post> } {
+  return {
     queryKey: postKey(postId),
     queryFn: ({ signal }) => call(api.getPost, { params: { id: postId }, signal }),
+  };
+}
+
+export function usePost(postId: string): UseQueryResult<Post> {
+  return useQuery({
+    ...postQuery(postId),
     initialData: () => listedPost(postId) ?? allSavedPosts().find(({ id }) => id === postId),
     initialDataUpdatedAt: 0,
+  });
+}
+
+/** The post as its screen is about to show it, or nothing if the server cannot be asked right now. */
+export async function currentPost(postId: string): Promise<Post | undefined> {
+  if (!onlineManager.isOnline()) return undefined;
+  const fetching = queryClient.fetchQuery(postQuery(postId)).catch(() => undefined);
+  // Such a fetch would wait for the connection to return, when the person may no longer be looking.
+  let wasCutOff = false;
+  const stopWatching = onlineManager.subscribe(() => (wasCutOff = true));
+  const post = await fetching.finally(stopWatching);
+  return wasCutOff ? undefined : post;
+}
+
+/** Its key names no post, so that a read or an answer in any of the classes refreshes it. */
+export function usePostCopies({ id, batchId }: Post): UseQueryResult<PostCopy[]> {
+  return useQuery({
+    queryKey: ['copies', batchId],
+    queryFn: ({ signal }) => call(api.listPostCopies, { params: { id }, signal }),
+    meta: { refreshOn: ['read_count', 'slip_updated', 'post_updated', 'post_deleted', 'roster_updated'] },
   });
 }

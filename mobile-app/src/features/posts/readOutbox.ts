@@ -4,7 +4,7 @@ import { call } from '@/lib/api';
 import { isGone } from '@/lib/apiError';
 import { deviceStore } from '@/lib/deviceStore';
 import { onWipe } from '@/lib/wipe';
-import { changePost } from './cache';
+import { changePost, postChanged } from './cache';
 
 /** A receipt names the version that was on screen, so that it cannot count for a correction made since. */
 type Receipt = Pick<Post, 'id' | 'classId' | 'version'>;
@@ -52,5 +52,8 @@ export async function recordRead({ id, classId, version }: Receipt): Promise<voi
 }
 
 export async function flushReadOutbox(): Promise<void> {
-  await Promise.all([...unsent.values()].map(deliver));
+  const waiting = [...unsent.values()];
+  await Promise.all(waiting.map(deliver));
+  // If a post was edited meanwhile, only the server knows whether its receipt counted.
+  for (const receipt of waiting) if (!unsent.has(receipt.id)) void postChanged(receipt);
 }

@@ -1,0 +1,58 @@
+import { useEffect, type ReactElement } from 'react';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Chip, FieldError, Row, Stack, Text } from '@/components';
+import { canPostIn, useClasses } from '@/features/classes/queries';
+import { problemText } from '@/i18n/messages';
+import { toggled, type PostForm } from './postForm';
+
+interface OtherClassesProps {
+  classId: string;
+  form: PostForm;
+  locked: boolean;
+}
+
+export function OtherClasses({ classId, form: { control }, locked }: OtherClassesProps): ReactElement | null {
+  const { t, i18n } = useTranslation();
+  const { field, fieldState } = useController({ control, name: 'otherClassIds' });
+  const { value: chosen, onChange: choose } = field;
+  const others = (useClasses().data ?? [])
+    .filter((each) => each.id !== classId && canPostIn(each))
+    .sort((one, other) => one.name.localeCompare(other.name, i18n.language, { numeric: true }));
+  const allIds = others.map(({ id }) => id);
+
+  // A chosen class that has since been archived or left would have no chip to untick.
+  useEffect(() => {
+    if (!chosen.every((id) => allIds.includes(id))) choose(chosen.filter((id) => allIds.includes(id)));
+  });
+
+  if (others.length === 0) return null;
+  const hasAll = chosen.length === others.length;
+  return (
+    <Stack gap="xs">
+      <Text variant="label" color="secondary">
+        {t('posts.options.classes')}
+      </Text>
+      <Row wrap role="group" aria-label={t('posts.options.classes')}>
+        {others.length > 1 && (
+          <Chip
+            label={t('posts.options.allClasses')}
+            selected={hasAll}
+            disabled={locked}
+            onPress={() => choose(hasAll ? [] : allIds)}
+          />
+        )}
+        {others.map(({ id, name }) => (
+          <Chip
+            key={id}
+            label={name}
+            selected={chosen.includes(id)}
+            disabled={locked}
+            onPress={() => choose(toggled(chosen, id))}
+          />
+        ))}
+      </Row>
+      <FieldError message={fieldState.error && problemText(fieldState.error.message ?? 'invalid')} />
+    </Stack>
+  );
+}
