@@ -58,6 +58,10 @@ export function useWaitingRequestCount({ id, role }: SchoolClass): number {
   return data;
 }
 
+export function refreshChildren(classId: string): Promise<void> {
+  return queryClient.invalidateQueries({ queryKey: classKey(classId, 'children') });
+}
+
 export function canPostIn({ role, archived }: SchoolClass): boolean {
   return role === 'teacher' && !archived;
 }

@@ -1,7 +1,7 @@
 import { api, limits, type AlbumItem } from '@school-family/contract';
 import { useInfiniteQuery, type UseInfiniteQueryResult } from '@tanstack/react-query';
 import { call } from '@/lib/api';
-import { classKey, itemsIn, nextPage } from '@/lib/queries';
+import { classKey, itemsIn, nextPage, queryClient } from '@/lib/queries';
 
 export type AlbumQuery = UseInfiniteQueryResult<AlbumItem[]>;
 
@@ -16,6 +16,10 @@ export function useAlbum(classId: string): AlbumQuery {
         signal,
       }),
     select: itemsIn,
-    meta: { refreshOn: ['new_post', 'post_updated', 'post_deleted'] },
+    meta: { refreshOn: ['post_updated', 'post_deleted'] },
   });
+}
+
+export function refreshAlbum(classId: string): void {
+  void queryClient.invalidateQueries({ queryKey: classKey(classId, 'album') });
 }
