@@ -6,6 +6,7 @@ import { clusterPid } from '../backend/src/db/embedded-cluster.ts';
 import { createStorage } from '../backend/src/gateways/storage/index.ts';
 import { mediaIdOfKey } from '../backend/src/services/media/files.ts';
 import { download } from '../backend/test/support/everyday.ts';
+import { untilPurged } from './school.ts';
 import { PersistentClient, until, type Stage } from './stage.ts';
 import { PARENTS, startTraffic, type Acknowledged } from './traffic.ts';
 
@@ -62,11 +63,7 @@ async function checkJoins(stage: Stage, { joins }: Acknowledged): Promise<void> 
 /** Returns how long the last purge took to finish. One that was under way at a kill waits for its job to expire. */
 async function checkDeletions(stage: Stage, { teacher, deletions }: Acknowledged): Promise<number> {
   const startedAt = Date.now();
-  for (const { receiptId } of deletions) {
-    const isPurged = async (): Promise<boolean> =>
-      (await teacher.call(api.getDeletionReceipt, { params: { receiptId } })).state === 'purged';
-    await until('a purge', isPurged, 600);
-  }
+  for (const { receiptId } of deletions) await untilPurged(teacher, receiptId);
   const seconds = Math.ceil((Date.now() - startedAt) / 1000);
   const left = await stage.query('SELECT FROM "User" WHERE id = ANY($1)', [
     deletions.map(({ userId }) => userId),

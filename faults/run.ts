@@ -1,7 +1,10 @@
 // npm run faults [-- NAME…] breaks a real server in each way below, and checks what its users would see.
+import { fullBackupDisk, lostDataDisk } from './backups.ts';
 import { cutUploads, unreadSocket } from './clients.ts';
+import { clockStepped, clockYearAhead } from './clocks.ts';
 import { kills } from './kills.ts';
 import { databaseRestart, smsGateway, storageFailure } from './outages.ts';
+import { CannotRun } from './rigs.ts';
 import { Stage } from './stage.ts';
 
 const faults: Record<string, (stage: Stage) => Promise<string>> = {
@@ -12,6 +15,11 @@ const faults: Record<string, (stage: Stage) => Promise<string>> = {
   'storage-fails': storageFailure,
   'unread-socket': unreadSocket,
   'cut-uploads': cutUploads,
+  'clock-back': clockStepped(-3),
+  'clock-forward': clockStepped(3),
+  'clock-year-ahead': clockYearAhead,
+  'full-backup-disk': fullBackupDisk,
+  'lost-data-disk': lostDataDisk,
 };
 
 const names = process.argv.length > 2 ? process.argv.slice(2) : Object.keys(faults);
@@ -27,7 +35,13 @@ for (const name of names) {
     console.log(`ok    ${name}: ${await fault(stage)}`);
   } catch (error) {
     failures++;
-    console.log(`FAIL  ${name}:`, error, `\nThe server's last output:\n${stage.server?.output.slice(-3000)}`);
+    if (error instanceof CannotRun) console.log(`NOT RUN  ${name}: ${error.message}`);
+    else
+      console.log(
+        `FAIL  ${name}:`,
+        error,
+        `\nThe server's last output:\n${stage.server?.output.slice(-3000)}`,
+      );
   } finally {
     await stage.close();
   }

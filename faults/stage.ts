@@ -1,15 +1,22 @@
+import assert from 'node:assert/strict';
 import { execFileSync } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
-import type { Endpoint } from '@school-family/contract';
+import { api, type Endpoint, type HealthReport } from '@school-family/contract';
 import { withConnection } from '../backend/src/db/connection.ts';
-import { clusterFolder } from '../backend/src/db/embedded-cluster.ts';
+import { clusterFolder, clusterPid, clusterUrl } from '../backend/src/db/embedded-cluster.ts';
 import { startEmbeddedDatabase } from '../backend/src/db/embedded.ts';
 import { Client, type CallOptions } from '../backend/test/support/client.ts';
-import { freePort, serve, type ServerProcess, type Settings } from '../backend/test/support/command.ts';
+import {
+  freePort,
+  runCommand,
+  serve,
+  type ServerProcess,
+  type Settings,
+} from '../backend/test/support/command.ts';
 import { SmsSink } from '../backend/test/support/sms-sink.ts';
 
 /** The real server on the loopback address, with a data folder and an SMS gateway of its own. */
@@ -18,13 +25,15 @@ export class Stage {
   server!: ServerProcess;
   dataDir = '';
   settings: Settings = {};
+  private readonly cleanUps: (() => unknown)[] = [];
 
   async prepare(): Promise<this> {
-    this.dataDir = await mkdtemp(path.join(tmpdir(), 'faults-'));
+    this.dataDir = await this.folder();
     this.settings = {
       DATA_DIR: this.dataDir,
       PORT: String(await freePort()),
       SMS_URL: (await this.sms.start()).url,
+      BACKUP_PASSPHRASE: randomUUID(),
       // One address and one teacher stand in for many here.
       CODES_PER_ADDRESS_PER_HOUR: '1000000',
       VERIFIES_PER_ADDRESS_PER_HOUR: '1000000',
@@ -32,6 +41,17 @@ export class Stage {
       UPLOAD_MEGABYTES_PER_USER_PER_DAY: '1000000',
     };
     return this;
+  }
+
+  /** Runs once the server has stopped, last registered first. */
+  afterwards(cleanUp: () => unknown): void {
+    this.cleanUps.unshift(cleanUp);
+  }
+
+  async folder(): Promise<string> {
+    const folder = await mkdtemp(path.join(tmpdir(), 'faults-'));
+    this.afterwards(() => rm(folder, { recursive: true, force: true }));
+    return folder;
   }
 
   async start(): Promise<void> {
@@ -42,9 +62,28 @@ export class Stage {
     return this.sms.signIn(this.server.url);
   }
 
+  health(): Promise<HealthReport> {
+    return new Client(this.server.url).call(api.getHealth);
+  }
+
+  /** Runs the school-family command with the server's settings. It rejects with the output if that fails. */
+  async command(...args: string[]): Promise<void> {
+    const { exitCode, output } = await runCommand(args, this.settings);
+    assert.equal(exitCode, 0, output);
+  }
+
+  /** Kills the server, loses all of DATA_DIR, and starts again from the newest backup. */
+  async restoreOnNewDisk(shelf: string): Promise<void> {
+    await this.server.stop('SIGKILL');
+    await this.stopDatabase();
+    await rm(this.dataDir, { recursive: true });
+    await this.command('restore', shelf);
+    await this.start();
+  }
+
   /** Connects directly, so that it is never this script that brings the database back. */
   query<Row extends object>(sql: string, values: unknown[] = []): Promise<Row[]> {
-    const url = `postgresql://school_family@localhost:5432/school_family?host=${clusterFolder(this.dataDir)}`;
+    const url = clusterUrl(clusterFolder(this.dataDir));
     return withConnection(url, async (client) => (await client.query<Row>(sql, values)).rows);
   }
 
@@ -62,9 +101,13 @@ export class Stage {
   async close(): Promise<void> {
     await this.server?.stop();
     this.sms.stop();
-    // A server that was killed last leaves its database running.
-    await (await startEmbeddedDatabase(this.dataDir)).stop();
-    await rm(this.dataDir, { recursive: true, force: true });
+    await this.stopDatabase();
+    for (const cleanUp of this.cleanUps) await cleanUp();
+  }
+
+  /** A server that was killed leaves its database running. */
+  private async stopDatabase(): Promise<void> {
+    if (await clusterPid(this.dataDir)) await (await startEmbeddedDatabase(this.dataDir)).stop();
   }
 }
 

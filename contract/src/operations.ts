@@ -8,7 +8,17 @@ export const healthReport = z.object({
   /** `degraded`: it serves, but something below needs the operator. */
   status: z.enum(['ok', 'degraded']),
   database: z.literal('ok'),
-  storage: z.enum(['ok', 'down']),
+  /** `full`: uploads are refused, to keep room for everything else. */
+  storage: z.enum(['ok', 'full', 'down']),
+  /** `leapt`: it has jumped over half a year ahead. `skewed`: the server and the database disagree on the time. */
+  clock: z.enum(['ok', 'leapt', 'skewed']),
+  backup: z.object({
+    /** `failed`: the last one did. `stopped`: none for 36 hours. `none`: there has never been one. */
+    state: z.enum(['none', 'ok', 'failed', 'stopped']),
+    lastGoodAt: z.iso.datetime().nullable(),
+    /** `behind`: the backup folder cannot be written, so a lost disk would undo the latest deletions. */
+    journalCopy: z.enum(['none', 'ok', 'behind']),
+  }),
   queue: z.object({
     /** Jobs that are due and have not begun. */
     waiting: z.number().int(),
@@ -17,6 +27,8 @@ export const healthReport = z.object({
     retrying: z.number().int(),
     /** Jobs whose last try failed, in the past hour or so. */
     failed: z.number().int(),
+    /** How long scheduled jobs have not been started. */
+    scheduleLateSec: z.number().int(),
   }),
   overduePurges: z.number().int(),
 });
@@ -27,7 +39,7 @@ export const operationApi = {
     method: 'get',
     path: '/health',
     summary:
-      'The state of the database, storage, job queue and purges; 503 while the database is out of reach',
+      'The state of the database, storage, texts, clock, backups, jobs and purges; 503 while the database is out of reach',
     reply: healthReport,
   }),
 };

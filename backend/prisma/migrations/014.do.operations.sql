@@ -21,11 +21,18 @@ CREATE SEQUENCE operations.journal_sequence;
 CREATE TABLE operations.journal_copy (
   folder text PRIMARY KEY,
   -- The journal's sequence number when a backup last went there.
-  "usedAt" bigint NOT NULL,
+  sequence bigint NOT NULL,
   -- How many changes could not be written there, and are still to be copied.
   missed integer NOT NULL DEFAULT 0
 );
 
 -- One row, by which a step of the clock is noticed.
-CREATE TABLE operations.clock ("seenAt" timestamptz NOT NULL, "leaptAt" timestamptz);
-INSERT INTO operations.clock VALUES (now());
+CREATE TABLE operations.clock (
+  -- What the clock showed when a server last looked.
+  "seenAt" timestamptz NOT NULL,
+  -- The latest time that it has shown, apart from a leap ahead that is still in doubt.
+  "believedAt" timestamptz NOT NULL,
+  -- What it showed just after that leap.
+  "leaptAt" timestamptz
+);
+INSERT INTO operations.clock VALUES (now(), now());

@@ -1,12 +1,11 @@
 import { existsSync } from 'node:fs';
 import type { Config, ConnectedConfig } from '../config/config.ts';
 import { OperatorError } from '../config/operator-error.ts';
-import { loadSecret } from '../config/secret.ts';
 import { openContext, type Context, type ContextOptions } from '../context.ts';
-import { advisoryLocks, connect, withConnection } from '../db/connection.ts';
+import { connect, withLock } from '../db/connection.ts';
 import { clusterFolder } from '../db/embedded-cluster.ts';
 import { startEmbeddedDatabase } from '../db/embedded.ts';
-import { migrate } from '../db/migrate.ts';
+import { migrate, requireServedDatabase } from '../db/migrate.ts';
 import '../jobs/index.ts';
 import { claimInstallation } from '../services/operations/installation.service.ts';
 
@@ -41,9 +40,17 @@ export async function withDatabase<T>(
 }
 
 /** A command that was run from the wrong folder must not make an empty database there and report success. */
-export function requireExistingData(config: Config): void {
-  if (config.databaseUrl || existsSync(clusterFolder(config.dataDir))) return;
-  throw new OperatorError(`There is no database in DATA_DIR (${config.dataDir}). Use the server's settings.`);
+export function withExistingDatabase<T>(
+  settings: Config,
+  work: (config: ConnectedConfig) => Promise<T>,
+): Promise<T> {
+  const { databaseUrl, dataDir } = settings;
+  if (!databaseUrl && !existsSync(clusterFolder(dataDir)))
+    throw new OperatorError(`There is no database in DATA_DIR (${dataDir}). Use the server's settings.`);
+  return withDatabase(settings, async (config) => {
+    await requireServedDatabase(config.databaseUrl);
+    return work(config);
+  });
 }
 
 export async function withContext<T>(
@@ -52,15 +59,17 @@ export async function withContext<T>(
 ): Promise<T> {
   const { config } = options;
   await migrate(config.databaseUrl);
-  await claimInstallation(config.databaseUrl, await loadSecret(config));
+  await claimInstallation(config);
   // Two processes that create the job queues at the same moment deadlock, so they take turns.
-  const ctx = await withConnection(config.databaseUrl, async (client) => {
-    await client.query(`SELECT pg_advisory_lock(${advisoryLocks.startUp})`);
-    return openContext(options);
-  });
+  const ctx = await withLock(config.databaseUrl, 'startUp', () => openContext(options));
   try {
     return await work(ctx);
   } finally {
     await ctx.close();
   }
+}
+
+/** For a command that works on the server's data, whether or not the server is running. */
+export function withServerData<T>(settings: Config, work: (ctx: Context) => Promise<T>): Promise<T> {
+  return withExistingDatabase(settings, (config) => withContext({ config }, work));
 }

@@ -6,7 +6,7 @@ import { deleteAccount } from '../services/deletion/account.service.ts';
 import { previewDeletion } from '../services/deletion/preview.service.ts';
 import { purgePending } from '../services/deletion/purge.service.ts';
 import { findAccount } from '../services/operations/find-account.ts';
-import { requireExistingData, withContext, withDatabase } from './database.ts';
+import { withServerData } from './database.ts';
 
 /** A name is someone's own text, and must not steer the operator's terminal. */
 export const quoted = (text: string): string => `"${text.replace(/\p{Cc}/gu, ' ')}"`;
@@ -25,19 +25,15 @@ function describe(preview: DeletionPreview): string[] {
 }
 
 export async function erase(settings: Config, numberOrId: string, isConfirmed: boolean): Promise<void> {
-  requireExistingData(settings);
-  await withDatabase(settings, (config) =>
-    withContext({ config }, async (ctx) => {
-      const { id, displayName } = await findAccount(ctx, numberOrId);
-      console.log(
-        [`Account ${id}, ${quoted(displayName)}`, ...describe(await previewDeletion(ctx, id))].join('\n  '),
-      );
-      if (!isConfirmed)
-        throw new OperatorError('Nothing was erased. Add --yes to erase it; there is no undo.');
-      const { receiptId } = await transact(ctx, (change) => deleteAccount(change, id));
-      console.log(`Deleted, with receipt ${receiptId}. Purging…`);
-      await purgePending(ctx);
-      console.log('Purged.');
-    }),
-  );
+  await withServerData(settings, async (ctx) => {
+    const { id, displayName } = await findAccount(ctx, numberOrId);
+    console.log(
+      [`Account ${id}, ${quoted(displayName)}`, ...describe(await previewDeletion(ctx, id))].join('\n  '),
+    );
+    if (!isConfirmed) throw new OperatorError('Nothing was erased. Add --yes to erase it; there is no undo.');
+    const { receiptId } = await transact(ctx, (change) => deleteAccount(change, id));
+    console.log(`Deleted, with receipt ${receiptId}. Purging…`);
+    await purgePending(ctx);
+    console.log('Purged.');
+  });
 }

@@ -33,7 +33,7 @@ program
 
 program
   .command('backup')
-  .description('write a verified backup, then remove those over 28 days old')
+  .description('write a backup, encrypted with BACKUP_PASSPHRASE, and remove those over 28 days old')
   .argument('<dir>', 'the folder that holds the backups')
   .action(async (dir: string) => (await import('./maintenance.ts')).backup(await settings(), dir));
 
@@ -46,6 +46,12 @@ program
   .action(async (dir: string, choices: RestoreChoices) =>
     (await import('./maintenance.ts')).restore(await settings(), dir, choices),
   );
+
+program
+  .command('restore-secret')
+  .description('put a lost DATA_DIR/secret back from a backup, and change nothing else')
+  .argument('<dir>', 'a backup, or the folder that holds them')
+  .action(async (dir: string) => (await import('./maintenance.ts')).restoreSecret(await settings(), dir));
 
 program
   .command('scrub')
@@ -65,7 +71,7 @@ addModerationCommands(program, settings);
 
 try {
   await program.parseAsync();
-  // A job that outlasted the drain must not keep the process; another run takes it up.
+  // A job that is still running must not keep the process alive. The next server to start repeats it.
   process.exit(0);
 } catch (error) {
   const isForOperator = error instanceof OperatorError || (error instanceof Error && 'syscall' in error);

@@ -1,7 +1,8 @@
 import path from 'node:path';
 import type { Config } from '../config/config.ts';
 import { OperatorError } from '../config/operator-error.ts';
-import { loadSecret } from '../config/secret.ts';
+import { saveSecret, secretFile } from '../config/secret.ts';
+import { migrate } from '../db/migrate.ts';
 import { createStorage } from '../gateways/storage/index.ts';
 import { backUp } from '../services/operations/backup/backup.service.ts';
 import {
@@ -9,27 +10,30 @@ import {
   verifyBackup,
   type RestoreChoices,
 } from '../services/operations/backup/restore.service.ts';
-import { requireInstallation } from '../services/operations/installation.service.ts';
+import { claimInstallation } from '../services/operations/installation.service.ts';
 import { scrubDatabase } from '../services/operations/scrub.service.ts';
-import { requireExistingData, withDatabase } from './database.ts';
+import { withDatabase, withExistingDatabase } from './database.ts';
 
 const report = console.log;
 
 export async function backup(settings: Config, shelf: string): Promise<void> {
-  requireExistingData(settings);
-  await withDatabase(settings, async (config) => {
-    const secret = await loadSecret(config);
-    await requireInstallation(config.databaseUrl, secret);
-    const folder = await backUp(
-      { config, secret, storage: createStorage(config), report },
-      path.resolve(shelf),
-    );
-    report(`Backup written and verified: ${folder}`);
+  await withExistingDatabase(settings, async (config) => {
+    const passphrase = config.backupPassphrase;
+    if (!passphrase) {
+      throw new OperatorError(
+        'Backups are encrypted, so set BACKUP_PASSPHRASE. Keep it somewhere else than this machine too: no ' +
+          'backup can be restored without it.',
+      );
+    }
+    await migrate(config.databaseUrl);
+    const secret = await claimInstallation(config);
+    const source = { config, secret, passphrase, storage: createStorage(config), report };
+    report(`Backup written and verified: ${await backUp(source, path.resolve(shelf))}`);
   });
 }
 
 export async function restore(settings: Config, folder: string, choices: RestoreChoices): Promise<void> {
-  const verified = await verifyBackup(path.resolve(folder), report);
+  const verified = await verifyBackup(path.resolve(folder), settings.backupPassphrase, report);
   await withDatabase(settings, async (config) => {
     await restoreBackup(config, verified, choices, report);
     // What the replay deleted, and what was replaced, would stay readable until the night.
@@ -38,14 +42,24 @@ export async function restore(settings: Config, folder: string, choices: Restore
   report(`Restored the backup of ${verified.manifest.takenAt}. Everyone has to sign in again.`);
 }
 
+export async function restoreSecret(settings: Config, folder: string): Promise<void> {
+  const { secret } = await verifyBackup(path.resolve(folder), settings.backupPassphrase, report);
+  await withExistingDatabase(settings, async (config) => {
+    await migrate(config.databaseUrl);
+    // Refuses the backup of another installation.
+    await claimInstallation({ ...config, serverSecret: secret.toString() });
+  });
+  await saveSecret(settings.dataDir, secret);
+  report(`Restored ${secretFile(settings.dataDir)}, and nothing else.`);
+}
+
 export async function scrub(settings: Config): Promise<void> {
   if (settings.databaseUrl) {
     throw new OperatorError(
       'DATABASE_URL is set, and scrub works on the embedded database only. ' +
-        'docs/operating.md gives the steps for a PostgreSQL of your own.',
+        'docs/backups.md gives the steps for a PostgreSQL of your own.',
     );
   }
-  requireExistingData(settings);
-  await withDatabase(settings, (config) => scrubDatabase(config.databaseUrl, config.dataDir, report));
+  await withExistingDatabase(settings, (config) => scrubDatabase(config.databaseUrl, config.dataDir, report));
   report('Scrubbed.');
 }

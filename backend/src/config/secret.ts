@@ -13,8 +13,16 @@ export async function loadSecret(config: Pick<Config, 'dataDir' | 'serverSecret'
   const file = secretFile(config.dataDir);
   if (!existsSync(file)) await generateSecret(file);
   const secret = (await readFile(file, 'utf8')).trim();
-  if (secret.length < 32) throw new OperatorError(`${file} is damaged. Put it back from a backup.`);
+  if (secret.length < 32)
+    throw new OperatorError(
+      `${file} is damaged. Put it back with "school-family restore-secret BACKUP_DIR".`,
+    );
   return Buffer.from(secret);
+}
+
+export async function saveSecret(dataDir: string, secret: Buffer): Promise<void> {
+  await mkdir(dataDir, { recursive: true, mode: 0o700 });
+  await writeFile(secretFile(dataDir), secret, { mode: 0o600, flush: true });
 }
 
 async function generateSecret(file: string): Promise<void> {
@@ -22,7 +30,7 @@ async function generateSecret(file: string): Promise<void> {
   const draft = `${file}.${randomUUID()}`;
   await writeFile(draft, `${randomBytes(32).toString('hex')}\n`, { mode: 0o600, flush: true });
   try {
-    // A link appears whole and never replaces, so processes that start together agree on the first one.
+    // Unlike a rename, a link fails if the file exists, so processes that start together keep the first secret.
     await link(draft, file);
   } catch (error) {
     if (!existsSync(file)) throw error;

@@ -29,3 +29,22 @@ export async function withConnection<T>(
     await client.end();
   }
 }
+
+/** As `withConnection`, once no other process holds this lock. */
+export function withLock<T>(
+  databaseUrl: string,
+  lock: keyof typeof advisoryLocks,
+  work: (client: pg.Client) => Promise<T>,
+): Promise<T> {
+  return withConnection(databaseUrl, async (client) => {
+    await client.query(`SELECT pg_advisory_lock(${advisoryLocks[lock]})`);
+    return work(client);
+  });
+}
+
+export const OTHER_CLIENTS = `SELECT FROM pg_stat_activity
+  WHERE datname = current_database() AND pid <> pg_backend_pid() AND backend_type = 'client backend'`;
+
+export async function isInUse(client: pg.Client): Promise<boolean> {
+  return (await client.query(OTHER_CLIENTS)).rowCount !== 0;
+}

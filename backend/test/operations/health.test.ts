@@ -12,7 +12,9 @@ it('reports a sound server', async () => {
     status: 'ok',
     database: 'ok',
     storage: 'ok',
-    queue: { waiting: 0, oldestWaitingSec: 0, retrying: 0, failed: 0 },
+    clock: 'ok',
+    backup: { state: 'none', lastGoodAt: null, journalCopy: 'none' },
+    queue: { waiting: 0, oldestWaitingSec: 0, retrying: 0, failed: 0, scheduleLateSec: 0 },
     overduePurges: 0,
   });
 });

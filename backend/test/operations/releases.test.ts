@@ -2,6 +2,7 @@
 import { execFileSync } from 'node:child_process';
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
+import { api } from '@school-family/contract';
 import { describe, expect, it } from 'vitest';
 import type { Client } from '../support/client.ts';
 import type { World } from '../support/world.ts';
@@ -54,6 +55,7 @@ describe.each(Object.entries(releases))('what release %s stored', (version, inte
     // The queue goes by the database's clock, by which these jobs lapsed long ago.
     await query(url, `UPDATE pgboss.job SET keep_until = now() + interval '1 day'`);
     const world = await open(at('data'));
+    expect((await world.nobody().call(api.getHealth)).backup.state).toBe('ok');
     await expectEverything(world, recording, async ({ refreshToken }) => {
       const client = Object.assign(world.nobody(), { refreshToken });
       expect(await client.refresh()).toBe(true);

@@ -1,43 +1,14 @@
 import { readdir, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { api } from '@school-family/contract';
-import { describe, expect, inject, it } from 'vitest';
-import { loadSecret } from '../../src/config/secret.ts';
+import { describe, expect, it } from 'vitest';
+import { loadSecret, secretFile } from '../../src/config/secret.ts';
+import { journalCopyOn, listBackups } from '../../src/services/operations/backup/shelf.ts';
+import { fingerprintOf } from '../../src/services/operations/installation.service.ts';
 import type { Client } from '../support/client.ts';
-import { runCommand, type Settings } from '../support/command.ts';
-import { createDatabase } from '../support/database.ts';
-import {
-  createClass,
-  download,
-  invite,
-  inviteAndJoin,
-  postNotice,
-  uploadPhoto,
-} from '../support/everyday.ts';
-import { embeddedIn, filesHolding, openInstallation, privateFolder, query, succeed } from './scratch.ts';
-
-async function school() {
-  const env = { DATA_DIR: await privateFolder(), DATABASE_URL: await createDatabase(inject('databaseUrl')) };
-  const [world, shelf] = [await openInstallation(env), await privateFolder()];
-  const teacher = await world.signIn('Teacher');
-  const classId = await createClass(teacher);
-  const photo = await uploadPhoto(teacher);
-  const post = await postNotice(teacher, classId, '소풍\t안내 \\N', [photo.id]);
-  async function family(childName: string, displayName = 'Parent') {
-    const parent = await world.signIn(displayName);
-    return Object.assign(parent, { childId: (await inviteAndJoin(teacher, classId, parent, childName)).id });
-  }
-  return { env, world, shelf, teacher, classId, params: { id: classId }, photo, post, family };
-}
-
-async function refusal(args: string[], env: Settings) {
-  const { exitCode, output } = await runCommand(args, { PORT: '0', ...env });
-  expect(exitCode, output).toBe(1);
-  return output;
-}
-
-const openEmbedded = async (DATA_DIR: string) =>
-  openInstallation({ DATA_DIR, DATABASE_URL: (await embeddedIn(DATA_DIR)).url });
+import { download, invite, inviteAndJoin, postNotice, uploadPhoto } from '../support/everyday.ts';
+import { openEmbedded, refusal, school } from './school.ts';
+import { BACKUP_PASSPHRASE, filesHolding, privateFolder, query, succeed } from './scratch.ts';
 
 describe('restore', () => {
   it('brings back posts, photos, the secret and waiting jobs after a lost disk, and no sign-in', async () => {
@@ -48,6 +19,7 @@ describe('restore', () => {
     const secret = await loadSecret(world.ctx.config);
     await world.stop();
     await rm(env.DATA_DIR, { recursive: true });
+    await rm(journalCopyOn(shelf, fingerprintOf(secret)), { recursive: true });
 
     const DATA_DIR = await privateFolder();
     expect(await refusal(['restore', shelf], { DATA_DIR })).toContain('no journal for this backup');
@@ -172,6 +144,10 @@ describe('restore', () => {
     expect(await refusal(['restore', shelf, '--replace'], env)).toContain('Stop every server');
     await world.stop();
     expect(await refusal(['restore', shelf], env)).toContain('--replace');
+    for (const BACKUP_PASSPHRASE of ['', 'a guess'])
+      expect(await refusal(['restore', shelf, '--replace'], { ...env, BACKUP_PASSPHRASE })).toContain(
+        'BACKUP_PASSPHRASE',
+      );
     expect(await posts()).toHaveLength(2);
 
     await succeed(['restore', shelf, '--replace'], env);
@@ -180,7 +156,7 @@ describe('restore', () => {
       (await readdir(env.DATA_DIR, { recursive: true })).filter((name) => name.includes(later.id)),
     ).toEqual([]);
 
-    await writeFile(path.join(shelf, (await readdir(shelf))[0]!, 'tables/Post.gz'), 'rot');
+    await writeFile(path.join((await listBackups(shelf))[0]!.folder, 'tables/Post.gz.age'), 'rot');
     expect(await refusal(['restore', shelf, '--replace'], env)).toContain('damaged');
     expect(await posts()).toEqual([{ id: post.id }]);
   });
@@ -192,8 +168,27 @@ describe('restore', () => {
     const rotten = path.join(env.DATA_DIR, 'journal/2999-01-01.writer.jsonl');
     await writeFile(rotten, '{rot}');
     expect(await refusal(['restore', shelf, '--replace'], env)).toContain(rotten);
+    await writeFile(rotten, JSON.stringify({ sequence: 999, kind: 'post_deleted', postId: 'not an id' }));
+    await refusal(['restore', shelf, '--replace'], env);
     expect(await refusal(['serve'], env)).toContain('A restore has not finished');
   });
+});
+
+it('a lost secret is not replaced by a new one, and comes back from a backup alone', async () => {
+  const { env, world, shelf, teacher, classId } = await school();
+  expect(await refusal(['backup', shelf], { ...env, BACKUP_PASSPHRASE: '' })).toContain('BACKUP_PASSPHRASE');
+  expect(await readdir(shelf)).toEqual([]);
+  await succeed(['backup', shelf], env);
+  await postNotice(teacher, classId, 'After the backup');
+  const secret = await loadSecret(world.ctx.config);
+  await rm(secretFile(env.DATA_DIR));
+
+  for (const args of [['serve'], ['backup', shelf]])
+    expect(await refusal(args, env)).toContain('restore-secret');
+  expect(await readdir(env.DATA_DIR)).not.toContain('secret');
+  await succeed(['restore-secret', shelf], { ...env, BACKUP_PASSPHRASE: BACKUP_PASSPHRASE.normalize('NFD') });
+  expect(await loadSecret(world.ctx.config)).toEqual(secret);
+  expect(await query(env.DATABASE_URL, 'SELECT FROM "Post"')).toHaveLength(2);
 });
 
 describe('erase', () => {

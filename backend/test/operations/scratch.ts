@@ -2,7 +2,6 @@ import { mkdtemp, readdir, readFile, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { expect, onTestFinished } from 'vitest';
-import { loadSecret } from '../../src/config/secret.ts';
 import { startEmbeddedDatabase } from '../../src/db/embedded.ts';
 import { withConnection } from '../../src/db/connection.ts';
 import { claimInstallation } from '../../src/services/operations/installation.service.ts';
@@ -10,7 +9,9 @@ import { runCommand, serve, type Settings } from '../support/command.ts';
 import { SmsSink } from '../support/sms-sink.ts';
 import { World, type WorldOptions } from '../support/world.ts';
 
-// What these start lasts until the test ends.
+export const BACKUP_PASSPHRASE = '해바라기 sunflower 5';
+
+// What these functions start lasts until the test ends.
 
 /** Closed to other users, as a home folder is. */
 export async function privateFolder() {
@@ -33,7 +34,7 @@ export async function serving(settings: Settings, program?: string) {
 
 export async function openInstallation(env: Settings, options: WorldOptions = {}) {
   const world = await new World().start({ ...options, env });
-  await claimInstallation(env.DATABASE_URL!, await loadSecret(world.ctx.config));
+  await claimInstallation(world.ctx.config);
   const stop = world.stop.bind(world);
   let stopped: Promise<void> | undefined;
   world.stop = () => (stopped ??= stop());
@@ -42,7 +43,7 @@ export async function openInstallation(env: Settings, options: WorldOptions = {}
 }
 
 export async function succeed(args: string[], env: Settings) {
-  const { exitCode, output } = await runCommand(args, env);
+  const { exitCode, output } = await runCommand(args, { BACKUP_PASSPHRASE, ...env });
   expect(exitCode, output).toBe(0);
   return output;
 }
@@ -57,7 +58,7 @@ export function query(databaseUrl: string, sql: string, values?: unknown[]) {
   return withConnection(databaseUrl, async (client) => (await client.query(sql, values)).rows);
 }
 
-export async function filesHolding(folder: string, text: string) {
+export async function filesHolding(folder: string, text: string | Buffer) {
   const found: string[] = [];
   for (const entry of await readdir(folder, { recursive: true, withFileTypes: true })) {
     const file = path.join(entry.parentPath, entry.name);

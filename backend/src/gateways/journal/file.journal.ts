@@ -1,23 +1,18 @@
 import { randomUUID } from 'node:crypto';
 import { existsSync } from 'node:fs';
-import { copyFile, mkdir, open, readdir, readFile, stat, writeFile } from 'node:fs/promises';
+import { mkdir, open, readdir, readFile } from 'node:fs/promises';
 import path from 'node:path';
+import pTimeout from 'p-timeout';
 import { OperatorError } from '../../config/operator-error.ts';
 import type { Journal, JournalEntry } from './journal.gateway.ts';
 
-export type DatedEntry = JournalEntry & { at: string };
+/** Release 0.1.0 wrote no sequence numbers. */
+export type JournalLine = JournalEntry & { at: string; sequence?: number };
 
-async function journalFiles(folder: string): Promise<string[]> {
-  return (await readdir(folder)).filter((name) => name.endsWith('.jsonl'));
-}
-
-function parseLine(line: string, file: string): DatedEntry {
-  try {
-    return JSON.parse(line) as DatedEntry;
-  } catch {
-    throw new OperatorError(`${file} has a damaged line. Repair or remove it: ${line}`);
-  }
-}
+/** A change waits this long at most for a copy, which may be on a network disk that hangs. */
+const COPY_PATIENCE = { milliseconds: 3000 };
+/** Release 0.1.0 left an empty file of this name for each backup. */
+const BACKUP_MARK = /^(.+T\d\d)-(\d\d)-(.+)\.backup\.jsonl$/;
 
 /** Lines of JSON, in a file for each day and process, so that machines can share the folder. */
 export class FileJournal implements Journal {
@@ -25,57 +20,83 @@ export class FileJournal implements Journal {
 
   constructor(private readonly folder: string) {}
 
-  async append(entries: JournalEntry[]): Promise<void> {
-    if (entries.length === 0) return;
+  async append(entries: JournalEntry[], sequence: number, copies: string[]): Promise<string[]> {
     const at = new Date().toISOString();
-    // The leading line break keeps these entries apart from a write that was cut short.
-    const lines = entries.map((entry) => `\n${JSON.stringify({ at, ...entry })}`).join('');
+    const name = `${at.slice(0, 10)}.${this.writerId}.jsonl`;
+    const lines = entries.map((entry) => JSON.stringify({ at, sequence, ...entry }));
     await mkdir(this.folder, { recursive: true, mode: 0o700 });
-    const file = await open(path.join(this.folder, `${at.slice(0, 10)}.${this.writerId}.jsonl`), 'a', 0o600);
-    try {
-      await file.appendFile(lines);
-      await file.sync();
-    } finally {
-      await file.close();
-    }
-    const folder = await open(this.folder);
-    await folder.sync().finally(() => folder.close());
+    await appendLines(this.folder, name, lines);
+    // A copy's folder is not made here: if its disk is not mounted, the copy would land on this one.
+    const results = await Promise.allSettled(
+      copies.map((copy) => pTimeout(appendLines(copy, name, lines), COPY_PATIENCE)),
+    );
+    return copies.filter((_copy, index) => results[index]?.status === 'rejected');
   }
+}
 
-  /** Leaves an empty file, by which a restore tells the journal that goes with a backup from a new one. */
-  async markBackup(takenAt: string): Promise<void> {
-    await mkdir(this.folder, { recursive: true, mode: 0o700 });
-    await writeFile(this.backupMark(takenAt), '', { mode: 0o600, flush: true });
+async function appendLines(folder: string, name: string, lines: string[]): Promise<void> {
+  const file = await open(path.join(folder, name), 'a', 0o600);
+  try {
+    // The leading line break keeps these lines apart from a write that was cut short.
+    await file.appendFile(lines.map((line) => `\n${line}`).join(''));
+    await file.sync();
+  } finally {
+    await file.close();
   }
+  const directory = await open(folder);
+  await directory.sync().finally(() => directory.close());
+}
 
-  knowsBackup(takenAt: string): boolean {
-    return existsSync(this.backupMark(takenAt));
+async function journalFiles(folder: string): Promise<string[]> {
+  return existsSync(folder) ? (await readdir(folder)).filter((name) => name.endsWith('.jsonl')) : [];
+}
+
+/** Leaves out a line that was cut short, whose change never committed, and one that was copied twice. */
+async function wholeLines(file: string): Promise<Set<string>> {
+  const lines = existsSync(file) ? (await readFile(file, 'utf8')).split('\n') : [];
+  return new Set(lines.filter((line) => line.endsWith('}')));
+}
+
+/** Adds to one journal's folder whatever only the other has. Both may be written to meanwhile. */
+export async function copyJournal(from: string, to: string): Promise<void> {
+  for (const name of await journalFiles(from)) {
+    const wanted = await wholeLines(path.join(from, name));
+    const present = await wholeLines(path.join(to, name));
+    const missing = [...wanted].filter((line) => !present.has(line));
+    if (missing.length > 0 || !existsSync(path.join(to, name))) await appendLines(to, name, missing);
   }
+}
 
-  private backupMark(takenAt: string): string {
-    return path.join(this.folder, `${takenAt.replaceAll(':', '-')}.backup.jsonl`);
+function parseLine(line: string, file: string): JournalLine {
+  try {
+    return JSON.parse(line) as JournalLine;
+  } catch {
+    throw new OperatorError(`${file} has a damaged line. Repair or remove it: ${line}`);
   }
+}
 
-  /** Adds what another journal holds. A file only ever grows, so of two copies the longer is the later. */
-  async takeIn(otherFolder: string): Promise<void> {
-    for (const name of await journalFiles(otherFolder)) {
-      const [theirs, ours] = [path.join(otherFolder, name), path.join(this.folder, name)];
-      const ourSize = existsSync(ours) ? (await stat(ours)).size : -1;
-      if ((await stat(theirs)).size > ourSize) await copyFile(theirs, ours);
-    }
-  }
-
-  /** Oldest first. A line that was cut short is skipped: the change that it announced never committed. */
-  async readSince(since: Date): Promise<DatedEntry[]> {
-    const from = since.toISOString();
-    const names = await journalFiles(this.folder);
-    const entries: DatedEntry[] = [];
-    for (const name of names.filter((name) => name >= from.slice(0, 10))) {
-      const file = path.join(this.folder, name);
-      for (const line of (await readFile(file, 'utf8')).split('\n')) {
-        if (line.endsWith('}')) entries.push(parseLine(line, file));
+/** The wanted lines that any of these copies of a journal has, each once, in the order of their changes. */
+export async function readJournal(
+  folders: string[],
+  isWanted: (line: JournalLine) => boolean,
+): Promise<JournalLine[]> {
+  const lines = new Map<string, JournalLine>();
+  for (const folder of folders) {
+    for (const name of await journalFiles(folder)) {
+      const file = path.join(folder, name);
+      for (const text of await wholeLines(file)) {
+        const line = parseLine(text, file);
+        if (isWanted(line)) lines.set(text, line);
       }
     }
-    return entries.filter(({ at }) => at >= from).sort((a, b) => a.at.localeCompare(b.at));
   }
+  return [...lines.values()].sort(
+    (a, b) => (a.sequence ?? 0) - (b.sequence ?? 0) || a.at.localeCompare(b.at),
+  );
+}
+
+/** When release 0.1.0 took its backups, oldest first. */
+export async function unnumberedBackups(folder: string): Promise<string[]> {
+  const marks = (await journalFiles(folder)).filter((name) => BACKUP_MARK.test(name));
+  return marks.map((name) => name.replace(BACKUP_MARK, '$1:$2:$3')).sort();
 }

@@ -7,6 +7,7 @@ export type Departure = 'removed' | 'transferred' | 'left';
 
 /** A change that must stay in force when an older backup is restored. Anything but ids, states and times is sealed. */
 export type JournalEntry =
+  | { kind: 'backup_begun'; takenAt: string }
   | { kind: 'account_deleted'; userId: string }
   | { kind: 'child_erased'; childId: string }
   | { kind: 'guardian_unlinked'; childId: string; userId: string; how?: Departure }
@@ -28,12 +29,12 @@ export type JournalEntry =
   | { kind: 'request_moved'; requestId: string; state: RequestState; teacherId: string; movedAt: string }
   | { kind: 'edited'; table: EditedTable; id: string; sealed: string }
   | { kind: 'invitation_declined'; invitationId: string }
-  | { kind: 'teacher_blocked'; userId: string; teacherId: string; silent: boolean }
+  | { kind: 'teacher_blocked'; userId: string; teacherId: string; silent: boolean; invitationId?: string }
   | { kind: 'teacher_unblocked'; userId: string; teacherId: string };
 
 export type EntryOf<Kind extends JournalEntry['kind']> = Extract<JournalEntry, { kind: Kind }>;
 
 export interface Journal {
-  /** Resolves once the entries are durable. */
-  append(entries: JournalEntry[]): Promise<void>;
+  /** Resolves once one change's entries are durable, with those of the `copies` folders that could not take them. */
+  append(entries: JournalEntry[], sequence: number, copies: string[]): Promise<string[]>;
 }

@@ -1,13 +1,29 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import type pg from 'pg';
 import { OperatorError } from '../../config/operator-error.ts';
-import { advisoryLocks, withConnection } from '../../db/connection.ts';
+import { bool, text } from '../../db/columns.ts';
+import { advisoryLocks, OTHER_CLIENTS, withConnection } from '../../db/connection.ts';
+import { sql } from '../../db/sql.ts';
+import { found } from '../../lib/app-error.ts';
 
 /** Receives lines for the operator to read. */
 export type Report = (line: string) => void;
 
 const LONGEST_WAIT_MS = 120_000;
 const PARALLEL_FILES = 8;
+
+const tryLock = sql({ text: () => `SELECT WHERE pg_try_advisory_lock(${advisoryLocks.maintenance})` });
+
+const newTransactionId = sql({
+  gives: { xid: text },
+  text: () => 'SELECT pg_current_xact_id()::xid::text AS xid',
+});
+
+const olderTransactions = sql({
+  takes: { xid: text, readersToo: bool },
+  text: ($) => `${OTHER_CLIENTS}
+    AND (age(backend_xid) > age(${$.xid}::xid) OR (${$.readersToo} AND age(backend_xmin) > age(${$.xid}::xid)))`,
+});
 
 /** Backups, restores and scrubs take turns, across processes. */
 export function withMaintenanceLock<T>(
@@ -17,8 +33,7 @@ export function withMaintenanceLock<T>(
 ): Promise<T> {
   return withConnection(databaseUrl, async (client) => {
     // Polled, because a statement that waits would hold a snapshot, which the scrub in turn waits for.
-    const tryLock = `SELECT WHERE pg_try_advisory_lock(${advisoryLocks.maintenance})`;
-    for (let tries = 0; (await client.query(tryLock)).rowCount === 0; tries++) {
+    for (let tries = 0; (await tryLock(client, {})).length === 0; tries++) {
       if (tries === 0) report('Waiting for a backup, restore or scrub to finish…');
       await sleep(250);
     }
@@ -28,12 +43,9 @@ export function withMaintenanceLock<T>(
 
 /** Returns once the transactions under way now have ended: those that write, or those that read as well. */
 export async function outlastTransactions(client: pg.Client, which: 'writers' | 'all'): Promise<void> {
-  const { rows } = await client.query<{ xid: string }>('SELECT pg_current_xact_id()::xid AS xid');
-  const older = `SELECT FROM pg_stat_activity
-    WHERE datname = current_database() AND pid <> pg_backend_pid() AND backend_type = 'client backend'
-      AND (age(backend_xid) > age($1::xid) OR ($2 AND age(backend_xmin) > age($1::xid)))`;
+  const { xid } = found((await newTransactionId(client, {}))[0]);
   const deadline = Date.now() + LONGEST_WAIT_MS;
-  while ((await client.query(older, [rows[0]?.xid, which === 'all'])).rowCount !== 0) {
+  while ((await olderTransactions(client, { xid, readersToo: which === 'all' })).length > 0) {
     if (Date.now() > deadline) {
       throw new OperatorError(
         'A database transaction has been open for over two minutes. End it and try again.',

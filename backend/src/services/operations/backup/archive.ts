@@ -1,15 +1,16 @@
-// A backup is a folder of plain files, listed in a SHA256SUMS that `sha256sum -c` can check too.
+// A backup is a folder of encrypted files, listed in a SHA256SUMS that `sha256sum -c` can check too.
+// Release 0.1.0 wrote the same folder without encryption.
 import { createHash } from 'node:crypto';
-import { createReadStream, createWriteStream } from 'node:fs';
-import { link, mkdir, readFile, writeFile } from 'node:fs/promises';
+import { createReadStream } from 'node:fs';
+import { link, mkdir, readFile, rm, stat, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { Readable } from 'node:stream';
-import { pipeline } from 'node:stream/promises';
-import { z } from 'zod';
+import { buffer } from 'node:stream/consumers';
 import { OperatorError } from '../../../config/operator-error.ts';
 import { isStorageKey } from '../../../gateways/storage/storage.gateway.ts';
-import { forEachFile, progressOf } from '../maintenance.ts';
-import type { Report } from '../maintenance.ts';
+import { forEachFile, progressOf, type Report } from '../maintenance.ts';
+import { decrypt, encrypt, unlockKey, type BackupKey, type Content } from './encryption.ts';
+import { manifestSchema, type Manifest } from './manifest.ts';
 
 export const SECRET_FILE = 'secret';
 export const MEDIA_PREFIX = 'media/';
@@ -17,101 +18,137 @@ export const tableFile = (table: string): string => `tables/${table}.gz`;
 
 const SUMS_FILE = 'SHA256SUMS';
 const MANIFEST_FILE = 'manifest.json';
-
-const manifestSchema = z.object({
-  format: z.literal(1),
-  /** Every change that was journalled before this moment is in the backup. */
-  takenAt: z.iso.datetime(),
-  schemaVersion: z.number().int(),
-  journalDir: z.string(),
-  tables: z.array(z.object({ name: z.string(), columns: z.array(z.string()) })),
-  /** Media whose files were gone by the time the backup came to them. */
-  absentMediaIds: z.array(z.uuid()),
-  jobs: z.array(z.object({ name: z.string(), data: z.record(z.string(), z.unknown()).nullable() })),
-  fileCount: z.number().int(),
-});
-export type Manifest = z.infer<typeof manifestSchema>;
+const KEY_FILE = 'key';
+const ENCRYPTED = '.age';
 
 export interface Archive {
   folder: string;
-  /** The checksum of each file, by its name within the folder. */
+  /** What follows each name on the disk. */
+  suffix: typeof ENCRYPTED | '';
+  /** The checksum of each file as it is on the disk, by its name within the folder. */
   sums: Map<string, string>;
+  /** The files that this process has read back and found whole. */
+  checked: Set<string>;
+  key?: BackupKey;
 }
+export type NewArchive = Required<Archive>;
 
-async function checksum(file: string): Promise<string> {
+const fileOf = ({ folder, suffix }: Archive, name: string): string => path.join(folder, name + suffix);
+const damaged = (file: string): Error => new OperatorError(`The backup is damaged: ${file}`);
+
+async function isWhole(archive: Archive, name: string): Promise<boolean> {
   const hash = createHash('sha256');
-  await pipeline(createReadStream(file), hash);
-  return hash.digest('hex');
+  try {
+    for await (const chunk of createReadStream(fileOf(archive, name))) hash.update(chunk as Buffer);
+  } catch {
+    return false;
+  }
+  return hash.digest('hex') === archive.sums.get(name);
 }
 
 async function placeFor(archive: Archive, name: string): Promise<string> {
-  const file = path.join(archive.folder, name);
+  const file = fileOf(archive, name);
   await mkdir(path.dirname(file), { recursive: true, mode: 0o700 });
   return file;
 }
 
-export async function addFile(archive: Archive, name: string, source: Readable): Promise<void> {
+async function store(archive: Archive, name: string, bytes: AsyncIterable<Uint8Array>): Promise<void> {
   const hash = createHash('sha256');
-  async function* hashed(): AsyncGenerator<Buffer> {
-    for await (const chunk of source as AsyncIterable<Buffer>) {
+  async function* hashed(): AsyncGenerator<Uint8Array> {
+    for await (const chunk of bytes) {
       hash.update(chunk);
       yield chunk;
     }
   }
-  // Iterating reports an error that came earlier, but only if it did not end the process first.
-  source.on('error', () => undefined);
-  await pipeline(hashed, createWriteStream(await placeFor(archive, name), { mode: 0o600, flush: true }));
+  const file = await placeFor(archive, name);
+  await writeFile(file, hashed(), { mode: 0o600, flush: true }).catch(async (error: unknown) => {
+    await rm(file, { force: true });
+    throw error;
+  });
   archive.sums.set(name, hash.digest('hex'));
 }
 
-/** Shares an earlier backup's copy instead of storing another. False if that is damaged or cannot be linked. */
-export async function shareFile(archive: Archive, name: string, earlier: Archive): Promise<boolean> {
-  const sum = earlier.sums.get(name);
-  const source = path.join(earlier.folder, name);
-  if (!sum || sum !== (await checksum(source).catch(() => undefined))) return false;
-  const linked = await link(source, await placeFor(archive, name)).then(
-    () => true,
-    () => false,
-  );
-  if (linked) archive.sums.set(name, sum);
-  return linked;
+export async function beginArchive(folder: string, key: BackupKey): Promise<NewArchive> {
+  const archive: NewArchive = { folder, suffix: ENCRYPTED, sums: new Map(), checked: new Set(), key };
+  await store(archive, KEY_FILE, Readable.from([key.locked]));
+  return archive;
 }
 
-export async function sealArchive(
-  archive: Archive,
+export async function addFile(
+  archive: NewArchive,
+  name: string,
+  source: AsyncIterable<Uint8Array>,
+): Promise<void> {
+  await store(archive, name, await encrypt(archive.key, source));
+}
+
+/** Links to the copy in an earlier backup with the same key. False if it has none that is whole and can be linked. */
+export async function shareFile(archive: NewArchive, name: string, earlier: Archive): Promise<boolean> {
+  const sum = earlier.sums.get(name);
+  if (!sum || !(await isWhole(earlier, name))) return false;
+  try {
+    await link(fileOf(earlier, name), await placeFor(archive, name));
+  } catch {
+    return false;
+  }
+  archive.sums.set(name, sum);
+  archive.checked.add(name);
+  return true;
+}
+
+export async function finishArchive(
+  archive: NewArchive,
   contents: Omit<Manifest, 'format' | 'fileCount'>,
 ): Promise<void> {
-  const manifest: Manifest = { format: 1, ...contents, fileCount: archive.sums.size + 1 };
+  const manifest: Manifest = { format: 2, ...contents, fileCount: archive.sums.size + 1 };
   await addFile(archive, MANIFEST_FILE, Readable.from(Buffer.from(JSON.stringify(manifest, null, 2))));
-  const lines = [...archive.sums].map(([name, sum]) => `${sum}  ${name}\n`);
+  const lines = [...archive.sums].map(([name, sum]) => `${sum}  ${name}${archive.suffix}\n`);
   await writeFile(path.join(archive.folder, SUMS_FILE), lines.join(''), { mode: 0o600, flush: true });
 }
 
-export async function openArchive(folder: string): Promise<Archive> {
+export async function openArchive(folder: string, passphrase: string | undefined): Promise<Archive> {
   const listing = await readFile(path.join(folder, SUMS_FILE), 'utf8').catch(() => {
     throw new OperatorError(`${folder} is not a backup: it has no readable ${SUMS_FILE}.`);
   });
+  const suffix = listing.includes(`${ENCRYPTED}\n`) ? ENCRYPTED : '';
   const lines = listing.split('\n').filter(Boolean);
-  return { folder, sums: new Map(lines.map((line) => [line.slice(66), line.slice(0, 64)])) };
+  const sums = new Map(lines.map((line) => [line.slice(66, line.length - suffix.length), line.slice(0, 64)]));
+  if (!sums.has(MANIFEST_FILE) || ![...sums.keys()].every(isStorageKey))
+    throw damaged(path.join(folder, SUMS_FILE));
+  const archive: Archive = { folder, suffix, sums, checked: new Set() };
+  return suffix ? { ...archive, key: await keyOf(archive, passphrase) } : archive;
 }
 
-/** Reads every byte back. */
-export async function verifyArchive(archive: Archive, report: Report): Promise<Manifest> {
-  const { folder, sums } = archive;
-  const damaged = (name: string): Error =>
-    new OperatorError(`The backup is damaged: ${path.join(folder, name)}`);
-  if (!sums.has(MANIFEST_FILE) || ![...sums.keys()].every(isStorageKey)) throw damaged(SUMS_FILE);
+async function keyOf(archive: Archive, passphrase: string | undefined): Promise<BackupKey> {
+  const file = fileOf(archive, KEY_FILE);
+  if (!passphrase) throw new OperatorError(`${archive.folder} is encrypted. Set BACKUP_PASSPHRASE.`);
+  if (!(await isWhole(archive, KEY_FILE))) throw damaged(file);
+  return unlockKey(await readFile(file), passphrase).catch(() => {
+    throw new OperatorError(`${archive.folder} was written with another BACKUP_PASSPHRASE.`);
+  });
+}
 
+export async function openFile(archive: Archive, name: string): Promise<Content> {
+  const file = fileOf(archive, name);
+  const stored = { sizeBytes: (await stat(file)).size, stream: createReadStream(file) };
+  return archive.key ? decrypt(archive.key, stored) : stored;
+}
+
+export async function readSmallFile(archive: Archive, name: string): Promise<Buffer> {
+  return buffer((await openFile(archive, name)).stream);
+}
+
+/** Reads back every byte that has not been checked yet. */
+export async function verifyArchive(archive: Archive, report: Report): Promise<Manifest> {
+  const { folder, sums, checked } = archive;
   const fileDone = progressOf('Files verified', sums.size, report);
-  await forEachFile(sums, async ([name, sum]) => {
-    if (sum !== (await checksum(path.join(folder, name)).catch(() => undefined))) throw damaged(name);
+  await forEachFile(sums.keys(), async (name) => {
+    if (!checked.has(name) && !(await isWhole(archive, name))) throw damaged(fileOf(archive, name));
     fileDone();
   });
-  const manifest = manifestSchema.safeParse(
-    JSON.parse(await readFile(path.join(folder, MANIFEST_FILE), 'utf8')),
-  );
+  const manifest = manifestSchema.safeParse(JSON.parse(String(await readSmallFile(archive, MANIFEST_FILE))));
   if (!manifest.success)
     throw new OperatorError(`${folder} was written by a release that this one cannot read.`);
-  if (manifest.data.fileCount !== sums.size) throw damaged(SUMS_FILE);
+  if (manifest.data.fileCount !== sums.size) throw damaged(path.join(folder, SUMS_FILE));
   return manifest.data;
 }

@@ -4,137 +4,152 @@ import { Readable } from 'node:stream';
 import type pg from 'pg';
 import type { ConnectedConfig } from '../../../config/config.ts';
 import { OperatorError } from '../../../config/operator-error.ts';
+import { json, text } from '../../../db/columns.ts';
+import { withConnection } from '../../../db/connection.ts';
 import { migrator } from '../../../db/migrate.ts';
-import { FileJournal } from '../../../gateways/journal/file.journal.ts';
-import { MissingFileError, type StorageGateway } from '../../../gateways/storage/storage.gateway.ts';
-import { fileKey } from '../../media/files.ts';
-import { fingerprintOf } from '../installation.service.ts';
-import {
-  forEachFile,
-  outlastTransactions,
-  progressOf,
-  withMaintenanceLock,
-  type Report,
-} from '../maintenance.ts';
+import { sql } from '../../../db/sql.ts';
+import { createJournal } from '../../../gateways/journal/index.ts';
+import type { StorageGateway } from '../../../gateways/storage/storage.gateway.ts';
+import { fingerprintOf, markBackedUp, markBackupFailed } from '../installation.service.ts';
+import { addCopy, repairCopies, writeJournal } from '../journal/journal.service.ts';
+import { outlastTransactions, progressOf, withMaintenanceLock, type Report } from '../maintenance.ts';
 import {
   addFile,
-  MEDIA_PREFIX,
+  beginArchive,
+  finishArchive,
   openArchive,
-  sealArchive,
   SECRET_FILE,
-  shareFile,
   verifyArchive,
   type Archive,
-  type Manifest,
+  type NewArchive,
 } from './archive.ts';
-import { backupName, listBackups, removeOldBackups, UNFINISHED } from './shelf.ts';
+import { newKey } from './encryption.ts';
+import type { Manifest } from './manifest.ts';
+import { listMediaFiles, requireNothingLost, saveMedia, type MediaFile } from './media.ts';
+import {
+  backupName,
+  expiredAmong,
+  journalCopyOn,
+  listBackups,
+  removeBackups,
+  UNFINISHED,
+  type ShelvedBackup,
+} from './shelf.ts';
 import { listTables, saveTable } from './tables.ts';
 
 export interface BackupSource {
   config: ConnectedConfig;
   storage: StorageGateway;
   secret: Buffer;
+  passphrase: string;
   report: Report;
 }
 
-interface MediaFile {
-  mediaId: string;
-  key: string;
-}
+type Snapshot = Omit<Manifest, 'format' | 'fileCount' | 'absentMediaIds'> & { files: MediaFile[] };
 
-type Snapshot = Pick<Manifest, 'takenAt' | 'schemaVersion' | 'tables' | 'jobs'> & { files: MediaFile[] };
+const waitingJobs = sql({
+  gives: { name: text, data: json<Manifest['jobs'][number]['data']>() },
+  text: () => `SELECT name, data::json FROM pgboss.job WHERE state < 'completed' ORDER BY created_on`,
+});
 
 /** Writes a new backup into `shelf`, beside a running server if there is one, and returns its folder. */
-export function backUp(source: BackupSource, shelf: string): Promise<string> {
-  const { config, secret, report } = source;
-  return withMaintenanceLock(config.databaseUrl, report, async (client) => {
-    await mkdir(shelf, { recursive: true, mode: 0o700 });
-    const fingerprint = fingerprintOf(secret);
-    const earlier = (await listBackups(shelf)).filter((backup) => backup.fingerprint === fingerprint);
-    const latest = earlier.findLast(({ finished }) => finished);
-    const previous = latest && (await openArchive(latest.folder).catch(() => undefined));
-    const folder = path.join(shelf, backupName(new Date(), fingerprint));
-    const archive: Archive = { folder: folder + UNFINISHED, sums: new Map() };
-
-    let absentMediaIds: string[];
-    try {
-      await addFile(archive, SECRET_FILE, Readable.from(secret));
-      const { files, ...snapshot } = await saveDatabase(client, archive, report);
-      absentMediaIds = await saveMedia(source, archive, files, previous);
-      await sealArchive(archive, { ...snapshot, absentMediaIds, journalDir: config.journalDir });
-      await verifyArchive(await openArchive(archive.folder), report);
-      await new FileJournal(config.journalDir).markBackup(snapshot.takenAt);
-      await rename(archive.folder, folder);
-    } finally {
-      await rm(archive.folder, { recursive: true, force: true });
-    }
-    await requireNothingLost(client, absentMediaIds, folder);
-    await removeOldBackups(earlier, new Date(), report);
-    return folder;
-  });
+export async function backUp(source: BackupSource, shelf: string): Promise<string> {
+  const { databaseUrl } = source.config;
+  try {
+    return await withMaintenanceLock(databaseUrl, source.report, (client) =>
+      renewShelf(client, source, shelf),
+    );
+  } catch (error) {
+    // On a new connection, since the first may have been left in the middle of a COPY.
+    await withConnection(databaseUrl, (client) => markBackupFailed(client, {}));
+    throw error;
+  }
 }
 
-async function saveDatabase(client: pg.Client, archive: Archive, report: Report): Promise<Snapshot> {
-  // A change is journalled just before it commits, so those under way must end before the snapshot begins.
+/** Expired backups go whether or not the new one succeeds, since they hold what people have deleted. */
+async function renewShelf(client: pg.Client, source: BackupSource, shelf: string): Promise<string> {
+  const [fingerprint, now] = [fingerprintOf(source.secret), new Date()];
+  await mkdir(shelf, { recursive: true, mode: 0o700 });
+  const earlier = (await listBackups(shelf)).filter((backup) => backup.fingerprint === fingerprint);
+  const finished = earlier.filter((backup) => backup.finished);
+  const [expired, latest] = [expiredAmong(finished, now), finished.at(-1)];
+  const unwanted = earlier.filter((backup) => !backup.finished || expired.includes(backup));
+  // Removing them first makes room. The latest waits, so that its media can be shared.
+  await removeBackups(
+    unwanted.filter((backup) => backup !== latest),
+    source.report,
+  );
+  try {
+    await keepJournalIn(client, source, journalCopyOn(shelf, fingerprint));
+    const folder = path.join(shelf, backupName((latest?.number ?? 0) + 1, now, fingerprint));
+    await writeBackup(client, source, folder, await openToShare(source, latest));
+    return folder;
+  } finally {
+    await removeBackups(
+      unwanted.filter((backup) => backup === latest),
+      source.report,
+    );
+  }
+}
+
+async function keepJournalIn(client: pg.Client, { config }: BackupSource, folder: string): Promise<void> {
+  await mkdir(folder, { recursive: true, mode: 0o700 });
+  await addCopy(client, { folder });
+  // A change that is under way may not know of the new copy.
+  await outlastTransactions(client, 'writers');
+  const failures = await repairCopies(client, config.journalDir);
+  if (failures.has(folder)) throw failures.get(folder);
+}
+
+async function openToShare(source: BackupSource, latest?: ShelvedBackup): Promise<Archive | undefined> {
+  try {
+    const archive = latest && (await openArchive(latest.folder, source.passphrase));
+    return archive?.key && archive;
+  } catch (error) {
+    if (!(error instanceof OperatorError)) throw error;
+    source.report(`Every file is copied anew. ${error.message}`);
+    return undefined;
+  }
+}
+
+async function writeBackup(
+  client: pg.Client,
+  source: BackupSource,
+  folder: string,
+  previous: Archive | undefined,
+): Promise<void> {
+  const { storage, secret, passphrase, report } = source;
+  try {
+    const archive = await beginArchive(folder + UNFINISHED, previous?.key ?? (await newKey(passphrase)));
+    await addFile(archive, SECRET_FILE, Readable.from(secret));
+    const { files, ...snapshot } = await saveDatabase(client, source, archive);
+    const absent = await saveMedia({ storage, archive, previous, report }, files);
+    const absentMediaIds = absent.filter(({ isItem }) => isItem).flatMap(({ mediaIds }) => mediaIds);
+    await finishArchive(archive, { ...snapshot, absentMediaIds });
+    await verifyArchive(archive, report);
+    await rename(archive.folder, folder);
+    await requireNothingLost(client, absent, folder);
+    await markBackedUp(client, { takenAt: new Date(snapshot.takenAt) });
+  } finally {
+    await rm(folder + UNFINISHED, { recursive: true, force: true });
+  }
+}
+
+async function saveDatabase(client: pg.Client, source: BackupSource, archive: NewArchive): Promise<Snapshot> {
+  const { config, report } = source;
   const takenAt = new Date().toISOString();
+  const sequence = await writeJournal(createJournal(config), client, [{ kind: 'backup_begun', takenAt }]);
+  // A change takes its number just before it commits, so those under way must end before the snapshot begins.
   await outlastTransactions(client, 'writers');
   await client.query('BEGIN ISOLATION LEVEL REPEATABLE READ READ ONLY');
   const schemaVersion = await migrator(client).getDatabaseVersion();
-  const tables = await listTables(client);
+  const tables = await listTables(client, {});
   const tableDone = progressOf('Tables saved', tables.length, report);
   for (const table of tables) {
     await saveTable(client, archive, table);
     tableDone();
   }
-  const jobs = await client.query<Manifest['jobs'][number]>(
-    `SELECT name, data FROM pgboss.job WHERE state < 'completed' ORDER BY created_on`,
-  );
-  const media = await client.query<{ id: string; hasThumb: boolean }>(
-    `SELECT id, "hasThumb" FROM "Media" WHERE state = 'ready'`,
-  );
+  const [jobs, files] = [await waitingJobs(client, {}), await listMediaFiles(client)];
   await client.query('COMMIT');
-
-  const files = media.rows.flatMap(({ id, hasThumb }) => [
-    { mediaId: id, key: fileKey(id, 'file') },
-    ...(hasThumb ? [{ mediaId: id, key: fileKey(id, 'thumb') }] : []),
-  ]);
-  return { takenAt, schemaVersion, tables, jobs: jobs.rows, files };
-}
-
-/** Returns the ids of media whose files storage no longer has. */
-async function saveMedia(
-  { storage, report }: BackupSource,
-  archive: Archive,
-  files: MediaFile[],
-  previous: Archive | undefined,
-): Promise<string[]> {
-  const absent = new Set<string>();
-  const fileDone = progressOf('Media files saved', files.length, report);
-  await forEachFile(files, async ({ mediaId, key }) => {
-    const name = MEDIA_PREFIX + key;
-    try {
-      // A finished file never changes, so the previous backup's copy is as good.
-      const isShared = previous && (await shareFile(archive, name, previous));
-      if (!isShared) await addFile(archive, name, await storage.read(key));
-    } catch (error) {
-      if (!(error instanceof MissingFileError)) throw error;
-      absent.add(mediaId);
-    }
-    fileDone();
-  });
-  return [...absent];
-}
-
-/** A file that was deleted during the backup has no row left. One that still has its row is lost. */
-async function requireNothingLost(
-  client: pg.Client,
-  absentMediaIds: string[],
-  folder: string,
-): Promise<void> {
-  const { rowCount: lost } = await client.query('SELECT FROM "Media" WHERE id = ANY($1)', [absentMediaIds]);
-  if (!lost) return;
-  throw new OperatorError(
-    `Storage lacks the files of ${lost} media item(s), so ${folder} is without them and older backups were ` +
-      'kept. Check DATA_DIR and the S3 settings. Their ids are under absentMediaIds in its manifest.json.',
-  );
+  return { takenAt, sequence, schemaVersion, journalDir: config.journalDir, tables, jobs, files };
 }

@@ -19,6 +19,8 @@ import { repeatBlock, repeatDecline, repeatEdit, repeatMove } from './repeat.ts'
 
 function replay(change: Change, entry: JournalEntry): Promise<unknown> {
   switch (entry.kind) {
+    case 'backup_begun':
+      return Promise.resolve();
     case 'account_deleted':
       return deleteAccount(change, entry.userId);
     case 'child_erased':

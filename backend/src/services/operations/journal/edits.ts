@@ -6,13 +6,14 @@ import { seal } from './seal.ts';
 
 const byId = { takes: { id: uuid }, gives: { journalKey: text, content: text } };
 
-/** Reads the columns of a row that an edit can change, as a JSON object. */
+/** Reads the columns of a row that an edit can change, as a JSON object. A post's slip goes with it. */
 export const editableContent = {
   Post: sql({
     ...byId,
     text: ($) => `
-      SELECT "journalKey", (to_jsonb(p) - '{id,classId,authorId,journalKey,deletedAt}'::text[])::text AS content
-      FROM "Post" p WHERE id = ${$.id}`,
+      SELECT "journalKey", ((to_jsonb(p) - '{id,classId,authorId,journalKey,deletedAt}'::text[])
+        || jsonb_build_object('slip', to_jsonb(s)))::text AS content
+      FROM "Post" p LEFT JOIN "Slip" s ON s."postId" = p.id WHERE id = ${$.id}`,
   }),
   User: sql({
     ...byId,

@@ -20,10 +20,17 @@ export function seal(ctx: Context, row: KeyedRow, text: string): string {
   return Buffer.concat([iv, cipher.update(text), cipher.final(), cipher.getAuthTag()]).toString('base64url');
 }
 
-/** Throws if it was sealed under another key. */
-export function unseal(ctx: Context, row: KeyedRow, sealed: string): string {
+/** Null if it was sealed under another key. */
+export function unseal(ctx: Context, row: KeyedRow, sealed: string): string | null {
   const bytes = Buffer.from(sealed, 'base64url');
   const decipher = createDecipheriv(CIPHER, keyOf(ctx, row), bytes.subarray(0, IV_BYTES));
   decipher.setAuthTag(bytes.subarray(-TAG_BYTES));
-  return Buffer.concat([decipher.update(bytes.subarray(IV_BYTES, -TAG_BYTES)), decipher.final()]).toString();
+  try {
+    return Buffer.concat([
+      decipher.update(bytes.subarray(IV_BYTES, -TAG_BYTES)),
+      decipher.final(),
+    ]).toString();
+  } catch {
+    return null;
+  }
 }
