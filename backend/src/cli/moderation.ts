@@ -13,14 +13,13 @@ import {
 } from '../services/moderation/operator.service.ts';
 import { endSample, issueSample } from '../services/moderation/sample.service.ts';
 import { findAccount } from '../services/operations/find-account.ts';
-import { requireExistingData, withContext, withDatabase } from './database.ts';
+import { withServerData } from './database.ts';
 import { quoted } from './erase.ts';
 
 const LONGEST_SAMPLE_DAYS = 60;
 
 async function printResultOf(settings: Config, work: (ctx: Context) => Promise<string[]>): Promise<void> {
-  requireExistingData(settings);
-  const lines = await withDatabase(settings, (config) => withContext({ config }, work));
+  const lines = await withServerData(settings, work);
   console.log(lines.join('\n'));
 }
 

@@ -32,6 +32,7 @@ export interface Config {
   /** The phone app that may open this server's links. */
   phoneApp: { id: string; appleTeamId?: string; androidCertificates?: string[] };
   journalDir: string;
+  backupPassphrase?: string;
   s3?: S3Config;
   caps: Caps;
 }
@@ -77,6 +78,7 @@ export function loadConfig(env: NodeJS.ProcessEnv): Config {
       androidCertificates: data.ANDROID_CERT_SHA256,
     },
     journalDir: path.resolve(data.JOURNAL_DIR ?? path.join(data.DATA_DIR, 'journal')),
+    backupPassphrase: data.BACKUP_PASSPHRASE,
     s3: s3Config(data),
     caps: Object.fromEntries(
       Object.keys(capDefaults).map((cap) => [cap, caps.data[capVariable(cap)]]),

@@ -85,6 +85,8 @@ export const settingsSchema = z.object({
     .regex(/^[A-Z\d]{10}$/, 'must be ten capital letters and digits')
     .optional(),
   ANDROID_CERT_SHA256: certificateFingerprints.optional(),
+  // Hangul typed on a Mac and on Linux can differ in form.
+  BACKUP_PASSPHRASE: z.string().normalize().optional(),
   JOURNAL_DIR: z.string().optional(),
   S3_ENDPOINT: webUrl.optional(),
   S3_BUCKET: z.string().optional(),

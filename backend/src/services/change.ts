@@ -7,6 +7,7 @@ import type { JobKind } from '../db/queue.ts';
 import { sendSignals, type Signal } from '../db/signals.ts';
 import { sql } from '../db/sql.ts';
 import type { JournalEntry } from '../gateways/journal/journal.gateway.ts';
+import { writeJournal } from './operations/journal/journal.service.ts';
 
 /** One transaction with its consequences, which happen only if it commits. */
 export interface Change {
@@ -49,7 +50,7 @@ async function run<T>(ctx: Context, tx: Transaction, work: (change: Change) => P
   });
   await sendSignals(tx, signals);
   // Before the commit: after a crash in between, a restore errs towards the removal that was asked for.
-  if (entries.length > 0) await ctx.journal.append(entries);
+  if (entries.length > 0) await writeJournal(ctx.journal, tx, entries);
   return result;
 }
 

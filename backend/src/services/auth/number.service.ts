@@ -35,7 +35,7 @@ export async function repeatNumberChange(
   const user = await change.tx.user.findUnique({ where: { id: userId } });
   if (!user) return;
   const phone = unseal(change.ctx, user, sealedNumber);
-  const holder = await change.tx.user.findUnique({ where: { phone } });
+  const holder = phone ? await change.tx.user.findUnique({ where: { phone } }) : null;
   if (holder?.id !== userId) await setNumber(change, userId, holder ? null : phone);
 }
 

@@ -6,7 +6,11 @@ import { deleteAccount } from './account.service.ts';
 import { eraseChild } from './child.service.ts';
 import { attemptEach, eraseEmptyClasses } from './purge.service.ts';
 
-export const eraseLapsedJob = jobKind('deletion.erase-lapsed', { cron: '35 * * * *', timeoutSec: 1800 });
+export const eraseLapsedJob = jobKind('deletion.erase-lapsed', {
+  cron: '35 * * * *',
+  timeoutSec: 1800,
+  erasesByAge: true,
+});
 
 export const LAPSE_DAYS = 90;
 

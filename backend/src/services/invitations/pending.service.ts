@@ -78,7 +78,7 @@ export function decline(ctx: Context, caller: Caller, id: string, blocks = false
     if (teacherId) {
       const block = { userId: caller.userId, teacherId, silent: phone !== listedPhone };
       await tx.invitationBlock.createMany({ data: { ...block, createdAt: now }, skipDuplicates: true });
-      change.journal({ kind: 'teacher_blocked', ...block });
+      change.journal({ kind: 'teacher_blocked', ...block, invitationId: id });
     }
     const classIds = new Set((await tx.invitation.findMany({ where })).map(({ classId }) => classId));
     for (const classId of classIds) await hold(change, classId);

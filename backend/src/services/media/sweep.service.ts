@@ -9,7 +9,11 @@ import { transact, type Change } from '../change.ts';
 import { eraseMedia, erasePosts, removeErasedFiles, removeOrphanedFiles, unusedAmong } from './erase.ts';
 import { mediaIdOfKey } from './files.ts';
 
-export const sweepMediaJob = jobKind('media.sweep', { cron: '20 * * * *', timeoutSec: 1800 });
+export const sweepMediaJob = jobKind('media.sweep', {
+  cron: '20 * * * *',
+  timeoutSec: 1800,
+  erasesByAge: true,
+});
 export const sweepStrayFilesJob = jobKind('media.sweep-strays', { cron: '40 3 * * *', timeoutSec: 4 * 3600 });
 
 /** A deleted post's row is kept this long, so that it still counts towards the day's limit on urgent notices. */

@@ -6,6 +6,7 @@ import { AppError, invalidField } from '../../lib/app-error.ts';
 import type { PostViewer } from '../access/callers.ts';
 import { userIdsOf, viewersOfPost } from '../access/recipients.ts';
 import { hold, type Change, type LockMode } from '../change.ts';
+import { journalEdit } from '../operations/journal/edits.ts';
 import { enterClass, write } from '../write.ts';
 
 /** Answers hold it shared, so none is checked against questions that are being replaced. */
@@ -75,6 +76,7 @@ export function updateSlip(
     await holdSlip(change, postId, 'exclusive');
     if ((await tx.slip.count({ where: { postId } })) === 0) throw new AppError('not_found');
     await tx.slip.update({ where: { postId }, data });
+    await journalEdit(change, 'Post', postId);
     change.emit(userIdsOf(await viewersOfPost(tx, postId)), {
       type: 'post_updated',
       classId,
