@@ -64,6 +64,8 @@ export type Upload = z.output<typeof upload>;
 
 /** An upload that nothing has used by then is erased. */
 export const UNUSED_UPLOAD_HOURS = 24;
+/** A teacher's finished upload is kept longer, since a draft may hold it. */
+export const DRAFT_UPLOAD_DAYS = 14;
 
 export interface MediaMeasure {
   type: UploadType;

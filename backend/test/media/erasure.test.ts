@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { utimes } from 'node:fs/promises';
 import path from 'node:path';
 import { Readable } from 'node:stream';
-import { api } from '@school-family/contract';
+import { api, DRAFT_UPLOAD_DAYS } from '@school-family/contract';
 import { afterEach, describe, expect, it, vi } from 'vitest';
 import { DAY, HOUR } from '../../src/lib/clock.ts';
 import { transact } from '../../src/services/change.ts';
@@ -110,9 +110,10 @@ describe('erasing', () => {
 });
 
 describe('the sweep', () => {
-  it('takes uploads that nothing has used for a day, at any stage', async () => {
+  it("takes unused uploads after a day, at any stage, and a teacher's finished ones after two weeks", async () => {
     const { teacher, post } = await world.classroom();
-    const [unused, posted, avatar] = [await upload(teacher), await upload(teacher), await upload(teacher)];
+    const unused = await upload(await world.signIn());
+    const [inDraft, posted, avatar] = [await upload(teacher), await upload(teacher), await upload(teacher)];
     const [announced, stored] = [await announce(teacher, 'photo', 1), await announce(teacher, 'photo', 1)];
     await teacher.call(api.putUpload, { params: stored, body: fileForm(await photo()) });
     await post({ mediaIds: [posted.id] });
@@ -125,6 +126,11 @@ describe('the sweep', () => {
     await world.runJob(sweepMediaJob);
     for (const id of [unused.id, announced.uploadId, stored.uploadId])
       expect(await remainsOf(id)).toEqual(NOTHING);
+    expect(await remainsOf(inDraft.id)).toEqual(WHOLE_PHOTO);
+
+    await world.advance((DRAFT_UPLOAD_DAYS - 1) * DAY);
+    await world.runJob(sweepMediaJob);
+    expect(await remainsOf(inDraft.id)).toEqual(NOTHING);
     for (const { id } of [posted, avatar]) expect(await remainsOf(id)).toEqual(WHOLE_PHOTO);
   });
 

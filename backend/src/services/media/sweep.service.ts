@@ -1,4 +1,4 @@
-import { UNUSED_UPLOAD_HOURS } from '@school-family/contract';
+import { DRAFT_UPLOAD_DAYS, UNUSED_UPLOAD_HOURS } from '@school-family/contract';
 import type { Context } from '../../context.ts';
 import { orNull, time, uuid } from '../../db/columns.ts';
 import { OPERATIONS_SCHEMA } from '../../db/migrate.ts';
@@ -24,10 +24,14 @@ const idsOf = (rows: { id: string }[]): string[] => rows.map(({ id }) => id);
 
 // The lock keeps a post that claims one at this moment from losing it.
 const lockUnusedUploads = sql({
-  takes: { before: time },
+  takes: { before: time, draftsBefore: time },
   gives: { id: uuid },
   text: ($) => `
-    SELECT id FROM "Media" WHERE use IS NULL AND "createdAt" <= ${$.before} LIMIT ${BATCH} FOR UPDATE SKIP LOCKED`,
+    SELECT id FROM "Media" f
+    WHERE use IS NULL AND "createdAt" <= ${$.before} AND NOT (
+      state = 'ready' AND "createdAt" > ${$.draftsBefore}
+      AND EXISTS (SELECT FROM "Membership" WHERE "userId" = f."ownerId" AND role = 'teacher'))
+    LIMIT ${BATCH} FOR UPDATE SKIP LOCKED`,
 });
 
 const firstMigration = sql({
@@ -38,6 +42,7 @@ const firstMigration = sql({
 async function eraseUnusedUploads(change: Change): Promise<number> {
   const uploads = await lockUnusedUploads(change.tx, {
     before: after(change.now, -UNUSED_UPLOAD_HOURS * HOUR),
+    draftsBefore: after(change.now, -DRAFT_UPLOAD_DAYS * DAY),
   });
   await eraseMedia(change, idsOf(uploads));
   return uploads.length;

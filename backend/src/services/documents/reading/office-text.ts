@@ -1,20 +1,19 @@
 // Word, Excel and PowerPoint files are never shown. Their text is read only for search and the check for private numbers.
 import type { DocumentFormat } from '@school-family/contract';
 import JSZip from 'jszip';
+import { unescapeXml } from './xml.ts';
 
 const PARTS_WITH_TEXT =
   /^(?:word\/(?:document|header|footer|footnotes|comments)|xl\/(?:sharedStrings|worksheets\/sheet|comments)|ppt\/(?:slides|notesSlides)\/[a-zA-Z]+)\d*\.xml$/;
-const ENTITIES: Record<string, string> = { amp: '&', lt: '<', gt: '>', quot: '"', apos: "'" };
 
 function textOfXml(xml: string): string {
-  return (
+  return unescapeXml(
     xml
       // A cell of this type holds only the position of its text in the shared strings.
       .replace(/ t="s"[^<>]*><v>\d+/g, '>')
       .replace(/<\/(?:w:p|a:p|si|c|f)>|<(?:w:tab|w:br|a:br)\b[^<>]*>/g, '\n')
       .replace(/<[^<>]*>/g, '')
-      .replace(/&(\w+);/g, (whole, name: string) => ENTITIES[name] ?? whole)
-      .replace(/\n+/g, '\n')
+      .replace(/\n+/g, '\n'),
   );
 }
 

@@ -1,31 +1,37 @@
 // PDFium is a C library compiled to WebAssembly: its objects are addresses, and results come back through its memory.
-import { readFileSync } from 'node:fs';
-import { createRequire } from 'node:module';
 import { init, type WrappedPdfiumModule } from '@embedpdf/pdfium';
-import { fontFiles } from './fonts.ts';
+import { KOREAN_FONTS, readPackageFile } from './fonts.ts';
 
 export type Pdfium = WrappedPdfiumModule;
 
-const SYMBOL_CHARSET = 2;
+/** The handles of an open page. */
+export interface PdfPage {
+  lib: Pdfium;
+  page: number;
+  form: number;
+  characters: number;
+}
+
+export const DINGBAT_FACES = /Wingdings|Webdings/i;
 /** PDFium has faces of its own with the same widths as these. */
-const BUILT_IN_FACES = /^(?:Arial(?!.?Unicode)|Helvetica|Times|Courier|Symbol|Zapf)/i;
+export const BUILT_IN_FACES = /^(?:Arial(?!.?Unicode)|Helvetica|Times|Courier|Symbol|Zapf)/i;
 
 /** Without this, PDFium silently leaves out Hangul whose font is not in the file. See FPDF_SYSFONTINFO in fpdf_sysfontinfo.h. */
 function offerFonts(lib: Pdfium): void {
   const { pdfium } = lib;
   // A font's handle is its place here. Handle 0 means "none".
-  const fonts = [Buffer.alloc(0), readFileSync(fontFiles.regular), readFileSync(fontFiles.bold)];
+  const fonts = [Buffer.alloc(0), readPackageFile(KOREAN_FONTS.regular), readPackageFile(KOREAN_FONTS.bold)];
 
   function mapFont(
     _self: number,
     weight: number,
     _italic: number,
-    charset: number,
+    _charset: number,
     _pitch: number,
     face: number,
   ): number {
     const name = pdfium.UTF8ToString(face);
-    if (charset === SYMBOL_CHARSET || BUILT_IN_FACES.test(name)) return 0;
+    if (DINGBAT_FACES.test(name) || BUILT_IN_FACES.test(name)) return 0;
     return weight >= 600 || /bold/i.test(name) ? 2 : 1;
   }
   function getFontData(_self: number, handle: number, table: number, buffer: number, size: number): number {
@@ -50,8 +56,7 @@ function offerFonts(lib: Pdfium): void {
 }
 
 async function load(): Promise<Pdfium> {
-  const wasmBinary = readFileSync(createRequire(import.meta.url).resolve('@embedpdf/pdfium/pdfium.wasm'));
-  const lib = await init({ wasmBinary: wasmBinary.buffer });
+  const lib = await init({ wasmBinary: readPackageFile('@embedpdf/pdfium/pdfium.wasm').buffer });
   lib.PDFiumExt_Init();
   offerFonts(lib);
   return lib;
@@ -68,4 +73,32 @@ export function copyIn({ pdfium }: Pdfium, bytes: Uint8Array): number {
   const address = pdfium.wasmExports.malloc(bytes.length);
   pdfium.HEAPU8.set(bytes, address);
   return address;
+}
+
+/** For a function that writes its result to an address. */
+export function bytesFrom(lib: Pdfium, size: number, fill: (address: number) => unknown): ArrayBuffer {
+  const address = copyIn(lib, new Uint8Array(size));
+  fill(address);
+  const { buffer } = lib.pdfium.HEAPU8.slice(address, address + size);
+  lib.pdfium.wasmExports.free(address);
+  return buffer;
+}
+
+export function floatsFrom(lib: Pdfium, count: number, fill: (address: number) => unknown): number[] {
+  return Array.from(new Float32Array(bytesFrom(lib, count * 4, fill)));
+}
+
+/** For a function that writes UTF-16 and a final zero to an address if they fit, and returns the bytes that it needs. */
+export function textFrom(lib: Pdfium, fill: (address: number, size: number) => number): string {
+  const size = fill(0, 0);
+  return Buffer.from(bytesFrom(lib, size, (address) => fill(address, size)))
+    .toString('utf16le')
+    .slice(0, -1);
+}
+
+/** In the order in which they are drawn. */
+export function objectsOn({ lib, page }: PdfPage): number[] {
+  return Array.from({ length: lib.FPDFPage_CountObjects(page) }, (_, index) =>
+    lib.FPDFPage_GetObject(page, index),
+  );
 }

@@ -15,6 +15,12 @@ const LONGEST_TASK_MS = 5 * MINUTE;
 // Tests and development run the TypeScript source. In the bundle, the worker is an entry of its own.
 const extension = path.extname(import.meta.filename);
 const PROGRAM = path.join(import.meta.dirname, `decoder.worker${extension}`);
+const LOADER = extension === '.ts' ? ['--import', import.meta.resolve('tsx')] : [];
+
+// Together these halve a decoder's memory: garbage goes sooner, only the busiest WebAssembly is compiled a second
+// time, and the C library gives large blocks back to the system.
+const THRIFTY_FLAGS = ['--expose-gc', '--max-semi-space-size=2', '--wasm-tiering-budget=500000000'];
+const THRIFTY_ENV = { MALLOC_MMAP_THRESHOLD_: '1048576', MALLOC_ARENA_MAX: '2' };
 
 /**
  * A child process that decodes one file at a time. A thread would not do: it shares the server's memory, cannot be
@@ -27,8 +33,8 @@ export class DecoderProcess {
 
   constructor() {
     this.child = fork(PROGRAM, {
-      execArgv: extension === '.ts' ? ['--import', import.meta.resolve('tsx')] : [],
-      env: {},
+      execArgv: [...LOADER, ...THRIFTY_FLAGS],
+      env: THRIFTY_ENV,
       serialization: 'advanced',
       // The libraries' warnings quote the file's own text.
       stdio: ['ignore', 'ignore', 'ignore', 'ipc'],

@@ -13,7 +13,7 @@ export interface Decoding<Kind extends keyof Decoders> extends Files {
 const CPU_SECONDS = 30;
 const MEGABYTES = { usual: 450, much: 1200 };
 /** WebAssembly never gives memory back, so a process that has grown past this is replaced. */
-const MEGABYTES_WORTH_KEEPING = 280;
+const MEGABYTES_WORTH_KEEPING = 240;
 const IDLE_MS = MINUTE;
 
 const processTurns = pLimit(3);
