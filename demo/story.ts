@@ -36,7 +36,7 @@ export const posts: StoryPost[] = [
   {
     kind: 'notice',
     title: '해바라기반에 오신 것을 환영합니다',
-    body: '안녕하세요, 담임 김서연입니다.\n\n앞으로 종이 가정통신문 대신 이곳에서 알림장을 보내 드립니다. 투약 의뢰와 전하실 말씀은 위쪽의 ‘요청’에서 남겨 주세요.\n\n(이 반의 이름과 글, 그림은 모두 예시입니다.)',
+    body: '안녕하세요, 담임 김서연입니다.\n\n앞으로 종이 가정통신문 대신 이곳에서 알림장을 보내 드립니다. 투약 의뢰와 전하실 말씀은 위쪽의 ‘투약·메시지’에서 남겨 주세요.\n\n(이 반의 이름과 글, 그림은 모두 예시입니다.)',
     readBy: [0, 1, 2, 3, 4, 5, 6, 7, 8, 9],
   },
   {
@@ -81,6 +81,20 @@ export const posts: StoryPost[] = [
     ],
   },
 ];
+
+/** The latest notice: the paper in letter.ts, with a slip. */
+export const paperNotice = {
+  title: '과학관 현장체험학습 안내',
+  body: '가정통신문을 읽어 보시고 참가 여부를 회신해 주세요.',
+  question: {
+    prompt: '현장체험학습 참가에 동의하시나요?',
+    type: 'one' as const,
+    options: ['동의', '동의하지 않음'],
+  },
+  daysToAnswer: 5,
+  /** For each option, the children whose guardians chose it. */
+  chosenBy: [[1, 2, 3, 5, 6, 8], [9]],
+};
 
 export const medication = {
   medicineName: '감기약 (시럽)',
