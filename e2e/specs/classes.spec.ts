@@ -58,19 +58,19 @@ test('news leaves the unread count once the timeline is seen, and a notice once 
 }) => {
   const { parents, post } = await scenes.classroom('Minjun');
   const page = await devices.signedIn(parents[0]!);
-  await expect(button(page, 'Sunflower 5, Parent')).toBeVisible();
+  await expect(button(page, 'Sunflower 5, Parent of Minjun')).toBeVisible();
   await post({ kind: 'news', title: 'Garden day' });
   await post({ title: 'Picnic' });
 
-  await button(page, 'Sunflower 5, Parent, 2 unread').click();
+  await button(page, 'Sunflower 5, Parent of Minjun, 2 unread').click();
   await expect(card(page, 'Garden day')).toBeVisible();
   await button(page, 'Back').click();
-  await button(page, 'Sunflower 5, Parent, 1 unread').click();
+  await button(page, 'Sunflower 5, Parent of Minjun, 1 unread').click();
   await button(page, 'Picnic').click();
   await expect(shown(page, 'No comments yet.')).toBeVisible();
   await button(page, 'Back').click();
   await button(page, 'Back').click();
-  await expect(button(page, 'Sunflower 5, Parent')).toBeVisible();
+  await expect(button(page, 'Sunflower 5, Parent of Minjun')).toBeVisible();
 });
 
 test('the header tells a teacher how many requests are waiting', async ({ scenes, devices }) => {
@@ -79,9 +79,9 @@ test('the header tells a teacher how many requests are waiting', async ({ scenes
   await expect(shown(page, 'No posts yet')).toBeVisible();
   const body = { type: 'home', childId: childIds[0]!, notes: 'Grandma picks him up.' } as const;
   const { id } = await parents[0]!.call(api.createRequest, { params, body });
-  await expect(button(page, 'Requests')).toContainText('1');
+  await expect(button(page, 'Meds & notes')).toContainText('1');
   await teacher.call(api.moveRequest, { params: { id }, body: { state: 'acknowledged' } });
-  await expect(button(page, 'Requests')).not.toContainText('1');
+  await expect(button(page, 'Meds & notes')).not.toContainText('1');
 });
 
 test('each tab has its own address, and Back leaves the class from any of them', async ({

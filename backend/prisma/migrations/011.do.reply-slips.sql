@@ -19,6 +19,7 @@ CREATE TABLE "SlipAnswer" (
   "recordedBy" UUID,
   "values" JSONB NOT NULL,
   "overruled" BOOLEAN NOT NULL DEFAULT false,
+  "contests" BOOLEAN NOT NULL DEFAULT false,
   "answeredAt" TIMESTAMPTZ(3) NOT NULL,
   CONSTRAINT "SlipAnswer_pkey" PRIMARY KEY ("id"),
   CONSTRAINT "SlipAnswer_postId_fkey" FOREIGN KEY ("postId") REFERENCES "Slip"("postId") ON DELETE CASCADE ON UPDATE CASCADE,

@@ -29,6 +29,8 @@ model SlipAnswer {
   values     Json
   /// Set on a guardian's answer when a teacher records one after it.
   overruled  Boolean  @default(false)
+  /// Set on a guardian's answer that chose against what a teacher had recorded.
+  contests   Boolean  @default(false)
   answeredAt DateTime @db.Timestamptz(3)
 
   slip     Slip  @relation(fields: [postId], references: [postId], onDelete: Cascade)

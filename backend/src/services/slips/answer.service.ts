@@ -41,7 +41,7 @@ function changeAnswers(
   ctx: Context,
   viewer: PostViewer,
   childId: string,
-  work: (change: Change, slip: Slip & { post: Post }) => Promise<void>,
+  work: (change: Change, slip: Slip & { post: Post }) => Promise<unknown>,
 ): Promise<ChildAnswer> {
   const { postId, classId, userId } = viewer;
   return write(ctx, viewer, async (change) => {
@@ -74,15 +74,23 @@ function changeAnswers(
 
 async function saveOwnAnswer(
   change: Change,
-  { postId, userId }: PostViewer,
+  parent: PostViewer,
   childId: string,
   values: AnswerValue[],
 ): Promise<void> {
-  const own = { postId, childId, guardianId: userId };
-  const earlier = await change.tx.slipAnswer.findFirst({ where: { ...own, overruled: false } });
+  const { tx, now } = change;
+  const ofChild = { postId: parent.postId, childId };
+  const own = { ...ofChild, guardianId: parent.userId };
+  const earlier = await tx.slipAnswer.findFirst({ where: { ...own, overruled: false } });
   if (isDeepStrictEqual(earlier?.values, values)) return;
   await dropAnswers(change, own);
-  await change.tx.slipAnswer.create({ data: { ...own, values, answeredAt: change.now } });
+  await tx.slipAnswer.create({ data: { ...own, values, answeredAt: now } });
+
+  const isRecorded = (await tx.slipAnswer.count({ where: { ...ofChild, guardianId: null } })) > 0;
+  if (!isRecorded) return;
+  const { disputed, given } = await answerOfChild(tx, parent, childId);
+  const agreesWithRecord = !disputed && given.some(({ byTeacher }) => byTeacher);
+  if (!agreesWithRecord) await tx.slipAnswer.updateMany({ where: own, data: { contests: true } });
 }
 
 async function recordAnswer(
@@ -93,7 +101,7 @@ async function recordAnswer(
 ): Promise<void> {
   const { tx, now } = change;
   await dropAnswers(change, { postId, childId, guardianId: null });
-  await tx.slipAnswer.updateMany({ where: { postId, childId }, data: { overruled: true } });
+  await tx.slipAnswer.updateMany({ where: { postId, childId }, data: { overruled: true, contests: false } });
   await tx.slipAnswer.create({ data: { postId, childId, recordedBy: userId, values, answeredAt: now } });
 }
 
@@ -120,11 +128,9 @@ export function removeRecordedAnswer(
   teacher: PostViewer,
   childId: string,
 ): Promise<ChildAnswer> {
-  const where = { postId: teacher.postId, childId };
-  return changeAnswers(ctx, teacher, childId, async (change) => {
-    await dropAnswers(change, { ...where, guardianId: null });
-    await change.tx.slipAnswer.updateMany({ where, data: { overruled: false } });
-  });
+  return changeAnswers(ctx, teacher, childId, (change) =>
+    dropAnswers(change, { postId: teacher.postId, childId, guardianId: null }),
+  );
 }
 
 /** For merging two entries of one child. Where the same person answered for both, their later answer is kept. */

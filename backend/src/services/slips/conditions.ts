@@ -13,27 +13,17 @@ function counts(answer: string): string {
       AND NOT ${isGuardianOf('former', 'former."childId"')})`;
 }
 
-/** Two answers for one child that choose differently. Texts, and a question that either skipped, never clash. */
-function clash(one: string, other: string): string {
-  return `(${other}."postId" = ${one}."postId" AND ${other}."childId" = ${one}."childId" AND ${other}.id <> ${one}.id
-    AND EXISTS (
-      SELECT FROM ROWS FROM (jsonb_array_elements(${one}."values"), jsonb_array_elements(${other}."values")) pair(a, b)
-      WHERE jsonb_typeof(pair.a) = 'array' AND pair.a <> pair.b AND '[]' NOT IN (pair.a, pair.b)))`;
-}
-
 /**
- * Whether a "SlipAnswer" row is part of its child's answer. A teacher's record takes the place of the guardians'
- * earlier answers, until a guardian chooses against it: then the guardians' answers decide again.
+ * A subquery of the "SlipAnswer" rows that make up a child's answer. A teacher's record takes the place of the
+ * guardians' earlier answers, until a guardian chooses against it: then the guardians' answers decide again.
  */
-export function isInForce(answer: string): string {
-  const recordIsContested = `EXISTS (
-    SELECT FROM "SlipAnswer" recorded JOIN "SlipAnswer" later ON ${clash('recorded', 'later')}
-    WHERE recorded."postId" = ${answer}."postId" AND recorded."childId" = ${answer}."childId"
-      AND recorded."guardianId" IS NULL AND NOT later.overruled AND ${counts('later')})`;
-  return `CASE
-    WHEN ${answer}."guardianId" IS NULL THEN NOT ${recordIsContested}
-    WHEN ${answer}.overruled THEN ${counts(answer)} AND ${recordIsContested}
-    ELSE ${counts(answer)} END`;
+export function answersInForce(child: string, post: string): string {
+  return `(
+    SELECT * FROM (
+      SELECT given.*, bool_or(given.contests) OVER () OR every(given."guardianId" IS NOT NULL) OVER () AS "guardiansDecide"
+      FROM "SlipAnswer" given
+      WHERE given."postId" = ${post}.id AND given."childId" = ${child}.id AND ${counts('given')}) counted
+    WHERE CASE WHEN "guardiansDecide" THEN "guardianId" IS NOT NULL ELSE NOT overruled END)`;
 }
 
 /** True of a disputed child too. */
@@ -43,10 +33,11 @@ export function hasAnswered(child: string, post: string): string {
     WHERE given."postId" = ${post}.id AND given."childId" = ${child}.id AND ${counts('given')})`;
 }
 
+/** Whether the answers in force choose differently on any question. A text, or a skipped question, is no choice. */
 export function isDisputed(child: string, post: string): string {
   return `EXISTS (
-    SELECT FROM "SlipAnswer" one JOIN "SlipAnswer" other ON ${clash('one', 'other')}
-    WHERE one."postId" = ${post}.id AND one."childId" = ${child}.id AND ${isInForce('one')} AND ${isInForce('other')})`;
+    SELECT FROM ${answersInForce(child, post)} answer, jsonb_array_elements(answer."values") WITH ORDINALITY question(choice, place)
+    WHERE jsonb_typeof(choice) = 'array' AND choice <> '[]' GROUP BY place HAVING count(DISTINCT choice) > 1)`;
 }
 
 function isClosed(slip: string): string {

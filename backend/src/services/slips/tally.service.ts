@@ -14,7 +14,8 @@ import { iso, sql, type Connection, type RowOf } from '../../db/sql.ts';
 import { found } from '../../lib/app-error.ts';
 import type { PostViewer } from '../access/callers.ts';
 import { canSeePost, isGuardianOf, isInAudience } from '../access/visibility.ts';
-import { isDisputed, isInForce } from './conditions.ts';
+import { childNameFor, hasJoined } from '../roster/child-name.ts';
+import { answersInForce, isDisputed } from './conditions.ts';
 
 const byName = new Intl.Collator('ko', { numeric: true });
 
@@ -35,14 +36,14 @@ const childColumns = {
 
 function childrenSeenBy($: { postId: string; userId: string }): string {
   return `
-    SELECT k.id AS "childId", k.name, EXISTS (SELECT FROM "Guardian" WHERE "childId" = k.id) AS joined,
+    SELECT k.id AS "childId", ${childNameFor('m.role', 'k')} AS name, ${hasJoined('k')} AS joined,
       answers.count > 1 AND ${isDisputed('k', 'p')} AS disputed, coalesce(answers.given, '[]') AS given
     FROM "Post" p
     JOIN "Membership" m ON m."userId" = ${$.userId} AND ${canSeePost('m', 'p')}
     JOIN "Child" k ON ${isInAudience('k', 'p')} AND (m.role = 'teacher' OR ${isGuardianOf('m', 'k.id')}),
     LATERAL (
-      SELECT count(*), json_agg(${givenAnswer('a', $.userId)} ORDER BY a."answeredAt") AS given FROM "SlipAnswer" a
-      WHERE a."postId" = p.id AND a."childId" = k.id AND ${isInForce('a')}) answers
+      SELECT count(*), json_agg(${givenAnswer('a', $.userId)} ORDER BY a."answeredAt") AS given
+      FROM ${answersInForce('k', 'p')} a) answers
     WHERE p.id = ${$.postId}`;
 }
 
@@ -105,12 +106,13 @@ const familyAnswers = sql({
   },
   text: ($) => `
     SELECT a."postId", p."classId", a."childId", p.title, s.questions::json, ${givenAnswer('a', $.userId)} AS answer
-    FROM (
-      SELECT * FROM "SlipAnswer" WHERE "guardianId" = ${$.userId}
+    FROM "SlipAnswer" a JOIN "Slip" s USING ("postId") JOIN "Post" p ON p.id = a."postId" AND p."deletedAt" IS NULL
+    WHERE a.id IN (
+      SELECT id FROM "SlipAnswer" WHERE "guardianId" = ${$.userId}
       UNION
-      SELECT shared.* FROM "Guardian" g JOIN "SlipAnswer" shared USING ("childId")
-      WHERE g."userId" = ${$.userId} AND ${isInForce('shared')}) a
-    JOIN "Slip" s USING ("postId") JOIN "Post" p ON p.id = a."postId" AND p."deletedAt" IS NULL
+      SELECT shared.id FROM "Guardian" g JOIN "Child" k ON k.id = g."childId"
+      JOIN "Slip" asked ON asked."classId" = k."classId" JOIN "Post" notice ON notice.id = asked."postId",
+      LATERAL ${answersInForce('k', 'notice')} shared WHERE g."userId" = ${$.userId})
     ORDER BY a."answeredAt"`,
 });
 

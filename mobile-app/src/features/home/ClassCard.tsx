@@ -6,10 +6,14 @@ import { StyleSheet } from 'react-native';
 import { Badge, Card, CountBadge, formatCount, Grow, Icon, IconDisc, Row, Text } from '@/components';
 import { accents, size, space, tones } from '@/theme';
 
-export function ClassCard({ schoolClass, index }: { schoolClass: SchoolClass; index: number }): ReactElement {
+/** The saved list, which shows offline, has no children. */
+export type ClassOnCard = SchoolClass & { children?: { name: string }[] };
+
+export function ClassCard({ schoolClass, index }: { schoolClass: ClassOnCard; index: number }): ReactElement {
   const { t } = useTranslation();
-  const { id, name, institutionName, role, archived, unreadCount } = schoolClass;
-  const roleName = t(`common.${role}`);
+  const { id, name, institutionName, role, archived, unreadCount, children = [] } = schoolClass;
+  const names = children.map((child) => child.name).join(', ');
+  const roleName = names ? t('home.parentOf', { names }) : t(`common.${role}`);
   const spoken = [
     name,
     institutionName,

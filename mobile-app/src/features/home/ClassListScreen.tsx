@@ -16,15 +16,17 @@ import {
   Row,
   Screen,
   Text,
+  type QueryLike,
 } from '@/components';
-import { usePendingInvitations } from '@/features/join/queries';
+import { useClasses } from '@/features/classes/queries';
 import { usePullToRefresh } from '@/lib/usePullToRefresh';
 import { formatDate } from '@/i18n/dates';
 import { useOnline } from '@/lib/network';
 import { useMe } from '@/lib/session';
 import { size, space } from '@/theme';
-import { ClassCard } from './ClassCard';
-import { useClasses } from '@/features/classes/queries';
+import { ClassCard, type ClassOnCard } from './ClassCard';
+import { useToday } from './queries';
+import { Today } from './Today';
 
 function Greeting(): ReactElement {
   const { t } = useTranslation();
@@ -65,16 +67,21 @@ function InvitationsEntry({ classNames }: { classNames?: string[] }): ReactEleme
 export function ClassListScreen(): ReactElement {
   const { t } = useTranslation();
   const online = useOnline();
-  const classes = useClasses();
-  const invitations = usePendingInvitations();
-  const pull = usePullToRefresh(() => Promise.all([classes.refetch(), invitations.refetch()]));
-  const invitedTo = invitations.data?.map(({ className }) => className);
+  const today = useToday();
+  const saved = useClasses();
+  const pull = usePullToRefresh(today.refetch);
+  // The class list is kept on the device, so it shows at once and offline.
+  const classes: QueryLike<ClassOnCard[]> = { ...today, data: today.data?.classes ?? saved.data };
+  const invitedTo = today.data?.invitedTo;
   const entry = <InvitationsEntry classNames={invitedTo} />;
   return (
     <Screen backdrop={<BrandCircles faint />} {...pull}>
       <Greeting />
       <OfflineBanner />
       {!!invitedTo?.length && entry}
+      {classes.data?.some(({ archived }) => !archived) && (today.data || today.isLoading) && (
+        <Today classes={today.data?.classes} />
+      )}
       <Text variant="section">{t('classes.list.heading')}</Text>
       <QueryState query={classes}>
         {(list) =>

@@ -21,7 +21,7 @@ export const classes = {
     notices: 'Notices',
     album: 'Album',
     learning: 'Learning',
-    requests: 'Requests',
+    requests: 'Meds & notes',
     waiting: '{{number}} not acknowledged yet',
     invite: 'Invite',
     inviteParents: 'Invite parents',

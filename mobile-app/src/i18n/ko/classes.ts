@@ -23,7 +23,7 @@ export const classes: Strings['classes'] = {
     notices: '알림장',
     album: '앨범',
     learning: '학습',
-    requests: '요청',
+    requests: '투약·메시지',
     waiting: '확인하지 않은 요청 {{number}}건',
     invite: '초대',
     inviteParents: '보호자 초대',
