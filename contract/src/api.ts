@@ -15,6 +15,7 @@ import { rosterImportApi, rosterImportErrors } from './roster-import.ts';
 import { rosterApi, rosterErrors } from './roster.ts';
 import { slipApi, slipErrors } from './slips.ts';
 import { submissionApi, submissionErrors } from './submissions.ts';
+import { todayApi } from './today.ts';
 
 export const api = {
   ...accountApi,
@@ -33,6 +34,7 @@ export const api = {
   ...rosterApi,
   ...slipApi,
   ...submissionApi,
+  ...todayApi,
 };
 
 export const errors = {

@@ -32,3 +32,4 @@ export * from './slips.ts';
 export * from './submissions.ts';
 export * from './symbols.ts';
 export * from './time-of-day.ts';
+export * from './today.ts';

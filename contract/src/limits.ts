@@ -28,5 +28,7 @@ export const limits = {
   maxPageSize: 100,
   /** Unread counts stop here; the app shows "99+". */
   unreadCount: 100,
+  /** Unread notices for one child on the first screen. */
+  todayNotices: 4,
   codeDigits: 6,
 } as const;

@@ -13,12 +13,14 @@ import { deletionRoutes } from './deletion.routes.ts';
 import { operationRoutes } from './operations.routes.ts';
 import { slipRoutes } from './slip.routes.ts';
 import { moderationRoutes } from './moderation.routes.ts';
+import { todayRoutes } from './today.routes.ts';
 import type { Route } from './route.ts';
 
 /** Express tries them in order, so the busiest come first. */
 export const routes: Route[] = [
   ...postRoutes,
   ...classRoutes,
+  ...todayRoutes,
   ...mediaRoutes,
   ...inboxRoutes,
   ...slipRoutes,

@@ -4,6 +4,7 @@ import { classes } from './classes';
 import { common } from './common';
 import { deletion } from './deletion';
 import { documents } from './documents';
+import { home } from './home';
 import { inbox } from './inbox';
 import { invite } from './invite';
 import { learning } from './learning';
@@ -24,6 +25,7 @@ export const en = {
     classes,
     deletion,
     documents,
+    home,
     inbox,
     invite,
     learning,
