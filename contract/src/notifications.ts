@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { endpoint } from './endpoint.ts';
 import { notificationKind } from './events.ts';
 import { id, opaqueToken, pageQuery, timestamp } from './fields.ts';
+import { lost } from './losses.ts';
 
 export const notification = z.object({
   id,
@@ -13,6 +14,8 @@ export const notification = z.object({
   postTitle: z.string().nullable(),
   /** True for an invitation that its reader has joined: it now leads to the class. */
   accepted: z.boolean(),
+  /** For news of a deletion: how much its reader lost. */
+  lost: lost.nullable(),
   createdAt: timestamp,
   readAt: timestamp.nullable(),
 });

@@ -2,7 +2,7 @@ import type { Context } from '../context.ts';
 import { jobKind } from '../db/queue.ts';
 import { after, DAY } from '../lib/clock.ts';
 
-export const forgetExpiredJob = jobKind('forget-expired', { cron: '7 * * * *' });
+export const forgetExpiredJob = jobKind('forget-expired', { cron: '7 * * * *', erasesByAge: true });
 
 export async function forgetExpired(ctx: Context): Promise<void> {
   const { prisma } = ctx;
@@ -15,5 +15,12 @@ export async function forgetExpired(ctx: Context): Promise<void> {
   await prisma.refreshToken.deleteMany({ where: { spentAt: daysAgo(90) } });
   await prisma.session.deleteMany({ where: { lastUsedAt: daysAgo(365) } });
   await prisma.notification.deleteMany({ where: { createdAt: daysAgo(90) } });
+  await prisma.sentText.deleteMany({
+    where: { OR: [{ triedAt: daysAgo(400) }, { triedAt: daysAgo(2), outcome: 'failed' }] },
+  });
+  await prisma.sentText.updateMany({
+    where: { triedAt: daysAgo(2), numberKey: { not: null } },
+    data: { numberKey: null, payerKey: null },
+  });
   await prisma.comment.deleteMany({ where: { deletedAt: daysAgo(7) } });
 }

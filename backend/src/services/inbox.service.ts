@@ -3,11 +3,12 @@ import {
   type api,
   type BodyOf,
   type InboxItem,
+  type Lost,
   type Page,
   type PageQuery,
 } from '@school-family/contract';
 import type { Context } from '../context.ts';
-import { bool, int, orNull, text, uuid, word } from '../db/columns.ts';
+import { bool, int, json, orNull, text, uuid, word } from '../db/columns.ts';
 import { iso, sql } from '../db/sql.ts';
 import { readCursor, toPage } from '../lib/cursor.ts';
 import type { Caller } from './access/callers.ts';
@@ -41,13 +42,14 @@ const inboxPage = sql({
     actorName: orNull(text),
     postTitle: orNull(text),
     accepted: bool,
+    lost: orNull(json<Lost>()),
   },
   text: ($) => `
     SELECT n.id, n.kind, n."targetId", n."classId",
       ${iso('n."createdAt"')} AS "createdAt", ${iso('n."readAt"')} AS "readAt",
       (SELECT name FROM "Class" WHERE id = n."classId") AS "className",
       (SELECT "displayName" FROM "User" WHERE id = coalesce(n."actorId", p."authorId")) AS "actorName",
-      p.title AS "postTitle",
+      p.title AS "postTitle", n.lost::json,
       n.kind = 'invitation' AND (SELECT state = 'joined' FROM "Invitation" WHERE id = n."invitationId") AS accepted
     FROM "Notification" n LEFT JOIN "Post" p ON p.id = n."postId"
     WHERE n."userId" = ${$.userId} AND (n."createdAt", n.id) < (${$.beforeTime}::timestamptz, ${$.beforeId})

@@ -1,10 +1,10 @@
-import { pushToggles, type NotificationKind } from '@school-family/contract';
+import { pushToggles, type Lost, type NotificationKind } from '@school-family/contract';
 import { bool, orNull, text, time } from '../db/columns.ts';
 import { sql } from '../db/sql.ts';
 import { after } from '../lib/clock.ts';
 import type { Change } from './change.ts';
 import { followUps, type FollowUpKind } from './follow-up/kinds.ts';
-import { lanes } from './follow-up/lanes.ts';
+import { lanes } from './texts/lanes.ts';
 
 /** Name every row that the notification is about: it is hidden and deleted along with any of them. */
 export interface Subject {
@@ -17,10 +17,9 @@ export interface Subject {
   requestId?: string;
   invitationId?: string;
   /** For news of a deletion: how much each of these people lost. */
-  lost?: object;
+  lost?: Lost;
   /** The text message that follows, unless its subject is dealt with first. It needs `classId`. */
   text?: FollowUpKind;
-  textDueAt?: Date;
 }
 
 function toggleOf(kind: NotificationKind): string {
@@ -56,9 +55,9 @@ export async function notify(change: Change, userIds: string[], subject: Subject
     toggle: toggleOf(kind),
     row: JSON.stringify({ ...subject, textKind }),
     now: change.now,
-    textDueAt: followUp ? after(change.now, followUp.wait) : (subject.textDueAt ?? null),
+    textDueAt: followUp ? after(change.now, followUp.wait) : null,
   });
-  if (followUp?.wait === 0) await change.enqueue(lanes[followUp.lane].job, {});
+  if (followUp?.wait === 0) await change.enqueue(lanes[followUp.lane], {});
   for (const group of groups)
     change.emit(group.userIds.split(','), group.muted ? { type: 'inbox' } : { type: 'push', kind, targetId });
 }

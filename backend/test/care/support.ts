@@ -1,5 +1,6 @@
-import { api } from '@school-family/contract';
-import { lanes } from '../../src/services/follow-up/lanes.ts';
+import { api, shortPath } from '@school-family/contract';
+import { slipRemindersJob } from '../../src/services/follow-up/slip-reminders.ts';
+import { lanes } from '../../src/services/texts/lanes.ts';
 import type { Client } from '../support/client.ts';
 import { upload, wave } from '../support/media.ts';
 import type { World } from '../support/world.ts';
@@ -17,7 +18,7 @@ export async function inboxKinds(person: Client) {
 /** Moves the clock, then does what the schedule does each minute. A refused text fails its job, as it should. */
 export async function later(world: World, ms = 0) {
   await world.advance(ms);
-  for (const { job } of Object.values(lanes))
+  for (const job of [slipRemindersJob, ...Object.values(lanes)])
     await world.runJob(job).catch((error) => {
       if (!error.message.includes('refused')) throw error;
     });
@@ -30,8 +31,11 @@ export async function laterAt(world: World, seoulTime: string) {
 }
 
 export function followUps(world: World, person: Pick<Client, 'phone'>) {
-  return world.textsTo(person.phone).filter((text) => text.includes('/app/'));
+  return world.textsTo(person.phone).filter((text) => text.startsWith('['));
 }
+
+export const postLink = (id: string) => `http://school.test${shortPath('post', id)}`;
+export const requestLink = (id: string) => `http://school.test${shortPath('request', id)}`;
 
 /** Starts a test at ten in the morning, with nothing left waiting by the one before. */
 export async function freshMorning(world: World) {

@@ -92,6 +92,21 @@ describe('sending', () => {
     expect([revoked, resent].map(({ phone }) => world.textsTo(phone!).length)).toEqual([0, 1]);
   });
 
+  it("names a teacher who is still in the class, in the language of the number's account", async () => {
+    await world.advance(DAY);
+    const { teacher, params, inviteOne, on } = await school(world);
+    const [colleague, parent] = [await world.addTeacher(params.id, 'Ms Lee'), await world.signIn()];
+    await parent.call(api.updateMe, { body: { language: 'en' } });
+    const { id } = await inviteOne(null, parent.phone);
+    await world.ctx.prisma.membership.deleteMany({ where: { userId: teacher.id } });
+    await world.drainJobs();
+    await colleague.call(api.resendInvitation, on(id));
+    await world.drainJobs();
+    expect(world.textsTo(parent.phone).slice(1)).toEqual(
+      Array(2).fill(expect.stringMatching(/^Ms Lee invited/)),
+    );
+  });
+
   it('resends to all pending numbers, once each', async () => {
     await world.advance(DAY);
     const { teacher, params, invite, enrol } = await school(world);
@@ -119,16 +134,20 @@ describe('the daily caps', () => {
     await world.drainJobs();
   });
 
-  it('hold back texts to one number, whose invitations still work', async () => {
+  it("hold back one teacher's texts to one number, whose invitations still work, and not another's", async () => {
     await world.advance(DAY);
     const phone = world.newPhone();
-    const classes = [await school(world), await school(world), await school(world)];
+    const first = await school(world);
+    const classes = [first, await school(world, first.teacher), await school(world, first.teacher)];
     for (const { inviteOne } of classes) {
       await inviteOne(null, phone);
       await world.drainJobs();
     }
     expect(world.textsTo(phone)).toHaveLength(2);
     expect(await classes[2].invitations()).toMatchObject([{ textState: 'capped' }]);
+    await (await school(world)).inviteOne(null, phone);
+    await world.drainJobs();
+    expect(world.textsTo(phone)).toHaveLength(3);
     expect((await classes[2].join(await world.signIn('Parent', phone), '민준')).children).toHaveLength(1);
   });
 

@@ -15,15 +15,15 @@ describe('SMS', () => {
 
   it('posts JSON, with the credentials in the URL as basic authentication', async () => {
     const sink = await smsSink();
-    await new HttpSms(sink.url.replace('//', '//school:p%40ss@')).send(to, text);
+    await new HttpSms({ url: sink.url.replace('//', '//school:p%40ss@') }).send(to, text);
     expect(sink.texts).toEqual([{ to, text, authorization: `Basic ${btoa('school:p@ss')}` }]);
   });
 
   it('rejects when the gateway refuses or hangs', async () => {
     const sink = await smsSink();
     sink.behaviour = 'fail';
-    await expect(new HttpSms(sink.url).send(to, text)).rejects.toThrow('answered 502');
+    await expect(new HttpSms(sink).send(to, text)).rejects.toThrow('answered 502');
     sink.behaviour = 'hang';
-    await expect(new HttpSms(sink.url, 50).send(to, text)).rejects.toThrow('timeout');
+    await expect(new HttpSms(sink, 50).send(to, text)).rejects.toThrow('timeout');
   });
 });

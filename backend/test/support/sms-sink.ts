@@ -7,16 +7,20 @@ import { Client } from './client.ts';
 
 /** The far end of SMS_URL: it keeps what it is sent, and can be made to fail or hang. */
 export class SmsSink {
+  /** For SMS_SUCCESS, without which a server takes `error-in-200` for a success. */
+  static SUCCESS = '"result":"ok"';
   url = '';
   texts: { to: string; text: string; authorization?: string }[] = [];
-  behaviour: 'accept' | 'fail' | 'hang' = 'accept';
+  /** `slow` delivers and never answers; `hang` does neither. */
+  behaviour: 'accept' | 'fail' | 'error-in-200' | 'hang' | 'slow' = 'accept';
   private numbers = 0;
   private server = createServer(async (req, res) => {
     const message = (await json(req).catch(() => undefined)) as { to: string; text: string } | undefined;
     if (!message || this.behaviour === 'hang') return;
-    if (this.behaviour === 'accept')
-      this.texts.push({ ...message, authorization: req.headers.authorization });
-    res.writeHead(this.behaviour === 'accept' ? 204 : 502).end();
+    if (this.behaviour === 'fail') return void res.writeHead(502).end();
+    if (this.behaviour === 'error-in-200') return void res.end('{"result":"out of credit"}');
+    this.texts.push({ ...message, authorization: req.headers.authorization });
+    if (this.behaviour === 'accept') res.end(`{${SmsSink.SUCCESS}}`);
   });
 
   async start() {

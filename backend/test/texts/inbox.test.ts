@@ -58,3 +58,14 @@ it('spends a limit once in a transaction that is retried after a deadlock', asyn
   expect([attempts, await spend(world.ctx, limit, 'someone')]).toEqual([3, 0]);
   expect(await transact(world.ctx, (change) => spend(change, limit, 'someone'))).toBeGreaterThan(3500);
 });
+
+it('keeps switches that two devices flip at once', async () => {
+  const phone = await world.signIn();
+  const tablet = await world.signIn('Someone', phone.phone);
+  await phone.call(api.updateMe, { body: { mutedPushes: ['learning'] } });
+  await Promise.all([
+    phone.call(api.updateMe, { body: { pushes: { news: false } } }),
+    tablet.call(api.updateMe, { body: { pushes: { comment: false, learning: true } } }),
+  ]);
+  expect((await phone.call(api.getMe)).mutedPushes).toEqual(['news', 'comment']);
+});

@@ -1,9 +1,7 @@
 import { unescape } from 'node:querystring';
 
-export const SMS_TIMEOUT_MS = 8000;
-
-/** Errors name the status or the timeout only: a gateway's reply may repeat the number or the text. */
-export async function callGateway(address: URL, request: RequestInit, timeoutMs: number): Promise<void> {
+/** Gives the body of a 2xx answer. An error quotes the answer, which may repeat the number: never log its message. */
+export async function callGateway(address: URL, request: RequestInit, timeoutMs: number): Promise<string> {
   const url = new URL(address);
   const headers = new Headers(request.headers);
   if (url.username || url.password) {
@@ -14,6 +12,9 @@ export async function callGateway(address: URL, request: RequestInit, timeoutMs:
   }
   const signal = AbortSignal.timeout(timeoutMs);
   const response = await fetch(url, { ...request, headers, redirect: 'manual', signal });
-  await response.body?.cancel();
-  if (!response.ok) throw new Error(`The SMS gateway answered ${response.status}`);
+  const answer = await response.text();
+  if (response.ok) return answer;
+  const message = `The SMS gateway answered ${response.status}: ${answer}`;
+  // A 504 comes from a proxy that gave up waiting, so the gateway behind it may still deliver.
+  throw response.status === 504 ? new DOMException(message, 'TimeoutError') : new Error(message);
 }

@@ -1,16 +1,32 @@
-import { callGateway, SMS_TIMEOUT_MS } from './gateway-request.ts';
-import type { SmsGateway } from './sms.gateway.ts';
+import { PLACEHOLDER, type SmsRequest } from '../../config/sms-settings.ts';
+import { callGateway } from './gateway-request.ts';
+import { SMS_TIMEOUT_MS, type SmsGateway } from './sms.gateway.ts';
 
-/** Any gateway that takes `POST {"to", "text"}` as JSON and answers 2xx. */
+const PLAIN_BODY = '{"to":"{{to}}","text":"{{text}}"}';
+
+const formats = {
+  json: { type: 'application/json', escape: (value: string) => JSON.stringify(value).slice(1, -1) },
+  form: { type: 'application/x-www-form-urlencoded; charset=UTF-8', escape: encodeURIComponent },
+};
+
+/** Any gateway that takes a POST of JSON or of form fields. */
 export class HttpSms implements SmsGateway {
   constructor(
-    private readonly url: string,
+    private readonly request: SmsRequest,
     private readonly timeoutMs = SMS_TIMEOUT_MS,
   ) {}
 
-  send(to: string, text: string): Promise<void> {
-    const headers = { 'Content-Type': 'application/json' };
-    const request = { method: 'POST', headers, body: JSON.stringify({ to, text }) };
-    return callGateway(new URL(this.url), request, this.timeoutMs);
+  async send(to: string, text: string): Promise<string> {
+    const { url, body: template = PLAIN_BODY, success } = this.request;
+    const format = formats[template.startsWith('{') ? 'json' : 'form'];
+    const values = { to, national: to.replace('+82', '0'), text };
+    const body = template.replace(PLACEHOLDER, (_, name: keyof typeof values) => format.escape(values[name]));
+    const headers = new Headers(this.request.headers);
+    if (!headers.has('Content-Type')) headers.set('Content-Type', format.type);
+
+    const answer = await callGateway(new URL(url), { method: 'POST', headers, body }, this.timeoutMs);
+    if (success && !success.test(answer))
+      throw new Error(`The SMS gateway's answer does not match SMS_SUCCESS: ${answer}`);
+    return answer;
   }
 }

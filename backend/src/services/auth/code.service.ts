@@ -5,13 +5,16 @@ import { catalogues } from '../../i18n/index.ts';
 import { AppError } from '../../lib/app-error.ts';
 import { after, DAY, HOUR, MINUTE, SECOND, secondsUntil } from '../../lib/clock.ts';
 import { hold, transact, type Change } from '../change.ts';
-import { refund, spend, spendOrRefuse, type Limit } from '../rate-limit.ts';
+import { sampleCodeFor } from '../moderation/sample-code.ts';
+import { spendOrRefuse } from '../rate-limit.ts';
+import { numberKeyOf } from '../texts/allowance.ts';
+import { CodeAllowance, RESEND_GAP } from '../texts/code-allowance.ts';
+import { deliver } from '../texts/delivery.ts';
 
 const CODE_LIFETIME = 5 * MINUTE;
 const TRIES = 5;
 const LOCKS = [15 * MINUTE, HOUR, 4 * HOUR];
 const LONGEST_LOCK = DAY;
-const RESEND_GAP: Limit = { name: 'code-gap', points: 1, windowMs: 30 * SECOND };
 
 export interface CodeAttempt {
   phone: string;
@@ -19,83 +22,54 @@ export interface CodeAttempt {
   address: string;
 }
 
-async function isKnownNumber(ctx: Context, phone: string): Promise<boolean> {
-  const [accounts, invitations] = await Promise.all([
-    ctx.prisma.user.count({ where: { phone } }),
-    ctx.prisma.invitation.count({ where: { phone, state: 'pending' } }),
-  ]);
-  return accounts + invitations > 0;
-}
-
-/**
- * A flood of made-up numbers can use up the common capacity, but not the reserve. An unknown number then gets no
- * text, yet the same reply as a known one, so that the reserve tells nobody which numbers have an account.
- */
-async function spendDailyCapacity(
-  ctx: Context,
-  phone: string,
-): Promise<{ knownOnly: boolean; texts: boolean }> {
-  const { codesPerDay, reservedCodesPerDay } = ctx.config.caps;
-  const retryAfterSec = await spend(ctx, { name: 'code-day', points: codesPerDay, windowMs: DAY }, 'all');
-  if (retryAfterSec === 0) return { knownOnly: false, texts: true };
-  const reserve = { name: 'code-reserve', points: reservedCodesPerDay, windowMs: DAY };
-  await spendOrRefuse(ctx, reserve, 'all');
-  const texts = await isKnownNumber(ctx, phone);
-  if (!texts) await refund(ctx, reserve, 'all');
-  return { knownOnly: true, texts };
-}
-
-export async function sendCode(
-  ctx: Context,
-  { phone, language, address }: { phone: string; language: Language; address: string },
-): Promise<ReplyOf<typeof api.sendCode>> {
-  const { caps } = ctx.config;
-  const ownLimits: [Limit, string][] = [
-    [RESEND_GAP, phone],
-    [{ name: 'code-address', points: caps.codesPerAddressPerHour, windowMs: HOUR }, address],
-    [{ name: 'code-number', points: caps.codesPerNumberPerDay, windowMs: DAY }, phone],
-  ];
-  const spent: typeof ownLimits = [];
-  try {
-    for (const [limit, subject] of ownLimits) {
-      await spendOrRefuse(ctx, limit, subject);
-      spent.push([limit, subject]);
-    }
-    const { knownOnly, texts } = await spendDailyCapacity(ctx, phone);
-    const code = await issueCode(ctx, phone);
-    if (texts) await textCode(ctx, phone, catalogues[language].texts.code(code));
-    return { expiresInSec: CODE_LIFETIME / SECOND, resendAfterSec: RESEND_GAP.windowMs / SECOND, knownOnly };
-  } catch (error) {
-    // A code that was never sent costs the person nothing.
-    await Promise.all(spent.map(([limit, subject]) => refund(ctx, limit, subject)));
-    throw error;
-  }
+interface CodeRequest {
+  phone: string;
+  language: Language;
+  address: string;
 }
 
 function hashCode(ctx: Context, phone: string, code: string): string {
   return ctx.keys.hash('code', `${phone} ${code}`);
 }
 
-async function issueCode(ctx: Context, phone: string): Promise<string> {
-  const code = String(randomInt(10 ** limits.codeDigits)).padStart(limits.codeDigits, '0');
-  const phoneKey = ctx.keys.hash('phone', phone);
-  const now = ctx.clock.now();
-  const fresh = {
-    codeHash: hashCode(ctx, phone, code),
-    expiresAt: after(now, CODE_LIFETIME),
-    forgetAt: after(now, LONGEST_LOCK + DAY),
-  };
-  await ctx.prisma.signInCode.upsert({ where: { phoneKey }, create: { phoneKey, ...fresh }, update: fresh });
-  return code;
+function askerOf(ctx: Context, phone: string, address: string): { phoneKey: string; addressKey: string } {
+  return { phoneKey: ctx.keys.hash('phone', phone), addressKey: ctx.keys.hash('address', address) };
 }
 
-async function textCode(ctx: Context, phone: string, text: string): Promise<void> {
-  try {
-    await ctx.sms.send(phone, text);
-  } catch (err) {
-    ctx.log.error({ err }, 'the SMS gateway did not take a sign-in code');
-    throw new AppError('sms_failed');
+async function storeCode(ctx: Context, { phone, address }: CodeRequest, code: string): Promise<void> {
+  const asker = askerOf(ctx, phone, address);
+  const { phoneKey } = asker;
+  await transact(ctx, async (change) => {
+    const { tx, now } = change;
+    await hold(change, phoneKey);
+    const fresh = { codeHash: hashCode(ctx, phone, code), expiresAt: after(now, CODE_LIFETIME) };
+    const newest = { phoneKey, ...fresh, forgetAt: after(now, LONGEST_LOCK + DAY) };
+    await tx.signInCode.upsert({ where: { phoneKey }, create: newest, update: newest });
+    const asked = { ...asker, ...fresh, missed: false };
+    await tx.askedCode.upsert({ where: { phoneKey_addressKey: asker }, create: asked, update: asked });
+  });
+}
+
+export async function sendCode(ctx: Context, request: CodeRequest): Promise<ReplyOf<typeof api.sendCode>> {
+  const { phone, language, address } = request;
+  const allowance = new CodeAllowance(ctx, phone);
+  await allowance.spendOwn(address);
+  const { knownOnly, isTexted } = await allowance.spendShared();
+  const sampleCode = await sampleCodeFor(ctx, phone);
+  const code = sampleCode ?? String(randomInt(10 ** limits.codeDigits)).padStart(limits.codeDigits, '0');
+  await storeCode(ctx, request, code);
+  if (isTexted && !sampleCode) {
+    const tried = await deliver(ctx, phone, catalogues[language].texts.code(code));
+    await ctx.prisma.sentText.createMany({
+      data: { ...tried, kind: 'code', numberKey: numberKeyOf(ctx, phone) },
+    });
+    if (tried.outcome !== 'sent') {
+      // A code that may have arrived stays spent, but the person can ask again at once.
+      await allowance.giveBack(tried.outcome === 'unconfirmed' ? RESEND_GAP : undefined);
+      throw new AppError(`sms_${tried.outcome}`);
+    }
   }
+  return { expiresInSec: CODE_LIFETIME / SECOND, resendAfterSec: RESEND_GAP.windowMs / SECOND, knownOnly };
 }
 
 /** Runs `work` in the change that uses up the code, so a failure there leaves the code good for a retry. */
@@ -116,25 +90,34 @@ export async function redeemCode<T>(
   return outcome;
 }
 
-async function checkCode(change: Change, { phone, code }: CodeAttempt): Promise<AppError | null> {
+/**
+ * Takes the number's newest code, or the one that this address asked for. Wrong codes lock the number, but a
+ * stranger's must not keep its owner out: a code always gets one try from the address that asked for it.
+ */
+async function checkCode(change: Change, { phone, code, address }: CodeAttempt): Promise<AppError | null> {
   const { ctx, tx, now } = change;
-  const where = { phoneKey: ctx.keys.hash('phone', phone) };
+  const asker = askerOf(ctx, phone, address);
+  const where = { phoneKey: asker.phoneKey };
   await hold(change, where.phoneKey);
   const entry = await tx.signInCode.findUnique({ where });
-  if (entry?.lockedUntil && entry.lockedUntil > now)
-    return new AppError('code_locked', { retryAfterSec: secondsUntil(entry.lockedUntil, now) });
-  // With no live code there is nothing to guess, so the try is not counted.
-  if (!entry?.expiresAt || entry.expiresAt <= now) return new AppError('wrong_code');
-
-  if (entry.codeHash === hashCode(ctx, phone, code)) {
+  const own = await tx.askedCode.findFirst({ where: { ...asker, expiresAt: { gt: now } } });
+  const lockedUntil = entry?.lockedUntil && entry.lockedUntil > now ? entry.lockedUntil : null;
+  const isLive = !!entry?.expiresAt && entry.expiresAt > now;
+  const isRight = isLive && [entry.codeHash, own?.codeHash].includes(hashCode(ctx, phone, code));
+  if (isRight && (!lockedUntil || own?.missed === false)) {
     await tx.signInCode.delete({ where });
     return null;
   }
+
+  await tx.askedCode.updateMany({ where: asker, data: { missed: true } });
+  if (lockedUntil) return new AppError('code_locked', { retryAfterSec: secondsUntil(lockedUntil, now) });
+  // With no live code there is nothing to guess, so the try is not counted.
+  if (!isLive) return new AppError('wrong_code');
   if (entry.misses + 1 < TRIES) {
     await tx.signInCode.update({ where, data: { misses: entry.misses + 1 } });
     return new AppError('wrong_code');
   }
-  const lockedUntil = after(now, LOCKS[entry.locks] ?? LONGEST_LOCK);
-  await tx.signInCode.update({ where, data: { misses: 0, locks: entry.locks + 1, lockedUntil } });
-  return new AppError('wrong_code', { retryAfterSec: secondsUntil(lockedUntil, now) });
+  const lockEnd = after(now, LOCKS[entry.locks] ?? LONGEST_LOCK);
+  await tx.signInCode.update({ where, data: { misses: 0, locks: entry.locks + 1, lockedUntil: lockEnd } });
+  return new AppError('wrong_code', { retryAfterSec: secondsUntil(lockEnd, now) });
 }

@@ -8,6 +8,8 @@ import { int, listOf, text, time, uuid } from '../../db/columns.ts';
 import { sql } from '../../db/sql.ts';
 import { after, DAY } from '../../lib/clock.ts';
 import type { Change } from '../change.ts';
+import { knownNames } from '../invitations/state.ts';
+import { listedName } from '../roster/child-name.ts';
 
 const LONGEST_ANSWER = Math.max(limits.childName, limits.displayName);
 const NARROWED_AT_ONCE = 1000;
@@ -65,7 +67,10 @@ export async function narrowTextedNames(ctx: Context): Promise<void> {
   const ownNames = new Map(
     users.map((user) => [
       user.phone,
-      [user.displayName, ...user.guardianships.map(({ child }) => child.name)],
+      [
+        user.displayName,
+        ...user.guardianships.flatMap(({ child }) => knownNames(child.homeName, listedName(child))),
+      ],
     ]),
   );
   for (const { id, phone, hashes } of due) {

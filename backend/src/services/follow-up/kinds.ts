@@ -1,10 +1,12 @@
 import { MINUTE } from '../../lib/clock.ts';
+import type { Lane } from '../texts/lanes.ts';
+import { afterNight } from '../texts/night.ts';
 
-/** Each lane has a job of its own, so that the morning's backlog of unread notices delays no urgent text. */
-export type Lane = 'unread' | 'urgent' | 'medication';
+export type FollowUpLane = Exclude<Lane, 'invitation'>;
 
 interface FollowUpRule {
-  lane: Lane;
+  /** Only the texts of the `unread` lane can be switched off. */
+  lane: FollowUpLane;
   /** How long the person has to see the push before a text follows. */
   wait: number;
 }
@@ -20,3 +22,41 @@ export const followUps = {
 } satisfies Record<string, FollowUpRule>;
 
 export type FollowUpKind = keyof typeof followUps;
+
+export function kindsIn(lane: FollowUpLane): FollowUpKind[] {
+  return (Object.keys(followUps) as FollowUpKind[]).filter((kind) => followUps[kind].lane === lane);
+}
+
+const MEDICATION_NIGHT_ENDS = 6;
+
+export interface Timing {
+  kind: FollowUpKind;
+  textDueAt: Date;
+  /** When the gap after the person's last text about something unread is over. */
+  gapEndsAt: Date | null;
+  /** When the dose that the text is about must be given. */
+  doseAt: Date | null;
+}
+
+function latest(...times: (Date | null)[]): Date {
+  return new Date(Math.max(...times.map((time) => time?.getTime() ?? 0)));
+}
+
+/** The first moment, from now on, at which a text may go out. */
+export function sendTime({ kind, textDueAt, gapEndsAt, doseAt }: Timing, now: Date): Date {
+  const due = latest(textDueAt, now);
+  switch (kind) {
+    case 'urgent':
+      return due;
+    case 'reminder':
+      return afterNight(due);
+    case 'unread':
+    case 'slip':
+      return afterNight(latest(due, gapEndsAt));
+    case 'medication':
+    case 'dose_cancelled': {
+      const morning = afterNight(due, MEDICATION_NIGHT_ENDS);
+      return doseAt && doseAt < morning ? due : morning;
+    }
+  }
+}

@@ -1,110 +1,86 @@
-import type pg from 'pg';
 import type { Context } from '../../context.ts';
-import { withConnection } from '../../db/connection.ts';
+import { listOf, orNull, text, time, uuid } from '../../db/columns.ts';
 import { sendSignals } from '../../db/signals.ts';
-import { statement } from '../../db/statement.ts';
-import { DAY, SECOND } from '../../lib/clock.ts';
-import { transact } from '../change.ts';
-import { refund, spend, type Limit } from '../rate-limit.ts';
-import { isHeld, type Lane } from './lanes.ts';
+import { sql } from '../../db/sql.ts';
+import { nextTry, type Delivery } from '../texts/delivery.ts';
+import { ROUND_SIZE, runLane, type Outgoing } from '../texts/run-lane.ts';
+import type { FollowUpLane } from './kinds.ts';
 import { duePeople, dueTexts, type DueText } from './waiting.ts';
 import { composeText } from './wording.ts';
 
-/** How many people are texted side by side. It also bounds the texts that a crash can repeat. */
-const ROUND_SIZE = 25;
-/** A run hands the rest to a new job after this long, so that a shutdown never has to cut one short. */
-const RUN_TIME = 2 * SECOND;
-const QUICK_RETRIES = 5;
-const LONGEST_PAUSE_MINUTES = 10;
-const EVERYONE = 'all';
+const markDone = sql({
+  takes: { ids: listOf(uuid), now: time, problem: orNull(text), gapFor: orNull(uuid) },
+  text: ($) => `
+    WITH texted AS (
+      UPDATE "Notification" SET "textDueAt" = NULL, "textProblem" = ${$.problem},
+        "textedAt" = CASE WHEN ${$.problem} IS NULL THEN ${$.now} END
+      WHERE id = ANY(${$.ids}))
+    UPDATE "User" SET "lastFollowUpAt" = ${$.now} WHERE id = ${$.gapFor}`,
+});
 
-type Outcome = 'sent' | 'refused' | 'capped';
+const readListViewers = sql({
+  takes: { postIds: listOf(uuid) },
+  gives: { postId: uuid, classId: uuid, to: listOf(uuid) },
+  text: ($) => `
+    SELECT p.id AS "postId", p."classId",
+      ARRAY(SELECT "userId" FROM "Membership" WHERE "classId" = p."classId" AND role = 'teacher') AS "to"
+    FROM "Post" p WHERE p.id = ANY(${$.postIds})`,
+});
 
-const markSent = statement(`
-  WITH texted AS (UPDATE "Notification" SET "textDueAt" = NULL, "textedAt" = $2 WHERE id = ANY($1))
-  UPDATE "User" SET "lastFollowUpAt" = $2 WHERE id = $3`);
-
-// To the back of the line, so that a number which the gateway never takes holds nobody up.
-const markRefused = statement(`
-  UPDATE "Notification" SET "textFailures" = "textFailures" + 1, "textDueAt" = $2::timestamptz
-    + interval '1 minute' * least(greatest("textFailures" + 1 - ${QUICK_RETRIES}, 0), ${LONGEST_PAUSE_MINUTES})
-  WHERE id = ANY($1) AND "textDueAt" IS NOT NULL`);
-
-const readListViewers = statement<{ to: string[]; classId: string; postId: string }>(`
-  SELECT p.id AS "postId", p."classId",
-    ARRAY(SELECT "userId" FROM "Membership" WHERE "classId" = p."classId" AND role = 'teacher') AS "to"
-  FROM "Post" p WHERE p.id = ANY($1)`);
-
-function dailyCap(ctx: Context): Limit {
-  return { name: 'follow-up-texts', points: ctx.config.caps.followUpTextsPerDay, windowMs: DAY };
+async function recordTry(ctx: Context, lane: FollowUpLane, rows: DueText, delivery: Delivery): Promise<void> {
+  const now = ctx.clock.now();
+  const [{ userId, gapEndsAt }] = rows;
+  const ids: string[] = [];
+  for (const row of rows) {
+    const retry = nextTry(row, delivery, now);
+    const where = { id: row.id, textDueAt: { not: null } };
+    if (retry) await ctx.prisma.notification.updateMany({ where, data: { ...retry, textProblem: delivery } });
+    else ids.push(row.id);
+  }
+  if (ids.length === 0) return;
+  // A teacher's reminder that went out during the gap does not prolong it.
+  const startsGap = lane === 'unread' && !(gapEndsAt && gapEndsAt > now);
+  const problem = delivery === 'sent' ? null : delivery;
+  await markDone(ctx.pool, { ids, now, problem, gapFor: startsGap ? userId : null });
 }
 
-/** A text is recorded after the gateway took it, so a crash in between repeats it and cannot lose it. */
-async function send(ctx: Context, lane: Lane, rows: DueText): Promise<Outcome> {
-  const [{ userId, phone }] = rows;
-  const ids = rows.map(({ id }) => id);
-  if (lane.optional && (await spend(ctx, dailyCap(ctx), EVERYONE)) > 0) return 'capped';
+export async function sendFollowUps(ctx: Context, lane: FollowUpLane): Promise<void> {
+  const people = await duePeople(ctx, lane);
+  if (people.length === 0) return;
+  const changed: DueText[] = [];
+
+  function outgoing(rows: DueText): Outgoing {
+    const { kind, phone, classId } = rows[0];
+    return {
+      kind,
+      phone,
+      classId,
+      payerIds: rows.map(({ payerId }) => payerId),
+      compose: () => composeText(ctx.config.publicUrl, rows),
+      onTried(delivery) {
+        changed.push(rows);
+        return recordTry(ctx, lane, rows, delivery);
+      },
+      async onHeld() {
+        if (rows.every(({ textProblem }) => textProblem === 'capped')) return;
+        changed.push(rows);
+        const where = { id: { in: rows.map(({ id }) => id) } };
+        await ctx.prisma.notification.updateMany({ where, data: { textProblem: 'capped' } });
+      },
+    };
+  }
+
   try {
-    await ctx.sms.send(phone, composeText(ctx.config.publicUrl, lane.name, rows));
-  } catch (err) {
-    ctx.log.warn({ err, userId, lane: lane.name }, 'the gateway did not take a follow-up text');
-    await markRefused(ctx.pool, ids, ctx.clock.now());
-    if (lane.optional) await refund(ctx, dailyCap(ctx), EVERYONE);
-    return 'refused';
+    await runLane(ctx, lane, async function* (db) {
+      while (people.length > 0)
+        yield (await dueTexts(ctx, db, lane, people.splice(0, ROUND_SIZE))).map(outgoing);
+    });
+  } finally {
+    const postIds = [...new Set(changed.flat().flatMap(({ postId }) => postId ?? []))];
+    const lists = await readListViewers(ctx.pool, { postIds });
+    await sendSignals(
+      ctx.pool,
+      lists.map((list) => ({ type: 'recount', ...list })),
+    );
   }
-  await markSent(ctx.pool, ids, ctx.clock.now(), lane.bundled ? userId : null);
-  return 'sent';
-}
-
-async function refreshReadLists(ctx: Context, texts: DueText[]): Promise<void> {
-  const postIds = new Set(texts.flat().flatMap(({ postId }) => postId ?? []));
-  if (postIds.size === 0) return;
-  const lists = await readListViewers(ctx.pool, [...postIds]);
-  await sendSignals(
-    ctx.pool,
-    lists.map((list) => ({ type: 'recount', ...list })),
-  );
-}
-
-/** Waits for every send even when one throws, since the lane must stay locked while any is under way. */
-async function sendRound(ctx: Context, lane: Lane, texts: DueText[]): Promise<Outcome[]> {
-  const sends = texts.map((rows) => send(ctx, lane, rows));
-  await Promise.allSettled(sends);
-  return Promise.all(sends);
-}
-
-async function sendWhileLocked(ctx: Context, db: pg.Client, lane: Lane): Promise<Set<Outcome>> {
-  const people = await duePeople(ctx, db, lane);
-  const outcomes = new Set<Outcome>();
-  const tried: DueText[] = [];
-  const deadline = performance.now() + RUN_TIME;
-  while (people.length > 0 && !outcomes.has('capped') && !isHeld(lane, ctx.clock.now())) {
-    if (performance.now() > deadline) {
-      await transact(ctx, (change) => change.enqueue(lane.job, {}));
-      // The new job tries those again too, so this one need not be retried.
-      outcomes.delete('refused');
-      break;
-    }
-    const texts = await dueTexts(ctx, db, lane, people.splice(0, ROUND_SIZE));
-    for (const outcome of await sendRound(ctx, lane, texts)) outcomes.add(outcome);
-    tried.push(...texts);
-  }
-  if (outcomes.has('sent')) await refreshReadLists(ctx, tried);
-  return outcomes;
-}
-
-/**
- * Sends a lane's due texts. One process at a time does, under a lock that ends with its connection. Each round
- * is read over that connection, so a process that has lost the lock starts no further round.
- */
-export async function sendDueTexts(ctx: Context, lane: Lane): Promise<void> {
-  if (isHeld(lane, ctx.clock.now()) || (await duePeople(ctx, ctx.pool, lane)).length === 0) return;
-  const outcomes = await withConnection(ctx.config.databaseUrl, async (db) => {
-    // The timeout frees the lane from a machine that froze while it held the lock.
-    await db.query(`SET idle_session_timeout = '60s'; SET jit = off`);
-    await db.query('SELECT pg_advisory_lock(hashtextextended($1, 0))', [lane.job.name]);
-    return sendWhileLocked(ctx, db, lane);
-  });
-  if (outcomes.has('capped')) ctx.log.warn('FOLLOW_UP_TEXTS_PER_DAY is used up, so texts are waiting');
-  if (outcomes.has('refused')) throw new Error('Some texts were refused and will be tried again');
 }

@@ -1,79 +1,103 @@
 import type { Language } from '@school-family/contract';
-import type pg from 'pg';
 import type { Context } from '../../context.ts';
-import { after, HOUR } from '../../lib/clock.ts';
-import { canSeePost, canSeeRequest } from '../access/visibility.ts';
-import { DORMANT_AFTER } from '../auth/sign-in.service.ts';
-import type { Lane } from './lanes.ts';
-import { isUnreadFor } from './unread.ts';
+import { bool, int, listOf, orNull, text, time, uuid, word } from '../../db/columns.ts';
+import { sql, type Connection, type RowOf } from '../../db/sql.ts';
+import { groupBy } from '../../lib/group.ts';
+import { hasOpenSlip } from '../slips/conditions.ts';
+import { callsForText } from './conditions.ts';
+import { kindsIn, sendTime, type FollowUpKind, type FollowUpLane } from './kinds.ts';
+
+export const timing = {
+  userId: uuid,
+  kind: word<FollowUpKind>(),
+  textDueAt: time,
+  gapEndsAt: orNull(time),
+  doseAt: orNull(time),
+};
+
+/** SQL for the `timing` of the inbox row `n` and its reader `u`. A dose that was long past wakes nobody. */
+export function timingColumns(gapHours: string): string {
+  return `n."userId", n."textKind" AS kind, n."textDueAt",
+    u."lastFollowUpAt" + ${gapHours} * interval '1 hour' AS "gapEndsAt",
+    (SELECT "dueAt" FROM "Request" WHERE id = n."requestId" AND "dueAt" >= n."createdAt" - interval '1 hour') AS "doseAt"`;
+}
+
+const ofLane = { kinds: listOf(text), now: time, gapHours: int };
+
+const dueRows = sql({
+  takes: ofLane,
+  gives: timing,
+  text: ($) => `
+    SELECT ${timingColumns($.gapHours)} FROM "Notification" n JOIN "User" u ON u.id = n."userId"
+    WHERE n."textDueAt" <= ${$.now} AND n."textKind" = ANY(${$.kinds}) ORDER BY n."textDueAt"`,
+});
+
+const waitingRows = sql({
+  takes: { ...ofLane, userIds: listOf(uuid) },
+  gives: {
+    ...timing,
+    id: uuid,
+    phone: text,
+    language: word<Language>(),
+    classId: uuid,
+    className: text,
+    targetId: uuid,
+    postId: orNull(uuid),
+    /** The same for the copies of a notice that went to several classes. */
+    subjectId: uuid,
+    payerId: uuid,
+    textProblem: orNull(text),
+    textFailures: int,
+    textIsRepeat: bool,
+    hasOpenSlip: bool,
+    isWanted: bool,
+  },
+  // Where no account caused a row, as after a deletion, its reader's own share pays.
+  text: ($) => `
+    SELECT ${timingColumns($.gapHours)}, n.id, u.phone, u.language, n."classId", c.name AS "className",
+      n."targetId", n."postId", coalesce(p."batchId", n."targetId") AS "subjectId",
+      coalesce(n."actorId", p."authorId", n."userId") AS "payerId", n."textProblem", n."textFailures", n."textIsRepeat",
+      ${hasOpenSlip('p', $.now)} AS "hasOpenSlip", ${callsForText($.now)} AS "isWanted"
+    FROM "Notification" n JOIN "User" u ON u.id = n."userId" JOIN "Class" c ON c.id = n."classId"
+      LEFT JOIN "Post" p ON p.id = n."postId"
+    WHERE n."userId" = ANY(${$.userIds}) AND n."textDueAt" IS NOT NULL AND n."textKind" = ANY(${$.kinds})
+    ORDER BY n."textKind" = 'unread', n."createdAt", c.name`,
+});
 
 /** An inbox row whose text has not gone out. */
-export interface WaitingRow {
-  id: string;
-  userId: string;
-  phone: string;
-  language: Language;
-  targetId: string;
-  postId: string | null;
-  className: string;
-  isDue: boolean;
-  isWanted: boolean;
-}
-
-/** The rows that one text stands for. They are all one person's. */
+export type WaitingRow = RowOf<typeof waitingRows>;
+/** The rows that one text stands for. They are all one person's, and the first gives the text its wording. */
 export type DueText = [WaitingRow, ...WaitingRow[]];
 
-const STILL_OPEN = `EXISTS (
-  SELECT FROM "Membership" m WHERE m."classId" = n."classId" AND m."userId" = n."userId" AND (
-    EXISTS (
-      SELECT FROM "Post" p WHERE p.id = n."postId" AND ${canSeePost('m', 'p')} AND EXISTS (
-        SELECT FROM "Guardian" g JOIN "Child" k ON k.id = g."childId"
-        WHERE g."userId" = m."userId" AND ${isUnreadFor('k', 'p')}))
-    OR EXISTS (
-      SELECT FROM "Request" r JOIN "User" sender ON sender.id = r."parentId"
-      WHERE r.id = n."requestId" AND ${canSeeRequest('m', 'r')} AND r.state = 'sent' AND r."withdrawnAt" IS NULL
-        AND sender."deletionRequestedAt" IS NULL)))`;
-
-/** The people whom a lane may text now, those who have waited longest first. */
-export async function duePeople(ctx: Context, db: pg.Pool | pg.Client, lane: Lane): Promise<string[]> {
-  const now = ctx.clock.now();
-  const gapStart = after(now, -ctx.config.caps.followUpGapHours * HOUR);
-  const { rows } = await db.query<{ userId: string }>(
-    `SELECT n."userId" FROM "Notification" n JOIN "User" u ON u.id = n."userId"
-     WHERE n."textDueAt" <= $1 AND ${lane.rows} AND coalesce(u."lastFollowUpAt" <= $2, true)
-     GROUP BY n."userId" ORDER BY min(n."textDueAt")`,
-    [now, lane.bundled ? gapStart : 'infinity'],
-  );
-  return rows.map(({ userId }) => userId);
+function laneValues(ctx: Context, lane: FollowUpLane): Parameters<typeof dueRows>[1] {
+  return { kinds: kindsIn(lane), now: ctx.clock.now(), gapHours: ctx.config.caps.followUpGapHours };
 }
 
-/** What to send these people, as things stand this moment. Rows that no longer call for a text are dropped. */
+/** The people whom a lane may text now, those who have waited longest first. */
+export async function duePeople(ctx: Context, lane: FollowUpLane): Promise<string[]> {
+  const values = laneValues(ctx, lane);
+  const due = (await dueRows(ctx.pool, values)).filter((row) => sendTime(row, values.now) <= values.now);
+  return [...new Set(due.map(({ userId }) => userId))];
+}
+
+/** What to send these people this moment. Rows that no longer call for a text are dropped. */
 export async function dueTexts(
   ctx: Context,
-  db: pg.Client,
-  lane: Lane,
+  db: Connection,
+  lane: FollowUpLane,
   userIds: string[],
 ): Promise<DueText[]> {
-  const now = ctx.clock.now();
-  const { rows } = await db.query<WaitingRow>(
-    `SELECT n.id, n."userId", u.phone, u.language, n."targetId", n."postId", c.name AS "className",
-       n."textDueAt" <= $2 OR n."textFailures" > 0 AS "isDue",
-       u.phone IS NOT NULL AND u."lastSeenAt" > $3 AND (u."followUpTexts" OR NOT $4) AND ${STILL_OPEN} AS "isWanted"
-     FROM "Notification" n JOIN "User" u ON u.id = n."userId" JOIN "Class" c ON c.id = n."classId"
-     WHERE n."userId" = ANY($1) AND n."textDueAt" IS NOT NULL AND ${lane.rows} ORDER BY n."createdAt"`,
-    [userIds, now, after(now, -DORMANT_AFTER), lane.optional],
-  );
-  const dropped = rows.filter((row) => row.isDue && !row.isWanted).map(({ id }) => id);
+  const values = laneValues(ctx, lane);
+  const rows = await waitingRows(db, { ...values, userIds });
+  const due = rows.filter((row) => sendTime(row, values.now) <= values.now);
+  const dropped = due.filter((row) => !row.isWanted).map(({ id }) => id);
   if (dropped.length > 0)
-    await db.query(`UPDATE "Notification" SET "textDueAt" = NULL WHERE id = ANY($1)`, [dropped]);
+    await ctx.prisma.notification.updateMany({ where: { id: { in: dropped } }, data: { textDueAt: null } });
 
-  // A reminder also stands for its notice's own text, if that is still to come.
-  const subjectOf = (row: WaitingRow): string => `${row.userId} ${row.targetId}`;
-  const dueSubjects = new Set(rows.filter((row) => row.isDue && row.isWanted).map(subjectOf));
-  const texts = new Map<string, DueText>();
-  for (const row of rows.filter((row) => dueSubjects.has(subjectOf(row)))) {
-    const key = lane.bundled ? row.userId : row.id;
-    texts.set(key, [...(texts.get(key) ?? []), row] as DueText);
-  }
-  return [...texts.values()];
+  // A text takes along rows that are not due yet: those about the same notice, and a teacher's other requests.
+  const matterOf = (row: WaitingRow): string =>
+    `${row.userId} ${lane === 'medication' ? row.kind : row.subjectId}`;
+  const dueMatters = new Set(due.filter((row) => row.isWanted).map(matterOf));
+  const going = rows.filter((row) => row.isWanted && dueMatters.has(matterOf(row)));
+  return [...groupBy(going, lane === 'unread' ? (row) => row.userId : matterOf).values()] as DueText[];
 }

@@ -1,20 +1,38 @@
-import { catalogues } from '../../i18n/index.ts';
+import { firstSpoken, shortPath } from '@school-family/contract';
+import { catalogues, type Catalogue } from '../../i18n/index.ts';
+import { groupBy } from '../../lib/group.ts';
 import { nameForSms } from '../../lib/sms-name.ts';
-import type { LaneName } from './lanes.ts';
-import type { DueText } from './waiting.ts';
+import { SHORT_TEXT_BYTES, shortenName, smsBytes } from '../../lib/sms-size.ts';
+import type { WaitingRow } from './waiting.ts';
 
-const CLASSES_NAMED = 3;
+type Worded = Pick<
+  WaitingRow,
+  'kind' | 'language' | 'className' | 'targetId' | 'postId' | 'subjectId' | 'hasOpenSlip'
+>;
 
-/** The class, a fixed sentence and a link. Nothing else that anyone typed goes into a text. */
-export function composeText(publicUrl: string, lane: LaneName, rows: DueText): string {
-  const [{ language, postId, targetId }] = rows;
-  const words = catalogues[language].texts;
-  const classes = [...new Set(rows.map((row) => nameForSms(row.className)))];
-  const others = classes.length > CLASSES_NAMED ? words.moreClasses(classes.length - CLASSES_NAMED) : '';
-  const from = `[${classes.slice(0, CLASSES_NAMED).join(', ')}${others}]`;
+/** With less room than this, which only a long PUBLIC_URL causes, the class is not named. */
+const LEAST_NAME_BYTES = 6;
 
-  const subjects = new Set(rows.map((row) => row.targetId)).size;
-  if (subjects > 1) return `${from} ${words.bundle(subjects)}\n${publicUrl}/app/inbox`;
-  const sentence = lane === 'unread' ? words[postId ? 'notice' : 'homeMessage'] : words[lane];
-  return `${from} ${sentence}\n${publicUrl}/app/${postId ? 'posts' : 'requests'}/${targetId}`;
+function sentenceFor(words: Catalogue['texts'], { kind, postId, hasOpenSlip }: Worded): string {
+  if (kind === 'unread') return postId ? words.notice : words.homeMessage;
+  return kind === 'reminder' && hasOpenSlip ? words.slip : words[kind];
+}
+
+/** The class, a fixed sentence and a link, in one short message. Nothing else that anyone typed goes into it. */
+export function composeText(publicUrl: string, rows: [Worded, ...Worded[]]): string {
+  const [first] = rows;
+  const words = catalogues[firstSpoken([first.language])].texts;
+  const subjects = [...groupBy(rows, (row) => row.subjectId).values()];
+  const several =
+    words.several[first.kind === 'medication' || first.kind === 'dose_cancelled' ? first.kind : 'unread'];
+  const message =
+    subjects.length > 1
+      ? `${several(subjects.length)}\n${publicUrl}/app/inbox`
+      : `${sentenceFor(words, first)}\n${publicUrl}${shortPath(first.postId ? 'post' : 'request', first.targetId)}`;
+
+  const classCount = new Set(subjects.map(([row]) => row?.className)).size;
+  const others = classCount > 1 ? words.moreClasses(classCount - 1) : '';
+  const room = SHORT_TEXT_BYTES - smsBytes(`[${others}] ${message}`);
+  const name = room >= LEAST_NAME_BYTES && shortenName(nameForSms(first.className), room);
+  return name ? `[${name}${others}] ${message}` : message;
 }

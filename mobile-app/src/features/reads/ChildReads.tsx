@@ -1,60 +1,90 @@
-import type { ReadList } from '@school-family/contract';
+import { formatPhone } from '@school-family/contract';
+import { openURL } from 'expo-linking';
 import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Avatar, Card, Divider, Grow, Icon, Row, Stack, Text, type IconName } from '@/components';
-import { formatDateTime } from '@/i18n/dates';
-import { size, space, tones, type Tone } from '@/theme';
+import { Avatar, Card, Divider, Grow, Icon, IconButton, Row, Stack, Text, toast } from '@/components';
+import { size, space, tones } from '@/theme';
+import type { Status } from './textStatus';
 
-type ChildRead = ReadList['children'][number];
+interface Contact {
+  id: string;
+  name: string;
+  status?: Status;
+  /** Set where a call is worth offering. */
+  phone: string | null;
+}
 
-function GuardianLine({ displayName, readAt, textedAt }: ChildRead['guardians'][number]): ReactElement {
+export interface ChildRow {
+  childId: string;
+  name: string;
+  contacts: Contact[];
+}
+
+function ContactLine({ name, status, phone }: Contact): ReactElement {
   const { t } = useTranslation();
-  const [icon, tone, label]: [IconName, Tone, string] = readAt
-    ? ['check', 'success', t('posts.reads.readAt', { time: formatDateTime(readAt) })]
-    : textedAt
-      ? ['message-square', 'warning', t('posts.reads.textedAt', { time: formatDateTime(textedAt) })]
-      : ['minus', 'neutral', t('posts.reads.neither')];
+  const number = phone && formatPhone(phone);
   return (
-    <Row wrap between style={styles.guardian}>
-      <Text color="secondary" style={styles.shrink}>
-        {displayName}
-      </Text>
-      <Row gap="xs" style={styles.shrink}>
-        <Icon name={icon} size={size.skeleton} color={tones[tone].text} />
-        <Text variant="label" tone={tone} style={styles.shrink}>
-          {label}
+    <Row gap="xs">
+      <Grow>
+        <Text color="secondary" selectable>
+          {[...new Set([name, number])].filter(Boolean).join(' · ')}
         </Text>
-      </Row>
+        {status && (
+          <Row gap="xs">
+            <Icon name={status.icon} size={size.skeleton} color={tones[status.tone].text} />
+            <Text variant="label" tone={status.tone} style={styles.shrink}>
+              {status.label}
+            </Text>
+          </Row>
+        )}
+      </Grow>
+      {!!number && (
+        <IconButton
+          icon="phone"
+          color="action"
+          accessibilityLabel={t('reads.call', { name })}
+          onPress={() => openURL(`tel:${number}`).catch(() => toast.info(t('reads.cannotCall')))}
+        />
+      )}
     </Row>
   );
 }
 
-export function ChildReads({ title, rows }: { title: string; rows: ChildRead[] }): ReactElement | null {
-  const { t } = useTranslation();
+interface ChildReadsProps {
+  title: string;
+  hint?: string;
+  rows: ChildRow[];
+}
+
+export function ChildReads({ title, hint, rows }: ChildReadsProps): ReactElement | null {
   if (rows.length === 0) return null;
   return (
-    // Nothing in the list takes the focus, so a keyboard could not otherwise scroll it.
+    // A list without call buttons has nothing to focus, so a keyboard could not otherwise scroll it.
     <Stack gap="sm" role="group" aria-label={title} tabIndex={0}>
       <Row style={styles.heading}>
-        <Text variant="card" role="heading" aria-level={2}>
+        <Text variant="card" role="heading" aria-level={2} style={styles.shrink}>
           {title}
         </Text>
         <Text variant="card" color="muted">
           {rows.length}
         </Text>
       </Row>
+      {!!hint && (
+        <Text variant="hint" color="muted">
+          {hint}
+        </Text>
+      )}
       <Card style={styles.rows}>
-        {rows.map(({ childId, name, guardians }, index) => (
+        {rows.map(({ childId, name, contacts }, index) => (
           <Fragment key={childId}>
             {index > 0 && <Divider />}
             <Row gap="md" style={styles.child}>
               <Avatar name={name} size={size.discSmall} />
               <Grow>
                 <Text variant="bodyStrong">{name}</Text>
-                {guardians.length === 0 && <Text color="muted">{t('posts.reads.noGuardian')}</Text>}
-                {guardians.map((guardian) => (
-                  <GuardianLine key={guardian.userId} {...guardian} />
+                {contacts.map((contact) => (
+                  <ContactLine key={contact.id} {...contact} />
                 ))}
               </Grow>
             </Row>
@@ -69,6 +99,5 @@ const styles = StyleSheet.create({
   heading: { marginTop: space.xs },
   rows: { gap: space.md },
   child: { alignItems: 'flex-start' },
-  guardian: { rowGap: 0 },
   shrink: { flexShrink: 1 },
 });

@@ -1,20 +1,48 @@
-import { api, type ReadList } from '@school-family/contract';
-import { useQuery } from '@tanstack/react-query';
+import { formatPhone, type ReadList } from '@school-family/contract';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Banner, Card, Empty, OfflineBanner, ProgressBar, QueryState, Screen, Text } from '@/components';
+import { Button, Card, Empty, OfflineBanner, ProgressBar, QueryState, Screen, Text } from '@/components';
 import { canPostIn } from '@/features/classes/queries';
 import { PostGate, type PostInClass } from '@/features/posts/PostGate';
 import { usePullToRefresh } from '@/lib/usePullToRefresh';
-import { call } from '@/lib/api';
-import { postKey } from '@/lib/queries';
-import { ChildReads } from './ChildReads';
+import { ChildReads, type ChildRow } from './ChildReads';
+import { useReadList } from './queries';
 import { RemindButton } from './RemindButton';
+import { isOutOfReach, statusOf } from './textStatus';
+
+type Child = ReadList['children'][number];
+type Group = 'outOfReach' | 'unread' | 'read';
+
+function groupOf({ readAt, guardians }: Child): Group {
+  if (readAt) return 'read';
+  return guardians.every(isOutOfReach) ? 'outOfReach' : 'unread';
+}
+
+function rowsIn(group: Group, { children }: ReadList): ChildRow[] {
+  return children
+    .filter((child) => groupOf(child) === group)
+    .map((child) => ({
+      ...child,
+      contacts: child.guardians.map((guardian) => ({
+        id: guardian.userId,
+        name: guardian.displayName,
+        status: statusOf(guardian),
+        phone: guardian.readAt ? null : guardian.phone,
+      })),
+    }));
+}
+
+function notJoinedRows({ notJoined }: ReadList): ChildRow[] {
+  return notJoined.map((child) => ({
+    ...child,
+    contacts: child.phones.map((phone) => ({ id: phone, name: formatPhone(phone), phone })),
+  }));
+}
 
 function Tally({ readCount, audienceCount }: ReadList): ReactElement {
   const { t } = useTranslation();
-  if (audienceCount === 0) return <Empty icon="users" title={t('posts.reads.nobody')} />;
+  if (audienceCount === 0) return <Empty icon="users" title={t('reads.nobody')} />;
   const label = t('posts.readCount', { readCount, audienceCount });
   return (
     <Card>
@@ -23,7 +51,7 @@ function Tally({ readCount, audienceCount }: ReadList): ReactElement {
       </Text>
       <ProgressBar value={readCount / audienceCount} label={label} />
       <Text variant="hint" color="muted">
-        {t('posts.reads.rule')}
+        {t('reads.rule')}
       </Text>
     </Card>
   );
@@ -31,50 +59,44 @@ function Tally({ readCount, audienceCount }: ReadList): ReactElement {
 
 function Reads({ post, schoolClass }: PostInClass): ReactElement {
   const { t } = useTranslation();
-  const query = useQuery({
-    queryKey: postKey(post.id, 'reads'),
-    queryFn: ({ signal }) => call(api.listReads, { params: { id: post.id }, signal }),
-    staleTime: 0,
-    meta: { refreshOn: ['read_count', 'post_updated'] },
-  });
+  const query = useReadList(post.id);
   const pull = usePullToRefresh(query.refetch);
-  const unread = query.data?.children.filter(({ readAt }) => !readAt) ?? [];
-  const reachable = unread.filter(({ guardians }) => guardians.length > 0).length;
-  const canRemind = post.kind === 'notice' && canPostIn(schoolClass) && reachable > 0;
-  const seeInvitations = {
-    label: t('posts.reads.seeInvitations'),
-    onPress: () => router.navigate(`/classes/${post.classId}/roster`),
-  };
+  const someoneIsLeft =
+    !!post.slip || query.data?.children.some(({ guardians }) => guardians.some(({ readAt }) => !readAt));
+  const canRemind = post.kind === 'notice' && !post.publishAt && canPostIn(schoolClass) && someoneIsLeft;
   return (
     <Screen
-      title={t('posts.reads.title')}
+      title={t('reads.title')}
       subtitle={post.title}
       {...pull}
-      footer={
-        canRemind && (
-          <RemindButton
-            postId={post.id}
-            unreadCount={reachable}
-            remindedAt={query.data?.remindedAt ?? null}
-          />
-        )
-      }
+      footer={canRemind && <RemindButton postId={post.id} />}
     >
       <OfflineBanner />
       <QueryState query={query}>
         {(list) => (
           <>
             <Tally {...list} />
+            <ChildReads
+              title={t('reads.outOfReach')}
+              hint={t('reads.outOfReachHint')}
+              rows={rowsIn('outOfReach', list)}
+            />
+            <ChildReads title={t('reads.unread')} rows={rowsIn('unread', list)} />
+            <ChildReads
+              title={t('reads.notJoined')}
+              hint={t('reads.notJoinedHint', { count: list.notJoinedCount })}
+              rows={notJoinedRows(list)}
+            />
             {list.notJoinedCount > 0 && (
-              <Banner
-                tone="warning"
+              <Button
+                compact
+                variant="secondary"
                 icon="user-plus"
-                message={t('posts.reads.notJoined', { count: list.notJoinedCount })}
-                action={seeInvitations}
+                accessibilityLabel={t('reads.seeInvitations')}
+                onPress={() => router.navigate(`/classes/${post.classId}/roster`)}
               />
             )}
-            <ChildReads title={t('posts.reads.unread')} rows={unread} />
-            <ChildReads title={t('posts.reads.read')} rows={list.children.filter(({ readAt }) => readAt)} />
+            <ChildReads title={t('reads.read')} rows={rowsIn('read', list)} />
           </>
         )}
       </QueryState>
@@ -85,7 +107,7 @@ function Reads({ post, schoolClass }: PostInClass): ReactElement {
 export function ReadsScreen({ postId }: { postId: string }): ReactElement {
   const { t } = useTranslation();
   return (
-    <PostGate postId={postId} title={t('posts.reads.title')}>
+    <PostGate postId={postId} title={t('reads.title')}>
       {(subject) => <Reads {...subject} />}
     </PostGate>
   );

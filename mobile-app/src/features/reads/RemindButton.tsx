@@ -1,52 +1,88 @@
-import { api } from '@school-family/contract';
+import type { ReminderPlan } from '@school-family/contract';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, confirm, ErrorCard, Text, toast } from '@/components';
-import { formatWhen } from '@/i18n/dates';
-import { call } from '@/lib/api';
+import { t } from '@/i18n';
+import { formatTime, formatWait } from '@/i18n/dates';
 import { useOnline } from '@/lib/network';
-import { postKey, queryClient } from '@/lib/queries';
+import { useCountdown } from '@/lib/useCountdown';
+import { useFormatWhen } from '@/lib/useFormatWhen';
+import { sendReminder, useReminderPlan } from './queries';
 
-interface RemindButtonProps {
-  postId: string;
-  unreadCount: number;
-  remindedAt: string | null;
+const NAMES_SHOWN = 8;
+
+function namesOf(children: ReminderPlan['children']): string {
+  const names = children
+    .slice(0, NAMES_SHOWN)
+    .map(({ name }) => name)
+    .join(', ');
+  return children.length > NAMES_SHOWN
+    ? t('reads.andMore', { names, more: children.length - NAMES_SHOWN })
+    : names;
 }
 
-export function RemindButton({ postId, unreadCount, remindedAt }: RemindButtonProps): ReactElement {
+/** Who will be texted and when, and who gets only a push. */
+function describe({ children, textsHeldUntil }: ReminderPlan): string {
+  const [texted, pushed] = [true, false].map((isTexted) =>
+    namesOf(children.filter((child) => child.texted === isTexted)),
+  );
+  const texts = textsHeldUntil
+    ? t('reads.remind.textedLater', { names: texted, time: formatTime(textsHeldUntil) })
+    : t('reads.remind.textedNow', { names: texted });
+  return [texted && texts, pushed && t('reads.remind.pushedOnly', { names: pushed })]
+    .filter(Boolean)
+    .join('\n\n');
+}
+
+/** Shows nothing while there is nobody to remind. */
+export function RemindButton({ postId }: { postId: string }): ReactElement | null {
   const { t } = useTranslation();
+  const formatWhen = useFormatWhen();
   const online = useOnline();
-  const reminder = useMutation({
-    mutationFn: () => call(api.remindUnread, { params: { id: postId } }),
-    onSuccess: () => toast.success(t('posts.reads.reminded')),
-    onSettled: () => void queryClient.invalidateQueries({ queryKey: postKey(postId, 'reads') }),
+  const { data: plan, dataUpdatedAt, error, refetch } = useReminderPlan(postId);
+  const wait = useCountdown(plan?.waitSec ? dataUpdatedAt + plan.waitSec * 1000 : 0);
+  const reminding = useMutation({
+    async mutationFn() {
+      // The night may have begun since the screen was opened.
+      const { data: latest } = await refetch({ throwOnError: true });
+      if (!latest?.familyCount || latest.waitSec > 0) return;
+      const agreed = await confirm({
+        icon: 'bell',
+        title: t('reads.remind.title', { count: latest.familyCount }),
+        message: describe(latest),
+        confirmLabel: t('reads.remind.confirm'),
+      });
+      if (agreed)
+        toast.success(t('reads.remind.sent', { count: (await sendReminder(postId)).remindedCount }));
+    },
   });
+  if (!plan) return online ? <ErrorCard inBackground error={error} onRetry={refetch} /> : null;
+  if (plan.familyCount === 0) return null;
 
-  async function askToRemind(): Promise<void> {
-    const agreed = await confirm({
-      icon: 'bell',
-      title: t('posts.reads.remindTitle', { count: unreadCount }),
-      message: t('posts.reads.remindMessage'),
-      confirmLabel: t('posts.reads.remindConfirm'),
-    });
-    if (agreed) reminder.mutate();
-  }
-
+  const notes = [
+    plan.remindedAt && t('reads.remind.last', { time: formatWhen(plan.remindedAt) }),
+    wait > 0 && t('reads.remind.wait', { wait: formatWait(wait) }),
+  ].filter(Boolean);
   return (
     <>
-      <ErrorCard error={reminder.error} onRetry={reminder.mutate} />
-      {!!remindedAt && (
+      {wait === 0 && <ErrorCard error={reminding.error} />}
+      {plan.textsAreDelayed && (
+        <Text variant="hint" tone="warning" center>
+          {t('reads.remind.delayed')}
+        </Text>
+      )}
+      {notes.length > 0 && (
         <Text variant="hint" color="muted" center>
-          {t('posts.reads.remindedAt', { time: formatWhen(remindedAt) })}
+          {notes.join(' · ')}
         </Text>
       )}
       <Button
         icon="bell"
-        accessibilityLabel={t('posts.reads.remind')}
-        busy={reminder.isPending}
-        disabled={!online}
-        onPress={askToRemind}
+        accessibilityLabel={t(plan.hasOpenSlip ? 'reads.remind.unanswered' : 'reads.remind.unread')}
+        busy={reminding.isPending}
+        disabled={!online || wait > 0}
+        onPress={reminding.mutate}
       />
     </>
   );

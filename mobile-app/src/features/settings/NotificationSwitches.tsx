@@ -1,28 +1,26 @@
-import { pushToggle, type User } from '@school-family/contract';
+import { pushToggle } from '@school-family/contract';
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card, Divider, SwitchRow, Text, toast } from '@/components';
-import { saveAccount } from '@/features/auth/account';
-import { currentSession, useMe } from '@/lib/session';
-
-type Choices = Pick<User, 'mutedPushes' | 'followUpTexts'>;
+import { saveAccount, type AccountChanges } from '@/features/auth/account';
+import { useClasses } from '@/features/classes/queries';
+import { useMe } from '@/lib/session';
 
 interface AccountSwitchProps {
   label: string;
   hint?: string;
   saved: boolean;
-  /** Saves take turns, so `current` holds the flips before this one. */
-  changesFor: (on: boolean, current: Choices) => Partial<Choices>;
+  /** Names this switch alone, so that it cannot undo another that was flipped on a second device. */
+  changesFor: (on: boolean) => AccountChanges;
 }
 
 function AccountSwitch({ saved, changesFor, ...caption }: AccountSwitchProps): ReactElement {
-  const me = useMe();
-  // Shown at once, and given up when its last save ends: a refused one then snaps back.
+  // The new position shows at once. If the save is refused, the switch goes back.
   const [unsaved, setUnsaved] = useState<boolean>();
   const saving = useMutation({
-    mutationFn: (on: boolean) => saveAccount(changesFor(on, currentSession()?.user ?? me)),
+    mutationFn: (on: boolean) => saveAccount(changesFor(on)),
     scope: { id: 'account' },
     onError: toast.error,
   });
@@ -36,6 +34,7 @@ function AccountSwitch({ saved, changesFor, ...caption }: AccountSwitchProps): R
 export function NotificationSwitches(): ReactElement {
   const { t } = useTranslation();
   const me = useMe();
+  const isGuardian = useClasses().data?.some(({ role }) => role === 'parent');
   return (
     <Card>
       <Text variant="hint" color="muted">
@@ -47,10 +46,7 @@ export function NotificationSwitches(): ReactElement {
             key={toggle}
             label={t(`settings.pushes.${toggle}`)}
             saved={!me.mutedPushes.includes(toggle)}
-            changesFor={(on, { mutedPushes }) => {
-              const others = mutedPushes.filter((muted) => muted !== toggle);
-              return { mutedPushes: on ? others : [...others, toggle] };
-            }}
+            changesFor={(on) => ({ pushes: { [toggle]: on } })}
           />
         ))}
       </View>
@@ -61,6 +57,14 @@ export function NotificationSwitches(): ReactElement {
         saved={me.followUpTexts}
         changesFor={(followUpTexts) => ({ followUpTexts })}
       />
+      {me.followUpTexts && isGuardian && (
+        <AccountSwitch
+          label={t('settings.untilIRead')}
+          hint={t('settings.untilIReadHint')}
+          saved={me.textUntilIRead}
+          changesFor={(textUntilIRead) => ({ textUntilIRead })}
+        />
+      )}
     </Card>
   );
 }

@@ -17,7 +17,9 @@ export const settings = {
   } satisfies Record<PushToggle, string>,
   followUp: 'Text me what I miss',
   followUpHint:
-    'One text when a notice or message stays unread. Teachers are always texted about a waiting medication request.',
+    'One text when a notice or message stays unread, or a reply is due. Urgent notices and medication requests are always texted.',
+  untilIRead: 'Even if another guardian has read it',
+  untilIReadHint: 'Get a text about every notice that you have not read yourself.',
   language: 'Language',
   deviceLanguage: 'Device',
   languageHint: 'Text messages come in this language too.',

@@ -17,7 +17,9 @@ export const settings: Strings['settings'] = {
   },
   followUp: '놓친 소식 문자로 받기',
   followUpHint:
-    '읽지 않은 알림장이나 메시지가 있으면 문자로 알려 드려요. 확인하지 않은 투약 의뢰는 선생님께 항상 문자가 가요.',
+    '읽지 않은 알림장과 메시지, 마감이 다가온 회신을 문자로 알려 드려요. 긴급 알림장과 투약 의뢰 문자는 꺼도 가요.',
+  untilIRead: '다른 보호자가 읽어도 받기',
+  untilIReadHint: '내가 직접 읽지 않은 알림장은 모두 문자로 알려 드려요.',
   language: '언어',
   deviceLanguage: '기기 설정',
   languageHint: '문자도 이 언어로 보내 드려요.',

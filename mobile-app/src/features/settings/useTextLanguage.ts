@@ -1,0 +1,24 @@
+import { firstSpoken } from '@school-family/contract/languages';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppState } from 'react-native';
+import { saveAccount } from '@/features/auth/account';
+import { useOnline } from '@/lib/network';
+import { useMe } from '@/lib/session';
+
+/** Texts come in the account's language, so this keeps it the one that the device in use shows. */
+export function useTextLanguage(): void {
+  const language = firstSpoken([useTranslation().i18n.language]);
+  const differs = useMe().language !== language;
+  const online = useOnline();
+  useEffect(() => {
+    if (!differs || !online) return;
+    const save = (): void => {
+      // A failed save is tried again when the app is next in front or online.
+      if (AppState.currentState !== 'background') saveAccount({ language }).catch(() => undefined);
+    };
+    save();
+    const subscription = AppState.addEventListener('change', save);
+    return () => subscription.remove();
+  }, [differs, online, language]);
+}
