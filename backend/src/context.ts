@@ -46,7 +46,7 @@ export async function openContext(options: ContextOptions): Promise<Context> {
     keys,
     queue,
     clock: options.clock ?? systemClock,
-    sms: options.sms ?? createSmsGateway(config),
+    sms: options.sms ?? (await createSmsGateway(config)),
     storage: options.storage ?? createStorage(config),
     journal: options.journal ?? createJournal(config),
     async close() {

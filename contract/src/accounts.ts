@@ -33,6 +33,8 @@ export const user = z.object({
   language,
   mutedPushes: z.array(pushToggle),
   followUpTexts: z.boolean(),
+  /** Texted about a notice even when the child's other guardian has read it. */
+  textUntilIRead: z.boolean(),
 });
 export type User = z.output<typeof user>;
 
@@ -123,7 +125,10 @@ export const accountApi = {
         avatarMediaId: id.nullable(),
         language,
         mutedPushes: z.array(pushToggle).max(20),
+        /** Turns some kinds of push on or off, and leaves the rest as they are. */
+        pushes: z.partialRecord(pushToggle, z.boolean()),
         followUpTexts: z.boolean(),
+        textUntilIRead: z.boolean(),
       })
       .partial(),
     reply: user,

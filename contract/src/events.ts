@@ -7,6 +7,7 @@ export const notificationTargets = {
   notice: 'post',
   learning: 'post',
   reminder: 'post',
+  slip_due: 'post',
   slip_disputed: 'post',
   comment: 'post',
   submission: 'post',
@@ -31,7 +32,7 @@ export const notificationKind = z.enum(Object.keys(notificationTargets) as [Noti
 /** The switches in Settings, and the pushes that each one silences. Inbox rows are written regardless. */
 export const pushToggles = {
   news: ['news'],
-  notice: ['notice', 'reminder', 'slip_disputed'],
+  notice: ['notice', 'reminder', 'slip_due', 'slip_disputed'],
   learning: ['learning', 'submission'],
   comment: ['comment'],
   request: [

@@ -143,30 +143,6 @@ export const postEdit = z
   })
   .partial();
 
-export const readList = z.object({
-  readCount: z.number(),
-  audienceCount: z.number(),
-  /** Invited families who have not joined, and so cannot have read it. */
-  notJoinedCount: z.number(),
-  remindedAt: timestamp.nullable(),
-  children: z.array(
-    z.object({
-      childId: id,
-      name: z.string(),
-      readAt: timestamp.nullable(),
-      guardians: z.array(
-        z.object({
-          userId: id,
-          displayName: z.string(),
-          readAt: timestamp.nullable(),
-          textedAt: timestamp.nullable(),
-        }),
-      ),
-    }),
-  ),
-});
-export type ReadList = z.output<typeof readList>;
-
 /** One class's copy of a post that was sent to several. */
 export const postCopy = post
   .pick({ id: true, classId: true, readCount: true, audienceCount: true, slip: true })
@@ -228,11 +204,5 @@ export const postApi = {
     path: '/posts/:id/read',
     summary: 'Record that a post was opened',
     body: z.object({ version: seenVersion }),
-  }),
-  listReads: endpoint({
-    method: 'get',
-    path: '/posts/:id/reads',
-    summary: 'Who has read a post and who has not',
-    reply: readList,
   }),
 };

@@ -75,9 +75,8 @@ test('the read list shows who has read, was texted or has not joined, and remind
   await expect(shown(desk, /^Last reminder/)).toBeVisible();
   const inboxes = await Promise.all(parents.map((parent) => parent.call(api.listNotifications)));
   expect(inboxes.map(({ data }) => data.some(({ kind }) => kind === 'reminder'))).toEqual([false, true]);
-  await button(desk, 'Remind unread').click();
-  await button(desk, 'Remind').click();
-  await expect(desk.getByRole('alert').filter({ hasText: /\d+ minutes/ })).toBeVisible();
+  await expect(button(desk, 'Remind unread')).toBeDisabled();
+  await expect(shown(desk, /again in \d+ minutes/)).toBeVisible();
 
   // An urgent notice, because other texts wait at night and this test runs at any hour.
   const urgent = await post({ title: 'Snow day', urgent: true });

@@ -7,6 +7,8 @@ model User {
   language            String    @default("ko")
   mutedPushes         String[]  @default([])
   followUpTexts       Boolean   @default(true)
+  /// Texted about a notice even when the child's other guardian has read it.
+  textUntilIRead      Boolean   @default(false)
   createdAt           DateTime  @db.Timestamptz(3)
   lastSeenAt          DateTime  @db.Timestamptz(3)
   lastFollowUpAt      DateTime? @db.Timestamptz(3)
@@ -88,6 +90,8 @@ model SignInCode {
   locks       Int       @default(0)
   lockedUntil DateTime? @db.Timestamptz(3)
   forgetAt    DateTime  @db.Timestamptz(3)
+
+  asked AskedCode[]
 }
 
 model SignInChallenge {

@@ -19,6 +19,7 @@ model Class {
   posts           Post[]
   requests        Request[]
   notifications   Notification[]
+  sentTexts       SentText[]
   reports         Report[]
 
   @@index([createdBy])

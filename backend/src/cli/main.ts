@@ -69,6 +69,17 @@ program
 
 addModerationCommands(program, settings);
 
+program
+  .command('test-text')
+  .description("send one text, and show the gateway's answer")
+  .argument('<number>', 'a mobile number, such as 010-1234-5678')
+  .action(async (number: string) => (await import('./test-text.ts')).testText(await settings(), number));
+
+program
+  .command('usage')
+  .description('print the texts sent, by month, kind and class')
+  .action(async () => (await import('./usage.ts')).usage(await settings()));
+
 try {
   await program.parseAsync();
   // A job that is still running must not keep the process alive. The next server to start repeats it.

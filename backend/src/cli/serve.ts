@@ -60,8 +60,7 @@ function announce(config: Config, port: number): void {
   const isOnLocalhost = ['0.0.0.0', '::', '127.0.0.1', 'localhost', undefined].includes(config.host);
   console.log(`Ready: ${isOnLocalhost ? `http://localhost:${port}` : config.publicUrl}/app/`);
   console.log(`Links in text messages lead to ${config.publicUrl}/app/`);
-  if (!config.smsUrl && !config.kannelUrl)
-    console.log('No SMS gateway is set, so sign-in codes appear here.');
+  if (!config.sms) console.log('No SMS gateway is set, so sign-in codes appear here.');
   // pm2 waits for this before it retires the process that this one replaces.
   process.send?.('ready');
 }

@@ -4,6 +4,7 @@ import { z } from 'zod';
 import { OperatorError } from './operator-error.ts';
 import { capDefaults, capVariable, settingsSchema, wholeNumber } from './settings.ts';
 import type { Caps, Settings } from './settings.ts';
+import { smsConfig, smsConflicts, type SmsConfig } from './sms-settings.ts';
 
 export interface S3Config {
   endpoint: string;
@@ -24,8 +25,8 @@ export interface Config {
   /** Set once `databaseUrl` has been filled in with the embedded database's. */
   isDatabaseEmbedded?: boolean;
   serverSecret?: string;
-  smsUrl?: string;
-  kannelUrl?: string;
+  /** Unset means that texts are printed on the console. */
+  sms?: SmsConfig;
   trustProxy: boolean | number | string;
   logLevel: Settings['LOG_LEVEL'];
   operatorContact?: string;
@@ -67,8 +68,7 @@ export function loadConfig(env: NodeJS.ProcessEnv): Config {
     dataDir: path.resolve(data.DATA_DIR),
     databaseUrl: data.DATABASE_URL,
     serverSecret: data.SERVER_SECRET,
-    smsUrl: data.SMS_URL,
-    kannelUrl: data.KANNEL_URL,
+    sms: smsConfig(data),
     trustProxy: data.TRUST_PROXY,
     logLevel: data.LOG_LEVEL,
     operatorContact: data.OPERATOR_CONTACT,
@@ -93,12 +93,7 @@ function filledVariables(env: NodeJS.ProcessEnv): Variables {
 }
 
 function conflicts(variables: Variables): string[] {
-  const { PUBLIC_URL = '', SMS_URL, KANNEL_URL } = variables;
-  const problems: string[] = [];
-  if (SMS_URL && KANNEL_URL) problems.push('SMS_URL and KANNEL_URL are both set; keep one');
-  if (/^https:/i.test(PUBLIC_URL) && !SMS_URL && !KANNEL_URL) {
-    problems.push('PUBLIC_URL is https, so set SMS_URL or KANNEL_URL: sign-in codes would reach nobody');
-  }
+  const problems = smsConflicts(variables);
   if (S3_VARIABLES.some((name) => variables[name])) {
     problems.push(
       ...S3_VARIABLES.filter((name) => !variables[name]).map((name) => `${name} is needed for S3`),

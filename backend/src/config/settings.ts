@@ -1,21 +1,21 @@
 import express from 'express';
 import { z } from 'zod';
+import { smsSettings, webUrl } from './sms-settings.ts';
 
 export const capDefaults = {
   codesPerNumberPerDay: 10,
   codesPerAddressPerHour: 1000,
   verifiesPerAddressPerHour: 3000,
-  /** For numbers that have no account and no invitation. */
-  codesPerDay: 20_000,
-  /** Further capacity, for known and invited numbers only. */
-  reservedCodesPerDay: 50_000,
-  invitationTextsPerTeacherPerDay: 1500,
+  /** These three are all that a server with no families sends. Each grows as families join: see docs/texts.md. */
+  codesPerDay: 750,
+  reservedCodesPerDay: 250,
+  commonTextsPerDay: 1000,
+  invitationTextsPerTeacherPerDay: 5000,
   invitationTextsPerRecipientPerDay: 10,
-  invitationTextsPerDay: 50_000,
-  followUpTextsPerDay: 100_000,
+  invitationTextsPerDay: Infinity,
+  followUpTextsPerDay: Infinity,
   urgentNoticesPerClassPerDay: 3,
   followUpGapHours: 3,
-  /** Texts about medication are under no other cap, so this bounds what one account can cause. */
   requestsPerParentPerDay: 100,
   /** Sign-up is open to any number, so this bounds one account's share of the storage. */
   uploadMegabytesPerUserPerDay: 20_000,
@@ -29,8 +29,6 @@ export function wholeNumber(max: number): z.ZodType<number, string> {
   const message = `must be a whole number from 0 to ${max}`;
   return z.string().regex(/^\d+$/, message).transform(Number).pipe(z.number().max(max, message));
 }
-
-const webUrl = z.url({ protocol: /^https?$/, error: 'must start with http:// or https://', abort: true });
 
 const origin = webUrl
   .transform((text) => new URL(text))
@@ -74,8 +72,7 @@ export const settingsSchema = z.object({
     .refine((url) => URL.canParse(url.replace('@/', '@host/')), 'is not a URL; percent-encode the password')
     .optional(),
   SERVER_SECRET: z.string().min(32, 'must have at least 32 characters').optional(),
-  SMS_URL: webUrl.optional(),
-  KANNEL_URL: webUrl.optional(),
+  ...smsSettings.shape,
   TRUST_PROXY: trustProxy.default(false),
   LOG_LEVEL: z.enum(logLevels, `must be one of ${logLevels.join(', ')}`).default('info'),
   OPERATOR_CONTACT: z.string().optional(),

@@ -33,9 +33,6 @@ export const copies: Controller<typeof api.listPostCopies, PostViewer> = ({ ctx,
 export const markRead: Controller<typeof api.markPostRead, PostViewer> = ({ ctx, caller, body }) =>
   reads.markPostRead(ctx, caller, body.version);
 
-export const listReads: Controller<typeof api.listReads, PostViewer> = ({ ctx, caller }) =>
-  reads.listReads(ctx, caller);
-
 export const listComments: Controller<typeof api.listComments, PostViewer> = ({ ctx, caller }) =>
   comments.listComments(ctx, caller);
 

@@ -1,8 +1,4 @@
 import { sweepInvitations, sweepInvitationsJob } from '../services/invitations/sweep.service.ts';
-import { invitationTextJob, sendInvitationText } from '../services/invitations/text.service.ts';
 import { handle, type JobHandler } from './handler.ts';
 
-export const invitationJobs: JobHandler[] = [
-  handle(invitationTextJob, sendInvitationText),
-  handle(sweepInvitationsJob, sweepInvitations),
-];
+export const invitationJobs: JobHandler[] = [handle(sweepInvitationsJob, sweepInvitations)];

@@ -12,7 +12,6 @@ export const postRoutes: Route[] = [
   route(api.deletePost, postTeacher, posts.remove),
   route(api.pinPost, postTeacher, posts.pin),
   route(api.listPostCopies, postTeacher, posts.copies),
-  route(api.listReads, postTeacher, posts.listReads),
   route(api.listComments, postViewer, posts.listComments),
   route(api.createComment, postViewer, posts.addComment),
   route(api.deleteComment, postViewer, posts.removeComment),

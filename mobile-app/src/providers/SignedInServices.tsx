@@ -7,6 +7,7 @@ import { followPosts } from '@/features/posts/live';
 import { usePushes } from '@/features/inbox/usePushes';
 import { useBackgroundNews } from '@/features/push/backgroundNews';
 import { useRealtime } from '@/features/realtime/useRealtime';
+import { useTextLanguage } from '@/features/settings/useTextLanguage';
 import { prefetchViewer } from '@/features/viewer/LazyViewer';
 import { useServerMessage } from '@/lib/serverMessages';
 import { loadTextFaces } from '@/theme/faces';
@@ -22,5 +23,6 @@ export function SignedInServices({ userId }: { userId: string }): null {
   useBackgroundNews();
   useEffect(evictGoneDocuments, []);
   useEffect(() => void recoverPicks(), []);
+  useTextLanguage();
   return null;
 }

@@ -19,6 +19,7 @@ export const me: User = {
   language: 'en',
   mutedPushes: [],
   followUpTexts: true,
+  textUntilIRead: false,
 };
 
 export function signIn(user = me) {

@@ -39,6 +39,9 @@ export const tableRules: { [T in Table]: TableRule<T> } = {
     stays: 'Keyed hashes that expire. Deleting must not reset the limit on wrong codes.',
     covered: { phoneKey: 'A keyed hash.' },
   },
+  AskedCode: { goesWith: ['SignInCode'], covered: { phoneKey: 'A keyed hash.' } },
+  SentText: { stays: 'Counts, with keyed hashes for two days. Deleting must not reset an allowance.' },
+  InvitationText: { stays: 'Ids and times. A row is dropped within a minute of its invitation.' },
   RateLimit: { stays: 'Keyed hashes that expire. Deleting must not reset a limit.' },
   StoredReply: { account: { userId: 'purge' } },
 

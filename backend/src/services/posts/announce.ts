@@ -1,7 +1,6 @@
 import type { Post as PostRow } from '../../db/generated/client.ts';
 import { userIdsOf, viewersOfPost, type Recipient } from '../access/recipients.ts';
 import type { Change } from '../change.ts';
-import { scheduleNoticeText } from '../follow-up/schedule.ts';
 import { notify } from '../notify.ts';
 
 /** Sends an event to the open apps of all who see the post, and returns who they are. */
@@ -23,9 +22,9 @@ export async function notifyViewers(
   urgent: boolean,
 ): Promise<void> {
   const subject = { kind: post.kind, targetId: post.id, postId: post.id, classId: post.classId };
-  const textDueAt = post.kind === 'notice' ? await scheduleNoticeText(change, urgent) : undefined;
+  const text = urgent ? 'urgent' : 'unread';
   const readers = viewers.filter(({ userId }) => userId !== post.authorId);
-  await notify(change, userIdsOf(readers, 'parent'), { ...subject, textDueAt });
+  await notify(change, userIdsOf(readers, 'parent'), post.kind === 'notice' ? { ...subject, text } : subject);
   await notify(change, userIdsOf(readers, 'teacher'), subject);
 }
 

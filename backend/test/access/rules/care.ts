@@ -20,6 +20,7 @@ async function onLesson({ post, parent, childId }: Scene) {
 }
 
 export const rules: Rules = {
+  previewReminder: { expect: postTeachers, request: onPost },
   remindUnread: { expect: postTeachers, request: onPost },
   listRequests: { expect: classMembers, request: inClass },
   createRequest: {

@@ -117,15 +117,7 @@ function AnswerList({ post, schoolClass, slip }: PostInClass & { slip: PostSlip 
       title={t('slips.tally.title')}
       subtitle={post.title}
       {...pull}
-      footer={
-        canRemind && (
-          <RemindButton
-            postId={post.id}
-            unreadCount={query.data?.children.filter(outstanding.unanswered).length ?? 0}
-            remindedAt={null}
-          />
-        )
-      }
+      footer={canRemind && <RemindButton postId={post.id} />}
     >
       <OfflineBanner />
       <QueryState query={query}>{renderAnswers}</QueryState>

@@ -12,6 +12,7 @@ import { letter } from './letter';
 import { media } from './media';
 import { moderation } from './moderation';
 import { posts } from './posts';
+import { reads } from './reads';
 import { requests } from './requests';
 import { roster } from './roster';
 import { settings } from './settings';
@@ -33,6 +34,7 @@ export const en = {
     media,
     moderation,
     posts,
+    reads,
     requests,
     roster,
     settings,

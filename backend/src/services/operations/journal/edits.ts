@@ -19,7 +19,7 @@ export const editableContent = {
     ...byId,
     text: ($) => `
       SELECT "journalKey", to_json(profile)::text AS content
-      FROM "User", LATERAL (SELECT "displayName", language, "mutedPushes", "followUpTexts") profile
+      FROM "User", LATERAL (SELECT "displayName", language, "mutedPushes", "followUpTexts", "textUntilIRead") profile
       WHERE id = ${$.id} AND "deletionRequestedAt" IS NULL`,
   }),
 } satisfies Record<EditedTable, unknown>;
