@@ -12,6 +12,7 @@ export const mediaErrors = {
     'The file is too large. The limits are 20 MB for a photo, 300 MB for a video and 50 MB for audio or a document.',
   ],
   video_too_long: [413, 'The video is longer than 5 minutes.'],
+  video_keeps_cuts: [400, 'The video still holds the parts that were cut from it. Export it as a new video.'],
   audio_too_long: [413, 'The audio is longer than 2 hours.'],
   media_too_complex: [413, 'The file takes more time or memory to open than the server allows.'],
   media_unsupported: [

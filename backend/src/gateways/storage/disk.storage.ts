@@ -10,6 +10,8 @@ import {
   exactly,
   isStorageKey,
   MissingFileError,
+  openBody,
+  type Body,
   type ByteRange,
   type StorageGateway,
   type StoredFile,
@@ -44,8 +46,9 @@ export class DiskStorage implements StorageGateway {
     mkdirSync(this.partials, PRIVATE_FOLDER);
   }
 
-  async put(key: string, body: Readable, sizeBytes: number): Promise<void> {
+  async put(key: string, content: Body, sizeBytes: number): Promise<void> {
     const target = this.pathOf(key);
+    const body = openBody(content);
     const partial = path.join(this.partials, `${encodeURIComponent(key)}~${randomUUID()}`);
     const file = createWriteStream(partial, { mode: 0o600, flush: true });
     const closed = new Promise<void>((resolve) => file.once('close', resolve));

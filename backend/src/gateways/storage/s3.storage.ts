@@ -6,12 +6,15 @@ import { text } from 'node:stream/consumers';
 import { pipeline } from 'node:stream/promises';
 import aws4 from 'aws4';
 import { XMLParser } from 'fast-xml-parser';
+import pRetry from 'p-retry';
 import { z } from 'zod';
 import {
   checkKey,
   exactly,
   isStorageKey,
   MissingFileError,
+  openBody,
+  type Body,
   type ByteRange,
   type StorageGateway,
   type StoredFile,
@@ -36,6 +39,10 @@ interface S3Request {
 
 const KEYS_PER_DELETE = 1000;
 const SILENCE_LIMIT_MS = 30_000;
+const RETRIES = 3;
+const RETRY_WITHIN_MS = 45_000;
+const PASSING_CODES =
+  /^(?:InternalError|SlowDown|RequestTimeout|ETIMEDOUT|EPIPE|EAI_AGAIN|ECONN\w+|E\w+UNREACH)$/;
 
 const xml = new XMLParser({
   parseTagValue: false,
@@ -56,12 +63,31 @@ const listDocument = z.object({
 });
 
 class S3Error extends Error {
-  readonly s3Code: string | undefined;
+  readonly status: number;
+  readonly code: string | undefined;
 
-  constructor(status: number, s3Code: string | undefined) {
-    super(`S3 storage answered ${status} ${s3Code ?? 'with no error code'}.`);
-    this.s3Code = s3Code;
+  constructor(status: number, code: string | undefined) {
+    super(`S3 storage answered ${status} ${code ?? 'with no error code'}.`);
+    this.status = status;
+    this.code = code;
   }
+}
+
+/** Whether the store was busy or the network failed. A refusal would only be repeated. */
+function mayPass(error: NodeJS.ErrnoException): boolean {
+  const isBusy = error instanceof S3Error && (error.status >= 500 || error.status === 429);
+  return isBusy || PASSING_CODES.test(error.code ?? '');
+}
+
+/** Every request here is safe to repeat. */
+function withRetries<T>(attempt: () => Promise<T>, retries = RETRIES): Promise<T> {
+  return pRetry(attempt, {
+    retries,
+    minTimeout: 200,
+    randomize: true,
+    maxRetryTime: RETRY_WITHIN_MS,
+    shouldRetry: ({ error }) => mayPass(error),
+  });
 }
 
 export class S3Storage implements StorageGateway {
@@ -73,7 +99,46 @@ export class S3Storage implements StorageGateway {
     this.silenceLimitMs = silenceLimitMs;
   }
 
-  async put(key: string, body: Readable, sizeBytes: number): Promise<void> {
+  put(key: string, content: Body, sizeBytes: number): Promise<void> {
+    return withRetries(
+      () => this.putOnce(key, openBody(content), sizeBytes),
+      typeof content === 'function' ? RETRIES : 0,
+    );
+  }
+
+  async read(key: string, range?: ByteRange): Promise<Readable> {
+    const headers = range && { Range: `bytes=${range.start}-${range.end}` };
+    try {
+      return await withRetries(() => this.send({ method: 'GET', target: `/${checkKey(key)}`, headers }));
+    } catch (error) {
+      throw error instanceof S3Error && error.code === 'NoSuchKey' ? new MissingFileError(key) : error;
+    }
+  }
+
+  async remove(keys: string[]): Promise<void> {
+    keys.forEach(checkKey);
+    for (let start = 0; start < keys.length; start += KEYS_PER_DELETE)
+      await withRetries(() => this.removeBatch(keys.slice(start, start + KEYS_PER_DELETE)));
+  }
+
+  async *list(): AsyncGenerator<StoredFile> {
+    let token: string | undefined;
+    do {
+      const target = `?list-type=2${token ? `&continuation-token=${encodeURIComponent(token)}` : ''}`;
+      const page = listDocument.parse(
+        await withRetries(() => this.exchange({ method: 'GET', target })),
+      ).ListBucketResult;
+      for (const { Key, Size, LastModified } of page.Contents)
+        if (isStorageKey(Key)) yield { key: Key, sizeBytes: Size, modifiedAt: LastModified };
+      token = page.NextContinuationToken;
+    } while (token);
+  }
+
+  async probe(): Promise<void> {
+    listDocument.parse(await this.exchange({ method: 'GET', target: '?list-type=2&max-keys=1' }));
+  }
+
+  private async putOnce(key: string, body: Readable, sizeBytes: number): Promise<void> {
     try {
       const response = await this.send({
         method: 'PUT',
@@ -89,53 +154,23 @@ export class S3Storage implements StorageGateway {
     }
   }
 
-  async read(key: string, range?: ByteRange): Promise<Readable> {
-    try {
-      return await this.send({
-        method: 'GET',
-        target: `/${checkKey(key)}`,
-        headers: range && { Range: `bytes=${range.start}-${range.end}` },
-      });
-    } catch (error) {
-      throw error instanceof S3Error && error.s3Code === 'NoSuchKey' ? new MissingFileError(key) : error;
-    }
-  }
-
-  async remove(keys: string[]): Promise<void> {
-    const objects = keys.map((key) => `<Object><Key>${checkKey(key)}</Key></Object>`);
-    for (let start = 0; start < objects.length; start += KEYS_PER_DELETE) {
-      const batch = objects.slice(start, start + KEYS_PER_DELETE).join('');
-      const body = Buffer.from(`<Delete><Quiet>true</Quiet>${batch}</Delete>`);
-      const reply = await this.exchange({
-        method: 'POST',
-        target: '?delete=',
-        headers: {
-          'Content-Length': body.length,
-          'Content-Type': 'application/xml',
-          'Content-MD5': createHash('md5').update(body).digest('base64'),
-        },
-        body: [body],
-      });
-      // A batch answers 200 even when some of its keys were refused.
-      const { DeleteResult } = deleteDocument.parse(reply);
-      const refused = DeleteResult && DeleteResult.Error?.find(({ Code }) => Code !== 'NoSuchKey');
-      if (refused) throw new S3Error(200, refused.Code);
-    }
-  }
-
-  async *list(): AsyncGenerator<StoredFile> {
-    let token: string | undefined;
-    do {
-      const target = `?list-type=2${token ? `&continuation-token=${encodeURIComponent(token)}` : ''}`;
-      const page = listDocument.parse(await this.exchange({ method: 'GET', target })).ListBucketResult;
-      for (const { Key, Size, LastModified } of page.Contents)
-        if (isStorageKey(Key)) yield { key: Key, sizeBytes: Size, modifiedAt: LastModified };
-      token = page.NextContinuationToken;
-    } while (token);
-  }
-
-  async probe(): Promise<void> {
-    listDocument.parse(await this.exchange({ method: 'GET', target: '?list-type=2&max-keys=1' }));
+  private async removeBatch(keys: string[]): Promise<void> {
+    const objects = keys.map((key) => `<Object><Key>${key}</Key></Object>`);
+    const body = Buffer.from(`<Delete><Quiet>true</Quiet>${objects.join('')}</Delete>`);
+    const reply = await this.exchange({
+      method: 'POST',
+      target: '?delete=',
+      headers: {
+        'Content-Length': body.length,
+        'Content-Type': 'application/xml',
+        'Content-MD5': createHash('md5').update(body).digest('base64'),
+      },
+      body: [body],
+    });
+    // A batch answers 200 even when some of its keys were refused.
+    const { DeleteResult } = deleteDocument.parse(reply);
+    const refused = DeleteResult && DeleteResult.Error?.find(({ Code }) => Code !== 'NoSuchKey');
+    if (refused) throw new S3Error(200, refused.Code);
   }
 
   private async exchange(request: S3Request): Promise<unknown> {
@@ -159,7 +194,9 @@ export class S3Storage implements StorageGateway {
     const response = await new Promise<IncomingMessage>((resolve, reject) => {
       const options = { method, headers: signed.headers, timeout: this.silenceLimitMs };
       const outgoing = (url.protocol === 'https:' ? https : http).request(url, options, resolve);
-      outgoing.on('timeout', () => outgoing.destroy(new Error('S3 storage stopped answering.')));
+      outgoing.on('timeout', () =>
+        outgoing.destroy(Object.assign(new Error('S3 storage stopped answering.'), { code: 'ETIMEDOUT' })),
+      );
       outgoing.on('error', reject);
       pipeline(body, outgoing).catch((error: Error) => {
         reject(error);

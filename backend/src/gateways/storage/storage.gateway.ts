@@ -12,9 +12,16 @@ export interface StoredFile {
   modifiedAt: Date;
 }
 
+/** A stream can be sent only once. A function that opens it anew lets a failed attempt be repeated. */
+export type Body = Readable | (() => Readable);
+
+export function openBody(body: Body): Readable {
+  return typeof body === 'function' ? body() : body;
+}
+
 export interface StorageGateway {
   /** Resolves once the bytes are durable. A body that fails, or is not `sizeBytes` long, changes nothing. */
-  put(key: string, body: Readable, sizeBytes: number): Promise<void>;
+  put(key: string, body: Body, sizeBytes: number): Promise<void>;
   /** Rejects with `MissingFileError` when the key holds nothing. */
   read(key: string, range?: ByteRange): Promise<Readable>;
   /** Resolves once the removal is durable. Safe to repeat. */

@@ -1,33 +1,22 @@
-import type { AlbumItem, MediaType, Page, PageQuery } from '@school-family/contract';
+import type { AlbumItem, Page, PageQuery } from '@school-family/contract';
 import type { Context } from '../../context.ts';
-import { bool, float, int, orNull, text, uuid, word } from '../../db/columns.ts';
+import { int, json, orNull, text, uuid } from '../../db/columns.ts';
 import { iso, sql } from '../../db/sql.ts';
 import { invalidField } from '../../lib/app-error.ts';
 import { readCursor } from '../../lib/cursor.ts';
 import type { Member } from '../access/callers.ts';
 import { canSeePost } from '../access/visibility.ts';
-import { mediaColumns, mediaLinks } from './links.ts';
+import { mediaColumns, mediaLinks, type MediaRow } from './links.ts';
+
+type AlbumRow = MediaRow & { postId: string; postedAt: string; position: number };
 
 // Walks the timeline's index from the cursor and stops when the page is full. OFFSET 0 keeps the planner from
-// turning that walk into a join and a sort of the whole class.
+// turning that walk into a join and a sort of the whole class. One JSON value is quicker to read than many rows.
 const albumPage = sql({
   takes: { classId: uuid, userId: uuid, postedAt: text, postId: uuid, position: int, limit: int },
-  gives: {
-    id: uuid,
-    postId: uuid,
-    type: word<MediaType>(),
-    mimeType: text,
-    width: orNull(int),
-    height: orNull(int),
-    durationSec: orNull(float),
-    sizeBytes: int,
-    hasThumb: bool,
-    createdAt: text,
-    position: int,
-    postedAt: text,
-  },
+  gives: { rows: orNull(json<AlbumRow[]>()) },
   text: ($) => `
-  SELECT page.* FROM "Membership" m, LATERAL (
+  SELECT json_agg(page) AS rows FROM "Membership" m, LATERAL (
     SELECT ${mediaColumns('f')}, f.position, ${iso('p."createdAt"')} AS "postedAt"
     FROM (
       SELECT p.id, p."createdAt" FROM "Post" p
@@ -56,7 +45,8 @@ export async function listAlbum(
   { cursor, limit }: PageQuery,
 ): Promise<Page<AlbumItem>> {
   const [postedAt, postId, position] = readAlbumCursor(cursor);
-  const rows = await albumPage(ctx.pool, { ...member, postedAt, postId, position, limit: limit + 1 });
+  const [page] = await albumPage(ctx.pool, { ...member, postedAt, postId, position, limit: limit + 1 });
+  const rows = page?.rows ?? [];
   const links = mediaLinks(ctx, member);
   const last = rows.length > limit ? rows[limit - 1] : undefined;
   return {

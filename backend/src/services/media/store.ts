@@ -54,7 +54,7 @@ async function putFiles(ctx: Context, id: string, files: Prepared['files']): Pro
     const isSpool = content instanceof Spool;
     const sizeBytes = isSpool ? content.sizeBytes : content.length;
     await requireRoom(ctx, sizeBytes);
-    const body = isSpool ? content.stream() : Readable.from([content]);
+    const body = (): Readable => (isSpool ? content.stream() : Readable.from([content]));
     await ctx.storage.put(fileKey(id, part as FilePart), body, sizeBytes).catch(reportOutage);
   }
 }

@@ -27,13 +27,11 @@ const INVISIBLE = 3;
 const FILL_NONZERO = 2;
 
 function describeFont(lib: Pdfium, font: number): { isDingbats: boolean; isMissing: boolean } {
-  const name = Buffer.from(bytesFrom(lib, 128, (at) => lib.FPDFFont_GetBaseFontName(font, at, 128))).toString(
-    'latin1',
-  );
-  return {
-    isDingbats: DINGBAT_FACES.test(name),
-    isMissing: lib.FPDFFont_GetIsEmbedded(font) === 0 && !BUILT_IN_FACES.test(name),
-  };
+  const bytes = bytesFrom(lib, 128, (at) => lib.FPDFFont_GetBaseFontName(font, at, 128));
+  const [name = ''] = Buffer.from(bytes).toString('latin1').split('\0');
+  // A Type 3 font has no name and no font file, yet its shapes are in the PDF.
+  const isMissing = name !== '' && lib.FPDFFont_GetIsEmbedded(font) === 0 && !BUILT_IN_FACES.test(name);
+  return { isDingbats: DINGBAT_FACES.test(name), isMissing };
 }
 
 export function lettersOn({ lib, characters }: PdfPage): Letter[] {

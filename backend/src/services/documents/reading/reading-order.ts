@@ -76,9 +76,12 @@ function joinRows(pieces: Piece[]): Piece[] {
 
 /** Adds lines that were drawn one below the other to those that are already in order. */
 function addRun(placed: Piece[], run: Piece[]): Piece[] {
-  const isBeside = (line: Piece): boolean => placed.some((other) => isLevel(line, other));
-  // Lines that stand beside others are a column of their own, so they stay together.
-  const [first, last] = [run.findIndex(isBeside), run.findLastIndex(isBeside)];
+  // Lines that are level with others are a column of their own. It stays together, from its first line that is clear of them.
+  const beside = placed.filter((other) => run.some((line) => isLevel(line, other)));
+  const first = run.findIndex((line) =>
+    beside.some(({ left, right }) => line.left >= right || line.right <= left),
+  );
+  const last = run.findLastIndex((line) => beside.some((other) => isLevel(line, other)));
   const column = new Set(run.slice(first + 1, last + 1));
   for (const block of runsOf(run, (_, next) => column.has(next))) {
     const bottom = Math.max(...block.map((line) => line.bottom));

@@ -11,6 +11,7 @@ import {
   OGG,
   Output,
   QTFF,
+  Quality,
   StreamTarget,
   UnsupportedInputFormatError,
   WAVE,
@@ -20,6 +21,7 @@ import {
 } from 'mediabunny';
 import { Refusal, type Source, type Target, type Task } from '../decoding/task.ts';
 import { audioContainer, videoContainer, type Container } from './containers.ts';
+import { trimmedSpan, type Span } from './trimming.ts';
 import { endsBeforeDeclaredSize, endsBeforeDeclaredTime, mp3StatesDuration } from './truncation.ts';
 
 export interface PreparedClip {
@@ -30,12 +32,16 @@ export interface PreparedClip {
 }
 
 interface Plan extends Container, Pick<PreparedClip, 'width' | 'height'> {
-  tracks: InputTrack[];
+  /** The picture first, if there is one. */
+  tracks: [InputTrack, ...InputTrack[]];
 }
 
 // No playlist format: a playlist names other files.
 const FORMATS = [MP4, QTFF, WEBM, MATROSKA, WAVE, OGG, FLAC, MP3, ADTS];
 const MAX_EDGE = 8192;
+const AAC_BITS_PER_SECOND = 96_000;
+/** Re-encoding takes two or three seconds for a minute. This covers the app's longest recording; a longer file stays Opus. */
+const MAX_REENCODED_SEC = 35 * 60;
 const MB = 1024 * 1024;
 
 async function firstKnown<Track extends InputTrack>(tracks: Track[]): Promise<Track | undefined> {
@@ -70,7 +76,13 @@ async function declaredDuration(input: Input, source: Source): Promise<number | 
   return states ? input.getDurationFromMetadata() : null;
 }
 
-async function copyTracks(input: Input, plan: Plan, target: Target, maxBytes: number): Promise<void> {
+async function copyTracks(
+  input: Input,
+  plan: Plan,
+  target: Target,
+  maxBytes: number,
+  trim?: Span,
+): Promise<void> {
   const sink = new WritableStream<StreamTargetChunk>({
     write({ data, position }): Promise<void> {
       // A broken index can point at the same bytes over and over.
@@ -81,6 +93,11 @@ async function copyTracks(input: Input, plan: Plan, target: Target, maxBytes: nu
   const keepPlanned = (track: InputTrack): { discard: boolean } => ({
     discard: !plan.tracks.includes(track),
   });
+  if (plan.reencodesSound) await import('./opus.ts');
+  const sound = plan.reencodesSound && {
+    codec: 'aac' as const,
+    quality: new Quality({ bitrate: AAC_BITS_PER_SECOND }),
+  };
   const conversion = await Conversion.init({
     input,
     output: new Output({
@@ -88,9 +105,14 @@ async function copyTracks(input: Input, plan: Plan, target: Target, maxBytes: nu
       target: new StreamTarget(sink, { chunked: true, chunkSize: MB }),
     }),
     video: keepPlanned,
-    audio: keepPlanned,
+    audio: (track) => ({ ...keepPlanned(track), ...sound }),
     tags: {},
-    copy: { mode: 'forced', shiftTolerance: Infinity },
+    trim,
+    copy: {
+      mode: sound ? 'preferred' : 'forced',
+      shiftTolerance: Infinity,
+      boundaryPolicy: trim ? 'shrink' : 'expand',
+    },
   });
   if (conversion.discardedTracks.some(({ track }) => plan.tracks.includes(track)))
     throw new Refusal('media_unsupported');
@@ -105,15 +127,22 @@ async function repack(
 ): Promise<PreparedClip> {
   if (await endsBeforeDeclaredSize(source)) throw new Refusal('media_damaged');
   const plan = await planFor(type, input);
-  const durationSec =
-    (await input.computeDuration(plan.tracks)) - Math.max(0, await input.getFirstTimestamp(plan.tracks));
+  const whole = {
+    start: Math.max(0, await input.getFirstTimestamp(plan.tracks)),
+    end: await input.computeDuration(plan.tracks),
+  };
+  const trim = await trimmedSpan(source, plan.tracks[0], whole);
+  const { start, end } = trim ?? whole;
+  const durationSec = end - start;
   const declaredSec = await declaredDuration(input, source);
   if (!(durationSec > 0) || (declaredSec && endsBeforeDeclaredTime(declaredSec, durationSec)))
     throw new Refusal('media_damaged');
   const problem = mediaLimitProblem({ type, sizeBytes: source.sizeBytes, durationSec });
   if (problem) throw new Refusal(problem);
 
-  await copyTracks(input, plan, target, source.sizeBytes * 2 + MB);
+  const expectedBytes = source.sizeBytes + (durationSec * AAC_BITS_PER_SECOND) / 8;
+  const reencodesSound = plan.reencodesSound && durationSec <= MAX_REENCODED_SEC;
+  await copyTracks(input, { ...plan, reencodesSound }, target, expectedBytes * 2 + MB, trim);
   return {
     mimeType: plan.mimeType,
     width: plan.width,
@@ -122,7 +151,7 @@ async function repack(
   };
 }
 
-/** Measures a video or sound file, and copies its frames, not re-encoded, into a new container with no tags. */
+/** Measures a video or sound file, and copies its frames into a new container with no tags. */
 export async function prepareClip({ source, target }: Task, type: 'video' | 'audio'): Promise<PreparedClip> {
   const input = new Input({
     formats: FORMATS,

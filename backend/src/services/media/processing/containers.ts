@@ -14,6 +14,7 @@ import {
 export interface Container {
   mimeType: ServedMimeType;
   format: OutputFormat;
+  reencodesSound?: boolean;
 }
 
 const PLAYABLE_VIDEO: VideoCodec[] = ['avc', 'hevc', 'av1', 'vp9', 'vp8'];
@@ -25,7 +26,7 @@ export function videoContainer(video: VideoCodec, audio: AudioCodec | null): Con
   if (!PLAYABLE_VIDEO.includes(video)) return null;
   if (video === 'vp8' || audio === 'vorbis')
     return { mimeType: 'video/webm', format: new WebMOutputFormat() };
-  return { mimeType: 'video/mp4', format: mp4() };
+  return { mimeType: 'video/mp4', format: mp4(), reencodesSound: audio === 'opus' };
 }
 
 /** A browser's WebM recording goes into MP4 too: it gains a duration, and iOS reads no WebM. */
@@ -35,5 +36,5 @@ export function audioContainer(codec: AudioCodec): Container {
   if (codec === 'vorbis') return { mimeType: 'audio/ogg', format: new OggOutputFormat() };
   const wave = new WavOutputFormat();
   if (wave.getSupportedAudioCodecs().includes(codec)) return { mimeType: 'audio/wav', format: wave };
-  return { mimeType: 'audio/mp4', format: mp4() };
+  return { mimeType: 'audio/mp4', format: mp4(), reencodesSound: codec === 'opus' };
 }

@@ -1,4 +1,5 @@
 import type { Source } from '../decoding/task.ts';
+import { boxesIn } from './boxes.ts';
 
 // The demuxer and the HEIC decoder stop quietly where a file ends early, so the lengths that a file declares are checked here.
 
@@ -10,17 +11,13 @@ const OGG_HEADER = 27;
 const MAX_OGG_PAGE = 65_307;
 
 async function boxesOverrun(file: Source): Promise<boolean> {
-  for (let at = 0, boxes = 0; boxes < MAX_SECTIONS; boxes += 1) {
-    const header = await file.read(at, at + 16);
-    if (header.length < 16) return false;
-    const short = header.readUInt32BE(0);
-    const length = short === 1 ? Number(header.readBigUInt64BE(8)) : short;
-    if (length < 8) return false;
-    at += length;
+  let boxes = 0;
+  for await (const { type, end } of boxesIn(file)) {
+    if (++boxes > MAX_SECTIONS) return true;
     // Cameras append trailers of their own, which are not boxes.
-    if (at > file.sizeBytes) return ['mdat', 'moov', 'moof'].includes(header.toString('latin1', 4, 8));
+    if (end > file.sizeBytes) return ['mdat', 'moov', 'moof'].includes(type);
   }
-  return true;
+  return false;
 }
 
 async function waveDataOverruns(file: Source): Promise<boolean> {
