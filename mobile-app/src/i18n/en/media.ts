@@ -93,6 +93,8 @@ export const media = {
   errors: {
     media_too_large:
       'This file is too large. The limits are 20 MB for a photo, 300 MB for a video and 50 MB for audio or a document.',
+    video_keeps_cuts:
+      'This video still holds the parts that were cut from it. Export it as a new video, and attach that.',
     video_too_long: 'This video is too long. Videos can be up to 5 minutes.',
     media_unsupported: 'This kind of file cannot be used. Try JPEG, PNG, HEIC, MP4, MOV, MP3, M4A or WAV.',
     media_damaged: 'This file is empty, damaged or cut short. Choose it again from the original.',

@@ -98,6 +98,7 @@ export const media: Strings['media'] = {
   errors: {
     media_too_large:
       '용량이 너무 커요. 사진은 20MB, 동영상은 300MB, 오디오와 문서는 50MB까지 올릴 수 있어요.',
+    video_keeps_cuts: '잘라 낸 장면이 파일에 그대로 남아 있어요. 새 동영상으로 내보낸 다음 올려 주세요.',
     video_too_long: '동영상이 너무 길어요. 5분까지 올릴 수 있어요.',
     media_unsupported:
       '올릴 수 없는 형식이에요. JPEG, PNG, HEIC, MP4, MOV, MP3, M4A, WAV 파일을 골라 주세요.',
