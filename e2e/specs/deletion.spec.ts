@@ -3,24 +3,16 @@ import { api } from '@school-family/contract';
 import type { Page } from '@playwright/test';
 import JSZip from 'jszip';
 import { upload } from '../../backend/test/support/media.ts';
-import { enrol } from '../../demo/actors.ts';
+import { confirmDeletion, expectReceiptAndNoTraces } from '../support/deletion.ts';
 import { leaveUnused } from '../support/dormancy.ts';
 import type { Server } from '../support/server.ts';
-import { button, expect, field, shown, signIn, tab, test } from '../support/test.ts';
+import { button, expect, field, shown, signIn, tab, test, viewports } from '../support/test.ts';
 import { deviceTraces, NO_TRACES, savedCopyHolds } from '../support/traces.ts';
+import { stringsIn } from '../support/wording.ts';
 
+const korean = stringsIn('ko');
 const NO_CLASSES = /^No classes yet/;
 const count = (page: Page, name: string) => page.getByRole('listitem', { name, exact: true });
-
-async function confirmDeletion(page: Page) {
-  await field(page, 'Type DELETE to confirm').fill(' delete ');
-  await button(page, 'Delete for good').click();
-}
-
-async function expectReceiptAndNoTraces(page: Page) {
-  await expect(shown(page, 'The data is erased')).toBeVisible({ timeout: 60_000 });
-  await expect.poll(() => deviceTraces(page)).toEqual(NO_TRACES);
-}
 
 async function enterNumberAndCode(page: Page, server: Server, phone: string) {
   await page.getByRole('link', { name: 'Continue with my phone number' }).click();
@@ -60,8 +52,6 @@ test('Acceptance 12: a parent deletes, is signed out, and their number lists no 
   await field(page, 'Type DELETE to confirm').fill('delet');
   await expect(button(page, 'Delete for good')).toBeDisabled();
 
-  const addresses: string[] = [];
-  page.on('request', (request) => addresses.push(request.url()));
   const [download] = await Promise.all([
     page.waitForEvent('download'),
     button(page, 'Download my data').click(),
@@ -69,7 +59,8 @@ test('Acceptance 12: a parent deletes, is signed out, and their number lists no 
   const zip = await JSZip.loadAsync(await readFile(await download.path()), { checkCRC32: true });
   expect(zip.file(/^classes\/1 Sunflower 5\/.*\.jpg$/)).toHaveLength(1);
   expect(await zip.file('index.html')!.async('text')).toContain('Syrup');
-  expect(addresses.filter((url) => url.includes('export'))).toEqual([`${server.url}/me/export?lang=en`]);
+  expect(download.url()).toMatch(new RegExp(`^${server.url}/downloads/[\\da-f-]{36}$`));
+  await expect(shown(page, /^We cannot tell whether your browser kept the file/)).toBeVisible();
 
   await confirmDeletion(page);
   await expectReceiptAndNoTraces(page);
@@ -103,12 +94,20 @@ test('Acceptance 12: a last teacher deletes, the class is archived, and their ot
   await button(page, 'Delete my account and data').click();
   await expect(count(page, 'Posts: 1')).toBeVisible();
   await expect(count(page, 'Photos: 2')).toBeVisible();
-  await expect(shown(page, /^Will be archived/)).toBeVisible();
+  await expect(page.getByRole('group', { name: 'Sunflower 5' })).toContainText(
+    /1 family loses.*1 post · 2 photos.*No post or photo will be left.*archived/,
+  );
+  await button(page, 'Tell families to download first').click();
+  await button(page, 'Send').click();
+  await expect(shown(page, /^Notice sent on .* 0\/1 read/)).toBeVisible();
+  await expect(button(home, /Please download what you want to keep/).first()).toBeVisible();
   await confirmDeletion(page);
   await expectReceiptAndNoTraces(page);
 
   await expect(shown(home, /^This class is archived/)).toBeVisible();
   await expect(button(home, 'Picnic')).toBeHidden();
+  await home.goto('inbox');
+  await expect(button(home, /^Erased with a teacher’s account, 2 posts · 2 photos/)).toBeVisible();
   await tablet.context().setOffline(false);
   await expect(button(tablet, 'Get started')).toBeVisible();
   await expect.poll(() => deviceTraces(tablet)).toEqual(NO_TRACES);
@@ -150,7 +149,7 @@ test('/delete-account works with number and code, after the challenge of a dorma
   expect(await teacher.call(api.listChildren, { params })).toEqual([]);
 });
 
-test('/delete-account asks for no profile from a number that was only ever invited, and removes the invitation', async ({
+test('/delete-account says that a number has no account, makes none, and erases its invitation', async ({
   devices,
   scenes,
   server,
@@ -158,32 +157,39 @@ test('/delete-account asks for no profile from a number that was only ever invit
   const { teacher, params } = await scenes.classroom();
   const phone = scenes.newPhone();
   await teacher.call(api.createInvitations, { params, body: { phones: [phone] } });
-  const page = await devices.signedOut('/delete-account');
-  await enterNumberAndCode(page, server, phone);
-  await expect(button(page, 'Keep my account and sign out')).toBeVisible();
-  await confirmDeletion(page);
-  await expectReceiptAndNoTraces(page);
+  const page = await devices.signedOut('/delete-account', { viewport: viewports.small });
+  await page.getByRole('link', { name: /번호로 계속/ }).click();
+  await page.getByRole('textbox').fill(phone.replace('+82', '0'));
+  await page.keyboard.press('Enter');
+  await field(page, korean.auth.code.label).fill(await server.sms.codeFor(phone));
+  await expect(shown(page, '이 번호로 가입한 계정이 없어요')).toBeVisible();
+  await expect(shown(page, '번호가 바뀌었나요?')).toBeVisible();
+  await button(page, '초대 삭제').click();
+  await page.getByRole('dialog').getByRole('button', { name: '초대 삭제' }).click();
+  await expect(shown(page, /^이 번호로 보낸 초대를 삭제했어요/)).toBeVisible();
   expect(await teacher.call(api.listInvitations, { params })).toEqual([]);
+  await expect.poll(() => deviceTraces(page)).toEqual(NO_TRACES);
+  await button(page, '다른 번호로 찾기').click();
+  await expect(field(page, korean.auth.number.label)).toHaveValue('');
 });
 
-test("a parent deletes one child's data, and only unlinks from a child who has another guardian", async ({
+test('/delete-account keeps its language through a reload, and Back retraces each step', async ({
   devices,
   scenes,
 }) => {
-  const { teacher, parents, classId, params } = await scenes.classroom('Minjun');
-  await enrol(teacher, classId, 'Jiho', [parents[0]!, await scenes.account('Partner')]);
-  const page = await devices.signedIn(parents[0]!, 'children');
-
-  await button(page, "Delete Minjun's data").click();
-  await confirmDeletion(page);
-  await expect(shown(page, 'The data is erased')).toBeVisible({ timeout: 60_000 });
-  await button(page, 'Done').click();
-  await button(page, "Delete Jiho's data").click();
-  await expect(shown(page, /^You also leave Sunflower 5/)).toBeVisible();
-  await button(page, 'Unlink me').click();
-  await expect(shown(page, 'You are no longer linked to Jiho.')).toBeVisible();
-  await expect(button(page, /^Delete .* data$/)).toHaveCount(0);
-  expect(await teacher.call(api.listChildren, { params })).toMatchObject([{ name: 'Jiho' }]);
+  const page = await devices.signedOut('/delete-account');
+  await page.getByRole('link', { name: /번호로 계속/ }).click();
+  const number = field(page, korean.auth.number.label);
+  await number.fill(scenes.newPhone().replace('+82', '0'));
+  for (const goBack of [() => page.goBack(), () => button(page, korean.common.back).click()]) {
+    await button(page, korean.auth.number.send).click();
+    await expect(field(page, korean.auth.code.label)).toBeVisible();
+    await goBack();
+    await expect(number).toHaveValue(/^010-5/);
+  }
+  await page.reload();
+  await button(page, korean.common.back).click();
+  await expect(page.getByRole('heading', { level: 1 })).toHaveText(['계정 삭제', 'Delete your account']);
 });
 
 test('sign-up links to the privacy notice, and keeps the typed number', async ({ devices }) => {

@@ -8,12 +8,22 @@ export function deviceTraces(page: Page) {
     storage: [...Object.keys(localStorage), ...Object.keys(sessionStorage)],
     caches: await caches.keys(),
     databases: await indexedDB.databases(),
-    workers: (await navigator.serviceWorker.getRegistrations()).length,
+    workers: (await navigator.serviceWorker?.getRegistrations())?.length ?? 0,
     cookies: document.cookie,
   }));
 }
 
-/** With the saved posts, also once they have outgrown their row. */
+/** All text in the browser's storage and caches, apart from the app's own build. */
+export function allStoredText(page: Page) {
+  return page.evaluate(async () => {
+    const texts = [...Object.values(localStorage), ...Object.values(sessionStorage)];
+    for (const name of (await caches.keys()).filter((name) => !name.startsWith('shell:')))
+      for (const response of await (await caches.open(name)).matchAll()) texts.push(await response.text());
+    return texts.join('\n');
+  });
+}
+
+/** Local storage, and the file that the saved posts move to once they are too large for it. */
 export function storedText(page: Page) {
   return page.evaluate(async () => {
     const file = await caches.match('/kept-file', { cacheName: 'kept-queries' });

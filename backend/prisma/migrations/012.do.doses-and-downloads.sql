@@ -28,3 +28,23 @@ CREATE INDEX "Request_confirmedBy_idx" ON "Request"("confirmedBy");
 CREATE INDEX "Request_needs_teacher_by_hand" ON "Request"("classId")
 WHERE "awaitsConfirmation"
   OR ("withdrawnAt" IS NULL AND (state = 'sent' OR (state = 'acknowledged' AND type = 'medication')));
+
+CREATE TABLE "DownloadNotice" (
+  "postId" UUID NOT NULL,
+  CONSTRAINT "DownloadNotice_pkey" PRIMARY KEY ("postId"),
+  CONSTRAINT "DownloadNotice_postId_fkey" FOREIGN KEY ("postId") REFERENCES "Post"("id") ON DELETE CASCADE ON UPDATE CASCADE
+);
+
+CREATE TYPE "DownloadState" AS ENUM ('waiting', 'sending', 'sent', 'cut');
+CREATE TABLE "Download" (
+  "hash" TEXT NOT NULL,
+  "sessionId" UUID NOT NULL,
+  "scope" JSONB NOT NULL,
+  "state" "DownloadState" NOT NULL DEFAULT 'waiting',
+  "sentMegabytes" INTEGER NOT NULL DEFAULT 0,
+  "createdAt" TIMESTAMPTZ(3) NOT NULL,
+  "updatedAt" TIMESTAMPTZ(3) NOT NULL,
+  CONSTRAINT "Download_pkey" PRIMARY KEY ("hash"),
+  CONSTRAINT "Download_sessionId_fkey" FOREIGN KEY ("sessionId") REFERENCES "Session"("id") ON DELETE CASCADE ON UPDATE CASCADE
+);
+CREATE INDEX "Download_sessionId_idx" ON "Download"("sessionId");

@@ -87,3 +87,19 @@ it('leaves a recording with its family when the post is deleted and swept', asyn
   const saved = await Promise.all(archive.file(/\.wav$/).map((file) => file.async('uint8array')));
   expect(saved.map(({ length }) => length)).toEqual([data.media.sizeBytes]);
 });
+
+it('lets its sender alone delete a recording, which takes its file and link along', async () => {
+  const { submit, heardBy, teacher, parent, classId, childId, params: lessonParams } = await lesson();
+  const spouse = await world.signIn();
+  await world.enrol(classId, spouse, { id: childId });
+  const { data } = await submit();
+  const [socket, params] = [await teacher.connect(), { id: data.id }];
+  expect((await spouse.attempt(api.deleteSubmission, { params })).status).toBe(404);
+  await parent.call(api.deleteSubmission, { params });
+  await world.drainJobs();
+  expect([await heardBy(teacher), await play(data.audioPath)]).toEqual([[], 404]);
+  expect(await world.received(teacher, socket)).toEqual([
+    { type: 'submission', classId, targetId: lessonParams.id },
+  ]);
+  await expect(world.ctx.storage.read(data.media.storagePath)).rejects.toThrow();
+});

@@ -4,6 +4,7 @@ import { DAY } from '../../src/lib/clock.ts';
 import { transact } from '../../src/services/change.ts';
 import { deleteAccount } from '../../src/services/deletion/account.service.ts';
 import { lanes } from '../../src/services/follow-up/lanes.ts';
+import type { Client } from '../support/client.ts';
 import { announce, download, fileForm, photo, upload } from '../support/media.ts';
 import { useWorld } from '../support/world.ts';
 import {
@@ -21,6 +22,10 @@ import {
 } from './steps.ts';
 
 const world = useWorld();
+
+async function inboxOf(person: Client) {
+  return (await person.call(api.listNotifications)).data.sort((a, b) => a.kind.localeCompare(b.kind));
+}
 
 describe('before the purge has run', () => {
   it('ends every token, socket, device, link and upload', async () => {
@@ -85,7 +90,13 @@ describe('before the purge has run', () => {
       audienceCount: 1,
     });
     expect(await teacher.call(api.getClass, { params })).toMatchObject({ unreadCount: 0 });
-    expect(await teacher.call(api.countUnreadNotifications)).toEqual({ count: 0 });
+    expect(await inboxOf(teacher)).toMatchObject([
+      {
+        kind: 'family_erased',
+        lost: { children: 1, posts: 1, photos: 1, comments: 1, requests: 1, recordings: 1 },
+      },
+      { kind: 'request_cancelled' },
+    ]);
     expect(await teacher.call(api.getRoster, { params })).toMatchObject({
       joinedFamilies: 1,
       expectedFamilies: 1,
@@ -131,9 +142,11 @@ describe('before the purge has run', () => {
     expect((await parent.call(api.listAlbum, { params })).data).toEqual([]);
     expect((await parent.attempt(api.getPost, { params: { id: notice.id } })).status).toBe(404);
     expect((await download(world, picture!.thumbUrl)).status).toBe(404);
-    expect((await parent.call(api.listNotifications)).data).toMatchObject([
+    const news = [
       { kind: 'class_archived', actorName: null },
-    ]);
+      { kind: 'teacher_erased', actorName: null, lost: { posts: 1, photos: 1 } },
+    ];
+    expect(await inboxOf(parent)).toMatchObject(news);
     expect(await world.received(parent, socket)).toContainEqual({
       type: 'push',
       kind: 'class_archived',
@@ -146,7 +159,7 @@ describe('before the purge has run', () => {
     expect(world.texts.slice(sent).filter(({ to }) => [parent.phone, invitee.phone].includes(to))).toEqual(
       [],
     );
-    expect((await parent.call(api.listNotifications)).data).toMatchObject([{ kind: 'class_archived' }]);
+    expect(await inboxOf(parent)).toMatchObject(news);
   });
 
   it('sends nothing that was queued for the number', async () => {

@@ -3,37 +3,29 @@ import path from 'node:path';
 import { Readable } from 'node:stream';
 import { api } from '@school-family/contract';
 import fc from 'fast-check';
-import JSZip from 'jszip';
 import { expect, it, onTestFinished, vi } from 'vitest';
 import { classFolder } from '../../src/services/export/file-names.ts';
-import type { Client } from '../support/client.ts';
+import { exportRules } from '../../src/services/export/rules.ts';
 import { upload } from '../support/media.ts';
 import { useWorld } from '../support/world.ts';
 import { bystanders, markedAccount } from './marked-account.ts';
 import { admit, askForMedicine, comment, leave, lesson, newClass, publish, record } from './steps.ts';
+import { exportOf } from './zip.ts';
 
 const world = useWorld();
-
-async function exportOf(person: Client, lang = 'en') {
-  const response = await person.fetch(api.exportMyData, { query: { lang } });
-  expect([response.status, response.headers.get('content-type')]).toEqual([200, 'application/zip']);
-  const zip = await JSZip.loadAsync(await response.arrayBuffer(), { checkCRC32: true });
-  const files = new Map<string, Buffer>();
-  for (const entry of Object.values(zip.files)) files.set(entry.name, await entry.async('nodebuffer'));
-  const textOf = (pattern: RegExp) =>
-    [...files].flatMap(([name, bytes]) => (pattern.test(name) ? bytes.toString() : [])).join('\n');
-  return { files, pages: textOf(/\.html$/), json: textOf(/\.json$/), data: JSON.parse(textOf(/\.json$/)) };
-}
 
 it("holds all of the person's own and what they see as a parent, and nothing of other families", async () => {
   const others = await bystanders(world);
   const { person, texts, files: stored, kept } = await markedAccount(world, others);
   const { files, pages, json, data } = await exportOf(person);
 
-  // A secret, what others typed about them, what they took back, and another family's words.
+  // A secret, what others typed about them, what is inside a file, what they took back, and another family's words.
   const leftOut = [
     'deviceToken',
     'listedName',
+    'childName',
+    'reportAboutThem',
+    'documentText',
     'wrongName',
     'inviteeName',
     'textBeforeEdit',
@@ -51,6 +43,9 @@ it("holds all of the person's own and what they see as a parent, and nothing of 
     originals.filter((name) => ![...files.values()].some((bytes) => bytes.equals(stored[name]!))),
   ).toEqual(['deletedPhoto.file']);
   for (const [name, list] of Object.entries(data)) expect(list, name).not.toEqual([]);
+  const lists = Object.values(exportRules).filter((rule) => typeof rule === 'string');
+  expect(Object.keys(data)).toEqual(expect.arrayContaining(lists));
+  expect([...files.keys()]).toContainEqual(expect.stringMatching(`/현장학습 ${texts.documentName}\\.pdf$`));
 
   expect(json).toContain(others.notice.media[0]!.id);
   expect(json).toContain(others.sharedRecording.id);
@@ -120,7 +115,7 @@ it('keeps typed text as text, in pages and in file names', async () => {
   await record(parent, post.id, childId);
   await askForMedicine(parent, classId, childId, { medicineName: typed, dose: typed, notes: typed });
 
-  const { files, pages, data } = await exportOf(parent, 'ko');
+  const { files, pages, data } = await exportOf(parent, { lang: 'ko' });
   expect(pages).not.toContain('<b>');
   expect(pages).toContain('&lt;b&gt;&quot;x&#39;&amp;&lt;/b&gt;');
   expect(pages).toContain('투약 의뢰');

@@ -1,9 +1,10 @@
 import { randomBytes } from 'node:crypto';
 import { buffer } from 'node:stream/consumers';
-import { api, type MediaItem } from '@school-family/contract';
+import { api } from '@school-family/contract';
 import sharp from 'sharp';
 import { DAY } from '../../src/lib/clock.ts';
 import { allFileKeys } from '../../src/services/media/files.ts';
+import { pdf, uploadDocument } from '../support/documents.ts';
 import { announce, fileForm, fixture, upload, wave } from '../support/media.ts';
 import type { World } from '../support/world.ts';
 import {
@@ -21,6 +22,8 @@ import {
   storedKeys,
 } from './steps.ts';
 
+const slip = { questions: [{ prompt: 'Any allergies?', type: 'text' as const }] };
+
 /** Two classes that are busy before the marked person comes. */
 export async function bystanders(world: World) {
   const [teacher, neighbour, partner] = [
@@ -34,15 +37,17 @@ export async function bystanders(world: World) {
   const sharedChild = await admit(teacher, homeClass, 'Jiho', partner);
   const notice = await publish(teacher, homeClass, {
     body: 'For all',
+    slip,
     mediaIds: [(await upload(teacher)).id],
   });
+  const survey = await publish(teacher, workClass, { slip });
   const task = await lesson(teacher, homeClass);
   const secret = await publish(teacher, homeClass, {
     body: 'For Seoa alone',
     audienceChildIds: [neighbourChild],
     mediaIds: [(await upload(teacher)).id],
   });
-  await comment(neighbour, notice.id, 'Neighbour says hello');
+  const greeting = await comment(neighbour, notice.id, 'Neighbour says hello');
   await neighbour.call(api.markPostRead, { params: { id: notice.id } });
   await askForMedicine(neighbour, homeClass, neighbourChild, { medicineName: 'Seoa syrup' });
   const neighbourRecording = await record(neighbour, task.id, neighbourChild);
@@ -62,6 +67,8 @@ export async function bystanders(world: World) {
     pupil,
     sharedChild,
     notice,
+    greeting,
+    survey,
     task,
     secret,
     neighbourRecording,
@@ -81,7 +88,7 @@ export async function markedAccount(world: World, others: Awaited<ReturnType<typ
     others;
   const texts: Record<string, string> = {};
   const mark = (field: string) => (texts[field] = `zq${randomBytes(6).toString('hex')}`);
-  const media: Record<string, MediaItem> = {};
+  const media: Record<string, { id: string }> = {};
   const picture = async (name: string, owner = person) =>
     (media[name] = await upload(owner, 'photo', await noise())).id;
   const sound = () => Buffer.concat([wave(1).subarray(0, 44), randomBytes(16_000)]);
@@ -91,6 +98,7 @@ export async function markedAccount(world: World, others: Awaited<ReturnType<typ
   await person.call(api.updateMe, { body: { avatarMediaId: await picture('avatar') } });
   await person.call(api.registerDevice, { body: { token: mark('deviceToken'), platform: 'android' } });
   await picture('unusedUpload');
+  await person.call(api.createDownload, { body: {} });
 
   // As a parent.
   const [invitationId] = await invite(teacher, homeClass, {
@@ -107,8 +115,25 @@ export async function markedAccount(world: World, others: Awaited<ReturnType<typ
     rows: [{ familyId: sharedChild, phones: [person.phone] }],
   });
   await accept(person, second!, 'Jiho');
-  await comment(person, notice.id, mark('comment'));
+  const thanks = await comment(person, notice.id, mark('comment'));
   await person.call(api.markPostRead, { params: { id: notice.id } });
+  for (const [field, id] of Object.entries({ slipAnswer: childId, sharedChildAnswer: sharedChild }))
+    await person.call(api.answerSlip, {
+      params: { id: notice.id, childId: id },
+      body: { values: [mark(field)] },
+    });
+  await person.call(api.reportPost, {
+    params: { id: notice.id },
+    body: { reason: 'other', note: mark('report') },
+  });
+  await person.call(api.blockCommenter, { params: { id: notice.id, commentId: others.greeting.id } });
+  await neighbour.call(api.blockCommenter, { params: { id: notice.id, commentId: thanks.id } });
+  await comment(person, notice.id, mark('privateComment'), childId);
+  await person.call(api.renameChild, { params: { id: childId }, body: { name: mark('nameAtHome') } });
+  await askForMedicine(person, homeClass, sharedChild, {
+    medicineName: mark('sharedChildMedicine'),
+    times: [mark('timeInWords')],
+  });
   await askForMedicine(person, homeClass, childId, {
     medicineName: mark('medicine'),
     dose: mark('dose'),
@@ -139,12 +164,17 @@ export async function markedAccount(world: World, others: Awaited<ReturnType<typ
   await person.call(api.putPoster, { params: clip, body: fileForm(await noise()) });
   media.video = await person.call(api.completeUpload, { body: clip });
   media.audio = await upload(person, 'audio', sound());
+  media.document = await uploadDocument(
+    person,
+    pdf([[mark('documentText')]]),
+    `현장학습 ${mark('documentName')}.pdf`,
+  );
   const own = await publish(person, workClass, {
     kind: 'learning',
     title: mark('postTitle'),
     body: mark('textBeforeEdit'),
     learningContentUrl: `https://notebook.example/${mark('link')}`,
-    mediaIds: [await picture('photo'), media.video.id, media.audio.id],
+    mediaIds: [await picture('photo'), media.video.id, media.audio.id, media.document.id],
   });
   await person.call(api.editPost, { params: { id: own.id }, body: { body: mark('postBody') } });
   const deleted = await publish(person, workClass, {
@@ -153,6 +183,31 @@ export async function markedAccount(world: World, others: Awaited<ReturnType<typ
   });
   await person.call(api.deletePost, { params: { id: deleted.id } });
   await comment(neighbour, own.id, mark('commentUnderPost'));
+  await neighbour.call(api.reportPost, {
+    params: { id: own.id },
+    body: { reason: 'other', note: mark('reportAboutThem') },
+  });
+  await publish(person, workClass, {
+    body: mark('scheduledPost'),
+    slip: { questions: [{ prompt: mark('slipQuestion'), type: 'text' }] },
+    publishAt: new Date(world.ctx.clock.now().getTime() + DAY).toISOString(),
+  });
+  await person.call(api.answerSlip, {
+    params: { id: others.survey.id, childId: pupil },
+    body: { values: ['On paper'] },
+  });
+  const keptMessage = await neighbour.call(api.createRequest, {
+    params: { id: workClass },
+    body: { type: 'home', childId: pupil, notes: 'Doyun is late' },
+  });
+  await person.call(api.moveRequest, {
+    params: { id: keptMessage.id },
+    body: { state: 'acknowledged', reply: mark('reply') },
+  });
+  const keptWithdrawal = { params: { id: (await askForMedicine(neighbour, workClass, pupil)).id } };
+  await person.call(api.moveRequest, { ...keptWithdrawal, body: { state: 'acknowledged' } });
+  await neighbour.call(api.withdrawRequest, keptWithdrawal);
+  await person.call(api.confirmWithdrawal, keptWithdrawal);
   const keptRecording = await record(neighbour, own.id, pupil, sound());
   const keptRequest = await askForMedicine(neighbour, workClass, pupil, { medicineName: 'Doyun syrup' });
   for (const state of ['acknowledged', 'completed'] as const)
@@ -192,7 +247,7 @@ export async function markedAccount(world: World, others: Awaited<ReturnType<typ
     postId: forTwo.id,
     classId: oldClass,
     recording: keptRecording,
-    requestId: keptRequest.id,
+    requestIds: [keptRequest.id, keptMessage.id, keptWithdrawal.params.id],
     invitationId: keptInvitationId!,
     phone: keptPhone,
   };

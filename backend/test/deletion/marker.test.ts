@@ -1,9 +1,13 @@
 import { readdir, readFile, rm } from 'node:fs/promises';
 import path from 'node:path';
+import { gunzipSync } from 'node:zlib';
 import { api } from '@school-family/contract';
 import { expect, it, onTestFinished } from 'vitest';
+import { loadSecret } from '../../src/config/secret.ts';
 import { startEmbeddedDatabase } from '../../src/db/embedded.ts';
 import { columnRules, storageRules } from '../../src/services/deletion/rules.ts';
+import { openArchive, readSmallFile } from '../../src/services/operations/backup/archive.ts';
+import { backUp } from '../../src/services/operations/backup/backup.service.ts';
 import { scrubDatabase } from '../../src/services/operations/scrub.service.ts';
 import { scratchFolder } from '../support/database.ts';
 import { World } from '../support/world.ts';
@@ -30,6 +34,23 @@ async function foundInFolder(markers: Markers, folder: string) {
   return [...found].sort();
 }
 
+/** Makes a backup, and searches it as someone who has its passphrase could. */
+async function foundInNewBackup(markers: Markers, { ctx: { config, storage } }: World, shelf: string) {
+  const [passphrase, report] = ['sunflower', () => undefined];
+  const folder = await backUp(
+    { config, storage, secret: await loadSecret(config), passphrase, report },
+    shelf,
+  );
+  const archive = await openArchive(folder, passphrase);
+  const contents: Buffer[] = [];
+  for (const onDisk of [...archive.sums.keys()].filter((name) => /^(tables|media)\//.test(name))) {
+    const name = onDisk.slice(0, -archive.suffix.length);
+    const bytes = await readSmallFile(archive, name);
+    contents.push(name.endsWith('.gz') ? gunzipSync(bytes) : bytes);
+  }
+  return foundIn(markers, Buffer.concat(contents));
+}
+
 /** Leaves out the counters and the queue, which every request moves. */
 async function lastingRows(world: World) {
   return (await dump(world)).filter(
@@ -38,13 +59,13 @@ async function lastingRows(world: World) {
 }
 
 it('leaves no trace of a person, and all of everyone else', { timeout: 300_000 }, async () => {
-  const dataDir = await scratchFolder();
+  const [dataDir, shelf] = [await scratchFolder(), await scratchFolder()];
   const database = await startEmbeddedDatabase(dataDir);
   const world = await new World().start({ env: { DATA_DIR: dataDir, DATABASE_URL: database.url } });
   onTestFinished(async () => {
     await world.stop();
     await database.stop();
-    await rm(dataDir, { recursive: true, force: true });
+    for (const folder of [dataDir, shelf]) await rm(folder, { recursive: true, force: true });
   });
   const others = await bystanders(world);
   const [rowsBefore, filesBefore] = [await lastingRows(world), await storedKeys(world)];
@@ -70,6 +91,9 @@ it('leaves no trace of a person, and all of everyone else', { timeout: 300_000 }
     ),
   );
   expect(await foundInFolder(markers, dataDir)).toEqual(Object.keys(markers).sort());
+  expect(await foundInNewBackup(markers, world, shelf)).toEqual(
+    expect.arrayContaining(['medicine', 'slipAnswer', 'documentText', 'document.pages', 'photo.file']),
+  );
 
   const { receiptId } = await person.call(api.deleteMe);
   await world.drainJobs();
@@ -83,6 +107,11 @@ it('leaves no trace of a person, and all of everyone else', { timeout: 300_000 }
   await scrubDatabase(database.url, dataDir);
   expect(await foundInFolder(markers, dataDir)).toEqual([]);
   expect(Object.keys(storageRules.dataFolder)).toEqual(expect.arrayContaining(await readdir(dataDir)));
+  expect(await foundInNewBackup(markers, world, shelf)).toEqual([]);
+  expect(
+    await foundInFolder(markers, shelf),
+    'the backups and their journal, without the passphrase',
+  ).toEqual([]);
 
   const rowsAfter = await lastingRows(world);
   expect(rowsAfter).toEqual(expect.arrayContaining(rowsBefore));
@@ -92,7 +121,12 @@ it('leaves no trace of a person, and all of everyone else', { timeout: 300_000 }
     kept.postId,
     kept.classId,
     kept.recording.id,
-    kept.requestId,
+    ...kept.requestIds,
+    'On paper',
+    // What the others are told, and the two cancelled doses that it points at.
+    '_erased"',
+    'request_cancelled',
+    'data_deleted',
     kept.invitationId,
     kept.phone,
   ];

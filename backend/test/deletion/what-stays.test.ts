@@ -1,5 +1,6 @@
 import { api } from '@school-family/contract';
 import { describe, expect, it } from 'vitest';
+import { DAY } from '../../src/lib/clock.ts';
 import { eraseLapsedJob } from '../../src/services/deletion/retention.service.ts';
 import { upload } from '../support/media.ts';
 import { useWorld } from '../support/world.ts';
@@ -41,7 +42,7 @@ describe('what stays', () => {
       { id: childId, parentUserId: partner.id },
     ]);
     expect(await postIds(partner, classId)).toEqual([note.id, task.id]);
-    expect((await partner.call(api.listRequests, { params })).data).toEqual([request]);
+    expect((await partner.call(api.listRequests, { params })).data).toEqual([{ ...request, sameDoses: [] }]);
     expect([await hasFiles(world, gone.id), await hasFiles(world, kept.id)]).toEqual([false, true]);
   });
 
@@ -133,7 +134,7 @@ describe('what stays', () => {
     });
   });
 
-  it('erases a class when its last member goes, by deleting or by leaving', async () => {
+  it('erases a class once its last member has gone, by deleting or by leaving, and no family can still download from it', async () => {
     for (const go of [(person) => person.call(api.deleteMe), leave]) {
       const { teacher, parent, neighbour, classId, childId, params } = await school(world);
       const picture = await upload(teacher);
@@ -145,7 +146,11 @@ describe('what stays', () => {
       expect(await postIds(neighbour, classId)).toHaveLength(2);
 
       await go(neighbour, classId);
-      if (go === leave) await world.runJob(eraseLapsedJob);
+      await world.runJob(eraseLapsedJob);
+      await world.drainJobs();
+      expect(await hasFiles(world, picture.id)).toBe(true);
+      await world.advance(30 * DAY);
+      await world.runJob(eraseLapsedJob);
       await world.drainJobs();
       expect(await tablesHolding(world, classId, childId)).toEqual([]);
       expect([await hasFiles(world, picture.id), await hasFiles(world, recording.id)]).toEqual([

@@ -7,7 +7,7 @@ export const deleteAccountPage: PageWording = {
     {
       heading: 'What goes',
       points: [
-        'Your number, profile, posts, photos, comments, requests, recordings, read receipts and notifications, and any child who has no other guardian.',
+        'Your number, profile, posts, photos, documents, comments, slip answers, requests, recordings, read receipts and notifications, and any child who has no other guardian.',
         'Everyone stops seeing them at once. They are usually erased within a minute, at the latest within 30 days.',
       ],
     },
@@ -16,6 +16,12 @@ export const deleteAccountPage: PageWording = {
       points: [
         'What belongs to others: a class with other members, a child with another guardian, and recordings that families made for your posts.',
         'A receipt with no personal data, and backups for up to 30 days.',
+      ],
+    },
+    {
+      heading: 'If your number has changed',
+      points: [
+        'An account is under the number that you last gave it. If you can no longer get texts there, ask the operator to delete it.',
       ],
     },
   ],

@@ -1,22 +1,29 @@
-/**
- * SQL for whose child each child is, as rows of ("childId", "userId"). A child who has left the class has no
- * Guardian rows, and belongs to those who were guardians on leaving.
- */
-export const CUSTODY = `(
-  SELECT "childId", "userId" FROM "Guardian"
-  UNION ALL
-  SELECT former."childId", former."userId" FROM "FormerGuardian" former
-  JOIN "Child" departed ON departed.id = former."childId" AND former."endedAt" >= departed."removedAt")`;
+/** How long a child who has left a class, or an account that has lost its number, is kept. */
+export const LAPSE_DAYS = 90;
 
-/** SQL for whether a "Post" row is addressed to one child and nobody else. */
-export function isForChildAlone(post: string, childId: string): string {
-  return `(${post}.id IN (SELECT "postId" FROM "PostAudience" WHERE "childId" = ${childId})
-    AND NOT EXISTS (SELECT FROM "PostAudience" other WHERE other."postId" = ${post}.id AND other."childId" <> ${childId}))`;
+/**
+ * SQL for whether a "FormerGuardian" row's person still decides about its child's data: they were the last guardian
+ * to go. One whom a teacher removed does so only while the child is off the roster.
+ */
+export function keepsCustody(former: string): string {
+  return `(NOT EXISTS (SELECT FROM "Guardian" WHERE "childId" = ${former}."childId")
+    AND ${former}."endedAt" = (SELECT max("endedAt") FROM "FormerGuardian" WHERE "childId" = ${former}."childId")
+    AND (NOT ${former}.barred OR ${former}."endedAt" >= (SELECT "removedAt" FROM "Child" WHERE id = ${former}."childId")))`;
 }
+
+const CUSTODY = `(SELECT "childId", "userId" FROM "Guardian"
+  UNION ALL SELECT "childId", "userId" FROM "FormerGuardian" former WHERE ${keepsCustody('former')})`;
 
 /** SQL for the ids of a user's children, each with whether another guardian would keep the child. */
 export function childrenOf(userId: string): string {
   return `(SELECT DISTINCT own."childId" AS id, EXISTS (
       SELECT FROM ${CUSTODY} other WHERE other."childId" = own."childId" AND other."userId" <> ${userId}) AS stays
     FROM ${CUSTODY} own WHERE own."userId" = ${userId})`;
+}
+
+/** SQL for the ids of the posts that are addressed to some of an array of children, and to nobody else. */
+export function postsOnlyFor(childIds: string): string {
+  return `(SELECT DISTINCT chosen."postId" AS id FROM "PostAudience" chosen WHERE chosen."childId" = ANY(${childIds})
+    AND NOT EXISTS (
+      SELECT FROM "PostAudience" other WHERE other."postId" = chosen."postId" AND other."childId" <> ALL(${childIds})))`;
 }

@@ -1,16 +1,23 @@
+import { DOWNLOAD_DAYS } from '@school-family/contract';
 import type { Context } from '../../context.ts';
+import type { Prisma } from '../../db/generated/client.ts';
+import { after, DAY } from '../../lib/clock.ts';
 import { hold, transact, type Change } from '../change.ts';
 import { eraseMedia, erasePosts, removeErasedFiles } from '../media/erase.ts';
-import { purgeBatch, purgeRules } from './apply-rules.ts';
+import { purgeSteps } from './apply-rules.ts';
 
-const ABANDONED = { archived: true, memberships: { none: {} } };
+/** No member is left, and no family that has left can still download from it. */
+function abandoned(now: Date): Prisma.ClassWhereInput {
+  const leftRecently = { barred: false, endedAt: { gt: after(now, -DOWNLOAD_DAYS * DAY) } };
+  return { archived: true, memberships: { none: {} }, formerGuardians: { none: leftRecently } };
+}
 
 async function purgeAccount(ctx: Context, userId: string): Promise<void> {
-  for (const rule of purgeRules) {
+  for (const step of purgeSteps) {
     const nextBatch = async (change: Change): Promise<boolean> => {
       // Two runs of the purge take turns.
       await hold(change, userId);
-      return purgeBatch(change, rule, userId);
+      return step(change, userId);
     };
     while (await transact(ctx, nextBatch));
   }
@@ -19,7 +26,7 @@ async function purgeAccount(ctx: Context, userId: string): Promise<void> {
 async function eraseClass(change: Change, classId: string): Promise<void> {
   const { tx } = change;
   await hold(change, classId);
-  if ((await tx.class.count({ where: { id: classId, ...ABANDONED } })) === 0) return;
+  if ((await tx.class.count({ where: { id: classId, ...abandoned(change.now) } })) === 0) return;
   const recordings = await tx.submission.findMany({ where: { child: { classId } } });
   await eraseMedia(
     change,
@@ -30,12 +37,17 @@ async function eraseClass(change: Change, classId: string): Promise<void> {
     change,
     posts.map(({ id }) => id),
   );
+  const formerIds = (await tx.formerGuardian.findMany({ where: { classId } })).map(({ userId }) => userId);
+  await tx.notification.deleteMany({ where: { userId: { in: formerIds }, targetId: classId } });
   await tx.class.delete({ where: { id: classId } });
 }
 
-/** However its last member went, a class with none is erased with all that is in it. */
+/** Erases each abandoned class with all that is in it. */
 export async function eraseEmptyClasses(ctx: Context): Promise<void> {
-  for (const { id } of await ctx.prisma.class.findMany({ where: ABANDONED, select: { id: true } }))
+  for (const { id } of await ctx.prisma.class.findMany({
+    where: abandoned(ctx.clock.now()),
+    select: { id: true },
+  }))
     await transact(ctx, (change) => eraseClass(change, id));
 }
 
@@ -49,7 +61,7 @@ export async function attemptEach<Item>(
   if (failures.length > 0) throw failures[0];
 }
 
-/** For the deletions whose rows are all gone by now. */
+/** Removes the files of the deletions whose rows are all gone, and then marks their receipts purged. */
 async function closeReceipts(ctx: Context): Promise<void> {
   const ready = await ctx.prisma.deletionReceipt.findMany({ where: { userId: null, purgedAt: null } });
   await eraseEmptyClasses(ctx);

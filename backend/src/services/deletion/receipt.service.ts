@@ -5,14 +5,14 @@ import { found } from '../../lib/app-error.ts';
 import { after, DAY, MINUTE } from '../../lib/clock.ts';
 import type { Change } from '../change.ts';
 
-/** It works through every pending receipt, so the run each minute is the retry that never gives up. */
+/** Each run works through every pending receipt, so running it every minute retries a failed purge without limit. */
 export const purgeJob = jobKind('deletion.purge', { cron: '* * * * *', timeoutSec: 30, retryLimit: 4 });
 
 const PURGE_CEILING = 30 * DAY;
 const OVERDUE_AFTER = 10 * MINUTE;
 
 /**
- * A keyed hash of the account's or child's id, shaped as a UUID. So the app knows it before it deletes, and a
+ * A keyed hash of what is deleted, shaped as a UUID. So the app knows it before it deletes, and a
  * deletion that is repeated or replayed after a restore gives the same receipt.
  */
 export function receiptIdOf(ctx: Context, subjectId: string): string {

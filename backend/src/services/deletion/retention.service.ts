@@ -4,6 +4,7 @@ import { after, DAY } from '../../lib/clock.ts';
 import { hold, transact, type Change } from '../change.ts';
 import { deleteAccount } from './account.service.ts';
 import { eraseChild } from './child.service.ts';
+import { LAPSE_DAYS } from './custody.ts';
 import { attemptEach, eraseEmptyClasses } from './purge.service.ts';
 
 export const eraseLapsedJob = jobKind('deletion.erase-lapsed', {
@@ -12,9 +13,7 @@ export const eraseLapsedJob = jobKind('deletion.erase-lapsed', {
   erasesByAge: true,
 });
 
-export const LAPSE_DAYS = 90;
-
-/** Erases the accounts that lost their number, and the children who left their class, 90 days ago. */
+/** After 90 days, erases accounts that lost their number, children who left their class, and stubs of erased doses. */
 export async function eraseLapsed(ctx: Context): Promise<void> {
   const lapsed = { lte: after(ctx.clock.now(), -LAPSE_DAYS * DAY) };
   const accounts = await ctx.prisma.user.findMany({
@@ -37,6 +36,7 @@ export async function eraseLapsed(ctx: Context): Promise<void> {
       if (await change.tx.child.count({ where: { id, removedAt: lapsed } })) await eraseChild(change, id);
     }),
   ];
+  await ctx.prisma.request.deleteMany({ where: { parentId: null, withdrawnAt: lapsed } });
   await attemptEach(erasures, (erase) => transact<unknown>(ctx, erase));
   await eraseEmptyClasses(ctx);
 }

@@ -1,17 +1,27 @@
 import type { Readable } from 'node:stream';
-import { firstSpoken, type Language } from '@school-family/contract';
+import { firstSpoken, seoulDate, type ExportScope } from '@school-family/contract';
 import { makeZip } from 'client-zip';
 import type { Context } from '../../context.ts';
-import { catalogues } from '../../i18n/index.ts';
 import { MissingFileError } from '../../gateways/storage/storage.gateway.ts';
+import { catalogues } from '../../i18n/index.ts';
+import { found } from '../../lib/app-error.ts';
 import { HOUR } from '../../lib/clock.ts';
 import { confirmCaller, type Caller } from '../access/callers.ts';
-import { fileKey } from '../media/files.ts';
+import { fileKey, filesIdOf } from '../media/files.ts';
 import { spendOrRefuse, type Limit } from '../rate-limit.ts';
+import { plainName } from './file-names.ts';
 import { indexPage, monthPage } from './pages.ts';
-import { recordsOf, type ExportedMedia, type ExportedPost, type Records } from './records.ts';
+import { readClasses } from './posts.ts';
+import { recordsOf, type ExportedFile, type ExportedPost, type Records } from './records.ts';
 
-const EXPORTS: Limit = { name: 'export', points: 10, windowMs: HOUR };
+const WHOLE_EXPORTS: Limit = { name: 'export', points: 10, windowMs: HOUR };
+const MONTH_EXPORTS: Limit = { name: 'export-month', points: 100, windowMs: HOUR };
+
+export interface Archive {
+  name: string;
+  /** The ZIP is made only as fast as it is read. */
+  open(): Promise<AsyncIterable<Uint8Array>>;
+}
 
 interface Entry {
   name: string;
@@ -19,25 +29,22 @@ interface Entry {
 }
 
 async function* allPosts(records: Records): AsyncGenerator<ExportedPost> {
-  for await (const schoolClass of records.classes())
-    for (const month of schoolClass.months) yield* records.posts(schoolClass, month);
+  for (const schoolClass of records.classes)
+    for (const month of schoolClass.months) yield* await records.posts(schoolClass, month);
 }
 
-async function* allMedia(records: Records): AsyncGenerator<ExportedMedia> {
-  yield* records.uploads();
-  yield* records.recordings();
-  for await (const post of allPosts(records)) yield* post.media;
+async function* allFiles(records: Records): AsyncGenerator<ExportedFile> {
+  yield* [...records.uploads, ...records.recordings];
+  for await (const { media, documents } of allPosts(records)) yield* [...media, ...documents];
 }
 
 async function* dataJson(records: Records, exportedAt: Date): AsyncGenerator<string> {
-  const { classes, children, comments, requests, recordings, uploads, details } = records;
-  const posts = (): AsyncIterable<ExportedPost> => allPosts(records);
-  const lists = { classes, children, posts, comments, requests, recordings, uploads, ...details };
-  yield `{\n"exportedAt": ${JSON.stringify(exportedAt)},\n"profile": ${JSON.stringify(await records.profile())}`;
+  const { profile, ...lists } = { ...records, posts: allPosts(records) };
+  yield `{\n"exportedAt": ${JSON.stringify(exportedAt)},\n"profile": ${JSON.stringify(profile)}`;
   for (const [name, list] of Object.entries(lists)) {
     yield `,\n"${name}": [`;
     let separator = '';
-    for await (const item of list()) {
+    for await (const item of list) {
       yield `${separator}\n  ${JSON.stringify(item)}`;
       separator = ',';
     }
@@ -52,23 +59,32 @@ function unlessMissing(error: unknown): null {
   throw error;
 }
 
-async function* entries(ctx: Context, caller: Caller, language: Language): AsyncGenerator<Entry> {
-  const records = recordsOf(ctx, caller);
+async function* entries(
+  ctx: Context,
+  caller: Caller,
+  records: Records,
+  { lang }: ExportScope,
+): AsyncGenerator<Entry> {
+  const language = firstSpoken([lang, records.profile.language]);
   yield { name: 'index.html', input: indexPage(records, language) };
   yield { name: 'data.json', input: dataJson(records, ctx.clock.now()) };
-  for await (const schoolClass of records.classes())
+  for (const schoolClass of records.classes)
     for (const month of schoolClass.months) {
-      const page = monthPage(`${schoolClass.name} · ${month}`, records.posts(schoolClass, month), language);
+      const page = monthPage(
+        `${schoolClass.name} · ${month}`,
+        await records.posts(schoolClass, month),
+        language,
+      );
       yield { name: `${schoolClass.folder}/${month}/index.html`, input: page };
     }
 
   const missing: string[] = [];
-  for await (const { id, file } of allMedia(records)) {
+  for await (const item of allFiles(records)) {
     await confirmCaller(ctx, caller);
-    const input = await ctx.storage.read(fileKey(id, 'file')).catch(unlessMissing);
+    const input = await ctx.storage.read(fileKey(filesIdOf(item), 'file')).catch(unlessMissing);
     try {
-      if (input) yield { name: file, input };
-      else missing.push(file);
+      if (input) yield { name: item.file, input };
+      else missing.push(item.file);
     } finally {
       input?.destroy();
     }
@@ -77,13 +93,24 @@ async function* entries(ctx: Context, caller: Caller, language: Language): Async
     yield { name: 'missing.txt', input: [catalogues[language].download.missing, ...missing].join('\r\n') };
 }
 
-/** A ZIP that is made only as fast as it is read. Without a language, it is in the account's own. */
-export async function exportAccount(
+export function spendExport(ctx: Context, { userId }: Caller, { month }: ExportScope): Promise<void> {
+  return spendOrRefuse(ctx, month ? MONTH_EXPORTS : WHOLE_EXPORTS, userId, 'too_many_exports');
+}
+
+/** Opening it spends `allowance`, which by default is the account's own. */
+export async function exportOf(
   ctx: Context,
   caller: Caller,
-  language?: Language,
-): Promise<ReadableStream<Uint8Array>> {
-  await spendOrRefuse(ctx, EXPORTS, caller.userId, 'too_many_exports');
-  const user = await ctx.prisma.user.findUniqueOrThrow({ where: { id: caller.userId } });
-  return makeZip(entries(ctx, caller, firstSpoken([language, user.language])));
+  scope: ExportScope,
+  allowance = (): Promise<void> => spendExport(ctx, caller, scope),
+): Promise<Archive> {
+  const classes = await readClasses(ctx, caller);
+  const className = scope.classId && plainName(found(classes.find(({ id }) => id === scope.classId)).name);
+  return {
+    name: `${['school-family', className, scope.month ?? seoulDate(ctx.clock.now())].filter(Boolean).join('-')}.zip`,
+    async open() {
+      await allowance();
+      return makeZip(entries(ctx, caller, await recordsOf(ctx, caller, classes, scope), scope));
+    },
+  };
 }

@@ -1,9 +1,8 @@
-import path from 'node:path';
 import { formatPhone, type Language } from '@school-family/contract';
 import { catalogues, type Catalogue } from '../../i18n/index.ts';
 import { html, pageStart, type Markup } from '../../lib/html.ts';
 import { linkTo } from './file-names.ts';
-import type { ExportedClass, ExportedMedia, ExportedPost, ExportedRequest, Records } from './records.ts';
+import type { ExportedClass, ExportedFile, ExportedPost, Records } from './records.ts';
 import { seoulDateTime } from './seoul-time.ts';
 
 type Wording = Catalogue['download'];
@@ -16,8 +15,10 @@ function typed(text: string | null): Markup | null {
   return text ? html`<p class="typed">${text}</p>` : null;
 }
 
-function player(words: Wording, type: ExportedMedia['type'], file: string): Markup {
-  const link = linkTo(file);
+/** `root` leads from the page to the top of the ZIP. */
+function player(words: Wording, { type, file, name }: ExportedFile, root = ''): Markup {
+  const link = root + linkTo(file);
+  if (type === 'document') return html`<p><a href="${link}">${name}</a></p>`;
   if (type === 'photo')
     return html`<a href="${link}"><img src="${link}" alt="${words.photo}" loading="lazy" /></a>`;
   if (type === 'video') return html`<video src="${link}" controls preload="none"></video>`;
@@ -44,77 +45,97 @@ function classCard(words: Wording, { name, institutionName, role, months, folder
   );
 }
 
-function requestCard(words: Wording, request: ExportedRequest): Markup {
+function quote(source: string, text: string): Markup {
+  return html`<blockquote><small>${source}</small>${typed(text)}</blockquote>`;
+}
+
+function requestCard(words: Wording, request: Records['requests'][number]): Markup {
+  const ending = request.cancelReason ? 'cancelled' : 'withdrawn';
   return card(
     dotted(words.requestTypes[request.type], request.childName),
-    dotted(request.date, words.requestStates[request.withdrawnAt ? 'withdrawn' : request.state]),
+    dotted(
+      request.date,
+      request.parentName,
+      words.requestStates[request.withdrawnAt ? ending : request.state],
+    ),
     typed(dotted(request.medicineName, request.dose, request.times.join(', '))),
     typed(request.notes),
+    request.reply ? quote(words.roles.teacher, request.reply) : null,
   );
 }
+
+function answerCard({ children }: Records, answer: Records['answers'][number]): Markup {
+  const childName = children.find(({ id }) => id === answer.childId)?.name;
+  return card(
+    answer.title,
+    dotted(childName, answer.answeredBy, seoulDateTime(answer.answeredAt)),
+    answer.lines.map((line) => quote(line.prompt, line.answer)),
+  );
+}
+
+const MONTH_TO_ROOT = '../../../';
 
 function postCard(words: Wording, post: ExportedPost): Markup {
   const link = post.learningContentUrl;
   return card(
     post.title,
-    dotted(words.postKinds[post.kind], post.authorName, seoulDateTime(post.createdAt)),
+    dotted(
+      words.postKinds[post.kind],
+      post.authorName,
+      seoulDateTime(post.publishAt ?? post.createdAt),
+      post.publishAt && words.scheduled,
+    ),
     typed(post.body),
     link ? html`<p><a href="${link}" rel="noreferrer">${link}</a></p>` : null,
-    post.media.map(({ type, file }) => player(words, type, path.posix.basename(file))),
-    post.comments.map(
-      ({ authorName, createdAt, body }) =>
-        html`<blockquote>
-          <small>${dotted(authorName, seoulDateTime(createdAt))}</small>${typed(body)}
-        </blockquote>`,
+    [...post.documents, ...post.media].map((item) => player(words, item, MONTH_TO_ROOT)),
+    (post.questions ?? []).map(({ prompt, options }) =>
+      quote(words.question, dotted(prompt, options?.join(' / '))),
+    ),
+    post.comments.map(({ authorName, createdAt, body }) =>
+      quote(dotted(authorName, seoulDateTime(createdAt)), body),
     ),
   );
 }
 
-export async function* indexPage(records: Records, language: Language): AsyncGenerator<string> {
+export function indexPage(records: Records, language: Language): string {
   const words = catalogues[language].download;
-  async function* list<Item>(
-    heading: string,
-    items: AsyncIterable<Item>,
-    show: (item: Item) => Markup,
-  ): AsyncGenerator<string> {
-    yield html`<h2>${heading}</h2>`.source;
-    let isEmpty = true;
-    for await (const item of items) {
-      isEmpty = false;
-      yield show(item).source;
-    }
-    if (isEmpty) yield html`<small>${words.none}</small>`.source;
-  }
-
-  const { displayName, phone } = await records.profile();
-  yield html`${pageStart(language, words.title)}
+  const sections = {
+    classes: records.classes.map((schoolClass) => classCard(words, schoolClass)),
+    children: records.children.map(({ name, className }) => card(name, className)),
+    answers: records.answers.map((answer) => answerCard(records, answer)),
+    requests: records.requests.map((request) => requestCard(words, request)),
+    recordings: records.recordings.map((recording) =>
+      card(
+        recording.postTitle,
+        dotted(recording.childName, seoulDateTime(recording.createdAt)),
+        player(words, recording),
+      ),
+    ),
+    comments: records.comments.map(({ createdAt, body }) =>
+      card(null, seoulDateTime(createdAt), typed(body)),
+    ),
+    uploads: records.uploads.map((upload) => player(words, upload)),
+  } satisfies Record<keyof Wording['sections'], Markup[]>;
+  const { displayName, phone } = records.profile;
+  return html`${pageStart(language, words.title)}
     <header>
       <h1>${words.title}</h1>
-      <p>${dotted(displayName, formatPhone(phone))}</p>
+      <p>${dotted(displayName, phone && formatPhone(phone))}</p>
       <small>${words.about}</small>
-    </header>`.source;
-  yield* list(words.classes, records.classes(), (schoolClass) => classCard(words, schoolClass));
-  yield* list(words.children, records.children(), ({ name, className }) => card(name, className));
-  yield* list(words.requests, records.requests(), (request) => requestCard(words, request));
-  yield* list(words.recordings, records.recordings(), ({ postTitle, childName, createdAt, type, file }) =>
-    card(postTitle, dotted(childName, seoulDateTime(createdAt)), player(words, type, file)),
-  );
-  yield* list(words.comments, records.comments(), ({ createdAt, body }) =>
-    card(null, seoulDateTime(createdAt), typed(body)),
-  );
-  yield* list(words.uploads, records.uploads(), ({ type, file }) => player(words, type, file));
+    </header>
+    ${Object.entries(sections).map(
+      ([name, items]) =>
+        html`<h2>${words.sections[name as keyof typeof sections]}</h2>
+          ${items.length > 0 ? items : html`<small>${words.none}</small>`}`,
+    )}`.source;
 }
 
-export async function* monthPage(
-  title: string,
-  posts: AsyncIterable<ExportedPost>,
-  language: Language,
-): AsyncGenerator<string> {
+export function monthPage(title: string, posts: ExportedPost[], language: Language): string {
   const words = catalogues[language].download;
-  yield html`${pageStart(language, title)}
+  return html`${pageStart(language, title)}
     <header>
       <h1>${title}</h1>
-      <a href="../../../index.html">${words.back}</a>
-    </header>`.source;
-  for await (const post of posts) yield postCard(words, post).source;
+      <a href="${MONTH_TO_ROOT}index.html">${words.back}</a>
+    </header>
+    ${posts.map((post) => postCard(words, post))}`.source;
 }

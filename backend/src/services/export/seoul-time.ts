@@ -4,7 +4,7 @@ const FORMAT = new Intl.DateTimeFormat('sv-SE', {
   timeStyle: 'short',
 });
 
-/** As `2026-03-02 09:30`, which reads the same in both languages. */
+/** As `2026-03-02 09:30`, which reads the same in every language. */
 export function seoulDateTime(time: Date | string): string {
   return FORMAT.format(new Date(time));
 }

@@ -40,7 +40,9 @@ function section(page: Page, config: Config, language: Language): Markup {
     </header>
     <p>${lead}</p>
     ${page.action?.(language)} ${topics.map(topic)}
-    ${topic({ heading: contact, points: [config.operatorContact ?? noContact] })}
+    <div id="contact-${language}">
+      ${topic({ heading: contact, points: [config.operatorContact ?? noContact] })}
+    </div>
     <p><a href="${api[page.related].path}?lang=${language}">${words[page.related].title}</a></p>
   </section>`;
 }
@@ -64,6 +66,8 @@ export function privacyPage(config: Config, first: Language): string {
 /** Leads into the web build's own flow, so that there is one way to sign in and one to delete. */
 export function deleteAccountPage(config: Config, first: Language): string {
   const action = (language: Language): Markup =>
-    html`<a class="button" href="/app/delete-account">${catalogues[language].pages.start}</a>`;
+    html`<a class="button" href="/app/delete-account?lang=${language}"
+      >${catalogues[language].pages.start}</a
+    >`;
   return render({ name: 'deleteAccountPage', action, related: 'privacyPage' }, config, first);
 }

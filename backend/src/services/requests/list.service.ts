@@ -31,6 +31,7 @@ import { iso, sql, type Statement } from '../../db/sql.ts';
 import { found, invalidField } from '../../lib/app-error.ts';
 import { confirmMember, type Caller, type Member } from '../access/callers.ts';
 import { canSeeRequest } from '../access/visibility.ts';
+import { childNameFor } from '../roster/child-name.ts';
 import { isOpenDose, needsTeacher } from './conditions.ts';
 
 const requestRow = {
@@ -80,7 +81,7 @@ function columnsOn(today: string): string {
     r.consent, r.state::text, r.reply, r."cancelReason"::text, r."awaitsConfirmation", ${groupOn(today)} AS "group",
     ${TIMES.map((name) => `${iso(`r."${name}"`)} AS "${name}"`).join(', ')},
     ${TEACHERS.map((name) => `${nameOf(name)} AS "${name}Name"`).join(', ')},
-    ${nameOf('parentId')} AS "parentName", (SELECT name FROM "Child" WHERE id = r."childId") AS "childName",
+    ${nameOf('parentId')} AS "parentName", (SELECT ${childNameFor('m.role', 'k')} FROM "Child" k WHERE k.id = r."childId") AS "childName",
     (SELECT json_agg(other) FROM (
       SELECT id, state, "parentId", "medicineName", date, times FROM "Request"
       WHERE ${isOpenDose('r')} AND "childId" = r."childId" AND date = r.date AND id <> r.id

@@ -12,6 +12,7 @@ import { claimRecording } from '../media/attach.ts';
 import { eraseMedia } from '../media/erase.ts';
 import { mediaColumns, mediaLinks, type MediaRow } from '../media/links.ts';
 import { notify } from '../notify.ts';
+import { childNameFor } from '../roster/child-name.ts';
 import { enterClass, write, writeOnce } from '../write.ts';
 
 const submissionsOfPost = sql({
@@ -28,7 +29,7 @@ const submissionsOfPost = sql({
   },
   text: ($) => `
     SELECT s.id, s."postId", s."childId", s."parentId", ${iso('s."createdAt"')} AS "createdAt",
-      (SELECT name FROM "Child" WHERE id = s."childId") AS "childName", sender."displayName" AS "parentName",
+      (SELECT ${childNameFor('m.role', 'k')} FROM "Child" k WHERE k.id = s."childId") AS "childName", sender."displayName" AS "parentName",
       (SELECT to_json(item) FROM (SELECT ${mediaColumns('f')} FROM "Media" f WHERE f.id = s."mediaId") item) AS file
     FROM "Submission" s
     JOIN "Membership" m ON m."classId" = ${$.classId} AND m."userId" = ${$.userId} AND ${canHearSubmission('m', 's')}

@@ -1,49 +1,61 @@
-import type { ChildConsequences, DeletionPreview } from '@school-family/contract';
-import { memo, type ReactElement } from 'react';
+import {
+  lostKinds,
+  type ChildConsequences,
+  type DeletionPreview,
+  type LostKind,
+} from '@school-family/contract';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, ListRow, Row, Text } from '@/components';
+import { Card, ListRow, Text } from '@/components';
 import { Counts } from './Counts';
-import { DeleteChildAction } from './DeleteChildAction';
+import { countsText } from './countsText';
 import { MedicationWarning } from './MedicationWarning';
+import { WhatFamiliesLose } from './WhatFamiliesLose';
 
 function ChildRow({ child }: { child: ChildConsequences }): ReactElement {
   const { t } = useTranslation();
-  const { className, posts: count } = child;
-  const erased =
-    count > 0
-      ? t('deletion.goes.childWithPosts', { className, count })
-      : t('deletion.goes.child', { className });
+  const { className, stays } = child;
+  const along = countsText(child);
+  const erased = t(along ? 'deletion.goes.childWith' : 'deletion.goes.child', { className, along });
   return (
-    <>
-      <ListRow
-        icon="smile"
-        tone={child.stays ? 'success' : 'danger'}
-        title={child.name}
-        subtitle={child.stays ? t('deletion.stays.child', { className }) : erased}
-      />
-      {/* A child who has left is listed nowhere else. */}
-      {child.hasLeftClass && !child.stays && (
-        <Row>
-          <DeleteChildAction child={child} />
-        </Row>
-      )}
-    </>
+    <ListRow
+      icon="smile"
+      tone={stays ? 'success' : 'danger'}
+      title={child.name}
+      subtitle={stays ? t('deletion.stays.child', { className }) : erased}
+    />
   );
 }
+
+const ALWAYS_COUNTED: LostKind[] = ['children', 'posts', 'photos', 'comments'];
 
 function WhatGoes({ preview }: { preview: DeletionPreview }): ReactElement {
   const { t } = useTranslation();
   const children = preview.children.filter(({ stays }) => !stays);
-  const counted = (['posts', 'photos', 'comments', 'children', 'clips', 'requests', 'recordings'] as const)
-    .map((kind) => ({ kind, number: kind === 'children' ? children.length : preview[kind] }))
-    .filter(({ kind, number }) => number > 0 || !['clips', 'requests', 'recordings'].includes(kind));
+  const counts = { ...preview, children: children.length };
+  const counted = lostKinds.filter((kind) => counts[kind] > 0 || ALWAYS_COUNTED.includes(kind));
+  const siblingPosts = children.reduce((rest, { posts }) => rest - posts, preview.childPosts);
   return (
     <Card>
       <Text variant="section">{t('deletion.goes.title')}</Text>
-      <Counts counts={counted.map(({ kind, number }) => [t(`deletion.counts.${kind}`), number])} />
+      <Counts counts={counted.map((kind) => [t(`deletion.counts.${kind}`), counts[kind]])} />
       {children.map((child) => (
         <ChildRow key={child.id} child={child} />
       ))}
+      {siblingPosts > 0 && (
+        <ListRow
+          icon="file-text"
+          tone="danger"
+          title={t('deletion.goes.siblingPosts', { count: siblingPosts })}
+        />
+      )}
+      {preview.scheduledPosts > 0 && (
+        <ListRow
+          icon="clock"
+          tone="danger"
+          title={t('deletion.goes.scheduled', { count: preview.scheduledPosts })}
+        />
+      )}
       {preview.classes
         .filter(({ outcome }) => outcome === 'erased')
         .map(({ id, name }) => (
@@ -61,8 +73,8 @@ function WhatStays({ preview }: { preview: DeletionPreview }): ReactElement {
   return (
     <Card>
       <Text variant="section">{t('deletion.stays.title')}</Text>
-      {preview.classes.map(({ id, name, outcome }) => {
-        if (outcome === 'erased') return null;
+      {preview.classes.map(({ id, name, outcome, families }) => {
+        if (outcome === 'erased' || families > 0) return null;
         return outcome === 'archived' ? (
           <ListRow
             key={id}
@@ -84,7 +96,7 @@ function WhatStays({ preview }: { preview: DeletionPreview }): ReactElement {
           subtitle={t('deletion.stays.recordingsWhy')}
         />
       )}
-      {preview.children.some(({ stays }) => !stays) && (
+      {preview.children.some(({ stays, pendingInvitations }) => !stays && pendingInvitations > 0) && (
         <ListRow
           icon="mail"
           title={t('deletion.stays.invitation')}
@@ -105,17 +117,14 @@ function WhatStays({ preview }: { preview: DeletionPreview }): ReactElement {
   );
 }
 
-export const Consequences = memo(function Consequences({
-  preview,
-}: {
-  preview: DeletionPreview;
-}): ReactElement {
+export function Consequences({ preview }: { preview: DeletionPreview }): ReactElement {
   return (
     <>
       <MedicationWarning whose="own" count={preview.openMedicationRequests} />
       <MedicationWarning whose="unattended" count={preview.unattendedMedicationRequests} />
+      <WhatFamiliesLose classes={preview.classes} />
       <WhatGoes preview={preview} />
       <WhatStays preview={preview} />
     </>
   );
-});
+}

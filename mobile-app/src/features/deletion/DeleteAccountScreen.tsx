@@ -1,26 +1,29 @@
-import { api, formatPhone, type User } from '@school-family/contract';
+import { api, formatPhone, type DeletionPreview, type User } from '@school-family/contract';
 import { useMutation } from '@tanstack/react-query';
-import { Redirect, router } from 'expo-router';
+import { Redirect, router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Banner, Button, goBack, QueryState, Screen } from '@/components';
-import { AuthFrame } from '@/features/auth/AuthFrame';
-import { ensureCodeSent } from '@/features/auth/codes';
-import { withDestination } from '@/features/auth/destination';
-import { NumberForm } from '@/features/auth/NumberForm';
+import { Banner, Button, QueryState, Reveal, Screen } from '@/components';
+import { PrivacyLink } from '@/features/auth/PrivacyLink';
 import { signOut } from '@/features/auth/signOut';
 import { call } from '@/lib/api';
+import { hasCode } from '@/lib/apiError';
 import { currentSession, endSession, useSignedInUser } from '@/lib/session';
 import { Consequences } from './Consequences';
 import { DownloadDataCard } from './DownloadDataCard';
-import { PrivacyLink } from '@/features/auth/PrivacyLink';
+import { PreviewChanged } from './PreviewChanged';
 import { fetchReceipt, useDeletionPreview } from './queries';
+import { receiptScreen } from './screens';
+import { FindAccount } from './SignInToDelete';
 import { TypedConfirmation } from './TypedConfirmation';
 
-async function deleteAndWipe(receiptId: string): Promise<void> {
-  // When only the reply was lost, the receipt is there.
-  await call(api.deleteMe).catch(() => fetchReceipt(receiptId));
-  // The closing socket may have ended it already.
+async function deleteAndWipe({ receiptId, fingerprint }: DeletionPreview): Promise<void> {
+  await call(api.deleteMe, { query: { previewed: fingerprint } }).catch((error: unknown) => {
+    if (hasCode(error, 'consequences_changed')) throw error;
+    // When only the reply was lost, the receipt is there.
+    return fetchReceipt(receiptId);
+  });
+  // The socket closes with the account, and that may have ended the sign-in already.
   if (currentSession()) await endSession();
 }
 
@@ -29,54 +32,58 @@ export function DeleteAccountScreen(): ReactElement {
   const user = useSignedInUser();
   // Set before the request leaves, so that the receipt follows however the app learns that the account is gone.
   const [receiptId, setReceiptId] = useState<string>();
-  if (user) return <Review key={user.id} user={user} onAttempt={setReceiptId} />;
-  return receiptId ? (
-    <Redirect href={{ pathname: '/receipt', params: { id: receiptId } }} />
-  ) : (
-    <AskForNumber />
-  );
+  if (user) return <Review key={user.id} user={user} expectReceipt={setReceiptId} />;
+  return receiptId ? <Redirect href={receiptScreen(receiptId)} /> : <FindAccount />;
 }
 
-function AskForNumber(): ReactElement {
+function Review({ user, expectReceipt }: { user: User; expectReceipt: (id?: string) => void }): ReactElement {
   const { t } = useTranslation();
-  return (
-    <AuthFrame title={t('deletion.signIn.title')} intro={t('deletion.signIn.hint')} onBack={goBack}>
-      <NumberForm
-        label={t('auth.number.label')}
-        submit={ensureCodeSent}
-        onSent={() => router.replace(withDestination('/code', '/delete-account'))}
-      />
-      <PrivacyLink />
-    </AuthFrame>
-  );
-}
-
-function Review({ user, onAttempt }: { user: User; onAttempt: (receiptId: string) => void }): ReactElement {
-  const { t } = useTranslation();
-  const preview = useDeletionPreview();
-  const deletion = useMutation({ mutationFn: deleteAndWipe, onMutate: onAttempt });
+  const query = useDeletionPreview();
+  const [agreedTo, setAgreedTo] = useState<string>();
+  const deletion = useMutation({
+    mutationFn: deleteAndWipe,
+    onMutate: ({ receiptId }) => expectReceipt(receiptId),
+    async onError(error) {
+      if (!hasCode(error, 'consequences_changed')) return;
+      expectReceipt(undefined);
+      await query.refetch();
+    },
+  });
+  // Someone who signed in only to get here, perhaps on a borrowed computer, leaves by signing out.
+  const cameFromApp = !useLocalSearchParams().lang && router.canGoBack();
   return (
     <Screen
       title={t('deletion.title')}
       subtitle={[formatPhone(user.phone), user.displayName].filter(Boolean).join(' · ')}
+      back={cameFromApp}
     >
-      <QueryState query={preview}>
-        {(consequences) => (
+      <QueryState query={query}>
+        {(preview) => (
           <>
-            <Consequences preview={consequences} />
+            {!!agreedTo && agreedTo !== preview.fingerprint && <PreviewChanged />}
+            {preview.classes.length + preview.children.length === 0 && (
+              <Banner
+                title={t('deletion.noAccount.emptyAccount')}
+                message={t('deletion.noAccount.changedHint')}
+              />
+            )}
+            <Consequences preview={preview} />
             <DownloadDataCard />
-            {deletion.isError && (
-              <Banner tone="danger" icon="alert-circle" message={t('deletion.confirm.unsure')} />
+            {deletion.isError && !hasCode(deletion.error, 'consequences_changed') && (
+              <Reveal>
+                <Banner tone="danger" icon="alert-circle" message={t('deletion.confirm.unsure')} />
+              </Reveal>
             )}
             <TypedConfirmation
+              key={preview.fingerprint}
               busy={deletion.isPending}
-              onConfirm={() => deletion.mutate(consequences.receiptId)}
+              onType={() => setAgreedTo(preview.fingerprint)}
+              onConfirm={() => deletion.mutate(preview)}
             />
           </>
         )}
       </QueryState>
-      {/* For someone who signed in only to get here, perhaps on a borrowed computer. */}
-      {!router.canGoBack() && (
+      {!cameFromApp && (
         <Button
           variant="quiet"
           accessibilityLabel={t('deletion.signIn.other')}

@@ -5,12 +5,14 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Empty, ErrorCard, QueryState, Sheet, Text, toast } from '@/components';
 import { call } from '@/lib/api';
-import { queryClient } from '@/lib/queries';
-import { Counts } from './Counts';
-import { DownloadDataCard } from './DownloadDataCard';
+import { hasCode, isGone, isRetryable } from '@/lib/apiError';
+import { Counts, type Count } from './Counts';
 import { useIsDownloading } from './download';
+import { DownloadDataCard } from './DownloadDataCard';
 import { MedicationWarning } from './MedicationWarning';
-import { useDeletionPreview } from './queries';
+import { PreviewChanged } from './PreviewChanged';
+import { childDeleted, fetchReceipt, useDeletionPreview } from './queries';
+import { receiptScreen } from './screens';
 import { TypedConfirmation } from './TypedConfirmation';
 
 interface ChildProps {
@@ -55,31 +57,60 @@ function ChildSheet({ child, onDone }: ChildProps & { onDone: () => void }): Rea
   );
 }
 
+/** Resolves to the receipt, or to null if the guardian was only unlinked. */
+async function deleteChild({
+  id: childId,
+  fingerprint,
+  stays,
+  receiptId,
+}: ChildConsequences): Promise<string | null> {
+  try {
+    return (await call(api.deleteChildData, { params: { childId }, query: { previewed: fingerprint } }))
+      .receiptId;
+  } catch (error) {
+    if (stays || !isRetryable(error)) throw error;
+    // The reply may be all that was lost. If the server cannot be asked either, the receipt's screen goes on asking.
+    if (await fetchReceipt(receiptId).then(() => false, isGone)) throw error;
+    return receiptId;
+  }
+}
+
+const COUNTED = ['photos', 'clips', 'documents', 'comments', 'answers'] as const;
+
 function Decision({ child, onDone }: { child: ChildConsequences; onDone: () => void }): ReactElement {
   const { t } = useTranslation();
   const isDownloading = useIsDownloading();
-  const { name, className } = child;
+  const { name, className, stays, fingerprint } = child;
+  const [firstShown] = useState(fingerprint);
   const deletion = useMutation({
-    mutationFn: () => call(api.deleteChildData, { params: { childId: child.id } }),
-    onSuccess({ receiptId }) {
+    mutationFn: () => deleteChild(child),
+    onSuccess(receiptId) {
       onDone();
-      if (receiptId) router.push({ pathname: '/receipt', params: { id: receiptId } });
+      if (receiptId) router.push(receiptScreen(receiptId));
       else toast.success(t('deletion.child.unlinkedToast', { name }));
     },
-    // After a failure too: the reply may be all that was lost.
-    onSettled: () => void queryClient.invalidateQueries(),
+    onSettled: childDeleted,
   });
-  const leavesClass = child.isOnlyChildInClass && (
-    <Text>{t('deletion.child.leavesClass', { className })}</Text>
-  );
+  const counted = [...COUNTED.filter((kind) => child[kind] > 0), 'requests', 'recordings'] as const;
 
-  if (child.stays)
-    return (
-      <>
-        <Text>{t('deletion.child.unlinked', { name })}</Text>
-        {leavesClass}
-        <DownloadDataCard />
-        <ErrorCard error={deletion.error} />
+  return (
+    <>
+      {fingerprint !== firstShown && <PreviewChanged key={`changed ${fingerprint}`} />}
+      <Text>{t(stays ? 'deletion.child.unlinked' : 'deletion.child.erased', { name, className })}</Text>
+      {child.isOnlyChildInClass && <Text>{t('deletion.child.leavesClass', { className })}</Text>}
+      {!stays && child.pendingInvitations > 0 && <Text>{t('deletion.child.endsInvitations')}</Text>}
+      {!stays && (
+        <Counts
+          counts={[
+            [t('deletion.child.postsAlone'), child.posts],
+            ...counted.map((kind): Count => [t(`deletion.counts.${kind}`), child[kind]]),
+          ]}
+        />
+      )}
+      <MedicationWarning whose="own" count={child.openMedicationRequests} />
+      <DownloadDataCard />
+      <ErrorCard error={hasCode(deletion.error, 'consequences_changed') ? null : deletion.error} />
+      {stays ? (
         <Button
           variant="danger"
           accessibilityLabel={t('deletion.child.unlink')}
@@ -87,23 +118,9 @@ function Decision({ child, onDone }: { child: ChildConsequences; onDone: () => v
           disabled={isDownloading}
           onPress={deletion.mutate}
         />
-      </>
-    );
-  return (
-    <>
-      <Text>{t('deletion.child.erased', { name, className })}</Text>
-      {leavesClass}
-      <Counts
-        counts={[
-          [t('deletion.child.postsAlone'), child.posts],
-          [t('deletion.counts.requests'), child.requests],
-          [t('deletion.counts.recordings'), child.recordings],
-        ]}
-      />
-      <MedicationWarning whose="own" count={child.openMedicationRequests} />
-      <DownloadDataCard />
-      <ErrorCard error={deletion.error} />
-      <TypedConfirmation busy={deletion.isPending} onConfirm={deletion.mutate} />
+      ) : (
+        <TypedConfirmation key={fingerprint} busy={deletion.isPending} onConfirm={deletion.mutate} />
+      )}
     </>
   );
 }

@@ -1,46 +1,38 @@
-import { memo, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Banner, Button, Card, Text } from '@/components';
-import { errorText } from '@/i18n/messages';
-import { ApiError } from '@/lib/apiError';
-import { startDownload, stopDownload, useDownload } from './download';
+import { Button, Card, Text } from '@/components';
+import { startDownload, useIsDownloading } from './download';
+import { DownloadParts } from './DownloadParts';
+import { DownloadStatus } from './DownloadStatus';
 
-const MEGABYTE = 2 ** 20;
+const EVERYTHING = {};
 
-export const DownloadDataCard = memo(function DownloadDataCard(): ReactElement {
+export function DownloadDataCard({ withParts = false }: { withParts?: boolean }): ReactElement {
   const { t } = useTranslation();
-  const download = useDownload();
-  const isRunning = download.state === 'running';
+  const [showsParts, setShowsParts] = useState(withParts);
   return (
-    <Card>
-      <Text variant="card">{t('deletion.download.title')}</Text>
-      <Text color="secondary">{t('deletion.download.hint')}</Text>
-      {download.state === 'saved' && (
-        <Banner tone="success" icon="check" message={t('deletion.download.done')} />
-      )}
-      {download.state === 'failed' && (
-        <Banner
-          tone="danger"
-          icon="alert-circle"
-          message={
-            download.error instanceof ApiError ? errorText(download.error) : t('deletion.download.failed')
-          }
+    <>
+      <Card>
+        <Text variant="card">{t('deletion.download.title')}</Text>
+        <Text color="secondary">{t('deletion.download.hint')}</Text>
+        <Button
+          variant="secondary"
+          icon="download"
+          accessibilityLabel={t('deletion.download.action')}
+          disabled={useIsDownloading()}
+          onPress={() => startDownload(EVERYTHING)}
         />
-      )}
-      <Button
-        variant="secondary"
-        icon="download"
-        accessibilityLabel={
-          isRunning
-            ? t('deletion.download.progress', { megabytes: Math.floor(download.bytes / MEGABYTE) })
-            : t('deletion.download.action')
-        }
-        busy={isRunning}
-        onPress={startDownload}
-      />
-      {isRunning && (
-        <Button variant="quiet" accessibilityLabel={t('deletion.download.stop')} onPress={stopDownload} />
-      )}
-    </Card>
+        <DownloadStatus part={EVERYTHING} />
+        {!showsParts && (
+          <Button
+            compact
+            variant="quiet"
+            accessibilityLabel={t('deletion.download.inParts')}
+            onPress={() => setShowsParts(true)}
+          />
+        )}
+      </Card>
+      {showsParts && <DownloadParts />}
+    </>
   );
-});
+}

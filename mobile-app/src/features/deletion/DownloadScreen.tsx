@@ -7,7 +7,7 @@ export function DownloadScreen(): ReactElement {
   const { t } = useTranslation();
   return (
     <Screen title={t('deletion.download.action')}>
-      <DownloadDataCard />
+      <DownloadDataCard withParts />
     </Screen>
   );
 }

@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Card, Field, Text } from '@/components';
 import { catalogues } from '@/i18n/catalogues';
-import { useIsDownloading } from './download';
+import { useDownload } from './download';
 
 /** Any language's word will do, since a keyboard may have only one of them. */
 export function isConfirmation(typed: string): boolean {
@@ -12,17 +12,18 @@ export function isConfirmation(typed: string): boolean {
   );
 }
 
-export function TypedConfirmation({
-  busy,
-  onConfirm,
-}: {
+interface TypedConfirmationProps {
   busy: boolean;
+  onType?: () => void;
   onConfirm: () => void;
-}): ReactElement {
+}
+
+/** Give it the preview's fingerprint as its key, so that a word typed for one preview does not confirm another. */
+export function TypedConfirmation({ busy, onType, onConfirm }: TypedConfirmationProps): ReactElement {
   const { t } = useTranslation();
   const [typed, setTyped] = useState('');
   // Deleting would cut the download off, and with it the last chance of a copy.
-  const isDownloading = useIsDownloading();
+  const downloadState = useDownload()?.state ?? 'saved';
   return (
     <Card tone="danger">
       <Text variant="card" tone="danger">
@@ -32,18 +33,25 @@ export function TypedConfirmation({
       <Field
         label={t('deletion.confirm.label', { word: t('deletion.confirm.word') })}
         value={typed}
-        onChangeText={setTyped}
+        onChangeText={(text) => {
+          setTyped(text);
+          onType?.();
+        }}
         autoCapitalize="characters"
         autoComplete="off"
         autoCorrect={false}
       />
-      {isDownloading && <Text tone="danger">{t('deletion.download.wait')}</Text>}
+      {downloadState !== 'saved' && (
+        <Text variant="bodyStrong" tone="danger">
+          {t(downloadState === 'running' ? 'deletion.download.wait' : 'deletion.download.checkFirst')}
+        </Text>
+      )}
       <Button
         variant="danger"
         icon="trash-2"
         accessibilityLabel={t('deletion.confirm.action')}
         busy={busy}
-        disabled={isDownloading || !isConfirmation(typed)}
+        disabled={downloadState === 'running' || !isConfirmation(typed)}
         onPress={onConfirm}
       />
     </Card>

@@ -1,0 +1,25 @@
+// What a guardian can still download after their link to a child has ended. Nothing else shows them any of it.
+
+import { DOWNLOAD_DAYS } from '@school-family/contract';
+import { keepsCustody } from '../deletion/custody.ts';
+
+/**
+ * SQL for the ended links that still give a download. For 30 days, while `isRecent`, that is all that the guardian
+ * saw. After that it is only what is about their child, for as long as the child's data is theirs to delete.
+ * Being barred from a class ends every earlier link there too.
+ */
+export function formerLinks(now: string): string {
+  const until = `former."endedAt" + interval '${DOWNLOAD_DAYS} days'`;
+  return `(
+    SELECT "userId", "classId", "childId", "endedAt", ${until} AS "availableUntil", ${now} < ${until} AS "isRecent"
+    FROM "FormerGuardian" former WHERE (${now} < ${until} OR ${keepsCustody('former')}) AND NOT EXISTS (
+      SELECT FROM "FormerGuardian" bar WHERE bar."userId" = former."userId" AND bar."classId" = former."classId"
+        AND bar.barred AND bar."endedAt" >= former."endedAt"))`;
+}
+
+/** Whether a row of `formerLinks` gives a post. */
+export function givesPost(link: string, post: string): string {
+  return `(${post}."classId" = ${link}."classId" AND ${post}."deletedAt" IS NULL AND ${post}."publishAt" IS NULL
+    AND ${post}."createdAt" <= ${link}."endedAt" AND CASE WHEN ${post}."wholeClass" THEN ${link}."isRecent"
+      ELSE EXISTS (SELECT FROM "PostAudience" WHERE "postId" = ${post}.id AND "childId" = ${link}."childId") END)`;
+}

@@ -1,0 +1,1 @@
+export { DeletionCodeScreen as default } from '@/features/deletion/SignInToDelete';

@@ -1,6 +1,0 @@
-export interface ArchiveRequest {
-  url: string;
-  fileName: string;
-  signal: AbortSignal;
-  onProgress: (bytes: number) => void;
-}
