@@ -1,3 +1,4 @@
+import { downloadApi } from './downloads.ts';
 import { coreErrors } from './errors.ts';
 import { accountApi, accountErrors } from './accounts.ts';
 import { classApi } from './classes.ts';
@@ -22,6 +23,7 @@ export const api = {
   ...classApi,
   ...commentApi,
   ...deletionApi,
+  ...downloadApi,
   ...invitationApi,
   ...mediaApi,
   ...moderationApi,

@@ -5,6 +5,7 @@ export * from './comments.ts';
 export * from './deletion.ts';
 export * from './documents.ts';
 export * from './dosing.ts';
+export * from './downloads.ts';
 export * from './endpoint.ts';
 export * from './errors.ts';
 export * from './events.ts';

@@ -65,6 +65,7 @@ model Session {
   user          User           @relation(fields: [userId], references: [id], onDelete: Cascade)
   refreshTokens RefreshToken[]
   device        DeviceToken?
+  downloads     Download[]
 
   @@index([userId])
 }

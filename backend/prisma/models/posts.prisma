@@ -49,6 +49,7 @@ model Post {
   receipts    ReadReceipt[]
   submissions Submission[]
   slip        Slip?
+  downloadNotice DownloadNotice?
   notifications Notification[]
   reports     Report[]
 

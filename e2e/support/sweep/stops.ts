@@ -67,6 +67,7 @@ export const stops: Stop[] = [
     act: (visit) => enterCode(visit, visit.words.auth.profile.name),
   },
   { route: 'delete-account', as: 'nobody' },
+  { route: 'delete-account-code', as: 'nobody', path: () => 'delete-account', act: askForCode },
   { route: 'receipt', as: 'nobody', path: ({ receiptId }) => `receipt?id=${receiptId}` },
   { route: '+not-found', as: 'nobody', path: () => 'no/such/screen' },
 
@@ -88,6 +89,7 @@ export const stops: Stop[] = [
   { route: 'change-number', as: 'parent' },
   { route: 'children', as: 'parent' },
   { route: 'delete-account', as: 'parent' },
+  { route: 'download', as: 'parent' },
   { route: 'classes/[id]', as: 'parent' },
   { route: 'classes/[id]/album', as: 'parent' },
   { route: 'classes/[id]/learning', as: 'parent' },

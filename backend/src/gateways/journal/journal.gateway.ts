@@ -15,6 +15,7 @@ export type JournalEntry =
   | { kind: 'child_removed'; childId: string }
   | { kind: 'children_merged'; childId: string; duplicateId: string }
   | { kind: 'class_archived'; classId: string }
+  | { kind: 'invitations_erased'; invitationIds: string[] }
   | { kind: 'invitation_revoked'; invitationId: string }
   | { kind: 'number_changed'; userId: string; sealedNumber: string }
   | { kind: 'number_released'; userId: string }

@@ -33,6 +33,7 @@ export interface TableRule<T extends Table = Table> {
 export const tableRules: { [T in Table]: TableRule<T> } = {
   Session: { account: { userId: 'delete' } },
   RefreshToken: { goesWith: ['Session'] },
+  Download: { goesWith: ['Session'] },
   DeviceToken: { account: { userId: 'delete' }, goesWith: ['Session'] },
   SignInChallenge: { account: { userId: 'delete' } },
   SignInCode: {
@@ -86,6 +87,7 @@ export const tableRules: { [T in Table]: TableRule<T> } = {
     goesWith: ['Slip'],
   },
   Slip: { goesWith: ['Post'], covered: { classId: "Repeats the post's class." } },
+  DownloadNotice: { goesWith: ['Post'] },
   PostAudience: { child: { childId: 'delete' }, goesWith: ['Post'] },
   Media: { account: { ownerId: 'purge' }, covered: { sourceId: "Names files of the same owner's." } },
   DocumentContent: { goesWith: ['Media'] },
@@ -93,7 +95,7 @@ export const tableRules: { [T in Table]: TableRule<T> } = {
     stays: 'Ids of files that are still to be removed. A purge ends only when it is empty.',
     covered: { mediaId: 'Names a file.', sourceId: 'Names a file.' },
   },
-  Post: { account: { authorId: 'hide' } },
+  Post: { account: { authorId: 'hide' }, covered: { batchId: 'Links the copies of one post.' } },
 
   Child: { child: { id: 'delete' }, goesWith: ['Class'], covered: { maybeSameAs: 'Emptied by its key.' } },
   Class: { account: { createdBy: 'clear' } },

@@ -89,7 +89,9 @@ export async function removeMember(
     await endGuardianship(change, { classId, userId, childId }, how);
   await endInvitations(change, { classId, userId }, how);
   if (role === 'teacher' && how === 'removed') {
-    await tx.formerGuardian.create({ data: { classId, userId, removedByTeacher: true, endedAt: now } });
+    await tx.formerGuardian.create({
+      data: { classId, userId, removedByTeacher: true, barred: true, endedAt: now },
+    });
     // They may have invited a second number of their own as a co-teacher.
     await revokeWhere(change, { classId, invitedBy: userId, role, state: 'pending' });
   }

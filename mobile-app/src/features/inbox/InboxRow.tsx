@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card, Grow, IconDisc, Row, Text, type IconName } from '@/components';
+import { countsText } from '@/features/deletion/countsText';
 import { useFormatWhen } from '@/lib/useFormatWhen';
 import { colors, radius, space, tones } from '@/theme';
 import { openRow } from './open';
@@ -14,7 +15,8 @@ export function InboxRow({ row }: { row: InboxItem }): ReactElement {
   const { t } = useTranslation();
   const unread = !row.readAt;
   const title = t(`inbox.kinds.${row.kind}`);
-  const detail = row.kind === 'new_sign_in' ? t('inbox.notYou') : row.postTitle;
+  const detail =
+    row.kind === 'new_sign_in' ? t('inbox.notYou') : row.lost ? countsText(row.lost) : row.postTitle;
   const source = [row.className, row.actorName].filter(Boolean).join(' · ');
   const formatWhen = useFormatWhen();
   const when = formatWhen(row.createdAt);
@@ -30,7 +32,7 @@ export function InboxRow({ row }: { row: InboxItem }): ReactElement {
         <IconDisc icon={icons[row.kind] ?? 'bell'} accent={unread ? unreadDisc : tones.neutral} />
         <Grow>
           <Text variant="bodyStrong">{title}</Text>
-          {!!detail && <Text numberOfLines={2}>{detail}</Text>}
+          {!!detail && <Text numberOfLines={row.lost ? undefined : 2}>{detail}</Text>}
           {!!source && (
             <Text variant="hint" color="secondary" numberOfLines={1}>
               {source}

@@ -31,8 +31,8 @@ async function install(): Promise<{ cache: Cache; name: string }> {
 
 /** Keeps this build's page, script and fonts for the service worker, and drops older builds. */
 export async function keepAppShell(): Promise<void> {
-  // Browsers allow a service worker only on https and localhost.
-  if (__DEV__ || !isSecureContext) return;
+  // Browsers allow a service worker only on https and localhost, and a messenger's own browser has none.
+  if (__DEV__ || !navigator.serviceWorker) return;
   const installed = install();
   installing = installed;
   const { cache, name } = await installed;

@@ -6,7 +6,7 @@ function uri(mediaId: string): string {
 }
 
 export const thumbnailStore = {
-  available: (): boolean => isSecureContext && navigator.serviceWorker.controller !== null,
+  available: (): boolean => !!navigator.serviceWorker?.controller,
   async list(): Promise<string[]> {
     if (!isSecureContext) return [];
     const requests = await (await caches.open(CACHE)).keys();

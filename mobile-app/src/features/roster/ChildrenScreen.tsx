@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Empty, QueryState, Screen } from '@/components';
+import { DepartedChildren } from '@/features/deletion/DepartedChildren';
 import { usePullToRefresh } from '@/lib/usePullToRefresh';
 import { ClassChildren } from './ClassChildren';
 import { useOwnChildren } from './queries';
@@ -21,6 +22,7 @@ export function ChildrenScreen(): ReactElement {
           )
         }
       </QueryState>
+      <DepartedChildren />
     </Screen>
   );
 }

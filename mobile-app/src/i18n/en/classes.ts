@@ -43,6 +43,6 @@ export const classes = {
     teacherHint: 'Send a notice in place of paper, and see who has read it.',
   },
   archived: 'Archived',
-  readOnly: 'This class is archived. You can read it, but nothing new can be added.',
+  readOnly: 'This class is archived, so nothing new can be added.',
   lost: 'You are no longer in this class',
 };

@@ -44,6 +44,6 @@ export const classes: Strings['classes'] = {
     teacherHint: '종이 대신 알림장을 보내고, 누가 읽었는지 확인해 보세요.',
   },
   archived: '보관됨',
-  readOnly: '보관된 반이에요. 읽을 수는 있지만 새로 올릴 수는 없어요.',
+  readOnly: '보관된 반이에요. 새로 올릴 수는 없어요.',
   lost: '더 이상 이 반의 구성원이 아니에요',
 };

@@ -4,6 +4,7 @@ import { releaseNumber, repeatNumberChange } from '../../auth/number.service.ts'
 import { transact, type Change } from '../../change.ts';
 import { deleteAccount } from '../../deletion/account.service.ts';
 import { eraseChild } from '../../deletion/child.service.ts';
+import { eraseInvitations } from '../../deletion/invitations.ts';
 import { revokeInvitation } from '../../invitations/revoke.ts';
 import { eraseMedia } from '../../media/erase.ts';
 import { setCommentBlock } from '../../moderation/block.service.ts';
@@ -35,6 +36,8 @@ function replay(change: Change, entry: JournalEntry): Promise<unknown> {
       return absorbChild(change, entry);
     case 'class_archived':
       return archiveClass(change, entry.classId);
+    case 'invitations_erased':
+      return eraseInvitations(change, entry.invitationIds);
     case 'invitation_revoked':
       return revokeInvitation(change, entry.invitationId);
     case 'number_changed':
