@@ -39,6 +39,6 @@ export function breakNextSend(page: Page, lose: 'request' | 'answer') {
 }
 
 export async function attachDocument(page: Page, name: string, buffer: Buffer) {
-  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), button(page, 'Document').click()]);
+  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), button(page, /^Document/).click()]);
   await chooser.setFiles({ name, mimeType: 'application/pdf', buffer });
 }

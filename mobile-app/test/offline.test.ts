@@ -16,6 +16,7 @@ import { classKey, classListKey, queryClient } from '@/lib/queries';
 import { restoreSession } from '@/lib/session';
 import { forgetInMemory } from '@/lib/wipe';
 import { CLASS_ID, heldBack, postNumber } from './posts/fixtures';
+import { phone } from './support/device';
 import { me, signIn } from './support/render';
 import { fakeServer, refusal } from './support/server';
 
@@ -101,10 +102,7 @@ test('the longest text that stays in a row is one that Android can read back', a
 });
 
 test('thumbnails are kept by id, and go with a deleted post and with a lost class', async () => {
-  jest.spyOn(File, 'downloadFileAsync').mockImplementation(async (url, file) => {
-    (file as File).write(url);
-    return file as File;
-  });
+  phone.answerDownload = async (url) => ({ status: 200, body: url });
   await fetchPosts('a', [post('1', { media: [photo('m1')] }), post('2', { media: [photo('m2')] })]);
   await waitFor(() => expect(thumbnailUri(photo('m2'))).toMatch(/^file:/));
   expect(await new File(thumbnailUri({ id: 'm1', thumbUrl: '/expired' })!).text()).toBe(

@@ -10,16 +10,21 @@ import { canPostIn, useWaitingRequestCount } from '@/features/classes/queries';
 interface ActionProps {
   icon: IconName;
   caption: string;
+  captioned: boolean;
   label?: string;
   onPress: () => void;
   waiting?: number;
 }
 
-function Action({ icon, caption, label = caption, onPress, waiting = 0 }: ActionProps): ReactElement {
+function Action({
+  icon,
+  caption,
+  captioned,
+  label = caption,
+  onPress,
+  waiting = 0,
+}: ActionProps): ReactElement {
   const { t } = useTranslation();
-  // On the smallest phones, and with large text, the class's name needs the room.
-  const { width, fontScale } = useWindowDimensions();
-  const captioned = width / fontScale >= size.narrow;
   const hint = waiting > 0 ? t('classes.home.waiting', { number: waiting }) : undefined;
   return (
     <Touchable aria-label={label} accessibilityHint={hint} onPress={onPress} style={styles.action}>
@@ -40,11 +45,15 @@ export function ClassActions({ schoolClass }: { schoolClass: SchoolClass }): Rea
   const { t } = useTranslation();
   const waiting = useWaitingRequestCount(schoolClass);
   const { id } = schoolClass;
+  // With large text, or a teacher's three actions on the smallest phones, the class's name needs the room.
+  const { width, fontScale } = useWindowDimensions();
+  const captioned = width / fontScale >= size.narrow - (canPostIn(schoolClass) ? 0 : size.touch);
   return (
     <View style={styles.actions}>
       <Action
         icon="inbox"
         caption={t('classes.home.requests')}
+        captioned={captioned}
         onPress={() => router.navigate(`/classes/${id}/requests`)}
         waiting={waiting}
       />
@@ -52,6 +61,7 @@ export function ClassActions({ schoolClass }: { schoolClass: SchoolClass }): Rea
         <Action
           icon="user-plus"
           caption={t('classes.home.invite')}
+          captioned={captioned}
           label={t('classes.home.inviteParents')}
           onPress={() => router.navigate(`/classes/${id}/invite`)}
         />
@@ -59,6 +69,7 @@ export function ClassActions({ schoolClass }: { schoolClass: SchoolClass }): Rea
       <Action
         icon="users"
         caption={t('classes.home.members')}
+        captioned={captioned}
         onPress={() => router.navigate(`/classes/${id}/roster`)}
       />
     </View>

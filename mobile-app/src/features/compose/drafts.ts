@@ -1,5 +1,5 @@
-import { api, UNUSED_UPLOAD_HOURS, type Post, type PostKind, type Upload } from '@school-family/contract';
-import { differenceInHours } from 'date-fns/differenceInHours';
+import { api, DRAFT_UPLOAD_DAYS, type Post, type PostKind, type Upload } from '@school-family/contract';
+import { differenceInDays } from 'date-fns/differenceInDays';
 import { draftIds, draftSlot } from '@/features/drafts/draftStore';
 import { call } from '@/lib/api';
 import { isGone } from '@/lib/apiError';
@@ -40,7 +40,7 @@ export function saveDraft(draft: Draft): Promise<void> {
 
 /** The server erases an upload that no post has used in time. */
 export function isStillStored({ createdAt }: Upload): boolean {
-  return differenceInHours(Date.now(), createdAt) < UNUSED_UPLOAD_HOURS;
+  return differenceInDays(Date.now(), createdAt) < DRAFT_UPLOAD_DAYS;
 }
 
 async function loadDraft(classId: string, id?: string): Promise<Draft[]> {

@@ -1,9 +1,7 @@
 import { api, limits, type Post, type PostCopy } from '@school-family/contract';
 import {
-  onlineManager,
   useInfiniteQuery,
   useQuery,
-  type QueryFunction,
   type QueryKey,
   type UseInfiniteQueryResult,
   type UseQueryResult,
@@ -45,30 +43,13 @@ export function usePosts(classId: string, filter: PostFilter = {}): UseInfiniteQ
   });
 }
 
-function postQuery(postId: string): { queryKey: QueryKey; queryFn: QueryFunction<Post> } {
-  return {
-    queryKey: postKey(postId),
-    queryFn: ({ signal }) => call(api.getPost, { params: { id: postId }, signal }),
-  };
-}
-
 export function usePost(postId: string): UseQueryResult<Post> {
   return useQuery({
-    ...postQuery(postId),
+    queryKey: postKey(postId),
+    queryFn: ({ signal }) => call(api.getPost, { params: { id: postId }, signal }),
     initialData: () => listedPost(postId) ?? allSavedPosts().find(({ id }) => id === postId),
     initialDataUpdatedAt: 0,
   });
-}
-
-/** The post as its screen is about to show it, or nothing if the server cannot be asked right now. */
-export async function currentPost(postId: string): Promise<Post | undefined> {
-  if (!onlineManager.isOnline()) return undefined;
-  const fetching = queryClient.fetchQuery(postQuery(postId)).catch(() => undefined);
-  // Such a fetch would wait for the connection to return, when the person may no longer be looking.
-  let wasCutOff = false;
-  const stopWatching = onlineManager.subscribe(() => (wasCutOff = true));
-  const post = await fetching.finally(stopWatching);
-  return wasCutOff ? undefined : post;
 }
 
 /** Its key names no post, so that a read or an answer in any of the classes refreshes it. */

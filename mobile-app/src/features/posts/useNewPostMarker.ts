@@ -18,7 +18,7 @@ export function useNewPostMarker<Row>(
   // The time of the newest post when the top of the list went out of view. Unset while the top is in view.
   const [seenUpTo, setSeenUpTo] = useState<string>();
   const hasNewPost = !!newest && !!seenUpTo && newest.createdAt > seenUpTo;
-  const scrollToTop = (): void => list.current?.scrollToOffset({ offset: 0, animated: true });
+  const scrollToTop = (): void => void list.current?.scrollToIndex({ index: 0 });
 
   // A teacher who comes back from Compose is taken to what they have just sent.
   const isOwn = useMe().id === newest?.authorId;
