@@ -1,1 +1,6 @@
-export { ProfileSetupScreen as default } from '@/features/auth/ProfileSetupScreen';
+import type { ReactElement } from 'react';
+import { screens, WithScreens } from '@/providers/screens';
+
+export default function ProfileSetupRoute(): ReactElement {
+  return <WithScreens>{() => <screens.ProfileSetupScreen />}</WithScreens>;
+}

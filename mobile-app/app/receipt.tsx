@@ -1,1 +1,6 @@
-export { ReceiptScreen as default } from '@/features/deletion/ReceiptScreen';
+import type { ReactElement } from 'react';
+import { screens, WithScreens } from '@/providers/screens';
+
+export default function ReceiptRoute(): ReactElement {
+  return <WithScreens>{() => <screens.ReceiptScreen />}</WithScreens>;
+}

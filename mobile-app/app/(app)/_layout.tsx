@@ -1,8 +1,8 @@
 import { Stack } from 'expo-router';
-import { Fragment, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
 import { SignedInOnly } from '@/features/auth/gates';
-import { SignedInServices } from '@/providers/SignedInServices';
+import { screens, WithScreens } from '@/providers/screens';
 
 // On a phone, the system's back from a screen that a link opened leads to the tabs. A browser has its own history.
 export const unstable_settings = Platform.OS === 'web' ? {} : { anchor: '(tabs)' };
@@ -11,10 +11,14 @@ export default function AppLayout(): ReactElement {
   return (
     <SignedInOnly>
       {(userId) => (
-        <Fragment key={userId}>
-          <Stack screenOptions={{ headerShown: false }} />
-          <SignedInServices userId={userId} />
-        </Fragment>
+        <WithScreens key={userId}>
+          {() => (
+            <>
+              <Stack screenOptions={{ headerShown: false }} />
+              <screens.SignedInServices userId={userId} />
+            </>
+          )}
+        </WithScreens>
       )}
     </SignedInOnly>
   );

@@ -1,1 +1,6 @@
-export { ChangeNumberScreen as default } from '@/features/auth/ChangeNumberScreen';
+import type { ReactElement } from 'react';
+import { screens } from '@/providers/screens';
+
+export default function ChangeNumberRoute(): ReactElement {
+  return <screens.ChangeNumberScreen />;
+}

@@ -1,1 +1,6 @@
-export { ChildrenScreen as default } from '@/features/roster/ChildrenScreen';
+import type { ReactElement } from 'react';
+import { screens } from '@/providers/screens';
+
+export default function ChildrenRoute(): ReactElement {
+  return <screens.ChildrenScreen />;
+}

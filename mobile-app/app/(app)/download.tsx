@@ -1,1 +1,6 @@
-export { DownloadScreen as default } from '@/features/deletion/DownloadScreen';
+import type { ReactElement } from 'react';
+import { screens } from '@/providers/screens';
+
+export default function DownloadRoute(): ReactElement {
+  return <screens.DownloadScreen />;
+}

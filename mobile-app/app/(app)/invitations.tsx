@@ -1,1 +1,6 @@
-export { InvitationsScreen as default } from '@/features/join/InvitationsScreen';
+import type { ReactElement } from 'react';
+import { screens } from '@/providers/screens';
+
+export default function InvitationsRoute(): ReactElement {
+  return <screens.InvitationsScreen />;
+}

@@ -1,1 +1,6 @@
-export { ProfileScreen as default } from '@/features/settings/ProfileScreen';
+import type { ReactElement } from 'react';
+import { screens } from '@/providers/screens';
+
+export default function ProfileRoute(): ReactElement {
+  return <screens.ProfileScreen />;
+}

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { LazyViewer } from '@/features/viewer/LazyViewer';
+import { screens } from '@/providers/screens';
 import { colors } from '@/theme';
 
 export default function ViewerRoute(): ReactElement {
   return (
     <View style={{ flex: 1, backgroundColor: colors.backdrop }}>
-      <LazyViewer />
+      <screens.ViewerScreen />
     </View>
   );
 }

@@ -8,7 +8,7 @@ import { usePushes } from '@/features/inbox/usePushes';
 import { useBackgroundNews } from '@/features/push/backgroundNews';
 import { useRealtime } from '@/features/realtime/useRealtime';
 import { useTextLanguage } from '@/features/settings/useTextLanguage';
-import { prefetchViewer } from '@/features/viewer/LazyViewer';
+import { prefetchStage } from '@/features/viewer/LazyStage';
 import { useServerMessage } from '@/lib/serverMessages';
 import { loadTextFaces } from '@/theme/faces';
 
@@ -17,7 +17,7 @@ export function SignedInServices({ userId }: { userId: string }): null {
   useLayoutEffect(loadTextFaces, []);
   const enabled = useRealtime();
   useAccountRefresh({ enabled });
-  useOfflineCopy(userId, { enabled, onAppSaved: prefetchViewer });
+  useOfflineCopy(userId, { enabled, onAppSaved: prefetchStage });
   useServerMessage(followPosts);
   usePushes();
   useBackgroundNews();

@@ -5,13 +5,16 @@ import { restoreThumbnails } from '@/features/offline/thumbnails';
 import { restoreLanguage } from '@/features/settings/language';
 import { currentSession, restoreSession } from '@/lib/session';
 import { loadFaces } from '@/theme/faces';
+import { loadScreens } from './screens';
 
 async function restoreAccount(): Promise<void> {
   await restoreSession();
   const userId = currentSession()?.user.id;
   await Promise.allSettled([
     restoreLanguage(),
-    ...(userId ? [restoreQueries(userId), restoreReadOutbox(), restoreThumbnails(), upgradeDrafts()] : []),
+    ...(userId
+      ? [loadScreens(), restoreQueries(userId), restoreReadOutbox(), restoreThumbnails(), upgradeDrafts()]
+      : []),
   ]);
 }
 

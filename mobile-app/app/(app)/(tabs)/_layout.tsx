@@ -1,12 +1,6 @@
-import { Tabs } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
-import { BottomBarClearance } from '@/components';
-import { BOTTOM_BAR_CLEARANCE, BottomBar } from '@/features/navigation/BottomBar';
+import { screens } from '@/providers/screens';
 
 export default function TabsLayout(): ReactElement {
-  return (
-    <BottomBarClearance value={BOTTOM_BAR_CLEARANCE}>
-      <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <BottomBar {...props} />} />
-    </BottomBarClearance>
-  );
+  return <screens.MainTabs />;
 }

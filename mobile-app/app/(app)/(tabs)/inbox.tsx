@@ -1,1 +1,6 @@
-export { InboxScreen as default } from '@/features/inbox/InboxScreen';
+import type { ReactElement } from 'react';
+import { screens } from '@/providers/screens';
+
+export default function InboxRoute(): ReactElement {
+  return <screens.InboxScreen />;
+}

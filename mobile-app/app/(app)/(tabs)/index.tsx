@@ -1,1 +1,6 @@
-export { ClassListScreen as default } from '@/features/home/ClassListScreen';
+import type { ReactElement } from 'react';
+import { screens } from '@/providers/screens';
+
+export default function ClassListRoute(): ReactElement {
+  return <screens.ClassListScreen />;
+}

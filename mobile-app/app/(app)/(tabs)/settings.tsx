@@ -1,1 +1,6 @@
-export { SettingsScreen as default } from '@/features/settings/SettingsScreen';
+import type { ReactElement } from 'react';
+import { screens } from '@/providers/screens';
+
+export default function SettingsRoute(): ReactElement {
+  return <screens.SettingsScreen />;
+}

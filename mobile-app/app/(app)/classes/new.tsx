@@ -1,1 +1,6 @@
-export { CreateClassScreen as default } from '@/features/classes/CreateClassScreen';
+import type { ReactElement } from 'react';
+import { screens } from '@/providers/screens';
+
+export default function CreateClassRoute(): ReactElement {
+  return <screens.CreateClassScreen />;
+}

@@ -1,8 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { PlayerScreen } from '@/features/learning/PlayerScreen';
+import { screens } from '@/providers/screens';
 
 export default function LearningPlayerRoute(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
-  return <PlayerScreen postId={id} />;
+  return <screens.PlayerScreen postId={id} />;
 }

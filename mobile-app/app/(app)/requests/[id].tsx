@@ -1,8 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { RequestScreen } from '@/features/requests/RequestScreen';
+import { screens } from '@/providers/screens';
 
 export default function RequestRoute(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
-  return <RequestScreen requestId={id} />;
+  return <screens.RequestScreen requestId={id} />;
 }

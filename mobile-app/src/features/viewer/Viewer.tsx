@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Empty, IconButton, Row } from '@/components';
 import { size, space } from '@/theme';
+import { LazyStage } from './LazyStage';
 import type { RenderItem } from './Pager';
-import { Stage } from './Stage';
 import type { Viewable } from './usePagerGestures';
 import { ViewerFrame, ViewerMessage } from './ViewerFrame';
 
@@ -39,7 +39,7 @@ export function Viewer<Item extends Viewable>(props: ViewerProps<Item>): ReactEl
   const turnTo = (next: number): void => setCurrentId(items[next]?.id ?? currentId);
   return (
     <ViewerFrame name={props.name} place={`${index + 1} / ${items.length}${onNeedMore ? '+' : ''}`}>
-      <Stage items={items} item={item} index={index} renderItem={props.renderItem} onTurn={turnTo} />
+      <LazyStage items={items} item={item} index={index} renderItem={props.renderItem} onTurn={turnTo} />
       <Row between gap="xxs" style={styles.bar}>
         <IconButton
           repeatable

@@ -1,8 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { ComposeScreen } from '@/features/compose/ComposeScreen';
+import { screens } from '@/providers/screens';
 
 export default function ComposeRoute(): ReactElement {
   const { id, kind } = useLocalSearchParams<{ id: string; kind?: string }>();
-  return <ComposeScreen classId={id} kind={kind} />;
+  return <screens.ComposeScreen classId={id} kind={kind} />;
 }

@@ -1,8 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { InviteScreen } from '@/features/invite/InviteScreen';
+import { screens } from '@/providers/screens';
 
 export default function InviteRoute(): ReactElement {
   const { id, role } = useLocalSearchParams<{ id: string; role?: string }>();
-  return <InviteScreen classId={id} role={role} />;
+  return <screens.InviteScreen classId={id} role={role} />;
 }

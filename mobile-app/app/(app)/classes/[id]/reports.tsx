@@ -1,8 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { ReportsScreen } from '@/features/moderation/ReportsScreen';
+import { screens } from '@/providers/screens';
 
 export default function ReportsRoute(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
-  return <ReportsScreen classId={id} />;
+  return <screens.ReportsScreen classId={id} />;
 }

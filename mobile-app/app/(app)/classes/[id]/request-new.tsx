@@ -1,8 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { NewRequestScreen } from '@/features/requests/NewRequestScreen';
+import { screens } from '@/providers/screens';
 
 export default function NewRequestRoute(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
-  return <NewRequestScreen classId={id} />;
+  return <screens.NewRequestScreen classId={id} />;
 }

@@ -1,8 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { RequestsScreen } from '@/features/requests/RequestsScreen';
+import { screens } from '@/providers/screens';
 
 export default function RequestsRoute(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
-  return <RequestsScreen classId={id} />;
+  return <screens.RequestsScreen classId={id} />;
 }

@@ -1,8 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { RosterScreen } from '@/features/roster/RosterScreen';
+import { screens } from '@/providers/screens';
 
 export default function RosterRoute(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
-  return <RosterScreen classId={id} />;
+  return <screens.RosterScreen classId={id} />;
 }

@@ -1,8 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { ScheduledScreen } from '@/features/classHome/ScheduledScreen';
+import { screens } from '@/providers/screens';
 
 export default function ScheduledRoute(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
-  return <ScheduledScreen classId={id} />;
+  return <screens.ScheduledScreen classId={id} />;
 }

@@ -1,8 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { SearchScreen } from '@/features/search/SearchScreen';
+import { screens } from '@/providers/screens';
 
 export default function SearchRoute(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
-  return <SearchScreen classId={id} />;
+  return <screens.SearchScreen classId={id} />;
 }

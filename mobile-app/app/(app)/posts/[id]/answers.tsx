@@ -1,8 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { AnswersScreen } from '@/features/slips/AnswersScreen';
+import { screens } from '@/providers/screens';
 
 export default function AnswersRoute(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
-  return <AnswersScreen postId={id} />;
+  return <screens.AnswersScreen postId={id} />;
 }

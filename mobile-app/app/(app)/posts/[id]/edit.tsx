@@ -1,8 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { EditPostScreen } from '@/features/compose/EditPostScreen';
+import { screens } from '@/providers/screens';
 
 export default function EditPostRoute(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
-  return <EditPostScreen postId={id} />;
+  return <screens.EditPostScreen postId={id} />;
 }

@@ -1,8 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { PostScreen } from '@/features/postDetail/PostScreen';
+import { screens } from '@/providers/screens';
 
 export default function PostRoute(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
-  return <PostScreen postId={id} />;
+  return <screens.PostScreen postId={id} />;
 }

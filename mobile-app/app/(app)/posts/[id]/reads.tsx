@@ -1,8 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { ReadsScreen } from '@/features/reads/ReadsScreen';
+import { screens } from '@/providers/screens';
 
 export default function ReadsRoute(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
-  return <ReadsScreen postId={id} />;
+  return <screens.ReadsScreen postId={id} />;
 }

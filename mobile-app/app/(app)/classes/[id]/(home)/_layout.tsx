@@ -1,8 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { ClassHome } from '@/features/classHome/ClassHome';
+import { screens } from '@/providers/screens';
 
 export default function ClassLayout(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
-  return <ClassHome classId={id} />;
+  return <screens.ClassHome classId={id} />;
 }

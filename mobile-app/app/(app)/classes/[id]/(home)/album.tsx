@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
-import { ClassTab } from '@/features/classHome/ClassHome';
-import { AlbumScreen } from '@/features/media/AlbumScreen';
+import { screens } from '@/providers/screens';
 
 export default function AlbumRoute(): ReactElement {
-  return <ClassTab>{({ id }) => <AlbumScreen classId={id} />}</ClassTab>;
+  return <screens.ClassTab>{({ id }) => <screens.AlbumScreen classId={id} />}</screens.ClassTab>;
 }

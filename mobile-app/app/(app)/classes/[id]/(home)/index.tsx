@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { ClassTab } from '@/features/classHome/ClassHome';
-import { TimelineTab } from '@/features/classHome/TimelineTab';
+import { screens } from '@/providers/screens';
 
 export default function TimelineRoute(): ReactElement {
-  return <ClassTab>{(schoolClass) => <TimelineTab schoolClass={schoolClass} />}</ClassTab>;
+  return (
+    <screens.ClassTab>{(schoolClass) => <screens.TimelineTab schoolClass={schoolClass} />}</screens.ClassTab>
+  );
 }

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
-import { ClassTab } from '@/features/classHome/ClassHome';
-import { LearningScreen } from '@/features/learning/LearningScreen';
+import { screens } from '@/providers/screens';
 
 export default function LearningRoute(): ReactElement {
-  return <ClassTab>{({ id }) => <LearningScreen classId={id} />}</ClassTab>;
+  return <screens.ClassTab>{({ id }) => <screens.LearningScreen classId={id} />}</screens.ClassTab>;
 }

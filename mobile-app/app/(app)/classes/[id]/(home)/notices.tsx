@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { ClassTab } from '@/features/classHome/ClassHome';
-import { NoticesTab } from '@/features/classHome/NoticesTab';
+import { screens } from '@/providers/screens';
 
 export default function NoticesRoute(): ReactElement {
-  return <ClassTab>{(schoolClass) => <NoticesTab schoolClass={schoolClass} />}</ClassTab>;
+  return (
+    <screens.ClassTab>{(schoolClass) => <screens.NoticesTab schoolClass={schoolClass} />}</screens.ClassTab>
+  );
 }

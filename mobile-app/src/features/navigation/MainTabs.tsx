@@ -1,0 +1,12 @@
+import { Tabs } from 'expo-router/js-tabs';
+import type { ReactElement } from 'react';
+import { BottomBarClearance } from '@/components';
+import { BOTTOM_BAR_CLEARANCE, BottomBar } from './BottomBar';
+
+export function MainTabs(): ReactElement {
+  return (
+    <BottomBarClearance value={BOTTOM_BAR_CLEARANCE}>
+      <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <BottomBar {...props} />} />
+    </BottomBarClearance>
+  );
+}

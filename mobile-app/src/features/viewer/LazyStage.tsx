@@ -1,0 +1,4 @@
+export { Stage as LazyStage } from './Stage';
+
+/** A phone's bundle holds it already. */
+export function prefetchStage(): void {}

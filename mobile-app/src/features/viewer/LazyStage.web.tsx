@@ -1,0 +1,19 @@
+import type { ComponentProps, ReactElement } from 'react';
+import { Grow, QueryState } from '@/components';
+import { lazyScript } from '@/lib/lazyScript';
+import type { Stage } from './Stage';
+import type { Viewable } from './usePagerGestures';
+
+const script = lazyScript('stage', () => import('./Stage'));
+
+/** So that the service worker has it for offline use. */
+export const prefetchStage = script.load;
+
+/** The gesture and animation libraries are a quarter of the app, so a browser downloads them apart. */
+export function LazyStage<Item extends Viewable>(props: ComponentProps<typeof Stage<Item>>): ReactElement {
+  return (
+    <Grow>
+      <QueryState query={script.useModule()}>{(module) => <module.Stage {...props} />}</QueryState>
+    </Grow>
+  );
+}

@@ -1,0 +1,21 @@
+import type { ReactNode } from 'react';
+import { QueryState, Screen } from '@/components';
+import { lazyScript } from '@/lib/lazyScript';
+import type * as Screens from './signedInScreens';
+
+/** Unset until its script has arrived, so use it inside `WithScreens` only. */
+export let screens: typeof Screens;
+
+const script = lazyScript('screens', async () => (screens = await import('./signedInScreens')));
+
+export const loadScreens = script.load;
+
+export function WithScreens({ children }: { children: () => ReactNode }): ReactNode {
+  const query = script.useModule();
+  if (query.data) return children();
+  return (
+    <Screen>
+      <QueryState query={query}>{() => null}</QueryState>
+    </Screen>
+  );
+}
