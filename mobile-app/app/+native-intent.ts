@@ -1,6 +1,6 @@
-import { expandShortPath } from '@school-family/contract';
+import { screenOfLink } from '@/lib/links';
 
-/** A link in a text opens the installed app without reaching the server, which would have expanded it. */
+/** A short link in a text opens the installed app without reaching the server, which would have expanded it. */
 export function redirectSystemPath({ path }: { path: string }): string {
-  return expandShortPath(path.replace(/^https:\/\/[^/]+/, '')) ?? path;
+  return screenOfLink(path) ?? path;
 }
