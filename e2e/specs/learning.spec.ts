@@ -55,6 +55,11 @@ test('Acceptance 10: a refused microphone is explained, and once it is allowed t
 
   const neighbour = await devices.signedIn(parents[1]!, `learning/${id}`);
   await expect(shown(neighbour, /^Record together with your child/)).toBeVisible();
+
+  await expect(button(desk, 'Delete the recording of Minjun')).toHaveCount(0);
+  await button(home, 'Delete the recording of Minjun').click();
+  await button(home, 'Delete').click();
+  await expect(shown(desk, 'No family has sent a recording yet.')).toBeVisible();
 });
 
 test('a failed upload keeps the recording, also through a restart', async ({ scenes, devices }) => {
@@ -145,4 +150,18 @@ test('a page that refuses to be framed opens in the browser', async ({ scenes, d
   const opened = await opening;
   await expect(opened.getByRole('heading', { name: 'Hello song' })).toBeVisible();
   expect(await opened.evaluate(() => window.opener)).toBeNull();
+});
+
+test("a YouTube link is framed as its player, which is told the app's origin and no more", async ({
+  scenes,
+  devices,
+  server,
+}) => {
+  const { parents, classId, post } = await scenes.classroom('Minjun');
+  await post({ ...lesson, learningContentUrl: 'https://www.youtube.com/watch?v=abcDEF12_-3' });
+  const page = await devices.signedIn(parents[0]!, `classes/${classId}/learning`);
+  await page.context().route(/youtube/, (route) => route.fulfill({ body: '', contentType: 'text/html' }));
+  const requested = page.waitForRequest(/youtube-nocookie\.com\/embed\/abcDEF12_-3/);
+  await button(page, 'Say hello').click();
+  expect(await (await requested).headerValue('referer')).toBe(`${server.url}/`);
 });

@@ -216,3 +216,38 @@ test('a video gets a poster and plays, as do sound files, after a failed upload 
   await button(page, 'Play Video 1 of 3').click();
   await isPlayed(0);
 });
+
+test("one tap downloads all of a post's photos, and claims no save that it cannot confirm", async ({
+  scenes,
+  devices,
+}) => {
+  const { teacher, parents, post } = await scenes.classroom('Minjun');
+  const mediaIds: string[] = [];
+  while (mediaIds.length < 12) mediaIds.push((await upload(teacher)).id);
+  const page = await devices.signedIn(parents[0]!, `posts/${(await post({ mediaIds })).id}`);
+  const names: string[] = [];
+  page.on('download', (file) => names.push(file.suggestedFilename()));
+  await button(page, 'Save all 12 photos').dblclick();
+  await expect(shown(page, /^Look in your browser's downloads/)).toBeVisible();
+  await expect.poll(() => names.sort()).toEqual(mediaIds.map((id) => `${id}.jpg`).sort());
+});
+
+test('a video whose picture this browser cannot decode is offered for saving', async ({
+  scenes,
+  devices,
+}) => {
+  const { teacher, post } = await scenes.classroom();
+  const video = await upload(teacher, 'video', fixture('video.mp4'));
+  const page = await devices.signedIn(
+    teacher,
+    `viewer?postId=${(await post({ mediaIds: [video.id] })).id}&mediaId=${video.id}`,
+  );
+  // To a browser that lacks the codec, a video is only its sound.
+  await page.route(/\/file\?t=[^&]*$/, (route) =>
+    route.fulfill({ body: fixture('recording.webm'), contentType: 'video/webm' }),
+  );
+  await button(page, 'Play Video 1 of 1').click();
+  await expect(shown(page, 'This video cannot be played here')).toBeVisible();
+  const [saved] = await Promise.all([page.waitForEvent('download'), button(page, 'Download, Video').click()]);
+  expect(saved.suggestedFilename()).toBe(`${video.id}.mp4`);
+});

@@ -3,11 +3,17 @@ export const mediaSize = {
   albumTile: 104,
   attachmentThumb: 56,
   /** The height of a document's pages in Compose. */
-  previewPage: 200,
+  previewPage: 164,
   seekThumb: 14,
   tapSlop: 12,
   /** Left to a player's own controls, so that scrubbing does not turn the page. */
   playerControls: 140,
 } as const;
 
-export const mediaShape = { tallest: 4 / 5, widest: 2, usual: 4 / 3, paper: 210 / 297 } as const;
+export const mediaShape = {
+  tallest: 4 / 5,
+  widest: 2,
+  usual: 4 / 3,
+  paper: 210 / 297,
+  deskCover: 5 / 2,
+} as const;

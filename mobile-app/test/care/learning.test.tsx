@@ -7,6 +7,8 @@ import { openSettings } from 'expo-linking';
 import { router } from 'expo-router';
 import { Platform } from 'react-native';
 import { PlayerScreen } from '@/features/learning/PlayerScreen';
+import { youtubePlayerUrl } from '@/features/learning/youtube';
+import { ViewerScreen } from '@/features/viewer/ViewerScreen';
 import { children, postNumber, serveClass } from '../posts/fixtures';
 import { mediaItem, phone } from '../support/device';
 import { renderRoutes } from '../support/render';
@@ -40,7 +42,12 @@ async function openPlayer(changes: Partial<Post> = {}, schoolClass: Partial<Scho
   fakeServer.on(api.completeUpload, () => audio);
   fakeServer.on(api.createSubmission, () => ({}));
   const Blank = () => null;
-  await renderRoutes({ index: Blank, other: Blank, player: () => <PlayerScreen postId={post.id} /> });
+  await renderRoutes({
+    index: Blank,
+    other: Blank,
+    viewer: ViewerScreen,
+    player: () => <PlayerScreen postId={post.id} />,
+  });
   await act(async () => router.push('/player'));
   await screen.findByText('Recordings');
 }
@@ -76,6 +83,28 @@ describe('the page', () => {
     expect({ source, onMessage, incognito }).toEqual({ source: { uri: LINK }, incognito: true });
     const addresses = [LINK, 'http://notebook.example', 'file:///data', 'tel:119', 'intent://scan'];
     expect(addresses.filter((url) => mayLoad({ url }))).toEqual([LINK]);
+  });
+
+  it("plays a YouTube link in YouTube's player, which is told the server's origin", async () => {
+    await openPlayer({ learningContentUrl: 'https://youtu.be/abcDEF12_-3?si=tracking' });
+    expect(page().source).toEqual({
+      uri: 'https://www.youtube-nocookie.com/embed/abcDEF12_-3?playsinline=1&rel=0',
+      headers: { Referer: 'http://server.test/' },
+    });
+  });
+
+  it.each([
+    [
+      'https://m.youtube.com/watch?v=abcDEF12_-3&list=RD1&t=1m30s',
+      'abcDEF12_-3?playsinline=1&rel=0&start=90',
+    ],
+    ['https://www.youtube.com/shorts/abcDEF12_-3/?t=7', 'abcDEF12_-3?playsinline=1&rel=0&start=7'],
+    ['https://youtube.com/playlist?list=PL1', 'videoseries?playsinline=1&rel=0&list=PL1'],
+    ['https://www.youtube.com/@channel', undefined],
+    ['https://www.youtube.com/watch?v=../../account', undefined],
+    ['https://youtube.com.example/watch?v=abcDEF12_-3', undefined],
+  ])('finds the player for %s', (link, player) => {
+    expect(youtubePlayerUrl(link)?.split('/embed/')[1]).toBe(player);
   });
 
   it('offers a retry when it cannot be loaded', async () => {
@@ -169,6 +198,7 @@ describe('recording', () => {
     await openPlayer();
     await press('Record');
     await act(async () => router.push('/other'));
+    await screen.findByText(/^Recording stopped because you left/);
     await act(async () => router.back());
     await press('Play Your recording');
     const [uri] = phone.playing;
@@ -178,6 +208,17 @@ describe('recording', () => {
     expect(new File(uri!).exists).toBe(true);
     await press('Discard');
     await waitFor(() => expect(recordings()).toEqual([]));
+  });
+
+  it('goes on, with the screen kept awake, while a picture is looked at', async () => {
+    await openPlayer({ media: [mediaItem(2), mediaItem(3, { type: 'video' })] });
+    await press('Record');
+    await press('Photo 1 of 1');
+    await screen.findByText('Still recording');
+    expect([screen.getByText('1 / 1'), phone.keptAwake]).toEqual([expect.anything(), true]);
+    await press('Close');
+    await press('Stop');
+    expect([button('Send recording'), phone.keptAwake]).toEqual([expect.anything(), false]);
   });
 
   it('gives the microphone back when the screen is left in the middle of it', async () => {

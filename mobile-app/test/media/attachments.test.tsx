@@ -3,12 +3,16 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { File, UploadType } from 'expo-file-system';
 import { launchCameraAsync } from 'expo-image-picker';
 import * as Linking from 'expo-linking';
+import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
 import { AttachmentPicker } from '@/features/media/AttachmentPicker';
 import { AvatarPicker } from '@/features/media/AvatarPicker';
+import { recoverPicks } from '@/features/media/recovered';
 import { useAttachments, type Attachments } from '@/features/media/useAttachments';
+import { SILENCE_LIMIT_MS } from '@/lib/files/silence';
 import { cachedFile, mediaItem, phone, type SeenUpload } from '../support/device';
 import { renderScreen } from '../support/render';
-import { fakeServer, noReply } from '../support/server';
+import { fakeServer, noReply, refusal } from '../support/server';
 
 jest.mock('expo-linking', () => ({ ...jest.requireActual('expo-linking'), openSettings: jest.fn() }));
 
@@ -58,7 +62,10 @@ beforeEach(() => {
   );
   fakeServer.on(api.discardUpload, () => null);
 });
-afterEach(() => jest.clearAllMocks());
+afterEach(() => {
+  jest.clearAllMocks();
+  jest.useRealTimers();
+});
 
 it('uploads three at a time with progress, and keeps the order chosen', async () => {
   const answer = holdUploads();
@@ -108,6 +115,71 @@ it('Acceptance 6: refuses a 400 MB video, and one over five minutes, before send
   expect(await screen.findByText(/song.wav: This audio file is too large/)).toBeOnTheScreen();
   expect([fakeServer.calls(api.initUpload), phone.uploads, attachments.count]).toEqual([[], [], 0]);
   expect(new File(picks[0]!.uri).exists).toBe(false);
+});
+
+it('asks before a post goes without a refused video, even after a picker was backed out of', async () => {
+  await compose();
+  await pick('Gallery', [video('big.mov', 400 * MB, 60_000)]);
+  await pick('Gallery', null);
+  for (const [answer, goes] of [
+    ['Cancel', false],
+    ['Send without', true],
+  ] as const) {
+    let asked!: Promise<boolean>;
+    act(() => void (asked = attachments.confirmRefusals()));
+    expect(screen.getByText('Send without the files that were not attached?')).toBeOnTheScreen();
+    await press(answer);
+    expect(await asked).toBe(goes);
+  }
+  expect(await attachments.confirmRefusals()).toBe(true);
+});
+
+it('never deletes the only copy of a video that the camera made too large', async () => {
+  await compose();
+  await pick('Record video', [video('concert.mov', 400 * MB, 110_000)]);
+  expect(await screen.findByText(/too large.*saved to your camera roll/)).toBeOnTheScreen();
+  expect(phone.cameraRoll).toMatchObject([{ name: 'concert.mov' }]);
+
+  phone.allows.addPhotos = false;
+  const encore = video('encore.mov', 400 * MB, 110_000);
+  await pick('Record video', [encore]);
+  await press('Cancel');
+  await waitFor(() => expect(shareAsync).toHaveBeenCalledWith(encore.uri));
+  expect(new File(encore.uri).exists).toBe(true);
+  expect(screen.queryByText(/saved to your camera roll/)).toBeNull();
+});
+
+it('offers the photo that was being taken when Android ended the app', async () => {
+  const android = jest.replaceProperty(Platform, 'OS', 'android');
+  await compose();
+  phone.lostPicks = [picture('garden.jpg')];
+  await act(recoverPicks);
+  // The system hands it over once, and it outlasts a second launch.
+  await act(recoverPicks);
+  android.restore();
+  await press('Attach it');
+  expect(await finish()).toEqual(idsOf(1));
+  await act(recoverPicks);
+  expect(screen.queryByText('Attach it')).toBeNull();
+});
+
+it('gives up on a silent upload, but not on a slow one or on a server that is still working', async () => {
+  holdUploads();
+  await compose();
+  jest.useFakeTimers();
+  const wait = (ms: number) => act(() => jest.advanceTimersByTimeAsync(ms));
+  await pick('Gallery', [picture('silent.jpg'), picture('slow.jpg')]);
+  fakeServer.on(api.completeUpload, () => Promise.reject(refusal('media_not_ready')));
+  for (const sent of [0.3, 0.6, 1]) {
+    await wait(SILENCE_LIMIT_MS - 1000);
+    act(() => phone.uploads[1]!.progress(sent));
+  }
+  await wait(2 * SILENCE_LIMIT_MS);
+  fakeServer.on(api.completeUpload, () => mediaItem(2));
+  await wait(5000);
+  expect(screen.getByText(/took too long/)).toBeOnTheScreen();
+  expect(attachments.uploads.map(({ state }) => state.status)).toEqual(['failed', 'done']);
+  expect(phone.uploads).toHaveLength(2);
 });
 
 it('stops at twenty, counting those that the post already has', async () => {

@@ -1,6 +1,7 @@
 import { api, type MediaItem } from '@school-family/contract';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { File, Paths } from 'expo-file-system';
+import { Paths } from 'expo-file-system';
+import { router } from 'expo-router';
 import { shareAsync } from 'expo-sharing';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
@@ -50,7 +51,7 @@ const swipe = (translationX: number) => gesture('viewer-drag', { translationX })
 
 async function openViewer(tile = 'Photo 1 of 3') {
   fakeServer.on(api.getPost, () => post);
-  await renderRoutes({ index: () => <MediaGrid post={post} />, viewer: ViewerScreen });
+  await renderRoutes({ index: () => <MediaGrid post={post} />, viewer: ViewerScreen, other: () => null });
   await press(tile);
   await screen.findByRole('button', { name: 'Next' });
 }
@@ -63,7 +64,7 @@ it('Acceptance 7: with permission granted, the photo is saved to the camera roll
   expect(await screen.findByText('Saved to your camera roll.')).toBeOnTheScreen();
   expect(phone.cameraRoll).toEqual([savedCopy(photo, 'jpg')]);
   expect(phone.asked).toEqual(['addPhotos']);
-  expect(new File(Paths.cache, `${photo.id}.jpg`).exists).toBe(false);
+  expect(Paths.cache.list()).toEqual([]);
 });
 
 it('explains a refused permission, saves nothing, and goes on working', async () => {
@@ -78,7 +79,7 @@ it('explains a refused permission, saves nothing, and goes on working', async ()
 });
 
 it('says so when the download fails', async () => {
-  jest.spyOn(File, 'downloadFileAsync').mockRejectedValue(new Error('UnableToDownload'));
+  phone.answerDownload = () => Promise.reject(new Error('UnableToDownload'));
   await openViewer();
   await press('Save to camera roll');
   expect(await screen.findByText(/could not be saved/)).toBeOnTheScreen();
@@ -95,6 +96,52 @@ it("saves each of a post's items: pictures to the camera roll, sound through the
       mimeType: 'audio/mp4',
     }),
   );
+});
+
+it("saves all of a post's photos with one tap, and after a failure only the rest", async () => {
+  const photos = [4, 5, 6].map((n) => mediaItem(n));
+  const { answerDownload } = phone;
+  phone.answerDownload = async (url) =>
+    url === linkTo(photos[2]!) ? { status: 503, body: '' } : answerDownload(url);
+  await renderScreen(<PostMediaList post={{ id: post.id, media: [...photos, sound] }} />);
+  await press('Save all 3 photos');
+  await screen.findByText('Save the rest (2 of 3 saved)');
+  expect(screen.queryByText(/are in your camera roll/)).toBeNull();
+
+  phone.answerDownload = answerDownload;
+  await press(/^The server cannot/);
+  await press(/^Save the rest/);
+  await screen.findByText('All 3 photos are in your camera roll.');
+  expect(phone.cameraRoll).toEqual(photos.map((each) => savedCopy(each, 'jpg')));
+});
+
+it('turns to landscape until it is left, and leaves no back gesture to fight a swipe', async () => {
+  await openViewer();
+  expect(screen.UNSAFE_queryAllByProps({ gestureEnabled: false })).not.toEqual([]);
+  await press('Turn the screen');
+  expect(phone.orientationLock).toBe('landscape');
+  await press('Close');
+  expect(phone.orientationLock).toBeNull();
+});
+
+it('pauses a video under another screen', async () => {
+  await openViewer('Video 2 of 3');
+  await press('Play Video 2 of 3');
+  await act(async () => router.push('/other'));
+  expect([...phone.playing]).toEqual([]);
+});
+
+it('seeks in a sound by a drag, and by a screen reader', async () => {
+  await openViewer();
+  await press('Close');
+  await press('Play Audio 3 of 3');
+  const bar = screen.getByRole('slider');
+  fireEvent(bar, 'layout', { nativeEvent: { layout: { width: 130 } } });
+  fireEvent(bar, 'responderGrant', { nativeEvent: { pageX: 60, locationX: 10 } });
+  await act(async () => fireEvent(bar, 'responderRelease', { nativeEvent: { pageX: 130 } }));
+  expect(screen.getByText('0:40 / 1:05')).toBeOnTheScreen();
+  await act(async () => fireEvent(bar, 'accessibilityAction', { nativeEvent: { actionName: 'decrement' } }));
+  expect(screen.getByText('0:30 / 1:05')).toBeOnTheScreen();
 });
 
 it('turns the page on a long swipe, but not on a short one, past the end, or while zoomed', async () => {

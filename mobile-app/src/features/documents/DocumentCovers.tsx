@@ -1,7 +1,7 @@
 import type { PostDocument } from '@school-family/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Stack, Text } from '@/components';
 import { colors, radius, size, space } from '@/theme';
 import { mediaShape } from '@/theme/media';
@@ -9,6 +9,23 @@ import { DocumentHeading } from './DocumentHeading';
 import { FirstPage, pageShape } from './Paper';
 
 const MOST_NAMED = 3;
+
+function Cover({ document }: { document: PostDocument }): ReactElement {
+  const { t } = useTranslation();
+  const cropped = useWindowDimensions().width > size.dialog ? mediaShape.deskCover : mediaShape.usual;
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={t('documents.firstPage', { name: document.name })}
+      style={[styles.window, { aspectRatio: Math.max(cropped, pageShape(document)) }]}
+    >
+      <View style={[styles.page, { aspectRatio: pageShape(document) }]}>
+        <FirstPage document={document} />
+      </View>
+    </View>
+  );
+}
 
 /** For a timeline card: the top of the first page, and the files' names. A tap goes to the card, which opens the post. */
 export function DocumentCovers({
@@ -22,18 +39,7 @@ export function DocumentCovers({
   const inOrder = cover ? [cover, ...documents.filter((other) => other !== cover)] : documents;
   return (
     <View style={styles.frame}>
-      {cover && (
-        <View
-          accessible
-          role="img"
-          aria-label={t('documents.firstPage', { name: cover.name })}
-          style={[styles.window, { aspectRatio: Math.max(mediaShape.usual, pageShape(cover)) }]}
-        >
-          <View style={[styles.page, { aspectRatio: pageShape(cover) }]}>
-            <FirstPage document={cover} />
-          </View>
-        </View>
-      )}
+      {cover && <Cover document={cover} />}
       <Stack gap="sm" style={styles.names}>
         {inOrder.slice(0, MOST_NAMED).map((document) => (
           <DocumentHeading key={document.id} document={document} lines={1} />

@@ -25,10 +25,8 @@ const styles = StyleSheet.create({
   document: {
     marginHorizontal: -space.card,
     borderTopWidth: size.hairline,
-    borderBottomWidth: size.hairline,
     borderColor: colors.divider,
-    backgroundColor: colors.page,
   },
   heading: { paddingHorizontal: space.card, paddingTop: space.md, paddingBottom: space.xxs },
-  buttons: { paddingHorizontal: space.card, paddingVertical: space.md },
+  buttons: { paddingHorizontal: space.card, paddingTop: space.md },
 });

@@ -1,5 +1,6 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { withDownloaded } from '@/lib/files/download';
+import { deleteSharedCopy } from '@/lib/files/saveFile';
 import type { DeviceCopy } from './deviceCopy.types';
 
 const PREFIX = 'document-';
@@ -32,5 +33,6 @@ export const deviceCopy: DeviceCopy = {
   },
   async remove(id) {
     if (folderOf(id).exists) folderOf(id).delete();
+    deleteSharedCopy();
   },
 };

@@ -124,7 +124,11 @@ export function usePagerGestures({ item, index, count, page, onTurn }: PagerStat
     gesture: Gesture.Simultaneous(pinch, drag, doubleTap),
     position,
     zoom,
-    zoomBy: (factor) => zoom.set(zoomedTo(zoom.get().scale * factor, page.width / 2, page.height / 2)),
+    // A document is read from its top.
+    zoomBy: (factor) =>
+      zoom.set(
+        zoomedTo(zoom.get().scale * factor, page.width / 2, item.type === 'page' ? 0 : page.height / 2),
+      ),
     moveBy: (x, y) => zoom.set(movedBy(x, y)),
   };
 }

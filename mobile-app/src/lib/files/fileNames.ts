@@ -1,5 +1,5 @@
-/** File systems take 255 bytes, and a Hangul syllable takes three. */
-const LONGEST_STEM = 75;
+/** File systems take 255 bytes. This leaves room for the extension and a copy's number. */
+const LONGEST_STEM_BYTES = 240;
 
 export function splitExtension(name: string): { stem: string; extension: string } {
   const extension = /\.\w{1,5}$/.exec(name)?.[0] ?? '';
@@ -10,7 +10,8 @@ export function splitExtension(name: string): { stem: string; extension: string 
 export function safeFileName(name: string): string {
   const { stem, extension } = splitExtension(name);
   const letters = [...stem.replace(/[\\/:*?"<>|\p{Cc}]/gu, '_').replace(/^[.\s]+/, '')];
-  return (letters.slice(0, LONGEST_STEM).join('').trimEnd() || '_') + extension;
+  while (new TextEncoder().encode(letters.join('')).length > LONGEST_STEM_BYTES) letters.pop();
+  return (letters.join('').trimEnd() || '_') + extension;
 }
 
 /** "notice.pdf", or "notice (2).pdf" where that is taken, so that a save never replaces a file. */

@@ -2,23 +2,23 @@ import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, toast } from '@/components';
+import { useClass } from '@/features/classes/queries';
 import { useMe } from '@/lib/session';
-import { letterHtml, type Letter } from './letterHtml';
+import { letterHtml } from './letterHtml';
 import { printHtml } from './print';
 
-export function PrintLetterButton(letter: Omit<Letter, 'teacher'>): ReactElement {
+export function PrintLetterButton({ classId, url }: { classId: string; url: string }): ReactElement | null {
   const { t } = useTranslation();
   const teacher = useMe().displayName;
-  const print = useMutation({
-    mutationFn: () => printHtml(letterHtml({ ...letter, teacher })),
-    onError: () => toast.error(t('letter.failed')),
-  });
+  const schoolClass = useClass(classId).data;
+  const print = useMutation({ mutationFn: printHtml, onError: () => toast.error(t('letter.failed')) });
+  if (!schoolClass) return null;
   return (
     <Button
       icon="printer"
       accessibilityLabel={t('letter.print')}
       busy={print.isPending}
-      onPress={print.mutate}
+      onPress={() => print.mutate(letterHtml({ schoolClass, teacher, url }))}
     />
   );
 }

@@ -5,7 +5,7 @@ import type { Strings } from '@/i18n/en';
 import { colors } from '@/theme';
 import { qrOutline } from './qr';
 
-export interface Letter {
+interface Letter {
   schoolClass: Pick<SchoolClass, 'name' | 'institutionName'>;
   teacher: string;
   /** The link that the invitation text carries. */
