@@ -1,4 +1,5 @@
 const { getDefaultConfig } = require('expo/metro-config');
+const { requireSecureServer } = require('./tools/requireSecureServer');
 
 const config = getDefaultConfig(__dirname);
 config.resolver.assetExts.push('woff2');
@@ -18,8 +19,9 @@ config.resolver.resolveRequest = (context, name, platform) =>
     : context.resolveRequest(context, name, platform);
 
 // In a browser, a module runs when it is first used: Babel sees to that for `import`, and Metro for `require`.
-config.transformer.getTransformOptions = async (_entries, { platform }) => ({
-  transform: { experimentalImportSupport: platform !== 'web', inlineRequires: platform === 'web' },
-});
+config.transformer.getTransformOptions = async (_entries, { platform, dev }) => {
+  if (platform !== 'web' && !dev) requireSecureServer(process.env.EXPO_PUBLIC_SERVER_URL);
+  return { transform: { experimentalImportSupport: platform !== 'web', inlineRequires: platform === 'web' } };
+};
 
 module.exports = config;

@@ -24,7 +24,8 @@ async function dev(args) {
   const server = spawn(process.execPath, [COMMAND, 'serve'], { cwd: root, stdio: ['ignore', 1, 2] });
   const app = spawn('expo', ['start', '--go', ...args], {
     cwd: `${root}/mobile-app`,
-    env: toolEnv,
+    // Expo Go on an iPhone cannot open a project that is served in offline mode.
+    env: { ...toolEnv, EXPO_OFFLINE: process.env.EXPO_OFFLINE },
     stdio: 'inherit',
   });
   const stop = () => [server, app].forEach((child) => child.kill());
@@ -88,13 +89,12 @@ async function faults(args) {
   run('tsx', ['faults/run.ts', ...args]);
 }
 
+/** Exports the release bundles as JavaScript, and boots them. Nothing is sent to the server that they name. */
 function exportForPhones() {
-  // Hermes ships no compiler for Linux on Arm.
-  const bytecode = process.platform === 'linux' && process.arch !== 'x64' ? ['--no-bytecode'] : [];
   const platforms = ['--platform', 'android', '--platform', 'ios'];
-  run('expo', ['export', ...platforms, ...bytecode, '--output-dir', '.expo/phone-build'], {
-    cwd: 'mobile-app',
-  });
+  const options = { cwd: 'mobile-app', env: { EXPO_PUBLIC_SERVER_URL: 'https://school.example' } };
+  run('expo', ['export', ...platforms, '--no-bytecode', '--output-dir', '.expo/phone-build'], options);
+  run('tsx', ['test/boot/run.ts'], options);
 }
 
 /** npm runs this to pack the package or to install it from git, and also after an install in the checkout. */

@@ -1,5 +1,6 @@
 import { Redirect, useGlobalSearchParams, usePathname, type Href } from 'expo-router';
 import { useState, type ReactElement, type ReactNode } from 'react';
+import { screenOfLaunchLink } from '@/lib/links';
 import { useSignedInUser } from '@/lib/session';
 import { safeDestination, withDestination } from './destination';
 
@@ -26,7 +27,8 @@ function SendToSignIn({
   remember: boolean;
 }): ReactElement {
   const pathname = usePathname();
-  return <Leave to={withDestination(at, remember ? pathname : undefined)} />;
+  const wanted = pathname === '/' ? screenOfLaunchLink() : pathname;
+  return <Leave to={withDestination(at, remember ? wanted : undefined)} />;
 }
 
 export function SignedInOnly({ children }: { children: (userId: string) => ReactNode }): ReactNode {

@@ -2,19 +2,14 @@ import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path, Rect } from 'react-native-svg';
-import { encode } from 'uqr';
 import { QueryState, Sheet, Text } from '@/components';
 import { colors, size } from '@/theme';
+import { PrintLetterButton } from './letter/PrintLetterButton';
+import { qrOutline } from './letter/qr';
 import { useInvitationLink } from './queries';
 
-const QUIET_ZONE = 4;
-
 function QrCode({ value, label }: { value: string; label: string }): ReactElement {
-  const { side, outline } = useMemo(() => {
-    const { size: side, data } = encode(value, { ecc: 'M', border: QUIET_ZONE });
-    const squares = data.flatMap((row, y) => row.map((dark, x) => (dark ? `M${x} ${y}h1v1h-1z` : '')));
-    return { side, outline: squares.join('') };
-  }, [value]);
+  const { side, outline } = useMemo(() => qrOutline(value), [value]);
   return (
     <View accessible role="img" aria-label={label} style={styles.code}>
       <Svg width="100%" height="100%" viewBox={`0 0 ${side} ${side}`}>
@@ -29,7 +24,12 @@ export function QrSheet({ classId, onClose }: { classId: string; onClose: () => 
   const { t } = useTranslation();
   const link = useInvitationLink(classId);
   return (
-    <Sheet visible title={t('invite.qr.title')} onClose={onClose}>
+    <Sheet
+      visible
+      title={t('invite.qr.title')}
+      onClose={onClose}
+      footer={link.data && <PrintLetterButton classId={classId} url={link.data.url} />}
+    >
       <QueryState query={link}>
         {({ url }) => (
           <>

@@ -108,7 +108,7 @@ export const invite: Strings['invite'] = {
   sent: { title: '초대한 번호', hint: '번호를 눌러 다시 보내거나 취소하세요.' },
   qr: {
     title: 'QR 코드',
-    show: 'QR 코드 보기',
+    show: 'QR 코드·안내문',
     image: '앱 링크 QR 코드',
     hint: '보호자가 코드를 찍고 초대받은 번호로 로그인하면 돼요. 코드만으로는 아무도 들어올 수 없어요.',
   },
