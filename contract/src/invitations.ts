@@ -27,7 +27,7 @@ export const invitationRules = {
   missesPerLock: 5,
   missesUntilResend: 15,
   childrenPerGuardian: 10,
-  listNumberLength: 12,
+  listTagLength: 12,
 } as const;
 
 export const invitationState = z.enum(['pending', 'joined', 'declined', 'expired', 'revoked']);
@@ -85,8 +85,8 @@ export const invitationRow = z.object({
   familyId: id.optional(),
   /** The teacher has said that this is none of the children on the roster, so it will not ask. */
   newChild: z.boolean().optional(),
-  /** The child's number in the list, which tells them from a namesake. */
-  listNumber: line(invitationRules.listNumberLength).optional(),
+  /** What tells the child from a namesake in the list, such as their number. */
+  listTag: line(invitationRules.listTagLength).optional(),
 });
 export type InvitationRow = z.output<typeof invitationRow>;
 

@@ -1,10 +1,16 @@
 import { z } from 'zod';
 import { endpoint } from './endpoint.ts';
 import type { ErrorTable } from './errors.ts';
-import { childName, line } from './fields.ts';
+import { line } from './fields.ts';
 import { limits } from './limits.ts';
-import { phoneNumber, phoneProblems } from './phone.ts';
-import { numberStatus } from './roster-changes.ts';
+import { phoneProblems } from './phone.ts';
+import {
+  needConfirming,
+  numberStatus,
+  rosterChangesApi,
+  rosterComparison,
+  rowsToCompare,
+} from './roster-changes.ts';
 
 export const rosterImportErrors = {
   list_old_workbook: [400, 'This is an .xls workbook. Save it as .xlsx, or copy its table and paste it.'],
@@ -35,6 +41,8 @@ const rowSource = z.object({
   text: z.string(),
   /** The line could be read in more than one way, so the teacher should check the child's name. */
   unsure: z.boolean(),
+  /** For a namesake: what tells them apart in the list. Send it with the row. */
+  listTag: z.string().optional(),
 });
 export type RowSource = z.output<typeof rowSource>;
 
@@ -48,11 +56,25 @@ const listProblem = z.object({
 });
 export type ListProblem = z.output<typeof listProblem>;
 
-/** A valid number that does not seem to be a guardian's. It is listed so that nothing is dropped unseen. */
+const leftOutReason = z.enum([
+  'staff',
+  'other_column',
+  'other_class',
+  'hidden_row',
+  'struck_out',
+  'left',
+  'do_not_contact',
+  'example',
+  ...needConfirming,
+  /** Its row may be a child who is already on the roster, with a corrected name or number. */
+  'which_child',
+]);
+
+/** A valid number that is not invited unless the teacher says so. It is listed so that nothing is dropped unseen. */
 const leftOutNumber = z.object({
   line: z.number(),
   phone: z.string(),
-  reason: z.enum(['staff', 'other_column', 'hidden_row', 'struck_out']),
+  reason: leftOutReason,
   childName: z.string().optional(),
   row: z.number().optional(),
 });
@@ -67,21 +89,37 @@ const classList = z.object({
   /** For a workbook: every sheet that holds a list, and the one that was read. */
   sheets: z.array(z.string()).optional(),
   sheet: z.string().optional(),
+  /** The sheet was asked for, or has the class's name. Otherwise it is just the first with a table. */
+  sheetMatches: z.boolean().optional(),
+  /** For a list of several classes: their names, and the one that was taken, if one matched or was asked for. */
+  classes: z.array(z.string()).optional(),
+  class: z.string().optional(),
 });
 export type ClassList = z.output<typeof classList>;
 
 const listPreview = classList.extend({
   /** For each row, what each of its numbers already is in the class. */
   standings: z.array(z.array(numberStatus)),
+  /** How the whole list, with what `rows` holds back, differs from the roster. */
+  changes: rosterComparison,
 });
 export type ListPreview = z.output<typeof listPreview>;
 
+/** As `class`, takes a list whole: a club has children of several classes. */
+export const EVERY_CLASS = '*';
+
 export const rosterImportApi = {
+  ...rosterChangesApi,
   previewInvitations: endpoint({
     method: 'post',
     path: '/classes/:id/invitations/preview',
     summary: 'Read a class list from text or a file; stores and sends nothing',
-    query: z.object({ sheet: line(100).optional() }),
+    query: z.object({
+      sheet: line(100).optional(),
+      class: line(100).optional(),
+      /** `include` keeps in `rows` what the teacher has to confirm first, for a client that asks them. */
+      unconfirmed: z.literal('include').optional(),
+    }),
     body: z.object({ text: z.string() }),
     multipart: true,
     reply: listPreview,
@@ -90,15 +128,7 @@ export const rosterImportApi = {
     method: 'post',
     path: '/classes/:id/invitations/check',
     summary: 'For each row, what each of its numbers already is in the class; stores and sends nothing',
-    body: z.object({
-      rows: z
-        .array(z.object({ childName: childName.nullable(), phones: z.array(phoneNumber) }))
-        .max(limits.rosterNumbers)
-        .refine(
-          (rows) => rows.flatMap(({ phones }) => phones).length <= limits.rosterNumbers,
-          `too_many:${limits.rosterNumbers}`,
-        ),
-    }),
+    body: rowsToCompare,
     reply: z.array(z.array(numberStatus)),
   }),
   getInvitationLink: endpoint({

@@ -39,6 +39,7 @@ const people = z.object({
 const family = people.extend({
   /** The child's id. */
   id,
+  classId: id,
   /** Unique in the class. Null for a number alone, until someone joins. */
   name: z.string().nullable(),
   /** The name as a teacher gave it, if `name` has a tag added to tell the child from a namesake. */
@@ -49,6 +50,13 @@ const family = people.extend({
   maybeSameAs: z.object({ id, name: z.string() }).nullable(),
 });
 export type Family = z.output<typeof family>;
+
+/** A family's numbers, joined or not, without those that a teacher took off the child. */
+export function numbersOf({ members, invitations }: Family): string[] {
+  return [...members, ...invitations.filter(({ state }) => state !== 'revoked')].flatMap(
+    ({ phone }) => phone ?? [],
+  );
+}
 
 const roster = z.object({
   families: z.array(family),

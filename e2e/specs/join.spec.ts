@@ -1,5 +1,5 @@
 import { api } from '@school-family/contract';
-import { button, expect, field, shown, signIn, tab, test } from '../support/test.ts';
+import { button, enterNumber, expect, field, shown, tab, test, viewports } from '../support/test.ts';
 
 const WRONG_NAME = /^That name does not match/;
 
@@ -28,8 +28,7 @@ test('Acceptance 3: an invited number signs in on another device, and Join opens
   await expect.poll(() => server.sms.textsTo('+821012345678')).toHaveLength(1);
   const link = new URL(/http\S+/.exec(server.sms.textsTo('+821012345678')[0]!)![0]);
   const phone = await devices.signedOut(link.pathname);
-  await signIn(phone, server, '+821012345678', 'Ms Lee');
-  await button(phone, 'Join Sunflower 5').click();
+  await enterNumber(phone, server, '+821012345678', 'Ms Lee');
   await expect(shown(phone, /^By joining, you consent/)).toBeVisible();
   await expect(phone.getByRole('dialog').getByRole('link', { name: /privacy/i })).toBeVisible();
   await answer(phone, 'Minjun');
@@ -71,7 +70,6 @@ test('wrong names lock the invitation, the teacher sees the first, and a correct
   });
   const desk = await devices.signedIn(teacher, `classes/${classId}/roster`);
   const page = await devices.signedIn(parent, 'invitations');
-  await button(page, 'Join Sunflower 5').click();
   for (const name of ['Minjun', 'Min', 'Jun', 'MJ']) {
     await answer(page, name);
     await expect(button(page, 'Join class')).toBeEnabled();
@@ -100,7 +98,6 @@ test('a Join whose reply is lost is retried, and opens the class', async ({ scen
   await teacher.call(api.createInvitations, { params, body: { role: 'teacher', rows } });
   const page = await devices.signedIn(colleague, 'invitations');
   await page.route('**/join', (route) => route.fetch().then(() => route.abort()), { times: 1 });
-  await button(page, 'Join Sunflower 5').click();
   await answer(page, 'park jieun', 'Your name');
   await button(page, 'Retry').click();
   await expect(button(page, 'New post')).toBeVisible();
@@ -112,6 +109,7 @@ test('an invitee declines, blocks the teacher, and can lift the block', async ({
   const invite = () => teacher.call(api.createInvitations, { params, body: { phones: [stranger.phone] } });
   await invite();
   const page = await devices.signedIn(stranger, 'invitations');
+  await page.getByRole('dialog').getByRole('button', { name: 'Close' }).click();
   await button(page, 'Decline Sunflower 5').click();
   await page.getByRole('checkbox', { name: 'Block invitations from Ms Kim' }).click();
   await button(page, 'Decline').click();
@@ -124,4 +122,60 @@ test('an invitee declines, blocks the teacher, and can lift the block', async ({
   await button(page, 'Join Sunflower 5').click();
   await teacher.call(api.revokeInvitation, { params: { ...params, invitationId: again!.invitation!.id } });
   await expect(shown(page, 'This invitation is no longer pending.')).toBeVisible();
+});
+
+test("four taps lead from the invitation's link to a notice, with a reload while the code is read", async ({
+  scenes,
+  devices,
+  server,
+}) => {
+  const { teacher, params, post } = await scenes.classroom();
+  const notice = await post({ title: '봄 소풍 안내' });
+  const phone = scenes.newPhone();
+  await teacher.call(api.createInvitations, {
+    params,
+    body: { rows: [{ childName: '김민준', phones: [phone] }] },
+  });
+  const page = await devices.signedOut('invitations', { language: 'ko', viewport: viewports.small });
+  const typeInto = async (label: string, text: string) => {
+    await expect(field(page, label)).toBeFocused();
+    await page.keyboard.insertText(text);
+  };
+
+  await typeInto('휴대폰 번호', phone.replace('+82', '0'));
+  await button(page, '인증번호 받기').click();
+  await expect(field(page, '인증번호 6자리')).toBeVisible();
+  await page.reload();
+  await expect(button(page, /후 다시 받기$/)).toBeDisabled();
+  await typeInto('인증번호 6자리', await server.sms.codeFor(phone));
+  await typeInto('이름', '민준 엄마');
+  await button(page, '계속').click();
+  await typeInto('아이 이름', '민준이요');
+  await button(page, '참여하기').click();
+  await shown(page, '봄 소풍 안내').first().click();
+  await expect(page).toHaveURL(new RegExp(`posts/${notice.id}$`));
+  expect(await page.evaluate(() => sessionStorage.getItem('sent-code'))).toBeNull();
+});
+
+test("a teacher accepts a refused answer with one tap, which opens the class on the parent's phone", async ({
+  scenes,
+  devices,
+}) => {
+  const { teacher, params, classId } = await scenes.classroom();
+  const parent = await scenes.account('Ms Lee');
+  await teacher.call(api.createInvitations, {
+    params,
+    body: { rows: [{ childName: '이서연', phones: [parent.phone] }] },
+  });
+  const page = await devices.signedIn(parent, 'invitations');
+  await answer(page, 'Sophie');
+  await expect(shown(page, WRONG_NAME)).toBeVisible();
+
+  const desk = await devices.signedIn(teacher, `classes/${classId}/roster`, {
+    language: 'ko',
+    viewport: viewports.small,
+  });
+  const accept = button(desk, '“Sophie” 인정하고 참여시키기');
+  await accept.click();
+  await expect(tab(page, 'Timeline')).toBeVisible();
 });

@@ -1,8 +1,8 @@
 import { api, formatPhone } from '@school-family/contract';
 import type { Page } from '@playwright/test';
+import { group } from '../support/class-lists.ts';
 import { button, expect, field, shown, tab, test } from '../support/test.ts';
 
-const family = (page: Page, name: string) => page.getByRole('group', { name, exact: true });
 const line = (page: Page, phone: string) => button(page, new RegExp(`^${formatPhone(phone)}`));
 
 test('the roster shows who is missing, and its invitations are mended in place', async ({
@@ -27,9 +27,9 @@ test('the roster shows who is missing, and its invitations are mended in place',
   await expect(shown(page, '1 of 3 families joined')).toBeVisible();
 
   await page.getByRole('radio', { name: 'Not joined (2)' }).click();
-  await expect(family(page, 'Minjun')).toBeHidden();
+  await expect(group(page, 'Minjun')).toBeHidden();
   await field(page, 'Search by name or number').pressSequentially(formatPhone(wrong).slice(-6));
-  await expect(family(page, 'Jiho')).toBeHidden();
+  await expect(group(page, 'Jiho')).toBeHidden();
   await line(page, wrong).click();
   await button(page, 'Correct the number').click();
   await field(page, 'Phone number').fill('010-123');
@@ -54,19 +54,19 @@ test('the roster shows who is missing, and its invitations are mended in place',
   await button(page, 'Add a guardian').click();
   await field(page, 'Phone number').fill(second);
   await button(page, 'Send invitation').click();
-  await expect(family(page, 'Minjun')).toContainText(formatPhone(second));
+  await expect(group(page, 'Minjun')).toContainText(formatPhone(second));
   await expect.poll(() => server.sms.textsTo(second)).toHaveLength(1);
 
   await button(page, 'Resend to all pending').click();
   await button(page, 'Resend').click();
-  await expect(shown(page, 'Resent to 2 numbers')).toBeVisible();
+  await expect(shown(page, 'Texting 2 numbers again')).toBeVisible();
   await expect.poll(() => server.sms.textsTo(second)).toHaveLength(2);
 
   await button(page, 'Manage Seoa').click();
   await button(page, 'Add a sibling').click();
   await field(page, "Child's name").fill('Seojun');
   await button(page, 'Send invitation').click();
-  await expect(family(page, 'Seojun')).toContainText(formatPhone(right));
+  await expect(group(page, 'Seojun')).toContainText(formatPhone(right));
 });
 
 test('two entries are merged, and a removed guardian loses the open class at once', async ({

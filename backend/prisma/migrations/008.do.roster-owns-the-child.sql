@@ -8,7 +8,7 @@ UPDATE "FormerGuardian" SET barred = "removedByTeacher";
 
 ALTER TABLE "Child"
   ADD COLUMN "tag" TEXT,
-  ADD COLUMN "listNumber" TEXT,
+  ADD COLUMN "listTag" TEXT,
   ADD COLUMN "unnamed" BOOLEAN NOT NULL DEFAULT false,
   ADD COLUMN "formerNames" TEXT[] DEFAULT ARRAY[]::TEXT[],
   ADD COLUMN "homeName" TEXT,

@@ -51,8 +51,8 @@ model Child {
   name        String
   /// What the server put in brackets after the name, to tell the child from a namesake.
   tag         String?
-  /// A namesake's number in the teacher's list, which makes the best tag.
-  listNumber  String?
+  /// What told the child from a namesake in the teacher's list, such as their number. It makes the best tag.
+  listTag     String?
   /// Listed by number alone. Until someone joins, `name` shows the number's last digits.
   unnamed     Boolean   @default(false)
   /// Names before a correction or a merge, so that an older list still finds the child.

@@ -53,8 +53,8 @@ describe('namesakes', () => {
       row('김민준', b),
       row('박지호(남)', c),
       row('박지호(여)', d),
-      { ...row('이서연', e), listNumber: '3' },
-      { ...row('이서연', f), listNumber: '7' },
+      { ...row('이서연', e), listTag: '3' },
+      { ...row('이서연', f), listTag: '7' },
     );
     expect(await namesSeenBy(teacher)).toEqual([
       `김민준 (${lastDigits(a)})`,

@@ -5,7 +5,7 @@ import { readFile } from '../../src/services/roster-import/read-file.ts';
 import { outline, withNumbers, workbookOf } from './lists.ts';
 
 const read = async (file: Buffer | Promise<Buffer>, sheet?: string) =>
-  outline(await readFile(await file, sheet));
+  outline(await readFile(await file, { sheet }));
 const oneChild = [
   ['이름', '연락처'],
   ['김민준', '#1'],

@@ -53,7 +53,8 @@ it('says who is invited, joined or removed, and never who has an account', async
   await teacher.call(api.removeChild, { params: { ...params, childId: childIds[1]! } });
 
   const text = `김민준 ${joined}\n이서연 ${removed}\n박하준 ${invited}\n박하윤 ${invited}\n최지우 ${stranger.phone} ${unknown}`;
-  const { rows, standings } = await teacher.call(api.previewInvitations, { params, body: { text } });
+  const query = { unconfirmed: 'include' } as const;
+  const { rows, standings } = await teacher.call(api.previewInvitations, { params, query, body: { text } });
   expect(standings).toEqual([['already_member'], ['removed'], ['already_invited'], ['new'], ['new', 'new']]);
   expect(await teacher.call(api.checkInvitations, { params, body: { rows } })).toEqual(standings);
 });

@@ -37,7 +37,7 @@ describe('a line that speaks of a guardian', () => {
     ['김송이 엄마 #1', '김송이 1'],
     ['조이 엄마 #1', '조이 1'],
     ['정원이 엄마 #1', '정원* 1'],
-    ['민준,서준맘 #1', '서준* 1'],
+    ['민준,서준맘 #1', '민준* 1; 서준* 1'],
     ["Sarah Lee (Emma's mom) #1", 'Emma 1'],
     ['Mother of Emma Kim #1', 'Emma Kim 1'],
     ['이수진(모) #1', '이수진* 1'],

@@ -1,3 +1,4 @@
+import { changesOf } from '@/features/invite/draft/changes';
 import {
   addList,
   addRows,
@@ -9,10 +10,10 @@ import {
   takeSetAside,
   type Draft,
 } from '@/features/invite/draft/draft';
-import { outgoingRows, review, standingKey, tally } from '@/features/invite/draft/review';
+import { review, tally } from '@/features/invite/draft/review';
 import { listOf, phone } from './lists';
 
-const sent = (draft: Draft) => outgoingRows(review(draft.rows));
+const sent = (draft: Draft) => changesOf(review(draft.rows)).rows;
 const draftOf = (...list: Parameters<typeof listOf>) => addList(emptyDraft(), listOf(...list));
 
 test('a mended number goes to the child whose line it stood on', () => {
@@ -86,12 +87,12 @@ test('a number with no name never bypasses the same number with one', () => {
 });
 
 test('an invited number is not counted, but goes along to tie a new guardian to its child', () => {
-  const rows = review(
-    draftOf([['김민준', 1, 2]]).rows,
-    new Map([[standingKey('김민준', phone(1)), 'already_invited']]),
-  );
+  const draft = draftOf([['김민준', 1, 2]]);
+  const numbers = [{ phone: phone(1), status: 'already_invited' as const }];
+  const compared = { childName: '김민준', kind: 'changed' as const, numbers, child: null, candidates: [] };
+  const rows = review(draft.rows, { rows: { [draft.rows[0]!.key]: compared }, missing: [] });
   expect(tally(rows).toInvite).toBe(1);
-  expect(outgoingRows(rows)[0]!.phones).toEqual([phone(1), phone(2)]);
+  expect(changesOf(rows).rows[0]!.phones).toEqual([phone(1), phone(2)]);
 });
 
 test('a row whose name cannot be kept is held back, not sent without it', () => {
@@ -119,4 +120,25 @@ test('numbers that were left out go to their own child when taken', () => {
     { childName: '이서연', phones: [phone(3), phone(4)] },
     { childName: '김민준', phones: [phone(1), phone(2)] },
   ]);
+});
+
+test('nobody is removed, and no revoked number invited, without a tick on a change that is still shown', () => {
+  const [row] = draftOf([['김민준', 2]]).rows;
+  const old = [{ phone: phone(1), joined: true }];
+  const child = { id: 'minjun', name: '김민준', onRoster: true, numbers: old, renames: false, dropped: old };
+  const numbers = [{ phone: phone(2), status: 'revoked' as const }];
+  const comparison = {
+    rows: { [row!.key]: { childName: '김민준', kind: 'changed' as const, numbers, child, candidates: [] } },
+    missing: [{ ...child, id: 'seoyeon' }],
+  };
+  expect(changesOf(review([row!], comparison), comparison)).toMatchObject({
+    rows: [],
+    dropped: [],
+    removedChildIds: [],
+  });
+  const ticked = review([{ ...row!, drop: [phone(1), phone(9)] }], comparison);
+  expect(changesOf(ticked, comparison, ['seoyeon', 'no longer missing'])).toMatchObject({
+    dropped: [{ childId: 'minjun', phone: phone(1) }],
+    removedChildIds: ['seoyeon'],
+  });
 });

@@ -7,6 +7,7 @@ export function listOf(rows: [string | null, ...number[]][], rest: Partial<ListP
     rows: rows.map(([childName, ...numbers]) => ({ childName, phones: numbers.map(phone) })),
     sources: rows.map((_, i) => ({ line: i + 1, text: '', unsure: false })),
     standings: [],
+    changes: { rows: [], missing: [] },
     problems: [],
     leftOut: [],
     ...rest,

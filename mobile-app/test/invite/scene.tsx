@@ -26,12 +26,20 @@ export async function openInvite({ role = 'parent', schoolClass = sunflower, rem
     joinedFamilies: 0,
     expectedFamilies: 0,
   }));
-  fakeServer.on(api.checkInvitations, ({ body }) =>
-    (body as Rows).rows.map(({ phones }) => phones.map((number) => (number === removed ? 'removed' : 'new'))),
-  );
-  fakeServer.on(api.createInvitations, ({ body }) =>
-    (body as Rows).rows.flatMap(({ phones }) => phones.map((input) => ({ input, outcome: 'invited' }))),
-  );
+  fakeServer.on(api.listInvitations, () => []);
+  fakeServer.on(api.compareRoster, ({ body }) => ({
+    rows: (body as Rows).rows.map(({ phones }) => ({
+      kind: 'new',
+      numbers: phones.map((phone) => ({ phone, status: phone === removed ? 'removed' : 'new' })),
+      child: null,
+      candidates: [],
+    })),
+    missing: [],
+  }));
+  for (const endpoint of [api.createInvitations, api.changeRoster])
+    fakeServer.on(endpoint, ({ body }) =>
+      (body as Rows).rows.flatMap(({ phones }) => phones.map((input) => ({ input, outcome: 'invited' }))),
+    );
   return renderScreen(<InviteScreen classId={schoolClass.id} role={role} />);
 }
 
@@ -41,4 +49,5 @@ export async function press(name: string) {
 }
 
 export const card = async (name: string) => within(await screen.findByLabelText(name));
-export const lastSent = () => fakeServer.calls(api.createInvitations).at(-1)?.body;
+export const lastSent = () =>
+  [...fakeServer.calls(api.createInvitations), ...fakeServer.calls(api.changeRoster)].at(-1)?.body;

@@ -43,7 +43,7 @@ test('a typed number is formatted, and sent without being added first', async ()
 
 test('what was typed outlives a failed send and a restart', async () => {
   const view = await openInvite();
-  fakeServer.on(api.createInvitations, () => Promise.reject(noReply()));
+  fakeServer.on(api.changeRoster, () => Promise.reject(noReply()));
   await type("Child's name", '김민준');
   await type('Phone number', '01020000001');
   await press('Add to list');
@@ -63,7 +63,7 @@ test('a row that is typed while the list is being sent stays', async () => {
   await openInvite();
   let answer = () => {};
   fakeServer.on(
-    api.createInvitations,
+    api.changeRoster,
     () => new Promise((resolve) => (answer = () => resolve([{ input: phone(1), outcome: 'invited' }]))),
   );
   await type('Phone number', '01020000001');
@@ -83,7 +83,7 @@ test('a removed guardian is skipped until the teacher overrides it', async () =>
       ['이서연', 2],
     ]),
   );
-  const override = await screen.findByRole('checkbox', { name: 'Invite again anyway' });
+  const override = await screen.findByRole('checkbox', { name: 'Invite 010-2000-0002 again anyway' });
   expect(screen.getByRole('button', { name: 'Send 1 invitation' })).toBeTruthy();
   fireEvent.press(override);
   await press('Send 2 invitations');
@@ -109,7 +109,7 @@ test('the filter shows the marked rows, and keeps one in view as it is mended', 
 
 test('a refused number is named, and its row stays', async () => {
   await openInvite();
-  fakeServer.on(api.createInvitations, () => [
+  fakeServer.on(api.changeRoster, () => [
     { input: phone(1), outcome: 'invited' },
     { input: phone(2), outcome: 'blocked', reason: 'blocked_by_invitee' },
   ]);
@@ -147,6 +147,56 @@ test("a workbook with several lists asks which, and the picker's copy is then de
   const form = fakeServer.calls(api.previewInvitations)[0]!.body as { getParts(): object[] };
   expect(form.getParts()).toMatchObject([{ fieldName: 'file', uri: copy.uri, name: 'list' }]);
   expect(copy.exists).toBe(false);
+});
+
+test('a pasted list of the whole school asks which class', async () => {
+  await openInvite();
+  const classes = ['햇살반', '달님반'];
+  await paste(listOf([], { classes, leftOut: [{ line: 2, phone: phone(1), reason: 'other_class' }] }));
+  await screen.findByText('Which one is this class?');
+  fakeServer.on(api.previewInvitations, ({ query }) =>
+    listOf([['이서연', 2]], { classes, class: String(query.class) }),
+  );
+  await press('달님반');
+  await screen.findByText('이서연');
+  expect(fakeServer.calls(api.previewInvitations).at(-1)).toMatchObject({
+    query: { class: '달님반' },
+    body: { text: 'a list' },
+  });
+});
+
+test('a known name that is typed and sent at once is asked about first', async () => {
+  await openInvite();
+  const numbers = [{ phone: phone(1), joined: true }];
+  const minjun = { id: 'minjun', name: '김민준', onRoster: true, numbers, renames: false, dropped: numbers };
+  fakeServer.on(api.compareRoster, () => ({
+    rows: [{ kind: 'new', numbers: [{ phone: phone(2), status: 'new' }], child: null, candidates: [minjun] }],
+    missing: [],
+  }));
+  await type("Child's name", '김민준');
+  await type('Phone number', '01020000002');
+  await press('Send 1 invitation');
+  const same = await screen.findByRole('radio', { name: 'Same child' });
+  expect(lastSent()).toBeUndefined();
+
+  fireEvent.press(same);
+  await press('Send 1 invitation');
+  await screen.findByText('1 invitation sent');
+  expect(lastSent()).toMatchObject({ rows: [{ familyId: 'minjun', phones: [phone(2)] }], dropped: [] });
+});
+
+test.each([
+  ['failed', /The text could not be sent/],
+  ['capped', /The text is waiting/],
+])('a text that is %s is not reported as sent', async (textState, message) => {
+  await openInvite();
+  const invitation = { id: 'one', state: 'pending', textState: 'queued' };
+  fakeServer.on(api.changeRoster, () => [{ input: phone(1), outcome: 'invited', invitation }]);
+  fakeServer.on(api.listInvitations, () => [{ ...invitation, textState }]);
+  await type('Phone number', '01020000001');
+  await press('Send 1 invitation');
+  await screen.findByText(message);
+  expect(screen.queryByText('1 invitation sent')).toBeNull();
 });
 
 test('a file over 2 MB is refused before it is sent', async () => {

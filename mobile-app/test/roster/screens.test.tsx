@@ -29,9 +29,9 @@ async function press(name: string) {
 async function openJoin(pending: () => object[]) {
   fakeServer.on(api.listPendingInvitations, pending);
   fakeServer.on(api.listBlockedTeachers, () => []);
+  fakeServer.on(api.listClasses, () => []);
   fakeServer.on(api.listOwnChildren, () => []);
   await renderRoutes({ index: InvitationsScreen, 'classes/[id]': () => <Text>Class Home</Text> });
-  await press('Join Sunflower 5');
 }
 
 async function answer(name: string) {
@@ -74,6 +74,8 @@ it('marks a failed text, finds it by filter, and asks before it invites a remove
     id: name,
     name,
     listedName: null,
+    onRoster: true,
+    maybeSameAs: null,
     members: [],
     invitations: [
       { ...sent, id: name, familyId: name, childName: name, textState, misses: 0, firstMiss: null },
@@ -96,7 +98,7 @@ it('marks a failed text, finds it by filter, and asks before it invites a remove
   await renderScreen(<RosterScreen classId={classId} />);
 
   fireEvent.press(await screen.findByRole('radio', { name: 'Needs a look (1)' }));
-  expect(await screen.findByText('The text could not be sent')).toBeOnTheScreen();
+  expect(await screen.findByText(/^The text could not be sent/)).toBeOnTheScreen();
   expect(screen.queryByText('Minjun')).toBeNull();
 
   await press('Manage Seoa');
@@ -104,7 +106,7 @@ it('marks a failed text, finds it by filter, and asks before it invites a remove
   fireEvent.changeText(await screen.findByLabelText('Phone number'), '01020000001');
   await press('Send invitation');
   await press('Invite again');
-  await screen.findByText('Invitation sent');
+  await screen.findByText('Invited. The text is being sent');
   expect(fakeServer.calls(api.createInvitations).at(-1)?.body).toEqual({
     rows: [{ familyId: 'Seoa', phones: ['+821020000001'] }],
     overrideRemoved: ['+821020000001'],

@@ -4,7 +4,6 @@ import {
   type BodyOf,
   type InvitationRow,
   type InviteResult,
-  type NumberStatus,
   type Role,
 } from '@school-family/contract';
 import type { Context } from '../../context.ts';
@@ -27,9 +26,9 @@ import { loadTies } from './ties.ts';
 const saveChildren = sql({
   takes: { classId: uuid, now: time, rows: text },
   text: ($) => `
-    INSERT INTO "Child" (id, "classId", name, unnamed, "listNumber", "maybeSameAs", "createdAt")
-    SELECT id, ${$.classId}, coalesce(name, ''), name IS NULL, "listNumber", "maybeSameAs", ${$.now}
-    FROM jsonb_to_recordset(${$.rows}::jsonb) AS given(id uuid, name text, "listNumber" text, "maybeSameAs" uuid)
+    INSERT INTO "Child" (id, "classId", name, unnamed, "listTag", "maybeSameAs", "createdAt")
+    SELECT id, ${$.classId}, coalesce(name, ''), name IS NULL, "listTag", "maybeSameAs", ${$.now}
+    FROM jsonb_to_recordset(${$.rows}::jsonb) AS given(id uuid, name text, "listTag" text, "maybeSameAs" uuid)
     ON CONFLICT (id) DO UPDATE SET name = excluded.name, unnamed = false, tag = NULL`,
 });
 const insertInvitations = sql({
@@ -131,18 +130,4 @@ export async function invite(
     return inviteList(change, teacher, { ...body, rows: validRows(given) });
   });
   return presentResults(ctx, given, verdicts);
-}
-
-/** What sending these rows would find, number by number. A block shows only once they are sent. */
-export async function statusesOf(ctx: Context, teacher: Member, rows: Row[]): Promise<NumberStatus[][]> {
-  const known = await loadTies(ctx.prisma, teacher, ctx.clock.now());
-  const { verdicts, created } = planInvitations(known, { rows, role: 'parent' });
-  const unsent = new Set<string | undefined>(created.map(({ id }) => id));
-  return verdicts.map((row) =>
-    row.map(({ outcome, reason, invitationId }) => {
-      if (reason === 'removed') return 'removed';
-      if (outcome === 'already_member') return outcome;
-      return outcome === 'already_invited' && !unsent.has(invitationId) ? outcome : 'new';
-    }),
-  );
 }

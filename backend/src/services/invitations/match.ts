@@ -13,7 +13,7 @@ export interface Row {
   familyId?: string;
   /** The teacher said that this is none of the roster's children. */
   newChild?: boolean;
-  listNumber?: string;
+  listTag?: string;
 }
 
 export interface Match {

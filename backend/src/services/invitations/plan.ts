@@ -18,7 +18,7 @@ export type Verdict = Pick<InviteResult, 'outcome' | 'reason'> & { invitationId?
 export interface PlannedChild {
   id: string;
   name: string | null;
-  listNumber?: string;
+  listTag?: string;
   maybeSameAs?: string;
 }
 
@@ -67,7 +67,7 @@ class Planner {
       if (known && (child.names.length > 0 || name === null)) return child;
       child.names = name === null ? [] : [name];
       const maybeSameAs = match.candidates[0]?.id;
-      this.children.set(child, { id: child.id, name, listNumber: row.listNumber, maybeSameAs });
+      this.children.set(child, { id: child.id, name, listTag: row.listTag, maybeSameAs });
       return child;
     };
 

@@ -3,6 +3,7 @@ import {
   CHILDREN,
   FIXED_LINES,
   NICKNAMES,
+  OUTSIDERS,
   PHONES,
   RELATIONS,
   SHORT_RELATIONS,
@@ -49,7 +50,7 @@ const ENGLISH_OWNER = /\b(mother|father|mom|mum|dad|parent|guardian) of ([\p{L}'
 const NAME_ENDING =
   /(?<=.{3})(?:입니다|이에요|예요|학생|어린이)$|(?<=.{2})이네$|(?<=^.{2}[^세해어아에예네게구고려])이?요$/;
 const COMMONEST_SURNAMES = /^[김이박최]/;
-/** Stands between a name and a relation that was written onto it. */
+/** Follows a name that had a relation or an ending written onto it, which shows it to be the child's. */
 const JOINED = '+';
 const CHILD_LABEL = new RegExp(`^(?:${CHILDREN})(?:명|성명|이름)?${ENDING}$`, 'i');
 const STAFF_WORD = new RegExp(`(?:^|[^a-z])(?:${STAFF})(?![\\p{L}])|담임|선생님$`, 'iu');
@@ -59,8 +60,8 @@ const FILLER = new RegExp(
   [
     `${NO_NAME}|해당|동일|상동|인원|비고|기타|전입`,
     '이름[과은을이]?|성명|성함|번호[은는가]?|순번|연번|성별|관계|주소|생년월일|생일|남자?|여자?|남아|여아|쌍둥이|형제|자매|남매|동생|첫째|둘째',
-    '오전|오후|안내|공지|참고|주의|추가|변경|수정|확인|신입|재원|이상|우리|저희|그리고|저는|제가|이고|이며|또는|혹은|여기|사진|이모티콘|비상|긴급|기준|현재',
-    `(?:${FIXED_LINES})(?:전화|번호)?|(?:${PHONES})(?:폰|전화|번호)?[은는가]?|${STAFF}`,
+    '오전|오후|안내|공지|참고|주의|추가|변경|수정|확인|신입|재원|이상|우리|저희|그리고|저는|제가|이고|이며|또는|혹은|여기|사진|이모티콘|비상|긴급|기준|현재|본인|네+|넵|예시|금지',
+    `(?:${FIXED_LINES})(?:전화|번호)?|(?:${PHONES})(?:폰|전화|번호)?[은는가]?|${STAFF}|(?:${OUTSIDERS})+님?`,
     'no|name|number|n|a|and|is|my|of|s|the|hi|hello|thanks|male|female|boy|girl|[mf]|[ap]m',
   ]
     .map((words) => `^(?:${words})$`)
@@ -71,6 +72,8 @@ const EMPTY_NAME_CELL = new RegExp(`^(?:${NO_NAME})$`, 'i');
 const MENTIONS_RELATION = new RegExp(`${RELATIONS}|(?:${NICKNAMES})(?![가-힣])| [부모]$`);
 const HEADING =
   /.반$|학년|학기|학교|유치원|어린이집|학원|연락|명단|명렬|명부|목록|현황|요일$|^(?:class|list|roster|contacts?|grade|school|room|page|sheet)$/i;
+// Words of headings and notes that children are also called, and full names that end like one: 김이반.
+const ALSO_A_NAME = /^(?:수정|기준|현재|재원|미정|동일|인원|[김이박최].반|[김이박최]학[기원년])$/;
 const SENTENCE_END = /(?:니다|[세해어아에예네게구고려]요|니까)$/;
 const FULL_NAME = new RegExp(
   `^(?:[${SURNAMES}][가-힣]{2}|(?:남궁|황보|제갈|선우|독고|사공|서문|동방)[가-힣]{2})`,
@@ -122,6 +125,8 @@ function tokensOf(text: string): string[] {
     if (RELATION.test(token)) return [token];
     const [, name, relation] = ENDS_IN_RELATION.exec(token) ?? [];
     if (relation) return name ? [name, JOINED, relation] : [relation];
+    // "하준이요" answers a question about the child.
+    if (/^..이요$/.test(token)) return [token.slice(0, -1), JOINED];
     return STARTS_WITH_RELATION.exec(token)?.slice(1) ?? [token.replace(NAME_ENDING, '')];
   });
 }
@@ -137,7 +142,7 @@ function markAsChild(name: Name): void {
   name.doubtful = stem.length === 2 && SURNAMES.slice(0, 20).includes(stem.charAt(0));
 }
 
-function findNames(tokens: string[]): Name[] {
+function findNames(tokens: string[], isName: (token: string) => boolean): Name[] {
   const names: Name[] = [];
   let depth = 0;
   let last: Name | undefined;
@@ -151,9 +156,8 @@ function findNames(tokens: string[]): Name[] {
     else if (token === JOINED && before && before.role !== 'child') {
       markAsChild(before);
       // "민준, 서준맘" has two children.
-      before.doubtful ||= names
-        .slice(-3)
-        .some((name) => name !== before && !name.role && name.text.length === before.text.length);
+      for (const name of names.slice(-3))
+        if (!name.role && name.text.length === before.text.length) name.role = 'child';
     } else if (RELATION.test(token)) {
       // "김민준 엄마" says whose mother; "보호자 박성호" says who.
       if (before && !before.role && (before === names[0] || before.bracketed)) markAsChild(before);
@@ -161,7 +165,7 @@ function findNames(tokens: string[]): Name[] {
     } else if (CHILD_LABEL.test(token)) {
       if (before && !before.role && names.length === 1) before.role = 'child';
       else label = 'child';
-    } else if (isWord(token)) {
+    } else if (isName(token)) {
       const full = FULL_NAME.test(token) && /^[가-힣]{3,4}(?![가-힣])/.test(token);
       const sameScript = /[가-힣]/.test(token) === /[가-힣]/.test(before?.text ?? '');
       if (before && sameScript && !full && mayGoOn(before) && tokens[at + 1] !== JOINED) {
@@ -185,9 +189,12 @@ function mayGoOn({ text, full }: Name): boolean {
 }
 
 /** Picks the child's name out of free text, such as "3. 김민준 엄마 이영희" or "박성호(박하준 아빠)". */
-export function readNaming(text: string): Naming {
+export function readNaming(text: string, { leadsNumber = false } = {}): Naming {
   const tokens = tokensOf(text);
-  const all = findNames(tokens);
+  const certain = findNames(tokens, isWord);
+  // A number is someone's, so before one, a word that may be a name is taken if there is no other.
+  const needsName = leadsNumber && certain.every(({ role }) => role === 'guardian');
+  const all = needsName ? findNames(tokens, (token) => isWord(token) || ALSO_A_NAME.test(token)) : certain;
   const chatty = tokens.some((token) => SENTENCE_END.test(token));
   const labelled = all.filter((name) => name.role === 'child');
   const open = all.filter((name) => !name.role && (name.full || !chatty));
@@ -214,14 +221,15 @@ export function readNameCell(cell: string): string | null {
   const text = cell
     .replace(/\s+/g, ' ')
     .replace(/^\d{1,3}(?:[.)번]\s*|\s+)(?=\p{L})|^[^\p{L}\d]+|[^\p{L}\p{M}\d).]+$/gu, '')
-    .replace(/ ?\((?![a-e1-4큰작대소]\))[^)]*\)$/i, '');
+    // A namesake's mark stays, and so does an English name, which Join then takes.
+    .replace(/ ?\((?![a-eA-E1-4큰작대소]\))(?!(?<=[가-힣] ?\()[A-Z][a-z]{2,}\))[^)]*\)$/, '');
   const closed = /^[가-힣](?: ?[가-힣]){1,2}$/.test(text) ? text.replaceAll(' ', '') : text;
   if (!/\p{L}/u.test(closed) || EMPTY_NAME_CELL.test(closed)) return null;
   if (MENTIONS_RELATION.test(closed) || RELATION.test(closed)) return readNaming(closed).names[0] ?? null;
   return childName.safeParse(closed).data ?? null;
 }
 
-/** False for a footer or a heading that stands in the column of names. */
+/** False for a footer or a heading in the column of names. */
 export function couldBeName(name: string): boolean {
   return name.split(' ').every(isWord) && name.split(' ').length <= 4;
 }

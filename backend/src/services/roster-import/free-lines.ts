@@ -1,9 +1,12 @@
 import { senderOf, withoutSender } from './chat.ts';
 import { couldBeName, isFullName, namesStaff, readNaming, type Naming } from './child-name.ts';
+import { classIn } from './classes.ts';
 import { startFamily, type Entry, type Family } from './families.ts';
 import { cutAtNumbers, type NumberedText } from './numbers.ts';
+import { labelledEntries, verdictOnRow } from './remarks.ts';
 import { isDitto, type SheetRow } from './sheet.ts';
-import { CHILDREN, FIXED_LINES, PHONES, RELATIONS } from './vocabulary.ts';
+import { areSiblings } from './siblings.ts';
+import { CHILDREN, FIXED_LINES, PHONES, RELATIONS, RELATIVES } from './vocabulary.ts';
 
 interface Line extends NumberedText {
   row: SheetRow;
@@ -18,7 +21,7 @@ interface Line extends NumberedText {
 
 /** What a heading such as "보호자 학생 연락처 집전화" says of the lines below it. */
 interface Layout {
-  /** Where two names stand beside a number, whose comes first. */
+  /** Where two names are beside a number, whose comes first. */
   first?: 'child' | 'guardian';
   /** The names may all be guardians'. */
   ofGuardians: boolean;
@@ -26,10 +29,6 @@ interface Layout {
 }
 
 const LONGEST_HEADING = 200;
-const MOTHER = /엄마|어머[니님]|맘|(?<![가-힣])모(?![가-힣])/;
-const FATHER = /아빠|아버[지님]|(?<![가-힣])부(?![가-힣])/;
-const HOME_BEFORE = new RegExp(`(?<![\\p{L}])(?:${FIXED_LINES}) ?(?:전화|번호|phone)?[\\s:)\\]]*$`, 'iu');
-const HOME_AFTER = new RegExp(`^ ?\\((?:${FIXED_LINES})`, 'i');
 const HOME_HEADING = new RegExp(`(?<![\\p{L}])(?:${FIXED_LINES})`, 'iu');
 const PHONE_HEADING = new RegExp(PHONES, 'i');
 const GUARDIAN_FIRST = new RegExp(
@@ -50,21 +49,15 @@ function layoutUnder(heading: string): Layout {
   };
 }
 
-/** The numbers of a text, without those that it calls a home or work phone. */
-export function labelledEntries({ words, numbers }: NumberedText, line: number): Entry[] {
-  return numbers.map((number, i) => {
-    const home = HOME_BEFORE.test(words[i]?.slice(-20) ?? '') || HOME_AFTER.test(words[i + 1] ?? '');
-    return { line, number, leftOut: home ? 'other_column' : undefined };
-  });
-}
-
 function toLine(row: SheetRow, above: Line | undefined): Line {
   const text = row.cells.join('\t').trim();
   const message = withoutSender(text);
   const { words, numbers } = cutAtNumbers(message);
   // A bracket right after a number is about that number: "010-…(엄마) 이서연 010-…".
   const namings = words.map((part, i) =>
-    readNaming(i > 0 && i < numbers.length ? part.replace(/^ ?\([^)]*\)/, '') : part),
+    readNaming(i > 0 && i < numbers.length ? part.replace(/^ ?\([^)]*\)/, '') : part, {
+      leadsNumber: i === 0 && numbers.length > 0,
+    }),
   );
   const sender = senderOf(text) ?? above?.sender;
   const adjacent = sender === above?.sender && above?.row.line === row.line - 1;
@@ -75,7 +68,7 @@ function isNamed(line: Line): boolean {
   return line.namings.some((naming) => naming.names.length > 0);
 }
 
-/** True when every child stands on a line of their own, above lines such as "이수진(모) 010-…". */
+/** True when every child is on a line of their own, above lines such as "이수진(모) 010-…". */
 function listsGuardiansBelow(lines: Line[]): boolean {
   const content = lines.filter((line) => line.numbers.length > 0 || loneName(line));
   const children = content.filter(loneName).length;
@@ -100,7 +93,7 @@ function loneName(line: Line | undefined): string | undefined {
     : undefined;
 }
 
-/** True when names stand on lines of their own, each above its numbers. */
+/** True when names are on lines of their own, each above its numbers. */
 function isStacked(lines: Line[]): boolean {
   const content = lines.filter((line) => line.numbers.length > 0 || loneName(line));
   const inline = content.filter((line) => line.numbers.length > 0 && isNamed(line)).length;
@@ -118,9 +111,20 @@ function isUnsure(naming: Naming | undefined, { first, ofGuardians }: Layout): b
   return naming.unsure || naming.eitherWay || (ofGuardians && !naming.related);
 }
 
+function familyOn({ row, text, words }: Line, name: string | null, unsure = false): Family {
+  const [before = '', after = ''] = words.join(' ').split(name ?? '\n');
+  return {
+    ...startFamily(row.line, text, name, unsure),
+    leftOut: verdictOnRow(words),
+    className: classIn(before) ?? row.className,
+    mark: /^\s?\(?([남여])(?![가-힣])/.exec(after)?.[1],
+    tags: [/^\d{1,3}(?=[.)번\s])/.exec(before)?.[0] ?? ''],
+  };
+}
+
 /** The children of one line. A name between two numbers starts another child, unless it is a guardian's. */
 function familiesOn(line: Line, layout: Layout): Family[] {
-  const { row, text, namings } = line;
+  const { row, namings } = line;
   const entries = labelledEntries(line, row.line).map((entry): Entry =>
     layout.homePhones && entry.number.problem === 'not_mobile'
       ? { ...entry, leftOut: 'other_column' }
@@ -137,7 +141,8 @@ function familiesOn(line: Line, layout: Layout): Family[] {
     const guardian = !namesFollow && (naming?.nameCount ?? 0) < width && naming?.related === false;
     const another = name !== null && name !== current?.childName && !guardian;
     if (!current || (namesFollow ? current.childName !== null : another)) {
-      current = startFamily(row.line, text, name, isUnsure(naming, layout));
+      current = familyOn(line, name, isUnsure(naming, layout));
+      if (naming && !layout.first && areSiblings(naming.names)) current.siblings = naming.names.slice(1);
       families.push(current);
       width = naming?.nameCount ?? 0;
     }
@@ -150,7 +155,7 @@ function familiesOn(line: Line, layout: Layout): Family[] {
   if (families.length === 2 || leftOver) for (const family of families) family.unsure = true;
   // With no name at all, nothing ties the numbers of a line to one child.
   if (current && !isNamed(line) && !namings.some((naming) => naming.related)) {
-    return entries.map((entry) => ({ ...startFamily(row.line, text, null), entries: [entry] }));
+    return entries.map((entry) => ({ ...familyOn(line, null), entries: [entry] }));
   }
   return families;
 }
@@ -160,7 +165,10 @@ function belongsAbove(line: Line, above: Family, stacked: boolean): boolean {
   if (isNamed(line) || above.childName === null || /^\d{1,3}[.)번]\s/.test(line.text)) return false;
   if (line.namings.some((naming) => naming.related))
     return (
-      line.adjacent && ![MOTHER, FATHER].some((parent) => parent.test(above.text) && parent.test(line.text))
+      line.adjacent &&
+      ![RELATIVES.mother, RELATIVES.father].some(
+        (parent) => parent.test(above.text) && parent.test(line.text),
+      )
     );
   if (line.sender) return line.adjacent && above.entries.length === 0;
   return stacked && (above.entries.length === 0 || (line.adjacent && above.entries.length < 2));
@@ -186,7 +194,7 @@ export function readLines(rows: SheetRow[]): Family[] {
       // "엄마: 이영희" between a child's name and number keeps that child open.
       if (name || !line.namings[0]?.related) open = undefined;
       if (!name) continue;
-      const family = startFamily(line.row.line, line.text, name, line.namings[0]?.unsure);
+      const family = familyOn(line, name, line.namings[0]?.unsure);
       families.push(family);
       // After a run of names, a number could be any of theirs.
       if (!(line.adjacent && loneName(lines[i - 1]))) open = family;

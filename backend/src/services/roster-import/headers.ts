@@ -1,14 +1,27 @@
 import { isFullName } from './child-name.ts';
 import { cutAtNumbers } from './numbers.ts';
 import { filledCells, isDitto, type SheetRow } from './sheet.ts';
-import { CHILDREN, FIXED_LINES, MOBILES, PHONES, RELATIONS, SHORT_RELATIONS, STAFF } from './vocabulary.ts';
+import {
+  CHILDREN,
+  EMERGENCY,
+  FIXED_LINES,
+  MOBILES,
+  OUTSIDERS,
+  PHONES,
+  RELATIONS,
+  SHORT_RELATIONS,
+  STAFF,
+} from './vocabulary.ts';
 
-type Owner = 'child' | 'guardian' | 'staff';
+/** `outsider`: staff, an academy, a helper. */
+type Owner = 'child' | 'guardian' | 'emergency' | 'outsider';
 type Kind = 'name' | 'surname' | 'phone' | 'fixed_line' | 'index' | 'relation' | 'other';
 
 /** What a header says of its column. "어머니" has an owner and no kind; "연락처" a kind and no owner. */
 export interface Heading {
   label: string;
+  /** The heading above this one, which spans several columns. */
+  group?: string;
   owner?: Owner;
   kind?: Kind;
   mobile: boolean;
@@ -20,13 +33,14 @@ const OWNERS: [Owner, RegExp][] = [
     'guardian',
     /^(?:\d\. )?(?:작성자|응답자|신청자) ?(?:성[명함]|이름|연락처|전화|휴대)|^your (?:full )?name/,
   ],
-  ['staff', new RegExp(STAFF)],
+  ['outsider', new RegExp(`${STAFF}|${OUTSIDERS}`)],
   [
     'guardian',
     new RegExp(
-      `${RELATIONS}|비상|긴급|emergency|contact.?name|(?<![a-z가-힣])(?:${SHORT_RELATIONS})(?:(?![a-z가-힣])|의|이름|성[명함]|명|번호|name|${PHONES})`,
+      `${RELATIONS}|contact.?name|(?<![a-z가-힣])(?:${SHORT_RELATIONS})(?:(?![a-z가-힣])|의|이름|성[명함]|명|번호|name|${PHONES})`,
     ),
   ],
+  ['emergency', new RegExp(EMERGENCY)],
   [
     'child',
     new RegExp(
@@ -96,10 +110,12 @@ function underGroups(groups: Heading[], headings: Heading[]): Heading[] {
     if (above?.label) group = above;
     if (!below.label) return above ?? below;
     const owner =
-      group?.owner === 'staff' || /[\d:]{2}|:/.test(group?.label ?? '') ? undefined : group?.owner;
+      new RegExp(STAFF).test(group?.label ?? '') || /[\d:]{2}|:/.test(group?.label ?? '')
+        ? undefined
+        : group?.owner;
     // Under 보호자 or 연락처, "부" and "1" take their kind from above.
     const kind = below.kind ?? (group?.kind === 'name' || group?.kind === 'phone' ? group.kind : undefined);
-    return { ...below, owner: below.owner ?? owner, kind };
+    return { ...below, group: group?.label, owner: below.owner ?? owner, kind };
   });
 }
 

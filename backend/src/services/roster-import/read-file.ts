@@ -1,7 +1,8 @@
 import type { ClassList } from '@school-family/contract';
 import iconv from 'iconv-lite';
 import { detect } from 'jschardet';
-import { toClassList, withinLimits } from './families.ts';
+import { matchingClass } from './classes.ts';
+import { toClassList, withinLimits, type Wanted } from './families.ts';
 import { readSheet } from './read-sheet.ts';
 import { readText } from './read-text.ts';
 import { ListRefusal, type RefusalCode } from './refusal.ts';
@@ -35,24 +36,33 @@ function decode(bytes: Buffer): string {
 }
 
 /** Reads one sheet only, since the others may be other classes. A table beats a cover sheet. */
-function chooseSheet(sheets: NamedSheet[], wanted: string | undefined): ClassList {
+function chooseSheet(sheets: NamedSheet[], wanted: Wanted): ClassList {
   const lists = sheets
     .map(({ name, rows }) => {
       const { families, hasHeader } = readSheet(rows);
-      return { name, hasHeader, list: toClassList(families) };
+      return { name, hasHeader, list: toClassList(families, wanted) };
     })
-    .filter(({ list, hasHeader }) => list.rows.length > 0 || (hasHeader && list.problems.length > 0));
+    .filter(
+      ({ list, hasHeader }) =>
+        list.rows.length > 0 || list.classes || (hasHeader && list.problems.length > 0),
+    );
+  const names = lists.map(({ name }) => name);
+  const sheet = wanted.sheet ?? matchingClass(names, wanted.className ?? '');
   const chosen =
-    lists.find(({ name }) => name === wanted) ??
-    lists.find(({ list, hasHeader }) => hasHeader && list.rows.length > 0) ??
+    lists.find(({ name }) => name === sheet) ??
+    lists.find(({ list, hasHeader }) => hasHeader && (list.rows.length > 0 || list.classes)) ??
     lists.toSorted((a, b) => b.list.rows.length - a.list.rows.length)[0];
-  if (!chosen) return toClassList(sheets.flatMap(({ rows }) => readSheet(rows).families));
-  return { ...chosen.list, sheet: chosen.name, sheets: lists.map(({ name }) => name) };
+  if (!chosen)
+    return toClassList(
+      sheets.flatMap(({ rows }) => readSheet(rows).families),
+      wanted,
+    );
+  return { ...chosen.list, sheet: chosen.name, sheets: names, sheetMatches: chosen.name === sheet };
 }
 
 /** Goes by a file's content, never its name. */
-export async function readFile(bytes: Buffer, sheet?: string): Promise<ClassList> {
+export async function readFile(bytes: Buffer, wanted: Wanted = {}): Promise<ClassList> {
   if (startsWith(bytes, COMPOUND_FILE)) throw new ListRefusal(compoundFileRefusal(bytes));
-  if (startsWith(bytes, ZIP)) return withinLimits(chooseSheet(await readWorkbook(bytes), sheet));
-  return readText(decode(bytes));
+  if (startsWith(bytes, ZIP)) return withinLimits(chooseSheet(await readWorkbook(bytes), wanted));
+  return readText(decode(bytes), wanted);
 }

@@ -1,8 +1,9 @@
 import { plainDigits } from '@school-family/contract';
-import { findTables, type Table } from './columns.ts';
+import { underTitles } from './classes.ts';
+import { findTables } from './columns.ts';
 import type { Family } from './families.ts';
 import { readLines } from './free-lines.ts';
-import { findHeader } from './headers.ts';
+import { findHeader, namesChild, type Heading } from './headers.ts';
 import { ListRefusal } from './refusal.ts';
 import { reshape } from './reshape.ts';
 import { MAX_CHARACTERS, MAX_ROWS, type SheetRow } from './sheet.ts';
@@ -21,17 +22,17 @@ export function tidy(rows: SheetRow[]): SheetRow[] {
   return filled.map((row) => ({ ...row, cells: row.cells.map(tidyCell) }));
 }
 
-/** Reads each table under its header, and whatever stands above the first header as free lines. */
+/** Reads each table under its header, and whatever comes above the first header as free lines. */
 export function readSheet(sheetRows: SheetRow[]): { families: Family[]; hasHeader: boolean } {
-  const rows = reshape(tidy(sheetRows));
+  const rows = underTitles(reshape(tidy(sheetRows)));
   const loose: SheetRow[] = [];
-  const sections: { tables: Table[]; rows: SheetRow[] }[] = [];
+  const sections: { headings: Heading[]; rows: SheetRow[] }[] = [];
   let bodyStart = 0;
   for (const [at, row] of rows.entries()) {
     if (at < bodyStart) continue;
-    const header = findHeader(rows, at, sections.at(-1)?.tables[0]?.child !== undefined);
+    const header = findHeader(rows, at, sections.at(-1)?.headings.some(namesChild) ?? false);
     if (header) {
-      sections.push({ tables: findTables(header.headings), rows: [] });
+      sections.push({ headings: header.headings, rows: [] });
       bodyStart = at + header.height;
     } else {
       (sections.at(-1)?.rows ?? loose).push(row);
@@ -42,7 +43,7 @@ export function readSheet(sheetRows: SheetRow[]): { families: Family[]; hasHeade
   // Above a header, a name with no number is a title or the teacher's.
   const lines = readLines(loose).filter((family) => !hasHeader || family.entries.length > 0);
   const tables = sections.flatMap((section) =>
-    section.tables.flatMap((table) => readTable(section.rows, table)),
+    findTables(section.headings, section.rows).flatMap((table) => readTable(section.rows, table)),
   );
   return { families: [...lines, ...tables], hasHeader };
 }

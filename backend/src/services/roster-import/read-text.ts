@@ -1,7 +1,7 @@
 import type { ClassList } from '@school-family/contract';
 import { isChat } from './chat.ts';
 import { splitText } from './delimited-text.ts';
-import { toClassList, withinLimits, type Family } from './families.ts';
+import { toClassList, withinLimits, type Family, type Wanted } from './families.ts';
 import { readLines } from './free-lines.ts';
 import { readSheet, tidy } from './read-sheet.ts';
 import { LINE_BREAK } from './sheet.ts';
@@ -14,6 +14,6 @@ function familiesIn(text: string): Family[] {
   return readSheet(splitText(lines)).families;
 }
 
-export function readText(text: string): ClassList {
-  return withinLimits(toClassList(familiesIn(text.replace(/^\ufeff/, ''))));
+export function readText(text: string, wanted: Wanted = {}): ClassList {
+  return withinLimits(toClassList(familiesIn(text.replace(/^\ufeff/, '')), wanted));
 }

@@ -15,7 +15,7 @@ function sourceLoader(): string[] {
 }
 
 // An odd list can keep its reader busy for seconds, so lists get a thread whose time and memory are bounded.
-const thread = new Piscina<ListInput | null, Reading>({
+const thread = new Piscina<ListInput, Reading>({
   minThreads: 0,
   maxThreads: 1,
   idleTimeout: Infinity,
@@ -25,12 +25,6 @@ const thread = new Piscina<ListInput | null, Reading>({
 // Waiting here, not in the pool, keeps the wait out of a list's time limit.
 const inTurn = pLimit(1);
 
-/** Starts the thread, which takes longer than any class list does to read. A failure shows with the first list. */
-export async function prepareReader(): Promise<void> {
-  const { filename } = await import('./reader.worker.ts');
-  await inTurn(() => thread.run(null, { filename, name: 'rehearse' })).catch(() => undefined);
-}
-
 export async function readList(input: ListInput): Promise<ClassList> {
   const { filename } = await import('./reader.worker.ts');
   if (inTurn.pendingCount >= MOST_WAITING) throw new AppError('unavailable');
@@ -38,8 +32,6 @@ export async function readList(input: ListInput): Promise<ClassList> {
     thread.run(input, { filename, signal: AbortSignal.timeout(READ_LIMIT_MS) }),
   ).catch((error: NodeJS.ErrnoException): Reading => {
     if (error.name !== 'AbortError' && error.code !== 'ERR_WORKER_OUT_OF_MEMORY') throw error;
-    // Either one ends the thread.
-    void prepareReader();
     return { refusal: 'list_too_large' };
   });
   if ('refusal' in reading) throw new AppError(reading.refusal);

@@ -1,4 +1,4 @@
-/** Stands in a cell that is merged with the one above it, as people write it by hand. */
+/** The ditto mark. A cell that is merged with the one above it is read as this too. */
 export const DITTO = '〃';
 
 // Far above a list of 500 numbers; they keep the work small whatever the input.
@@ -12,7 +12,9 @@ export interface SheetRow {
   /** Counted from 1, as the teacher's editor or spreadsheet shows it. */
   line: number;
   cells: string[];
-  leftOut?: 'hidden_row' | 'struck_out';
+  leftOut?: 'hidden_row' | 'struck_out' | 'left';
+  /** The class that the title above the row names. */
+  className?: string;
 }
 
 export function isDitto(cell: string): boolean {
@@ -21,4 +23,8 @@ export function isDitto(cell: string): boolean {
 
 export function filledCells(row: SheetRow): string[] {
   return row.cells.filter((cell) => cell !== '');
+}
+
+export function cellAt(row: SheetRow, column: number | undefined): string {
+  return row.cells[column ?? -1] ?? '';
 }

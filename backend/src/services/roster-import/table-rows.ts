@@ -1,16 +1,16 @@
 import { couldBeName, namesStaff, readNameCell, readNaming } from './child-name.ts';
 import type { ColumnUse, Table } from './columns.ts';
 import { startFamily, type Entry, type Family } from './families.ts';
-import { labelledEntries, readLines } from './free-lines.ts';
+import { readLines } from './free-lines.ts';
+import { joinGuardianRows } from './guardian-rows.ts';
 import { cutAtNumbers, cutPhoneCell, hasPhone } from './numbers.ts';
-import { filledCells, isDitto, type SheetRow } from './sheet.ts';
+import { heedNote, labelledEntries, relativesIn, verdictOnRow, verdictUnder } from './remarks.ts';
+import { cellAt, filledCells, isDitto, type SheetRow } from './sheet.ts';
+import { namesInCell } from './siblings.ts';
 
 // One Korean name with at most a namesake's mark, or words in another script.
-const PLAIN_NAME = /^(?:[가-힣]{2,5}(?:\w|\(.\))?|[^\P{L}가-힣](?:[^\P{L}가-힣]|[\p{M} '’.-])+)$/u;
-
-function cellAt(row: SheetRow, column: number | undefined): string {
-  return row.cells[column ?? -1] ?? '';
-}
+const PLAIN_NAME =
+  /^(?:[가-힣]{2,5}(?:\w|\((?:.|[A-Za-z]+)\))?|[^\P{L}가-힣](?:[^\P{L}가-힣]|[\p{M} '’.-])+)$/u;
 
 function entriesIn(cell: string, use: ColumnUse, line: number): Entry[] {
   if (!/\d/.test(cell)) return [];
@@ -25,7 +25,48 @@ function entriesIn(cell: string, use: ColumnUse, line: number): Entry[] {
     );
   // Without its zero, a number in such a column is more likely a pupil's id than a phone.
   const dialled = entries.filter(({ number }) => /^[0+]/.test(number.input));
-  return dialled.map((entry) => ({ ...entry, leftOut: 'other_column' }));
+  return dialled.map((entry) => ({ ...entry, leftOut: entry.leftOut ?? 'other_column' }));
+}
+
+/** A row's numbers, each with whose it is and what the row's other cells say against it. */
+function entriesOf(row: SheetRow, { uses, headings, guardians }: Table): Entry[] {
+  const entries = row.cells.flatMap((cell, column) =>
+    entriesIn(cell, uses[column] ?? 'unknown', row.line).map((entry) => {
+      const { label = '', group = '' } = headings[column] ?? {};
+      const about = guardians.filter((other) => uses[other] !== 'phones' || !hasPhone(cellAt(row, other)));
+      const nearest = about.toSorted((a, b) => Math.abs(a - column + 0.5) - Math.abs(b - column + 0.5));
+      const [relative] = [label, group, ...nearest.map((other) => cellAt(row, other))].flatMap(relativesIn);
+      return { ...entry, relative: entry.relative ?? relative };
+    }),
+  );
+  for (const [column, cell] of row.cells.entries()) {
+    const label = headings[column]?.label ?? '';
+    if (verdictUnder(label, cell) === 'do_not_contact') heedNote(`${label} 연락 금지`, entries);
+    else if (!hasPhone(cell)) heedNote(uses[column] === 'phones' ? `${label} ${cell}` : cell, entries);
+  }
+  return entries;
+}
+
+function classOf(row: SheetRow, table: Table): string | undefined {
+  const [grade, name] = [cellAt(row, table.grade), cellAt(row, table.className)];
+  if (name === '') return undefined;
+  return grade === '' ? name : `${grade.replace('학년', '')}-${name.replace(/(?<=\d)반$/, '')}`;
+}
+
+function familyOf(row: SheetRow, table: Table, cellName: string | null): Family {
+  const [name = null, ...siblings] = cellName === null ? [] : namesInCell(cellName);
+  const nameCell = cellAt(row, table.child);
+  const unsure = table.unsure || (name ? !PLAIN_NAME.test(name) : nameCell.length > 4);
+  const hasLeft = row.cells.some(
+    (cell, column) => verdictUnder(table.headings[column]?.label ?? '', cell) === 'left',
+  );
+  return {
+    ...startFamily(row.line, filledCells(row).join(' · '), name, unsure),
+    siblings,
+    leftOut: hasLeft ? 'left' : verdictOnRow(row.cells),
+    mark: name?.endsWith(')') ? undefined : /\(([^()]{1,8})\)$/.exec(nameCell)?.[1],
+    tags: [table.gender, table.index, table.id].map((column) => cellAt(row, column)),
+  };
 }
 
 function childNameIn(row: SheetRow, table: Table): string | null {
@@ -62,6 +103,8 @@ export function readTable(sheetRows: SheetRow[], table: Table): Family[] {
   const families: Family[] = [];
   let above: SheetRow | undefined;
   let current: Family | undefined;
+  let className: string | undefined;
+  const firstRows = new Map<Family, SheetRow>();
   for (const sheetRow of sheetRows) {
     const written = { ...sheetRow, cells: sheetRow.cells.slice(table.start, table.end) };
     const [first, second] = filledCells(written);
@@ -87,17 +130,18 @@ export function readTable(sheetRows: SheetRow[], table: Table): Family[] {
       (table.uses[cells.indexOf(first)] !== 'ignored' && namesStaff(first)) ||
       namesStaff(cellAt(row, table.child));
     const leftOut = row.leftOut ?? (staff ? 'staff' : undefined);
-    const entries = cells.flatMap((cell, column) =>
-      entriesIn(cell, table.uses[column] ?? 'unknown', row.line),
-    );
+    const entries = entriesOf(row, table);
+    // A class is often named on its first row only.
+    className = classOf(row, table) ?? className;
 
     if (!current || !above || staff || !continues(written, above, current, table)) {
       const isChild = entries.length > 0 || (name !== null && !leftOut && couldBeName(name));
-      const unsure = table.unsure || (name ? !PLAIN_NAME.test(name) : cellAt(row, table.child).length > 4);
-      current = isChild
-        ? startFamily(row.line, filledCells(row).join(' · '), staff ? null : name, unsure)
-        : undefined;
-      if (current) families.push(current);
+      current = isChild ? familyOf(row, table, staff ? null : name) : undefined;
+      if (current) {
+        current.className = className ?? row.className;
+        families.push(current);
+        firstRows.set(current, row);
+      }
     } else if (cellAt(written, table.child) === '' && table.index === undefined) {
       // With no index to go by, the blank could also be a name that was forgotten.
       current.unsure = true;
@@ -105,5 +149,6 @@ export function readTable(sheetRows: SheetRow[], table: Table): Family[] {
     current?.entries.push(...entries.map((entry) => ({ ...entry, leftOut: leftOut ?? entry.leftOut })));
     above = row;
   }
-  return families;
+  const joined = joinGuardianRows(firstRows, table);
+  return families.filter((family) => !joined.has(family));
 }

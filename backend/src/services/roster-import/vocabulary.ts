@@ -9,9 +9,24 @@ export const SHORT_RELATIONS = `${NICKNAMES}|[부모父母]|이모|고모|외?�
 export const CHILDREN = '학생|원아|유아|아동|자녀|원생|영아|어린이|아이|student|child|pupil|kid';
 export const STAFF =
   '담임|교사|선생님?|원장님?|원감|교장|교감|교무실|행정실|사무실|문의|담당자?|작성자|teacher|principal|office';
+/** People and places around a child who are not guardians. */
+export const OUTSIDERS =
+  '학원|도우미|시터|돌봄|픽업|[등하]원|기사|병원|academy|helper|sitter|nanny|pick.?up|driver|doctor';
+export const EMERGENCY = '비상|긴급|emergency';
 export const FIXED_LINES = '집|자택|직장|회사|유선|일반 ?전화|팩스|home|house|work|office|landline|fax';
 export const MOBILES = '휴대|핸드폰|폰|h\\.?p|c\\.?p|mobile|cell';
 export const PHONES = `${MOBILES}|연락처|연락망|전화|phone|tel(?![a-z])`;
+
+/** A one-syllable relation counts alone, or before a word that a heading or a note would put there. */
+function alone(syllable: string): string {
+  return `(?<![가-힣])[친생]?${syllable}(?=[^가-힣]|$|친|[는와만]|에게|접근|번호|${PHONES}|연락)`;
+}
+
+export const RELATIVES = {
+  mother: new RegExp(`엄마|어머[니님]|맘|母|\\b(?:mother|mom|mum)|${alone('모')}`, 'i'),
+  father: new RegExp(`아빠|(?<!할)아버[지님]|父|\\b(?:father|dad)|${alone('부')}`, 'i'),
+  other: /할머|할아버|조[부모]|[이고]모|삼촌|grand|aunt|uncle/i,
+};
 
 /** Family names, from the most common; together they cover nearly everyone in Korea. */
 export const SURNAMES =

@@ -30,7 +30,8 @@ function numberText(value: number, format = ''): string {
 function valueText(value: ExcelJS.CellValue, format?: string): string {
   if (typeof value === 'string') return value;
   if (typeof value === 'number') return numberText(value, format);
-  if (!value || typeof value !== 'object' || value instanceof Date) return '';
+  if (!value || typeof value !== 'object') return '';
+  if (value instanceof Date) return value.toJSON()?.slice(0, 10) ?? '';
   if ('richText' in value) return value.richText.map((run) => (run.font?.strike ? '' : run.text)).join('');
   if ('result' in value) return valueText(value.result, format);
   // With no stored result, ="010…" still says what it shows.

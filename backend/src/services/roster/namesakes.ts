@@ -3,7 +3,7 @@ import type { Child } from '../../db/generated/client.ts';
 import { groupBy } from '../../lib/group.ts';
 import { listedName, withTag } from './child-name.ts';
 
-export interface ToName extends Pick<Child, 'id' | 'name' | 'tag' | 'listNumber' | 'unnamed'> {
+export interface ToName extends Pick<Child, 'id' | 'name' | 'tag' | 'listTag' | 'unnamed'> {
   onRoster: boolean;
   /** The last four digits of each guardian's number, joined or invited. */
   digits: string[];
@@ -16,14 +16,14 @@ function untagged(child: ToName): string {
 }
 
 /** The tags that mean something to a teacher. A child keeps the one that they have while it is true. */
-function tagsFor({ tag, listNumber, digits, unnamed }: ToName): string[] {
-  const tags = [...(listNumber ? [listNumber] : []), ...(unnamed ? [] : digits)];
+function tagsFor({ tag, listTag, digits, unnamed }: ToName): string[] {
+  const tags = [...(listTag ? [listTag] : []), ...(unnamed ? [] : digits)];
   return tags.sort((a, b) => Number(b === tag) - Number(a === tag));
 }
 
 /**
- * The names for one class's children. Whoever shares a name with another child on the roster gets a tag: their
- * number in the list, or else a guardian's last four digits, or else a count.
+ * The names for one class's children. Whoever shares a name with another child on the roster gets a tag: what
+ * tells them apart in the list, or else a guardian's last four digits, or else a count.
  */
 export function tellApart(children: ToName[]): Named[] {
   const groups = groupBy(children, (child) => foldName(untagged(child)));

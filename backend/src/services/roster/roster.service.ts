@@ -35,6 +35,7 @@ export async function getRoster(ctx: Context, teacher: Member): Promise<Roster> 
     .filter(({ id, removedAt }) => !removedAt || waitingByChild.has(id))
     .map((child): Family => ({
       id: child.id,
+      classId: child.classId,
       name: child.unnamed ? null : child.name,
       listedName: child.tag === null ? null : listedName(child),
       onRoster: !child.removedAt,

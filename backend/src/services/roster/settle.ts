@@ -37,13 +37,13 @@ const childrenToName = sql({
     id: uuid,
     name: text,
     tag: orNull(text),
-    listNumber: orNull(text),
+    listTag: orNull(text),
     unnamed: bool,
     onRoster: bool,
     digits: listOf(text),
   },
   text: ($) => `
-    SELECT k.id, k.name, k.tag, k."listNumber", k.unnamed, k."removedAt" IS NULL AS "onRoster",
+    SELECT k.id, k.name, k.tag, k."listTag", k.unnamed, k."removedAt" IS NULL AS "onRoster",
       ARRAY(SELECT right(i."listedPhone", 4) FROM "Invitation" i
         WHERE i."childId" = k.id AND i."listedPhone" IS NOT NULL AND (i.state <> 'revoked' OR k."removedAt" IS NOT NULL)
         ORDER BY i."createdAt", i."listedPhone") AS digits

@@ -12,5 +12,11 @@ export const rules: Rules = {
       body: { rows: [{ childName: null, phones: ['01020000001'] }] },
     }),
   },
+  compareRoster: { expect: classTeachers, request: (scene) => ({ ...inClass(scene), body: { rows: [] } }) },
+  changeRoster: {
+    expect: [201, 403, 403, 404, 401],
+    request: (scene) => ({ ...inClass(scene), body: { rows: [], removedChildIds: [scene.childId] } }),
+  },
+  exportRoster: { expect: classTeachers, request: inClass },
   getInvitationLink: { expect: classTeachers, request: inClass },
 };

@@ -21,7 +21,10 @@ const schema = z.object({ answer: displayName });
 export function ChallengeScreen(): ReactElement {
   const { t } = useTranslation();
   const token = useStore(challengeToken);
-  const signIn = withDestination('/sign-in', useDestination());
+  const next = useDestination();
+  // Whoever came to delete an account must not be given a new one.
+  const isDeleting = next === '/delete-account';
+  const signIn = isDeleting ? next : withDestination('/sign-in', next);
   const form = useSchemaForm(schema, { answer: '' });
   const backToNumber = (): void => {
     markCodeSpent();
@@ -51,7 +54,7 @@ export function ChallengeScreen(): ReactElement {
     };
     if (await confirm({ ...question, destructive: true })) reply.mutate({ startFresh: true });
   };
-  const refused = hasCode(reply.error, 'wrong_answer', 'challenge_locked');
+  const refused = hasCode(reply.error, 'wrong_answer', 'not_a_name', 'challenge_locked');
   const answering = !!reply.variables && 'answer' in reply.variables;
 
   return (
@@ -75,16 +78,20 @@ export function ChallengeScreen(): ReactElement {
         disabled={reply.isPending}
         onPress={answer}
       />
-      <Divider />
-      <Text color="secondary">{t('auth.fresh.intro')}</Text>
-      <Button
-        pill
-        variant="secondary"
-        accessibilityLabel={t('auth.fresh.start')}
-        busy={reply.isPending && !answering}
-        disabled={reply.isPending}
-        onPress={startFresh}
-      />
+      {!isDeleting && (
+        <>
+          <Divider />
+          <Text color="secondary">{t('auth.fresh.intro')}</Text>
+          <Button
+            pill
+            variant="secondary"
+            accessibilityLabel={t('auth.fresh.start')}
+            busy={reply.isPending && !answering}
+            disabled={reply.isPending}
+            onPress={startFresh}
+          />
+        </>
+      )}
     </AuthFrame>
   );
 }

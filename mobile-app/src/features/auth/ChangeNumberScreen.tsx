@@ -1,21 +1,24 @@
 import { api, formatPhone } from '@school-family/contract';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Card, goBack, Screen, Stack, Text, toast } from '@/components';
+import { membersChanged } from '@/features/classes/queries';
 import { call } from '@/lib/api';
 import { ApiError, hasCode } from '@/lib/apiError';
-import { queryClient } from '@/lib/queries';
 import { updateUser, useMe } from '@/lib/session';
 import { useStore } from '@/lib/store';
+import { onWipe } from '@/lib/wipe';
 import { CodeForm } from './CodeForm';
-import { ensureCodeSent, forgetCode, sentCode } from './codes';
+import { ensureCodeSent, forgetCode, isAwaited, sentCode } from './codes';
 import { NumberForm } from './NumberForm';
 
 export function ChangeNumberScreen(): ReactElement {
   const { t } = useTranslation();
   const me = useMe();
   const sent = useStore(sentCode);
-  const [enteringCode, setEnteringCode] = useState(false);
+  const [enteringCode, setEnteringCode] = useState(() => isAwaited(sent));
+  // Only here does a signed-in person await a code, and signing out must forget its number.
+  useEffect(() => void onWipe(forgetCode), []);
 
   const send = async (phone: string): Promise<void> => {
     if (phone === me.phone) throw new ApiError('same_number', 409);
@@ -28,8 +31,7 @@ export function ChangeNumberScreen(): ReactElement {
       throw error;
     });
     updateUser(user);
-    // Invitations go by number.
-    void queryClient.invalidateQueries();
+    membersChanged();
     toast.success(t('auth.change.done', { phone: formatPhone(user.phone) }));
     goBack();
     forgetCode();

@@ -64,6 +64,8 @@ export function CodeForm({ sent, submit }: CodeFormProps): ReactElement {
   };
   const startOver = (): void => {
     edit('');
+    // A new code gets one try, also on a number that wrong codes have locked.
+    setLockedUntil(0);
     toast.success(t('auth.code.resent'));
   };
 
@@ -77,6 +79,7 @@ export function CodeForm({ sent, submit }: CodeFormProps): ReactElement {
   return (
     <>
       {sent.knownOnly && <Banner tone="warning" icon="alert-triangle" message={t('auth.code.knownOnly')} />}
+      {sent.unconfirmed && <Banner tone="warning" icon="clock" message={t('auth.errors.sms_unconfirmed')} />}
       <Field
         label={t('auth.code.label')}
         value={code}

@@ -7,7 +7,7 @@ import { startSession } from '@/lib/session';
 import { useStore } from '@/lib/store';
 import { AuthFrame } from './AuthFrame';
 import { CodeForm } from './CodeForm';
-import { challengeToken, forgetCode, sentCode } from './codes';
+import { challengeToken, forgetCode, markCodeSpent, sentCode } from './codes';
 import { useDestination, withDestination } from './destination';
 import { Leave } from './gates';
 
@@ -21,6 +21,7 @@ export function CodeScreen(): ReactElement {
   const verify = async (code: string): Promise<void> => {
     const reply = await call(api.verifyCode, { body: { phone: sent.phone, code } });
     if ('challengeToken' in reply) {
+      markCodeSpent();
       challengeToken.set(reply.challengeToken);
       router.replace(withDestination('/challenge', next));
       return;

@@ -1,9 +1,7 @@
 import { api, formatPhone, formatPhoneAsTyped } from '@school-family/contract';
 import { useMutation } from '@tanstack/react-query';
-import { useFocusEffect } from 'expo-router';
-import { useCallback, useRef, type ReactElement, type RefObject } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { TextInput } from 'react-native';
 import { Button, ErrorCard, FormField } from '@/components';
 import { showFieldErrors, useSchemaForm } from '@/lib/forms';
 
@@ -17,12 +15,6 @@ interface NumberFormProps {
 
 const schema = api.sendCode.body.pick({ phone: true });
 
-/** In place of `autoFocus`, since the form can be drawn before its screen shows. */
-function FocusWhenShown({ input }: { input: RefObject<TextInput | null> }): null {
-  useFocusEffect(useCallback(() => input.current?.focus(), [input]));
-  return null;
-}
-
 export function NumberForm({ label, initialPhone = '', submit, onSent }: NumberFormProps): ReactElement {
   const { t } = useTranslation();
   const form = useSchemaForm(schema, { phone: formatPhone(initialPhone) });
@@ -31,12 +23,11 @@ export function NumberForm({ label, initialPhone = '', submit, onSent }: NumberF
     onSuccess: () => onSent(),
     onError: (error) => showFieldErrors(form, error),
   });
-  const input = useRef<TextInput>(null);
   const send = form.handleSubmit(({ phone }) => sending.isPending || sending.mutate(phone));
   return (
     <>
       <FormField
-        inputRef={input}
+        autoFocus
         control={form.control}
         name="phone"
         label={label}
@@ -47,7 +38,6 @@ export function NumberForm({ label, initialPhone = '', submit, onSent }: NumberF
         autoComplete="tel"
         onSubmitEditing={() => void send()}
       />
-      <FocusWhenShown input={input} />
       <ErrorCard error={sending.error} onRetry={send} />
       <Button pill accessibilityLabel={t('auth.number.send')} busy={sending.isPending} onPress={send} />
     </>

@@ -8,7 +8,7 @@ import { AvatarPicker } from '@/features/media/AvatarPicker';
 import { currentLanguage } from '@/i18n';
 import { showFieldErrors, useSchemaForm } from '@/lib/forms';
 import { useMe } from '@/lib/session';
-import { saveAccount } from './account';
+import { saveAccount } from './queries';
 
 interface ProfileFormProps {
   submitLabel: string;
@@ -53,6 +53,7 @@ export function ProfileForm({ submitLabel, onDirtyChange, onSaved }: ProfileForm
         hint={t('auth.profile.nameHint')}
         icon="user"
         autoComplete="name"
+        autoFocus={!me.displayName}
         autoCorrect={false}
         returnKeyType="done"
         onSubmitEditing={() => void save()}

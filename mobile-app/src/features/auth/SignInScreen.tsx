@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PrivacyLink } from './PrivacyLink';
 import { AuthFrame } from './AuthFrame';
@@ -7,13 +7,13 @@ import { ensureCodeSent, sentCode } from './codes';
 import { useDestination, withDestination } from './destination';
 import { NumberForm } from './NumberForm';
 
-// Drawn while Welcome shows, and not again by the tap that opens it.
-const NumberStep = memo(function NumberStep({ next }: { next?: string }): ReactElement {
+export function SignInScreen(): ReactElement {
   const { t } = useTranslation();
+  const next = useDestination();
   return (
     <AuthFrame
       title={t('auth.number.title')}
-      intro={t('auth.number.intro')}
+      intro={t(next === '/invitations' ? 'auth.welcome.invited' : 'auth.number.intro')}
       onBack={() => router.dismissTo(withDestination('/welcome', next))}
     >
       <NumberForm
@@ -25,8 +25,4 @@ const NumberStep = memo(function NumberStep({ next }: { next?: string }): ReactE
       <PrivacyLink />
     </AuthFrame>
   );
-});
-
-export function SignInScreen(): ReactElement {
-  return <NumberStep next={useDestination()} />;
 }

@@ -1,33 +1,51 @@
 import { api, limits } from '@school-family/contract';
 import { currentLanguage } from '@/i18n';
 import { call } from '@/lib/api';
-// Run with the sign-in screen, and not by the tap that sends the first request.
-import '@/lib/http';
+import { hasCode } from '@/lib/apiError';
 import { createStore } from '@/lib/store';
-import { onWipe } from '@/lib/wipe';
+import { keptCode } from './keptCode';
 
 export interface SentCode {
   phone: string;
   resendAt: number;
+  expiresAt: number;
+  /** The text service did not say whether it sent the code. */
+  unconfirmed?: boolean;
   /** The server texts only numbers with an account or an invitation just now, and does not say if this is one. */
   knownOnly: boolean;
 }
 
-/** In memory only: a number belongs in no address bar and on no disk before it has signed in. */
-export const sentCode = createStore<SentCode | null>(null);
+const CODE_LIFETIME_SEC = 300;
+
+/** Whether a code was sent and can still be entered. */
+export function isAwaited(sent: SentCode | null): sent is SentCode {
+  return !!sent && sent.expiresAt > Date.now();
+}
+
+/** The number is never put in the address, and is stored only while its code is awaited. */
+export const sentCode = createStore<SentCode | null>(keptCode.load());
+sentCode.subscribe(() => keptCode.save(isAwaited(sentCode.get()) ? sentCode.get() : null));
 export const challengeToken = createStore<string | null>(null);
 
 export function forgetCode(): void {
   sentCode.set(null);
   challengeToken.set(null);
 }
-onWipe(forgetCode);
 
 export async function sendCode(phone: string): Promise<void> {
-  const { resendAfterSec, knownOnly } = await call(api.sendCode, {
+  const { resendAfterSec, expiresInSec, ...rest } = await call(api.sendCode, {
     body: { phone, language: currentLanguage() },
+  }).catch((error: unknown) => {
+    if (!hasCode(error, 'sms_unconfirmed')) throw error;
+    return { resendAfterSec: 0, expiresInSec: CODE_LIFETIME_SEC, knownOnly: false, unconfirmed: true };
   });
-  sentCode.set({ phone, resendAt: Date.now() + resendAfterSec * 1000, knownOnly });
+  const now = Date.now();
+  sentCode.set({
+    ...rest,
+    phone,
+    resendAt: now + resendAfterSec * 1000,
+    expiresAt: now + expiresInSec * 1000,
+  });
 }
 
 /** Someone who went back to check their number still has the first code, and a second would be refused. */
@@ -46,5 +64,5 @@ export function extractCode(input: string): string {
 /** Keeps the number, so that it need not be typed again. */
 export function markCodeSpent(): void {
   const last = sentCode.get();
-  sentCode.set(last && { ...last, resendAt: 0 });
+  sentCode.set(last && { ...last, resendAt: 0, expiresAt: 0 });
 }

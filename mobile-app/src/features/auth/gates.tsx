@@ -28,7 +28,9 @@ function SendToSignIn({
 }): ReactElement {
   const pathname = usePathname();
   const wanted = pathname === '/' ? screenOfLaunchLink() : pathname;
-  return <Leave to={withDestination(at, remember ? wanted : undefined)} />;
+  const next = remember ? wanted : undefined;
+  // An invitation's text has already said what Welcome would.
+  return <Leave to={withDestination(at === '/welcome' && next === '/invitations' ? '/sign-in' : at, next)} />;
 }
 
 export function SignedInOnly({ children }: { children: (userId: string) => ReactNode }): ReactNode {

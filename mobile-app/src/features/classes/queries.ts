@@ -19,6 +19,19 @@ export function refreshClasses(): Promise<void> {
   return queryClient.invalidateQueries({ queryKey: classListKey });
 }
 
+export function storeClass(saved: SchoolClass): void {
+  queryClient.setQueryData<SchoolClass[]>(classListKey, (classes = []) =>
+    classes.some(({ id }) => id === saved.id)
+      ? classes.map((other) => (other.id === saved.id ? saved : other))
+      : [saved, ...classes],
+  );
+}
+
+/** After a change of who belongs to which class, which can show on any screen. */
+export function membersChanged(): void {
+  void queryClient.invalidateQueries();
+}
+
 const LOST = new ApiError('not_found', 404);
 
 /** One class out of the list. A class that is not in it counts as lost only once the server has been asked. */

@@ -2,10 +2,10 @@ import { memo, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 import { Card, Text } from '@/components';
-import { addEntry, changeRow, isBlank } from './draft/draft';
+import { addEntry, changeRow, isBlank, type ChangeRow } from './draft/draft';
 import { needsMending, type ReviewedRow } from './draft/review';
 import type { EditDraft } from './draft/useDraft';
-import { RowFields, type ChangeRow } from './RowFields';
+import { RowFields } from './RowFields';
 
 export const EntryCard = memo(function EntryCard({
   row,

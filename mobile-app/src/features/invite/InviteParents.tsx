@@ -8,14 +8,15 @@ import type { Panel } from '@/features/roster/panels/panel';
 import { RosterSheet } from '@/features/roster/panels/RosterSheet';
 import { useRoster } from '@/features/roster/queries';
 import { space } from '@/theme';
+import { changesOf, countCorrections } from './draft/changes';
 import type { Draft } from './draft/draft';
-import { isMarked, needsMending, reviewToShow, tally } from './draft/review';
+import { isMarked, isUnanswered, needsMending, reviewToShow, tally } from './draft/review';
 import type { EditDraft } from './draft/useDraft';
 import { EntryCard } from './EntryCard';
 import { keyOf, kindOf, ListItem, type Item } from './ListItem';
 import { ListSummary } from './ListSummary';
 import { QrSheet } from './QrSheet';
-import { useStandings } from './queries';
+import { useComparison } from './queries';
 import { SendBar } from './SendBar';
 import { SendResult } from './SendResult';
 import { Sources } from './Sources';
@@ -23,6 +24,10 @@ import { useSend } from './useSend';
 
 const LAYOUT_MS = 150;
 const KEEP_OFFSET = { disabled: true };
+
+function under(heading: Item, items: Item[]): Item[] {
+  return items.length > 0 ? [heading, ...items] : [];
+}
 
 interface InviteParentsProps {
   schoolClass: SchoolClass;
@@ -42,16 +47,26 @@ export function InviteParents({ schoolClass, draft, edit }: InviteParentsProps):
 
   // The row being typed comes last, so that it is the one marked when it repeats another.
   const all = useMemo(() => [...draft.rows, draft.entry], [draft.rows, draft.entry]);
-  const standings = useStandings(classId, all);
-  const reviewed = useMemo(() => reviewToShow(all, standings), [all, standings]);
+  const comparison = useComparison(classId, all);
+  const reviewed = useMemo(() => reviewToShow(all, comparison), [all, comparison]);
   const [rows, entry] = [reviewed.slice(0, -1), reviewed.at(-1)];
 
   // The filter remembers the rows that it hid, so that a row does not vanish as it is being mended.
   const [hidden, setHidden] = useState<Set<string>>();
+  const shown = rows.filter(({ key }) => !hidden?.has(key));
+  const missing = (comparison?.missing ?? []).map((child) => ({
+    ...child,
+    ticked: !!draft.remove?.includes(child.id),
+  }));
   const items: Item[] = [
-    ...rows.filter(({ key }) => !hidden?.has(key)),
-    ...(draft.setAside.length > 0 ? ['leftOut' as const, ...draft.setAside] : []),
-    ...(roster.data?.families.length ? [roster.data, ...roster.data.families] : []),
+    ...shown.filter(({ unchanged }) => !unchanged),
+    ...under('missing', missing),
+    ...under('leftOut', draft.setAside),
+    ...under(
+      'unchanged',
+      shown.filter(({ unchanged }) => unchanged),
+    ),
+    ...(roster.data ? under(roster.data, roster.data.families) : []),
   ];
   const renderItem = useCallback(
     ({ item }: { item: Item }) => <ListItem item={item} edit={edit} open={open} />,
@@ -76,7 +91,9 @@ export function InviteParents({ schoolClass, draft, edit }: InviteParentsProps):
   const sendAll = (): void => {
     Keyboard.dismiss();
     setHidden(undefined);
-    send.mutate(draft, { onSuccess: () => list.current?.scrollToOffset({ offset: 0 }) });
+    const question = shown.find(isUnanswered);
+    if (question) void list.current?.scrollToItem({ item: question, animated: true });
+    else send.mutate(draft, { onSuccess: (sent) => sent && list.current?.scrollToOffset({ offset: 0 }) });
   };
   const showQr = (): void => setShowsQr(true);
   const { isPending: isSending, reset: forgetResult } = send;
@@ -89,12 +106,17 @@ export function InviteParents({ schoolClass, draft, edit }: InviteParentsProps):
   const header = (
     <Stack style={styles.header}>
       <OfflineBanner />
-      {send.data && <SendResult classId={classId} results={send.data} onShowQr={showQr} />}
+      {send.data && <SendResult classId={classId} sent={send.data} onShowQr={showQr} />}
       <Sources classId={classId} pasted={draft.pasted} edit={edit} onAdded={onAdded} />
       {entry && <EntryCard row={entry} edit={edit} />}
       {rows.length + draft.setAside.length > 0 && (
         <View onLayout={({ nativeEvent }) => void (summaryTop.current = nativeEvent.layout.y)}>
-          <ListSummary tally={tally(rows)} edit={edit} filter={canFilter ? filter : undefined} />
+          <ListSummary
+            tally={tally(rows)}
+            missing={missing.length}
+            edit={edit}
+            filter={canFilter ? filter : undefined}
+          />
         </View>
       )}
     </Stack>
@@ -119,6 +141,7 @@ export function InviteParents({ schoolClass, draft, edit }: InviteParentsProps):
       footer={
         <SendBar
           tally={tally(reviewed)}
+          corrections={countCorrections(changesOf(reviewed, comparison, draft.remove))}
           heldBack={rows.filter(needsMending).length}
           sending={isSending}
           error={send.error}

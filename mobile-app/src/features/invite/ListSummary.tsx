@@ -4,14 +4,22 @@ import { Badge, Button, Chip, confirm, Grow, Row, Stack, Text } from '@/componen
 import type { Tally } from './draft/review';
 import type { EditDraft } from './draft/useDraft';
 
+export const kindTones = {
+  new: 'info',
+  changed: 'warning',
+  missing: 'danger',
+  unchanged: 'neutral',
+} as const;
+
 interface ListSummaryProps {
   tally: Tally;
+  missing: number;
   edit: EditDraft;
   /** Missing where a filter would hide nothing or everything. */
   filter?: { on: boolean; toggle: () => void };
 }
 
-export function ListSummary({ tally, edit, filter }: ListSummaryProps): ReactElement {
+export function ListSummary({ tally, missing, edit, filter }: ListSummaryProps): ReactElement {
   const { t } = useTranslation();
   const clear = async (): Promise<void> => {
     const sure = await confirm({
@@ -20,8 +28,10 @@ export function ListSummary({ tally, edit, filter }: ListSummaryProps): ReactEle
       confirmLabel: t('invite.list.clear'),
       destructive: true,
     });
-    if (sure) edit((draft) => ({ ...draft, rows: [], setAside: [] }));
+    if (sure) edit((draft) => ({ ...draft, rows: [], setAside: [], remove: [] }));
   };
+  const counts = { ...tally.kinds, missing };
+  const kinds = (['new', 'changed', 'missing', 'unchanged'] as const).filter((kind) => counts[kind] > 0);
   return (
     <Stack gap="xs">
       <Row>
@@ -35,6 +45,9 @@ export function ListSummary({ tally, edit, filter }: ListSummaryProps): ReactEle
         <Button compact variant="quiet" accessibilityLabel={t('invite.list.clear')} onPress={clear} />
       </Row>
       <Row wrap gap="xs">
+        {kinds.map((kind) => (
+          <Badge key={kind} tone={kindTones[kind]} label={`${t(`invite.changes.${kind}`)} ${counts[kind]}`} />
+        ))}
         {tally.toMend > 0 && <Badge tone="danger" label={t('invite.list.toMend', { count: tally.toMend })} />}
         {tally.toCheck > 0 && (
           <Badge tone="warning" label={t('invite.list.toCheck', { count: tally.toCheck })} />

@@ -1,12 +1,11 @@
-import { api, type ListPreview } from '@school-family/contract';
-import { useMutation } from '@tanstack/react-query';
-import { useState, type ReactElement } from 'react';
+import type { ListPreview } from '@school-family/contract';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button, ErrorCard, Field, Sheet } from '@/components';
-import { call } from '@/lib/api';
 import { size } from '@/theme';
-import { holdsNothing } from './draft/draft';
+import { useListReader } from './useListReader';
+import { WhichPart } from './WhichPart';
 
 interface PasteSheetProps {
   classId: string;
@@ -18,13 +17,15 @@ interface PasteSheetProps {
 
 export function PasteSheet({ classId, text, onChangeText, onRead, onClose }: PasteSheetProps): ReactElement {
   const { t } = useTranslation();
-  const [fruitless, setFruitless] = useState<string>();
-  const reading = useMutation({
-    mutationFn: (pasted: string) =>
-      call(api.previewInvitations, { params: { id: classId }, body: { text: pasted } }),
-    onSuccess: (list, pasted) => (holdsNothing(list) ? setFruitless(pasted) : onRead(list)),
-  });
-  const read = (): void => reading.mutate(text);
+  const reader = useListReader(classId, onRead);
+  const read = (): void => reader.read(text);
+  if (reader.question) {
+    return (
+      <Sheet visible title={t('invite.sources.which')} onClose={reader.reset}>
+        <WhichPart reader={reader} />
+      </Sheet>
+    );
+  }
   return (
     <Sheet
       visible
@@ -34,23 +35,26 @@ export function PasteSheet({ classId, text, onChangeText, onRead, onClose }: Pas
         <Button
           accessibilityLabel={t('invite.paste.read')}
           disabled={text.trim() === ''}
-          busy={reading.isPending}
+          busy={reader.reading}
           onPress={read}
         />
       }
     >
-      <ErrorCard error={reading.error} onRetry={read} />
+      <ErrorCard error={reader.error} onRetry={read} />
       <Field
         multiline
         autoFocus
         autoCorrect={false}
-        editable={!reading.isPending}
+        editable={!reader.reading}
         label={t('invite.paste.label')}
         placeholder={t('invite.paste.example')}
         hint={t('invite.paste.hint')}
-        error={fruitless === text ? t('invite.nothingFound') : undefined}
+        error={reader.foundNothing ? t('invite.nothingFound') : undefined}
         value={text}
-        onChangeText={onChangeText}
+        onChangeText={(typed) => {
+          reader.reset();
+          onChangeText(typed);
+        }}
         style={styles.text}
       />
     </Sheet>

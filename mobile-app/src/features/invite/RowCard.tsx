@@ -3,11 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Badge, Button, Card, Divider, Grow, IconButton, Row, Stack, Text } from '@/components';
 import { space, tones } from '@/theme';
-import { changeNumber, changeRow, closeRow, mergeRows, removeRows } from './draft/draft';
+import { changeNumber, changeRow, closeRow, mergeRows, removeRows, type ChangeRow } from './draft/draft';
 import { needsMending, type ReviewedRow } from './draft/review';
 import type { EditDraft } from './draft/useDraft';
-import { NumberBadges, OverrideBox } from './NumberNotes';
-import { RowFields, type ChangeRow } from './RowFields';
+import { kindTones } from './ListSummary';
+import { NumberBadges } from './NumberBadges';
+import { RowChanges } from './RowChanges';
+import { RowFields } from './RowFields';
 
 interface RowCardProps {
   row: ReviewedRow;
@@ -52,6 +54,7 @@ export function RowCard({ row, edit }: RowCardProps): ReactElement {
   const name = row.childName.trim();
   const label = name || row.numbers[0]?.text || t('invite.row.noName');
   const broken = needsMending(row);
+  const unsure = row.unsure && row.kind !== 'unchanged';
 
   if (row.open || broken) {
     const done = (): void => void (broken || change(closeRow));
@@ -90,21 +93,16 @@ export function RowCard({ row, edit }: RowCardProps): ReactElement {
               <Text variant="card" color={name ? 'text' : 'muted'} style={styles.name}>
                 {name || t('invite.row.noName')}
               </Text>
-              {row.unsure && <Badge tone="warning" label={t('invite.row.checkName')} />}
+              {row.kind && <Badge tone={kindTones[row.kind]} label={t(`invite.changes.${row.kind}`)} />}
+              {unsure && <Badge tone="warning" label={t('invite.row.checkName')} />}
             </Row>
             {row.numbers.map((number) => (
-              <Stack key={number.key} gap="xxs">
-                <Row wrap gap="xs">
-                  <Text color="secondary">{number.text}</Text>
-                  <NumberBadges number={number} />
-                </Row>
-                <OverrideBox
-                  number={number}
-                  onChange={(override) => change((before) => changeNumber(before, number.key, { override }))}
-                />
-              </Stack>
+              <Row key={number.key} wrap gap="xs">
+                <Text color="secondary">{number.text}</Text>
+                <NumberBadges number={number} />
+              </Row>
             ))}
-            {(row.unsure || !name) && <Source row={row} />}
+            {(unsure || !name) && <Source row={row} />}
           </Stack>
         </Grow>
         <Stack style={styles.edge}>
@@ -116,6 +114,7 @@ export function RowCard({ row, edit }: RowCardProps): ReactElement {
           />
         </Stack>
       </Row>
+      <RowChanges row={row} onChange={change} />
       <Namesake row={row} edit={edit} />
     </Card>
   );

@@ -5,11 +5,10 @@ import { StyleSheet, type TextInput } from 'react-native';
 import { Button, Field, Grow, IconButton, Row, Stack } from '@/components';
 import { problemText } from '@/i18n/messages';
 import { space, typography } from '@/theme';
-import { changeNumber, withAnotherNumber, type DraftRow } from './draft/draft';
+import { changeNumber, withAnotherNumber, type ChangeRow } from './draft/draft';
 import type { ReviewedRow } from './draft/review';
-import { NumberBadges, OverrideBox } from './NumberNotes';
-
-export type ChangeRow = (change: (row: DraftRow) => DraftRow) => void;
+import { NumberBadges } from './NumberBadges';
+import { RowChanges } from './RowChanges';
 
 interface RowFieldsProps {
   row: ReviewedRow;
@@ -77,7 +76,7 @@ export function RowFields({
                       changeNumber(before, key, {
                         text: formatPhoneAsTyped(typed),
                         problem: undefined,
-                        override: false,
+                        override: undefined,
                       }),
                     )
                   }
@@ -102,13 +101,10 @@ export function RowFields({
             <Row wrap gap="xs">
               <NumberBadges number={number} />
             </Row>
-            <OverrideBox
-              number={number}
-              onChange={(override) => onChange((before) => changeNumber(before, key, { override }))}
-            />
           </Stack>
         );
       })}
+      <RowChanges row={row} onChange={onChange} />
       <Row wrap between>
         <Button
           compact

@@ -1,4 +1,5 @@
 import type { ListPreview } from '@school-family/contract';
+import { getDocumentAsync } from 'expo-document-picker';
 import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
@@ -7,11 +8,11 @@ import {
   Card,
   ErrorCard,
   IconDisc,
-  ListRow,
   Row,
   Sheet,
   Stack,
   Text,
+  toast,
   type IconName,
 } from '@/components';
 import { ensurePermission } from '@/lib/permissions';
@@ -21,7 +22,8 @@ import { hasContacts } from './device/contacts';
 import { addList, addRows, type Draft } from './draft/draft';
 import type { EditDraft } from './draft/useDraft';
 import { PasteSheet } from './PasteSheet';
-import { useListFile } from './useListFile';
+import { useListReader } from './useListReader';
+import { WhichPart } from './WhichPart';
 
 interface TileProps {
   icon: IconName;
@@ -62,7 +64,13 @@ export const Sources = memo(function Sources({ classId, pasted, edit, onAdded }:
     close();
     onAdded();
   };
-  const file = useListFile(classId, (list) => add((draft) => addList(draft, list)));
+  const file = useListReader(classId, (list) => add((draft) => addList(draft, list)));
+  const pickFile = async (): Promise<void> => {
+    // Any type: Android calls a CSV or vCard by many names, and the server says what to do with an .hwp.
+    const result = await getDocumentAsync({ base64: false }).catch((error: unknown) => toast.error(error));
+    const picked = result?.assets?.[0];
+    if (picked) file.read(picked);
+  };
   const addPasted = (list: ListPreview): void => add((draft) => ({ ...addList(draft, list), pasted: '' }));
   const openContacts = async (): Promise<void> => {
     if (await ensurePermission('contacts')) setSheet('contacts');
@@ -71,7 +79,7 @@ export const Sources = memo(function Sources({ classId, pasted, edit, onAdded }:
   return (
     <Stack gap="sm">
       <Row>
-        <Tile icon="file-text" label={t('invite.sources.file')} busy={file.reading} onPress={file.pick} />
+        <Tile icon="file-text" label={t('invite.sources.file')} busy={file.reading} onPress={pickFile} />
         <Tile icon="clipboard" label={t('invite.sources.paste')} onPress={() => setSheet('paste')} />
         {hasContacts && <Tile icon="users" label={t('invite.sources.contacts')} onPress={openContacts} />}
       </Row>
@@ -93,17 +101,8 @@ export const Sources = memo(function Sources({ classId, pasted, edit, onAdded }:
       {sheet === 'contacts' && (
         <ContactsSheet onPick={(rows) => add((draft) => addRows(draft, rows))} onClose={close} />
       )}
-      <Sheet visible={!!file.sheets} title={t('invite.sources.whichSheet')} onClose={file.cancel}>
-        <Text color="secondary">{t('invite.sources.whichSheetHint')}</Text>
-        {file.sheets?.map((name) => (
-          <ListRow
-            key={name}
-            icon="grid"
-            title={name}
-            accessibilityLabel={name}
-            onPress={() => file.chooseSheet(name)}
-          />
-        ))}
+      <Sheet visible={!!file.question} title={t('invite.sources.which')} onClose={file.reset}>
+        <WhichPart reader={file} />
       </Sheet>
     </Stack>
   );

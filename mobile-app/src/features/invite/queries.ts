@@ -1,10 +1,10 @@
-import { api, limits, type ListRow } from '@school-family/contract';
+import { api, limits, type Invitation, type ListRow } from '@school-family/contract';
 import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { call } from '@/lib/api';
 import { classKey, queryClient } from '@/lib/queries';
 import type { DraftRow } from './draft/draft';
-import { outgoingRows, review, standingKey, type Standings } from './draft/review';
+import { asListRow, review, type Comparison } from './draft/review';
 
 const TYPING_PAUSE_MS = 300;
 
@@ -15,31 +15,45 @@ export function useInvitationLink(classId: string): UseQueryResult<{ url: string
   });
 }
 
-async function fetchStandings(classId: string, rows: ListRow[], signal: AbortSignal): Promise<Standings> {
+export function useInvitations(classId: string): UseQueryResult<Invitation[]> {
+  return useQuery({
+    queryKey: classKey(classId, 'invitations'),
+    queryFn: ({ signal }) => call(api.listInvitations, { params: { id: classId }, signal }),
+    meta: { refreshOn: ['roster_updated'] },
+  });
+}
+
+type KeyedRow = ListRow & { key: string };
+
+function keyedRows(rows: DraftRow[]): KeyedRow[] {
+  return review(rows)
+    .map((row) => ({ ...asListRow(row), key: row.key }))
+    .filter(({ childName, phones }) => childName !== null || phones.length > 0);
+}
+
+async function compare(classId: string, rows: KeyedRow[], signal?: AbortSignal): Promise<Comparison> {
   const count = rows.flatMap(({ phones }) => phones).length;
-  if (count === 0 || count > limits.rosterNumbers) return new Map();
-  const standings = await call(api.checkInvitations, { params: { id: classId }, body: { rows }, signal });
-  return new Map(
-    rows.flatMap(({ childName, phones }, row) =>
-      phones.map((phone, i) => [standingKey(childName, phone), standings[row]?.[i] ?? 'new'] as const),
-    ),
-  );
+  if (count === 0 || Math.max(count, rows.length) > limits.rosterNumbers) return { rows: {}, missing: [] };
+  const compared = await call(api.compareRoster, { params: { id: classId }, body: { rows }, signal });
+  // A row with no valid number was sent only so that its child does not count as missing.
+  const entries = rows.flatMap(({ key, phones }, i) => (phones.length > 0 ? [[key, compared.rows[i]]] : []));
+  return { rows: Object.fromEntries(entries), missing: compared.missing };
 }
 
-function questionAbout(rows: DraftRow[]): string {
-  return JSON.stringify(outgoingRows(review(rows)));
+export function fetchComparison(classId: string, rows: DraftRow[]): Promise<Comparison> {
+  return compare(classId, keyedRows(rows));
 }
 
-/** Which numbers are already invited, joined or removed. Sending does not depend on it: the server checks again. */
-export function useStandings(classId: string, rows: DraftRow[]): Standings | undefined {
-  const [settled, setSettled] = useState(() => questionAbout(rows));
+/** How the rows differ from the roster, asked again whenever typing pauses. */
+export function useComparison(classId: string, rows: DraftRow[]): Comparison | undefined {
+  const [settled, setSettled] = useState(() => keyedRows(rows));
   useEffect(() => {
-    const timer = setTimeout(() => setSettled(questionAbout(rows)), TYPING_PAUSE_MS);
+    const timer = setTimeout(() => setSettled(keyedRows(rows)), TYPING_PAUSE_MS);
     return () => clearTimeout(timer);
   }, [rows]);
   return useQuery({
-    queryKey: classKey(classId, 'standings', settled),
-    queryFn: ({ signal }) => fetchStandings(classId, JSON.parse(settled), signal),
+    queryKey: classKey(classId, 'comparison', settled),
+    queryFn: ({ signal }) => compare(classId, settled, signal),
     placeholderData: keepPreviousData,
     gcTime: 0,
     meta: { refreshOn: ['roster_updated'] },

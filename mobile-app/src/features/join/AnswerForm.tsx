@@ -32,9 +32,10 @@ export function AnswerForm({ invitation, busy, error, onAnswer }: AnswerFormProp
   const submit = (): unknown => busy || (childId ? onAnswer({ childId }) : submitTyped());
 
   const lock = lockNotice(invitation);
-  const miss = hasCode(error, 'wrong_name') && !lock ? errorText(error) : undefined;
+  const miss = hasCode(error, 'wrong_name', 'not_a_name') && !lock ? errorText(error) : undefined;
   const isExplained =
-    hasCode(error, 'wrong_name') || (lock && hasCode(error, 'invitation_locked', 'invitation_needs_resend'));
+    hasCode(error, 'wrong_name', 'not_a_name') ||
+    (lock && hasCode(error, 'invitation_locked', 'invitation_needs_resend'));
   return (
     <>
       {isParent && <Text variant="card">{t('roster.join.which')}</Text>}

@@ -17,6 +17,13 @@ export function InvitationsScreen(): ReactElement {
   const query = usePendingInvitations();
   const [joining, setJoining] = useState<Offer>();
   const [declining, setDeclining] = useState<Offer>();
+  // A lone invitation opens at once. One that arrives later does not take over the screen.
+  const [hasArrived, setArrived] = useState(false);
+  if (!hasArrived && query.data && !query.isFetching) {
+    const [offer, another] = offersIn(query.data);
+    setArrived(true);
+    if (!another) setJoining(offer);
+  }
   return (
     <Screen title={t('roster.join.title')} {...usePullToRefresh(query.refetch)}>
       <QueryState query={query}>

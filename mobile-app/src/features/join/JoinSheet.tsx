@@ -1,13 +1,13 @@
 import { api } from '@school-family/contract';
 import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner, Button, Sheet, Text, toast } from '@/components';
+import { membersChanged, useClasses } from '@/features/classes/queries';
 import { call } from '@/lib/api';
 import { hasCode, isRetryable } from '@/lib/apiError';
 import { newKey } from '@/lib/idempotency';
-import { queryClient } from '@/lib/queries';
 import { AnswerForm, type Answer } from './AnswerForm';
 import { offersIn, type Offer } from './offers';
 import { usePendingInvitations } from './queries';
@@ -21,7 +21,7 @@ interface Attempt {
 /** Asks for one child after another, until the class has no invitation left for this number. */
 export function JoinSheet({ offer, onClose }: { offer: Offer; onClose: () => void }): ReactElement {
   const { t } = useTranslation();
-  const [{ classId, className }] = offer;
+  const [{ classId, className, institutionName, teacherName }] = offer;
   const pending = usePendingInvitations();
   const [joinedNames, setJoinedNames] = useState<string[]>([]);
   const [answered, setAnswered] = useState(0);
@@ -36,7 +36,7 @@ export function JoinSheet({ offer, onClose }: { offer: Offer; onClose: () => voi
     mutationFn: ({ id, body, key }: Attempt) =>
       call(api.joinInvitation, { params: { id }, body, idempotencyKey: key }),
     async onSuccess({ children }) {
-      void queryClient.invalidateQueries();
+      membersChanged();
       // Only the server knows which sibling's invitation the name has joined.
       const left = await call(api.listPendingInvitations).catch(() => []);
       if (!left.some((invitation) => invitation.classId === classId)) return enterClass();
@@ -57,10 +57,21 @@ export function JoinSheet({ offer, onClose }: { offer: Offer; onClose: () => voi
     joining.mutate(isRetry ? last : { id: invitation.id, body, key: newKey() });
   }
 
-  const hasEnded = !live && !joining.isPending && !gotNoAnswer;
+  // A teacher can accept a refused answer while the sheet is open.
+  const classes = useClasses();
+  const isAccepted =
+    !live && hasCode(joining.error, 'wrong_name') && !!classes.data?.some(({ id }) => id === classId);
+  const onAccepted = useEffectEvent(enterClass);
+  useEffect(() => {
+    if (isAccepted) onAccepted();
+  }, [isAccepted]);
+
+  const hasEnded = !live && !joining.isPending && !gotNoAnswer && !classes.isFetching;
+  const from = [institutionName, teacherName && t('roster.join.from', { name: teacherName })].filter(Boolean);
   const whyEnded = hasCode(joining.error, 'removed_from_class') ? 'removed_from_class' : 'invitation_ended';
   return (
     <Sheet visible title={className} onClose={onClose}>
+      {from.length > 0 && <Text color="secondary">{from.join(' · ')}</Text>}
       {hasEnded ? (
         <Banner tone="warning" icon="slash" message={t(`roster.errors.${whyEnded}`)} />
       ) : (

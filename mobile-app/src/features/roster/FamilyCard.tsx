@@ -4,9 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Card, Grow, IconButton, Row, Text } from '@/components';
 import { size, space } from '@/theme';
+import { NamesakeNote } from './NamesakeNote';
 import type { Panel } from './panels/panel';
 import { People } from './People';
-import { familyLabel, filters } from './standing';
+import { familyLabel, filters } from './states';
 
 interface FamilyCardProps {
   family: Family;
@@ -16,7 +17,7 @@ interface FamilyCardProps {
 
 export function FamilyCard({ family, archived, open }: FamilyCardProps): ReactElement {
   const { t } = useTranslation();
-  const { id: familyId, name, listedName } = family;
+  const { id: familyId, name } = family;
   return (
     <Card role="group" aria-label={familyLabel(family)} style={styles.card}>
       <Row style={styles.heading}>
@@ -24,11 +25,6 @@ export function FamilyCard({ family, archived, open }: FamilyCardProps): ReactEl
           <Text variant="card" color={name ? 'text' : 'muted'}>
             {name ?? t('roster.unnamed')}
           </Text>
-          {!!listedName && (
-            <Text variant="hint" color="muted">
-              {t('roster.listedAs', { name: listedName })}
-            </Text>
-          )}
         </Grow>
         {!(archived && filters.revoked(family)) && (
           <IconButton
@@ -40,6 +36,7 @@ export function FamilyCard({ family, archived, open }: FamilyCardProps): ReactEl
         )}
       </Row>
       <People people={family} familyId={familyId} open={open} />
+      {!archived && family.onRoster && <NamesakeNote key={familyId} family={family} open={open} />}
     </Card>
   );
 }

@@ -12,7 +12,7 @@ import type { Panel } from './panels/panel';
 import { RosterSheet } from './panels/RosterSheet';
 import { People } from './People';
 import { Progress } from './Progress';
-import { filters, hasTrouble, matchesSearch, type Filter } from './standing';
+import { filters, hasTrouble, matchesSearch, type Filter } from './states';
 
 interface FamilyListProps {
   roster: Roster;

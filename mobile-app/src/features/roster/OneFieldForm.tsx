@@ -1,5 +1,5 @@
 import { childName, formatPhoneAsTyped, phoneNumber } from '@school-family/contract';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { Button, ErrorCard, FormField } from '@/components';
@@ -23,6 +23,7 @@ interface OneFieldFormProps {
   submitLabel: string;
   actionFor: (value: string) => Action;
   onDone: () => void;
+  children?: ReactNode;
 }
 
 export function OneFieldForm(props: OneFieldFormProps): ReactElement {
@@ -45,6 +46,7 @@ export function OneFieldForm(props: OneFieldFormProps): ReactElement {
         returnKeyType="done"
         onSubmitEditing={() => void submit()}
       />
+      {props.children}
       <ErrorCard error={action.error} onRetry={action.retry} />
       <Button accessibilityLabel={props.submitLabel} busy={action.busy} onPress={submit} />
     </>

@@ -1,15 +1,43 @@
-import type { Family } from '@school-family/contract';
+import { api, type Family, type Invitation } from '@school-family/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Badge, ListRow, Stack, Text } from '@/components';
+import { Badge, Button, ErrorCard, ListRow, Stack, Text } from '@/components';
+import { call } from '@/lib/api';
 import { useMe } from '@/lib/session';
 import type { Panel } from './panels/panel';
-import { badgeFor, shownPhone, shownState, troublesOf } from './standing';
+import { badgeFor, shownPhone, shownState, textNoteOf, troublesOf } from './states';
+import { useAction } from './useAction';
 
 interface PeopleProps {
   people: Pick<Family, 'members' | 'invitations'>;
   familyId?: string;
   open: (panel: Panel) => void;
+}
+
+function AcceptAnswer({
+  invitation: { id, classId, state, firstMiss },
+}: {
+  invitation: Invitation;
+}): ReactElement | null {
+  const { t } = useTranslation();
+  const { run, retry, busy, error } = useAction();
+  if (state !== 'pending' || !firstMiss) return null;
+  const request = { params: { id: classId, invitationId: id }, body: { answer: firstMiss } };
+  return (
+    <>
+      <ErrorCard error={error} onRetry={retry} />
+      <Button
+        compact
+        variant="secondary"
+        icon="user-check"
+        accessibilityLabel={t('roster.invitation.accept', { name: firstMiss })}
+        busy={busy}
+        onPress={() =>
+          run({ send: () => call(api.acceptMissedAnswer, request), done: t('roster.invitation.accepted') })
+        }
+      />
+    </>
+  );
 }
 
 /** One line for each number of a family, or of the class's teachers. */
@@ -31,7 +59,9 @@ export function People({ people, familyId, open }: PeopleProps): ReactElement {
         <Stack key={invitation.id} gap="xxs">
           <ListRow
             title={shownPhone(invitation.phone)}
-            subtitle={invitation.role === 'teacher' ? invitation.childName : null}
+            subtitle={[invitation.role === 'teacher' && invitation.childName, textNoteOf(invitation)]
+              .filter(Boolean)
+              .join(' · ')}
             trailing={<Badge {...badgeFor(shownState(invitation))} />}
             onPress={() => open({ view: 'invitation', invitationId: invitation.id })}
           />
@@ -40,6 +70,7 @@ export function People({ people, familyId, open }: PeopleProps): ReactElement {
               {note}
             </Text>
           ))}
+          <AcceptAnswer invitation={invitation} />
         </Stack>
       ))}
     </Stack>

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Card, ErrorCard, ProgressBar, Stack, Text } from '@/components';
 import { call } from '@/lib/api';
-import { resendableCount } from './standing';
+import { resendableCount } from './states';
 import { useAction } from './useAction';
 
 export function Progress({
@@ -30,6 +30,7 @@ export function Progress({
       send: (idempotencyKey) =>
         call(api.resendPendingInvitations, { params: { id: schoolClass.id }, idempotencyKey }),
       done: t('roster.resendAll.done', { count }),
+      texts: true,
     });
 
   return (

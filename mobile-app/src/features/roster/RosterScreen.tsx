@@ -6,6 +6,7 @@ import { ErrorCard, IconButton, OfflineBanner, QueryState, Screen } from '@/comp
 import { ClassGate } from '@/features/classes/ClassGate';
 import { ClassChildren } from './ClassChildren';
 import { ClassEnding } from './ClassEnding';
+import { ClassMenu } from './ClassMenu';
 import { FamilyList } from './FamilyList';
 import { useOwnChildren, useRoster } from './queries';
 
@@ -31,7 +32,12 @@ function TeacherView({ schoolClass }: { schoolClass: SchoolClass }): ReactElemen
     <Screen
       title={t('roster.title')}
       subtitle={schoolClass.name}
-      actions={!schoolClass.archived && invite}
+      actions={
+        <>
+          {!schoolClass.archived && invite}
+          <ClassMenu schoolClass={schoolClass} />
+        </>
+      }
       scroll={false}
       padded={!roster}
     >

@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { confirm, toast } from '@/components';
+import { membersChanged } from '@/features/classes/queries';
 import { newKey } from '@/lib/idempotency';
-import { queryClient } from '@/lib/queries';
 
 export interface Action {
   /** Asked first, where the action cannot be taken back. */
@@ -9,6 +9,8 @@ export interface Action {
   /** Resolves to false if the user backed out along the way. */
   send: (idempotencyKey: string) => Promise<unknown>;
   done: string;
+  /** It queued texts, which is not yet a success: the roster shows what becomes of each. */
+  texts?: boolean;
   after?: () => void;
 }
 
@@ -19,17 +21,17 @@ export interface ActionRunner {
   error: unknown;
 }
 
-/** Runs one change of who belongs to a class at a time. Such a change can show on any screen, so all refetch. */
+/** Runs one change of who belongs to a class at a time. */
 export function useAction(onDone?: () => void): ActionRunner {
   const { mutate, variables, isPending, error } = useMutation({
     mutationFn: ({ send, key }: Action & { key: string }) => send(key),
-    onSuccess(result, { done, after }) {
+    onSuccess(result, { done, texts, after }) {
       if (result === false) return;
       onDone?.();
       after?.();
-      toast.success(done);
+      toast[texts ? 'info' : 'success'](done);
     },
-    onSettled: () => void queryClient.invalidateQueries(),
+    onSettled: membersChanged,
   });
   return {
     async run(action) {

@@ -48,7 +48,8 @@ export const auth = {
   },
   change: {
     title: 'Change my number',
-    intro: 'Your classes, children and posts all stay. {{phone}} will no longer open this account.',
+    intro:
+      'Your classes, children and posts all stay. {{phone}} will no longer open this account, and your other devices are signed out.',
     label: 'New phone number',
     done: 'Your number is now {{phone}}.',
   },
@@ -61,7 +62,7 @@ export const auth = {
   },
   errors: {
     wrong_code: 'The code is wrong or has expired.',
-    code_locked: 'Too many wrong codes. Try again in {{wait}}.',
+    code_locked: 'Too many wrong codes. Try again in {{wait}}, or ask for a new code.',
     sms_failed: 'The code could not be sent. Try again.',
     sms_unconfirmed: 'Texts are slow just now. Enter the code if it arrives, or ask for a new one.',
     wrong_answer: 'That name does not match.',

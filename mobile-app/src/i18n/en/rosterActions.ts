@@ -10,7 +10,10 @@ export const rosterActions = {
     inviteAgain: 'Invite again',
     inviteRemovedTitle: 'Invite {{phone}} back?',
     inviteRemovedMessage: 'This number was taken off the class. If they join, they will see its posts again.',
-    sent: 'Invitation sent',
+    sent: 'Invited. The text is being sent',
+    accept: 'Accept “{{name}}” and let them in',
+    accepted: 'They have joined',
+    correctSiblings: 'Correct it for {{names}} too',
     correctNumber: 'Correct the number',
     correctNumberHint: "The old number's invitation is revoked, and the new number is texted.",
     correctName: 'Correct the name',
@@ -18,7 +21,8 @@ export const rosterActions = {
     nameHint: 'It is never shown to them. They must give it to join.',
     clearName: 'Clear the name',
     clearTitle: 'Let this number join with any name?',
-    clearMessage: 'Whoever has {{phone}} can then join the class. Be sure that the number is right.',
+    clearMessage:
+      'Whoever has {{phone}} can then join as this child’s guardian. Be sure that the number is right.',
     clear: 'Clear',
     revoke: 'Revoke',
     revokeTitle: 'Revoke this invitation?',
@@ -36,13 +40,15 @@ export const rosterActions = {
     removed: 'Removed',
   },
   family: {
+    renameHint:
+      'Only teachers see it. Join ignores a note in brackets or a last letter, as in “Minjun (boy)” or “Minjun B”.',
     addGuardian: 'Add a guardian',
     addGuardianHint: "They will share this child once they give the child's name.",
     addSibling: 'Add a sibling',
     addSiblingHint: 'The invitation goes to {{phones}}.',
     send: 'Send invitation',
     merge: 'Merge with another entry',
-    mergeHint: 'For one child who joined twice',
+    mergeHint: 'For one child who is listed twice',
     mergePick: 'Which entry is the same child as {{name}}?',
     mergeTitle: 'Merge {{duplicate}} into {{name}}?',
     mergeMessage:

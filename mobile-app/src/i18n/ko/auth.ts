@@ -48,7 +48,8 @@ export const auth: Strings['auth'] = {
   },
   change: {
     title: '휴대폰 번호 변경',
-    intro: '반, 아이, 게시글은 그대로 남아요. 지금 번호({{phone}})로는 더 이상 이 계정을 열 수 없어요.',
+    intro:
+      '반, 아이, 게시글은 그대로 남아요. 지금 번호({{phone}})로는 더 이상 이 계정을 열 수 없고, 다른 기기에서는 로그아웃돼요.',
     label: '새 휴대폰 번호',
     done: '{{phone}} 번호로 변경했어요.',
   },
@@ -61,7 +62,7 @@ export const auth: Strings['auth'] = {
   },
   errors: {
     wrong_code: '인증번호가 틀렸거나 시간이 지났어요.',
-    code_locked: '인증번호를 여러 번 틀렸어요. {{wait}} 후에 다시 시도해 주세요.',
+    code_locked: '인증번호를 여러 번 틀렸어요. {{wait}} 후에 다시 시도하거나 인증번호를 새로 받아 주세요.',
     sms_failed: '인증번호를 보내지 못했어요. 다시 시도해 주세요.',
     sms_unconfirmed: '문자가 늦어지고 있어요. 인증번호가 오면 입력하고, 오지 않으면 다시 받아 주세요.',
     wrong_answer: '이름이 일치하지 않아요.',

@@ -11,7 +11,10 @@ export const rosterActions: typeof en.rosterActions = {
     inviteAgain: '다시 초대',
     inviteRemovedTitle: '{{phone}} 번호를 다시 초대할까요?',
     inviteRemovedMessage: '이 반에서 뺐던 번호예요. 참여하면 반의 글을 다시 볼 수 있어요.',
-    sent: '초대를 보냈어요',
+    sent: '초대했어요. 문자를 보내고 있어요',
+    accept: '“{{name}}” 인정하고 참여시키기',
+    accepted: '반에 참여했어요',
+    correctSiblings: '{{names}}의 번호도 함께 고치기',
     correctNumber: '번호 고치기',
     correctNumberHint: '이전 번호의 초대는 취소하고 새 번호로 문자를 보내요.',
     correctName: '이름 고치기',
@@ -20,7 +23,7 @@ export const rosterActions: typeof en.rosterActions = {
     clearName: '이름 확인 없애기',
     clearTitle: '어떤 이름으로도 참여하게 할까요?',
     clearMessage:
-      '{{phone}} 번호를 쓰는 사람은 누구든 반에 들어올 수 있어요. 번호가 맞는지 꼭 확인해 주세요.',
+      '{{phone}} 번호를 쓰는 사람은 누구든 이 아이의 보호자로 들어올 수 있어요. 번호가 맞는지 꼭 확인해 주세요.',
     clear: '없애기',
     revoke: '초대 취소',
     revokeTitle: '초대를 취소할까요?',
@@ -38,6 +41,8 @@ export const rosterActions: typeof en.rosterActions = {
     removed: '내보냈어요',
   },
   family: {
+    renameHint:
+      '선생님에게만 보여요. “김민준(남)”, “김민준B”처럼 적어도 보호자는 이름만으로 참여할 수 있어요.',
     addGuardian: '보호자 추가',
     addGuardianHint: '아이 이름을 입력하고 참여하면 이 아이의 보호자가 돼요.',
     addSibling: '형제자매 추가',

@@ -3,6 +3,7 @@ import {
   formatPhone,
   type ClassList,
   type LeftOutNumber,
+  type ListPreview,
   type ListProblemReason,
 } from '@school-family/contract';
 import { newKey } from '@/lib/idempotency';
@@ -10,9 +11,9 @@ import { newKey } from '@/lib/idempotency';
 export interface DraftNumber {
   key: string;
   text: string;
-  /** What the server found wrong with it. It stands until the teacher changes the text. */
+  /** What the server found wrong with it. It holds until the teacher changes the text. */
   problem?: ListProblemReason;
-  /** Invite this guardian although they were removed from the class. */
+  /** The teacher's tick on whether to invite it. Without one, its status decides. */
   override?: boolean;
 }
 
@@ -25,6 +26,15 @@ export interface DraftRow {
   open: boolean;
   source?: { line?: number; text: string };
   unsure?: boolean;
+  listTag?: string;
+  /** It agreed with the roster when it was brought in, so it is shown last. */
+  unchanged?: boolean;
+  /** The answer to "is this a child on the roster?": that child's id, or null for no. */
+  childId?: string | null;
+  /** Leave the roster's spelling of the name as it is. */
+  keepName?: boolean;
+  /** Numbers to take off the child. */
+  drop?: string[];
 }
 
 export interface SetAside extends Omit<LeftOutNumber, 'row'> {
@@ -39,6 +49,8 @@ export interface Draft {
   rows: DraftRow[];
   setAside: SetAside[];
   pasted: string;
+  /** The ids of children whom the list lacks, and whom the teacher ticked for removal. */
+  remove?: string[];
 }
 
 export function newNumber(text = '', problem?: ListProblemReason): DraftNumber {
@@ -62,6 +74,8 @@ export function isEmpty(draft: Draft): boolean {
   return isBlank(draft.entry) && draft.rows.length + draft.setAside.length === 0 && draft.pasted === '';
 }
 
+export type ChangeRow = (change: (row: DraftRow) => DraftRow) => void;
+
 export function changeRow(draft: Draft, key: string, change: (row: DraftRow) => DraftRow): Draft {
   if (key === draft.entry.key) return { ...draft, entry: change(draft.entry) };
   return { ...draft, rows: draft.rows.map((row) => (row.key === key ? change(row) : row)) };
@@ -72,6 +86,10 @@ export function changeNumber(row: DraftRow, key: string, change: Partial<DraftNu
     ...row,
     numbers: row.numbers.map((number) => (number.key === key ? { ...number, ...change } : number)),
   };
+}
+
+export function toggled(items: string[] = [], item: string, on: boolean): string[] {
+  return [...items.filter((other) => other !== item), ...(on ? [item] : [])];
 }
 
 export function removeRows(draft: Draft, keys: string[]): Draft {
@@ -117,10 +135,15 @@ export function addRows(draft: Draft, rows: DraftRow[]): Draft {
 }
 
 /** Adds what the server read, with the rows that need mending first. */
-export function addList(draft: Draft, list: ClassList): Draft {
+export function addList(draft: Draft, list: ListPreview): Draft {
   const read = list.rows.map(({ childName, phones }, i): DraftRow => {
-    const { unsure, ...source } = list.sources[i] ?? { text: '' };
-    return { ...newRow(childName ?? '', phones, source), unsure };
+    const { unsure, listTag, ...source } = list.sources[i] ?? { text: '' };
+    return {
+      ...newRow(childName ?? '', phones, source),
+      unsure,
+      listTag,
+      unchanged: list.changes.rows[i]?.kind === 'unchanged',
+    };
   });
   const broken = new Map<number | string, DraftRow>();
   for (const [i, { line, input, reason, childName, row: index }] of list.problems.entries()) {
@@ -129,7 +152,7 @@ export function addList(draft: Draft, list: ClassList): Draft {
     const row = broken.get(id) ?? read[index ?? -1] ?? newRow(childName ?? '', [], { line, text: input });
     const isNumber = reason !== 'no_number' && reason !== 'unreadable_contact';
     row.numbers.push(newNumber(isNumber ? input : '', reason));
-    row.open = true;
+    Object.assign(row, { open: true, unchanged: false });
     broken.set(id, row);
   }
 

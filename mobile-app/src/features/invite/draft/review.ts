@@ -1,11 +1,21 @@
-import { childName, foldName, parsePhone, type ListRow, type NumberStatus } from '@school-family/contract';
+import {
+  childName,
+  foldName,
+  needConfirming,
+  parsePhone,
+  type ComparedChild,
+  type ComparedRow,
+  type ListedChild,
+  type ListRow,
+  type NumberStatus,
+} from '@school-family/contract';
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { isBlank, type DraftNumber, type DraftRow } from './draft';
 
 export interface ReviewedNumber extends DraftNumber {
   phone?: string;
-  standing?: NumberStatus;
-  /** Stands elsewhere in the list for the same child, or for a named child while this row has no name. */
+  status?: NumberStatus;
+  /** It is elsewhere in the list for the same child, or for a named child while this row has no name. */
   duplicate: boolean;
   /** The other children who have this number. */
   siblings: string[];
@@ -16,6 +26,12 @@ export interface ReviewedRow extends DraftRow {
   nameProblem?: string;
   /** The first other row with this name. */
   namesake?: { key: string; number?: string };
+  /** How it differs from the roster. Set only in a list that has children of the roster in it. */
+  kind?: ComparedRow['kind'];
+  /** The child of the roster whom it means, for certain or by the teacher's answer. */
+  child?: ComparedChild;
+  /** The children to ask about. */
+  candidates: ComparedChild[];
 }
 
 /** What a row says by itself. */
@@ -27,14 +43,10 @@ interface ReadRow {
   numbers: (DraftNumber & { phone?: string })[];
 }
 
-export type Standings = ReadonlyMap<string, NumberStatus>;
-
-function keyOf(foldedName: string, phone: string): string {
-  return `${phone} ${foldedName}`;
-}
-
-export function standingKey(name: string | null, phone: string): string {
-  return keyOf(foldName(name ?? ''), phone);
+/** The server's comparison of a draft with the roster, with its rows under the draft's keys. */
+export interface Comparison {
+  rows: Record<string, ComparedRow | undefined>;
+  missing: ListedChild[];
 }
 
 function readNumber(number: DraftNumber, needed: boolean): ReadRow['numbers'][number] {
@@ -71,8 +83,16 @@ function append<Value>(groups: Map<string, Value[]>, key: string, value: Value):
   else groups.set(key, [value]);
 }
 
-/** What is wrong with each row, and how the rows bear on one another. */
-export function review(draftRows: DraftRow[], standings: Standings = new Map()): ReviewedRow[] {
+function statusOf(phone?: string, compared?: ComparedRow, child?: ComparedChild): NumberStatus | undefined {
+  const status = compared?.numbers.find((number) => number.phone === phone)?.status;
+  // The server compared the row before the teacher said which child it is.
+  const known = status === 'new' && child?.numbers.find((number) => number.phone === phone);
+  if (!known) return status;
+  return known.joined ? 'already_member' : 'already_invited';
+}
+
+/** What is wrong with each row, and how the rows bear on one another and on the roster. */
+export function review(draftRows: DraftRow[], comparison?: Comparison): ReviewedRow[] {
   const rows = draftRows.map(readRow);
   const rowsByName = new Map<string, ReadRow[]>();
   const rowsByPhone = new Map<string, ReadRow[]>();
@@ -84,25 +104,39 @@ export function review(draftRows: DraftRow[], standings: Standings = new Map()):
   const seen = new Set<string>();
   function reviewNumber(name: string, number: ReadRow['numbers'][number]): ReviewedNumber {
     if (!number.phone) return { ...number, duplicate: false, siblings: [] };
-    const key = keyOf(name, number.phone);
+    const key = `${number.phone} ${name}`;
     const others = (rowsByPhone.get(number.phone) ?? []).filter((other) => other.name !== name);
     // An invitation with no name would let this number in without the named one's check.
     const duplicate = seen.has(key) || (name === '' && others.length > 0);
     seen.add(key);
     const siblings = name === '' ? [] : [...new Set(others.map(({ row }) => row.childName.trim()))];
-    return { ...number, duplicate, siblings, standing: standings.get(key) };
+    return { ...number, duplicate, siblings };
   }
 
+  const isChangedList = Object.values(comparison?.rows ?? {}).some((compared) => compared?.kind !== 'new');
   return rows.map(({ row, name, nameProblem, numbers }) => {
-    const twin = rowsByName.get(name)?.find((other) => other.row !== row)?.row;
-    const namesake = twin && { key: twin.key, number: twin.numbers[0]?.text };
-    return { ...row, nameProblem, namesake, numbers: numbers.map((number) => reviewNumber(name, number)) };
+    const compared = comparison?.rows[row.key];
+    const candidates = compared?.candidates ?? [];
+    const child = compared?.child ?? candidates.find(({ id }) => id === row.childId);
+    const other = child ? undefined : rowsByName.get(name)?.find((read) => read.row !== row)?.row;
+    return {
+      ...row,
+      nameProblem,
+      namesake: other && { key: other.key, number: other.numbers[0]?.text },
+      kind: isChangedList ? compared?.kind : undefined,
+      child,
+      candidates,
+      numbers: numbers.map((number) => ({
+        ...reviewNumber(name, number),
+        status: statusOf(number.phone, compared, child),
+      })),
+    };
   });
 }
 
 /** `review`, with a row that came out as before left the same object, so that its card need not render again. */
-export function reviewToShow(draftRows: DraftRow[], standings?: Standings): ReviewedRow[] {
-  return review(draftRows, standings).map((reviewed, i) => {
+export function reviewToShow(draftRows: DraftRow[], comparison?: Comparison): ReviewedRow[] {
+  return review(draftRows, comparison).map((reviewed, i) => {
     const row = draftRows[i] ?? reviewed;
     const shown = replaceEqualDeep(lastShown.get(row), reviewed);
     lastShown.set(row, shown);
@@ -114,27 +148,32 @@ export function needsMending(row: ReviewedRow): boolean {
   return row.nameProblem !== undefined || row.numbers.some(({ problem }) => problem !== undefined);
 }
 
-export function willBeInvited({ phone, duplicate, standing = 'new', override }: ReviewedNumber): boolean {
-  return !!phone && !duplicate && (standing === 'new' || (standing === 'removed' && override === true));
+export function isUnanswered({ candidates, child, childId }: ReviewedRow): boolean {
+  return candidates.length > 0 && !child && childId !== null;
+}
+
+export function mustBeConfirmed({ status }: ReviewedNumber): boolean {
+  return needConfirming.some((ended) => ended === status);
+}
+
+export function canBeInvited({ phone, duplicate, status }: ReviewedNumber): boolean {
+  return !!phone && !duplicate && status !== 'already_invited' && status !== 'already_member';
+}
+
+export function willBeInvited(number: ReviewedNumber): boolean {
+  return canBeInvited(number) && (number.override ?? !mustBeConfirmed(number));
 }
 
 /** Numbers that are already invited go too: they tell the server which child the others belong to. */
-export function outgoingRows(rows: ReviewedRow[]): ListRow[] {
-  return rows.flatMap((row) => {
-    const name = childName.safeParse(row.childName).data ?? null;
-    const phones = row.numbers.flatMap(({ phone, duplicate }) =>
-      phone && (name || !duplicate) ? phone : [],
-    );
-    return phones.length > 0 && !row.nameProblem ? [{ childName: name, phones: [...new Set(phones)] }] : [];
-  });
+export function asListRow(row: ReviewedRow): ListRow {
+  const name = childName.safeParse(row.childName).data ?? null;
+  const phones = row.numbers.flatMap(({ phone, duplicate }) => (phone && (name || !duplicate) ? phone : []));
+  return { childName: name, phones: row.nameProblem ? [] : [...new Set(phones)] };
 }
 
-function needsChecking({ unsure, namesake, numbers }: ReviewedRow): boolean {
-  return (
-    !!unsure ||
-    !!namesake ||
-    numbers.some(({ siblings, standing }) => siblings.length > 0 || standing === 'removed')
-  );
+function needsChecking(row: ReviewedRow): boolean {
+  const isDoubtful = row.unsure || row.namesake || row.numbers.some(({ siblings }) => siblings.length > 0);
+  return isUnanswered(row) || row.numbers.some(mustBeConfirmed) || (!!isDoubtful && row.kind !== 'unchanged');
 }
 
 function isUnnamed(row: ReviewedRow): boolean {
@@ -152,6 +191,8 @@ export interface Tally {
   toMend: number;
   toCheck: number;
   unnamed: number;
+  unanswered: number;
+  kinds: Record<ComparedRow['kind'], number>;
 }
 
 export function tally(rows: ReviewedRow[]): Tally {
@@ -164,5 +205,11 @@ export function tally(rows: ReviewedRow[]): Tally {
     toMend: count(needsMending),
     toCheck: count(needsChecking),
     unnamed: count(isUnnamed),
+    unanswered: count(isUnanswered),
+    kinds: {
+      new: count(({ kind }) => kind === 'new'),
+      changed: count(({ kind }) => kind === 'changed'),
+      unchanged: count(({ kind }) => kind === 'unchanged'),
+    },
   };
 }

@@ -1,10 +1,14 @@
 import { useEffect, useMemo, useState } from 'react';
 import { toast } from '@/components';
-import { draftSlot } from '@/features/drafts/draftStore';
+import { draftSlot, type DraftSlot } from '@/features/drafts/draftStore';
 import { t } from '@/i18n';
 import { emptyDraft, isEmpty, type Draft } from './draft';
 
 export type EditDraft = (change: (draft: Draft) => Draft) => void;
+
+export function draftOf(classId: string): DraftSlot<Draft> {
+  return draftSlot(classId, 'invitations');
+}
 
 /** The unsent list of a class, kept on the device as it changes. Null until it is loaded. */
 export function useDraft(classId: string): [Draft | null, EditDraft] {
@@ -13,7 +17,7 @@ export function useDraft(classId: string): [Draft | null, EditDraft] {
     setDraft((current) => current && change(current));
   });
 
-  const slot = useMemo(() => draftSlot<Draft>(classId, 'invitations'), [classId]);
+  const slot = useMemo(() => draftOf(classId), [classId]);
   useEffect(() => void slot.load().then((saved) => setDraft(saved ?? emptyDraft())), [slot]);
 
   const [storeFailed, setStoreFailed] = useState(false);

@@ -1,22 +1,22 @@
-import { api, formatPhone, nameMatches, type Family } from '@school-family/contract';
+import { api, formatPhone, sameName, type Family } from '@school-family/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ErrorCard, ListRow, Text } from '@/components';
 import { call } from '@/lib/api';
 import { inviteRow } from '../inviteRow';
 import { OneFieldForm } from '../OneFieldForm';
-import { familyLabel, filters, shownPhone } from '../standing';
+import { familyLabel, filters, shownPhone } from '../states';
 import { useAction } from '../useAction';
 import type { PanelProps } from './panel';
 
 type Props = PanelProps & { family: Family };
 
-/** The other joined entries, those with a like name first. */
+/** The other entries, those with a like name first. */
 function mergeCandidates({ roster, family }: Props): Family[] {
-  const isAlike = ({ name }: Family): number =>
-    Number(nameMatches(name ?? '', family.name ?? '') || nameMatches(family.name ?? '', name ?? ''));
+  const isAlike = ({ listedName, name }: Family): number =>
+    Number(sameName(listedName ?? name ?? '', family.listedName ?? family.name ?? ''));
   return roster.families
-    .filter((other) => other.id !== family.id && filters.joined(other))
+    .filter((other) => other.id !== family.id && other.onRoster)
     .sort((a, b) => isAlike(b) - isAlike(a));
 }
 
@@ -45,6 +45,13 @@ export function FamilyPanel(props: Props): ReactElement {
       <ErrorCard error={error} onRetry={retry} />
       {!schoolClass.archived && (
         <>
+          {family.onRoster && (
+            <ListRow
+              icon="edit-2"
+              title={t(family.name ? 'roster.children.rename' : 'roster.invitation.addName')}
+              onPress={() => open({ view: 'renameChild', familyId })}
+            />
+          )}
           <ListRow
             icon="user-plus"
             title={t('roster.family.addGuardian')}
@@ -57,7 +64,7 @@ export function FamilyPanel(props: Props): ReactElement {
               onPress={() => open({ view: 'addSibling', phones })}
             />
           )}
-          {filters.joined(family) && mergeCandidates(props).length > 0 && (
+          {props.roster.families.length > 1 && (
             <ListRow
               icon="git-merge"
               title={t('roster.family.merge')}
@@ -81,6 +88,24 @@ export function FamilyPanel(props: Props): ReactElement {
   );
 }
 
+export function RenameChildPanel({ family, close }: Props): ReactElement {
+  const { t } = useTranslation();
+  const params = { id: family.classId, childId: family.id };
+  return (
+    <OneFieldForm
+      kind="name"
+      hint={t('roster.family.renameHint')}
+      initial={family.listedName ?? family.name}
+      submitLabel={t('common.save')}
+      onDone={close}
+      actionFor={(name) => ({
+        send: () => call(api.renameListedChild, { params, body: { name } }),
+        done: t('common.saved'),
+      })}
+    />
+  );
+}
+
 export function AddGuardianPanel({ family, schoolClass, close }: Props): ReactElement {
   const { t } = useTranslation();
   return (
@@ -92,6 +117,7 @@ export function AddGuardianPanel({ family, schoolClass, close }: Props): ReactEl
       actionFor={(phone) => ({
         send: () => inviteRow(schoolClass.id, { familyId: family.id, phones: [phone] }),
         done: t('roster.invitation.sent'),
+        texts: true,
       })}
     />
   );
@@ -112,16 +138,18 @@ export function AddSiblingPanel({
       actionFor={(childName) => ({
         send: () => inviteRow(schoolClass.id, { childName, phones }),
         done: t('roster.invitation.sent'),
+        texts: true,
       })}
     />
   );
 }
 
 function guardiansOf(...families: Family[]): string {
-  const members = families.flatMap((family) => family.members);
-  return [...new Set(members.map(({ displayName, phone }) => `${displayName} (${shownPhone(phone)})`))].join(
-    ', ',
-  );
+  const people = families.flatMap(({ members, invitations }) => [
+    ...members.map(({ displayName, phone }) => `${displayName} (${shownPhone(phone)})`),
+    ...invitations.filter(({ state }) => state === 'pending').map(({ phone }) => shownPhone(phone)),
+  ]);
+  return [...new Set(people)].join(', ');
 }
 
 export function MergePanel(props: Props): ReactElement {

@@ -1,11 +1,13 @@
 import { api, type Invitation } from '@school-family/contract';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Badge, Banner, Divider, ErrorCard, ListRow, Stack, Text } from '@/components';
+import { Badge, Banner, Checkbox, confirm, Divider, ErrorCard, ListRow, Stack, Text } from '@/components';
 import { formatDate } from '@/i18n/dates';
 import { call } from '@/lib/api';
+import { hasCode } from '@/lib/apiError';
+import { inviteBackQuestion } from '../inviteRow';
 import { OneFieldForm } from '../OneFieldForm';
-import { badgeFor, shownPhone, shownState, troublesOf } from '../standing';
+import { badgeFor, familyLabel, shownPhone, shownState, troublesOf } from '../states';
 import { useAction } from '../useAction';
 import type { PanelProps } from './panel';
 
@@ -15,7 +17,7 @@ function paramsOf({ classId, id }: Invitation): { id: string; invitationId: stri
   return { id: classId, invitationId: id };
 }
 
-function Standing({ invitation }: Pick<Props, 'invitation'>): ReactElement {
+function Summary({ invitation }: Pick<Props, 'invitation'>): ReactElement {
   const { t } = useTranslation();
   const { state, childName, expiresAt, firstMiss } = invitation;
   const troubles = troublesOf(invitation);
@@ -48,18 +50,14 @@ export function InvitationPanel({ invitation, schoolClass, open, close }: Props)
   const params = paramsOf(invitation);
   const phone = shownPhone(invitation.phone);
   const isPending = state === 'pending';
-  if (schoolClass.archived) return <Standing invitation={invitation} />;
+  if (schoolClass.archived) return <Summary invitation={invitation} />;
 
-  const inviteBack = {
-    title: t('roster.invitation.inviteRemovedTitle', { phone }),
-    message: t('roster.invitation.inviteRemovedMessage'),
-    confirmLabel: t('roster.invitation.inviteAgain'),
-  };
   const resend = (): Promise<void> =>
     run({
-      question: state === 'revoked' ? inviteBack : undefined,
+      question: state === 'revoked' ? inviteBackQuestion([phone]) : undefined,
       send: (idempotencyKey) => call(api.resendInvitation, { params, idempotencyKey }),
       done: t('roster.invitation.sent'),
+      texts: true,
     });
   const clearName = (): Promise<void> =>
     run({
@@ -87,7 +85,7 @@ export function InvitationPanel({ invitation, schoolClass, open, close }: Props)
 
   return (
     <>
-      <Standing invitation={invitation} />
+      <Summary invitation={invitation} />
       <ErrorCard error={error} onRetry={retry} />
       <Divider />
       <ListRow
@@ -127,8 +125,27 @@ export function InvitationPanel({ invitation, schoolClass, open, close }: Props)
   );
 }
 
-export function CorrectNumberPanel({ invitation, close }: Props): ReactElement {
+export function CorrectNumberPanel({ invitation, roster, close }: Props): ReactElement {
   const { t } = useTranslation();
+  const [forAll, setForAll] = useState(true);
+  const siblings = roster.families.filter(
+    ({ id, invitations }) =>
+      id !== invitation.familyId &&
+      invitations.some(
+        ({ phone, state, joinedAt }) => phone === invitation.phone && state !== 'revoked' && !joinedAt,
+      ),
+  );
+
+  async function correct(phone: string, overrideRemoved = false): Promise<unknown> {
+    const body = { phone, onlyThisChild: !forAll, overrideRemoved };
+    try {
+      return await call(api.correctInvitationNumber, { params: paramsOf(invitation), body });
+    } catch (error) {
+      if (!hasCode(error, 'number_removed')) throw error;
+      return (await confirm(inviteBackQuestion([phone]))) && correct(phone, true);
+    }
+  }
+
   return (
     <OneFieldForm
       kind="phone"
@@ -137,10 +154,19 @@ export function CorrectNumberPanel({ invitation, close }: Props): ReactElement {
       submitLabel={t('roster.family.send')}
       onDone={close}
       actionFor={(phone) => ({
-        send: () => call(api.correctInvitationNumber, { params: paramsOf(invitation), body: { phone } }),
+        send: () => correct(phone),
         done: t(phone === invitation.phone ? 'common.saved' : 'roster.invitation.sent'),
+        texts: true,
       })}
-    />
+    >
+      {siblings.length > 0 && (
+        <Checkbox
+          label={t('roster.invitation.correctSiblings', { names: siblings.map(familyLabel).join(', ') })}
+          checked={forAll}
+          onChange={setForAll}
+        />
+      )}
+    </OneFieldForm>
   );
 }
 

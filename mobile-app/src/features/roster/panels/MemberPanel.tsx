@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Divider, ErrorCard, ListRow, Text } from '@/components';
 import { formatDate } from '@/i18n/dates';
 import { call } from '@/lib/api';
-import { shownPhone } from '../standing';
+import { shownPhone } from '../states';
 import { useAction } from '../useAction';
 import type { PanelProps } from './panel';
 

@@ -1,13 +1,18 @@
 import type { ReactElement } from 'react';
 import { Sheet } from '@/components';
 import { t } from '@/i18n';
-import { allInvitations, familyLabel, shownPhone } from '../standing';
-import { AddGuardianPanel, AddSiblingPanel, FamilyPanel, MergePanel } from './FamilyPanel';
+import { allInvitations, familyLabel, shownPhone } from '../states';
+import { AddGuardianPanel, AddSiblingPanel, FamilyPanel, MergePanel, RenameChildPanel } from './FamilyPanel';
 import { CorrectNamePanel, CorrectNumberPanel, InvitationPanel } from './InvitationPanel';
 import { MemberPanel } from './MemberPanel';
 import type { Panel, PanelProps } from './panel';
 
-const familyViews = { family: FamilyPanel, addGuardian: AddGuardianPanel, merge: MergePanel };
+const familyViews = {
+  family: FamilyPanel,
+  renameChild: RenameChildPanel,
+  addGuardian: AddGuardianPanel,
+  merge: MergePanel,
+};
 const invitationViews = {
   invitation: InvitationPanel,
   correctNumber: CorrectNumberPanel,

@@ -46,10 +46,16 @@ export function troublesOf(invitation: Invitation): string[] {
   if (state !== 'pending') return [];
   const lock = lockedUntil && t('roster.notes.locked', { time: formatTime(lockedUntil) });
   return [
-    (textState === 'failed' || textState === 'capped') && t(`roster.notes.${textState}`),
+    (textState === 'failed' || textState === 'unconfirmed') && t(`roster.notes.${textState}`),
     firstMiss && t('roster.notes.firstMiss', { name: firstMiss }),
     needsResend ? t('roster.notes.needsResend') : lock,
   ].filter((note) => typeof note === 'string');
+}
+
+/** What became of a pending invitation's text, unless that is one of its troubles. */
+export function textNoteOf({ state, textState }: Invitation): string | undefined {
+  if (state !== 'pending' || textState === 'failed' || textState === 'unconfirmed') return undefined;
+  return t(`roster.notes.${textState}`);
 }
 
 export function hasTrouble(invitation: Invitation): boolean {
@@ -58,7 +64,7 @@ export function hasTrouble(invitation: Invitation): boolean {
 
 const isJoined = ({ members }: Family): boolean => members.length > 0;
 const isRevoked = (family: Family): boolean =>
-  !isJoined(family) && family.invitations.every(({ state }) => state === 'revoked');
+  !family.onRoster && family.invitations.every(({ state }) => state === 'revoked');
 const isMissing = (family: Family): boolean => !isJoined(family) && !isRevoked(family);
 const hasNoWayIn = (family: Family): boolean =>
   isMissing(family) && family.invitations.every(({ state }) => state !== 'pending');
@@ -67,14 +73,15 @@ export const filters = {
   all: (): boolean => true,
   missing: isMissing,
   joined: isJoined,
-  attention: (family: Family): boolean => hasNoWayIn(family) || family.invitations.some(hasTrouble),
+  attention: (family: Family): boolean =>
+    !!family.maybeSameAs || hasNoWayIn(family) || family.invitations.some(hasTrouble),
   revoked: isRevoked,
 };
 export type Filter = keyof typeof filters;
 
 /** Finds a child's or guardian's name, or part of a number, however it is spaced. */
-export function matchesSearch({ name, listedName, members, invitations }: Family, search: string): boolean {
-  const names = [name, listedName, ...members.map(({ displayName }) => displayName)];
+export function matchesSearch({ name, members, invitations }: Family, search: string): boolean {
+  const names = [name, ...members.map(({ displayName }) => displayName)];
   if (names.some((known) => foldName(known ?? '').includes(foldName(search)))) return true;
   const digits = plainDigits(search).replace(/[\s().-]/g, '');
   return [...members, ...invitations].some(

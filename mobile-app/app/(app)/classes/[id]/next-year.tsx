@@ -1,0 +1,8 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { screens } from '@/providers/screens';
+
+export default function NextYearRoute(): ReactElement {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  return <screens.NextYearScreen classId={id} />;
+}

@@ -1,0 +1,25 @@
+import { api } from '@school-family/contract';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { goBack } from '@/components';
+import { ClassFormScreen } from '@/features/classes/ClassFormScreen';
+import { ClassGate } from '@/features/classes/ClassGate';
+import { call } from '@/lib/api';
+
+export function RenameClassScreen({ classId }: { classId: string }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <ClassGate classId={classId} title={t('roster.menu.rename')}>
+      {(schoolClass) => (
+        <ClassFormScreen
+          title={t('roster.menu.rename')}
+          intro={t('roster.menu.renameIntro')}
+          submitLabel={t('common.save')}
+          initial={schoolClass}
+          save={(body) => call(api.renameClass, { params: { id: classId }, body })}
+          onSaved={() => goBack()}
+        />
+      )}
+    </ClassGate>
+  );
+}
