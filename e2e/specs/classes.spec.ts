@@ -41,7 +41,6 @@ test('Acceptance 3: an invited number signs in elsewhere and joins with no appro
   const phone = await devices.signedOut();
   await signIn(phone, server, '+821012345678', 'Minjun mum');
   await button(phone, /^Pending invitations.*Sunflower 5/).click();
-  await button(phone, 'Join Sunflower 5').click();
   await field(phone, "Child's name").fill('Minjun');
   await button(phone, 'Join class').click();
 

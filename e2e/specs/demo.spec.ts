@@ -7,7 +7,6 @@ test('the example class can be joined as its instructions say', async ({ devices
   const page = await devices.signedOut();
   await signIn(page, server, `+82${digits!.replaceAll('-', '')}`, 'A visitor');
   await button(page, /^Pending invitations.*해바라기반/).click();
-  await button(page, 'Join 해바라기반').click();
   await field(page, "Child's name").fill(childName!);
   await button(page, 'Join class').click();
 

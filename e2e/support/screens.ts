@@ -11,6 +11,11 @@ export const tab = (page: Page, name: string | RegExp) => page.getByRole('tab', 
 /** From Welcome, in English, as a person would. Pass a name for a number's first sign-in. */
 export async function signIn(page: Page, server: Server, phone: string, name?: string) {
   await button(page, 'Get started').click();
+  await enterNumber(page, server, phone, name);
+}
+
+/** The same from the number field, where an invitation's link leads. */
+export async function enterNumber(page: Page, server: Server, phone: string, name?: string) {
   await field(page, 'Phone number').fill(phone.replace('+82', '0'));
   await button(page, 'Send code').click();
   await field(page, '6-digit code').fill(await server.sms.codeFor(phone));

@@ -4,7 +4,6 @@ import { OperatorError } from '../config/operator-error.ts';
 import type { Context } from '../context.ts';
 import { startWorkers } from '../jobs/workers.ts';
 import { startServer, type RunningServer } from '../server.ts';
-import { prepareReader } from '../services/roster-import/reader.ts';
 import { withContext, withDatabase } from './database.ts';
 
 export async function serve(settings: Config): Promise<void> {
@@ -13,7 +12,6 @@ export async function serve(settings: Config): Promise<void> {
   await requireWritable('DATA_DIR', settings.dataDir);
   await requireWritable('JOURNAL_DIR', settings.journalDir);
 
-  void prepareReader();
   await withDatabase(settings, (config) => withContext({ config }, (ctx) => serveUntil(ctx, stopAsked)), {
     drains: true,
   });

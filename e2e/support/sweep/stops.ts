@@ -76,9 +76,9 @@ export const stops: Stop[] = [
   {
     route: 'invitations',
     as: 'invited',
-    state: 'joining',
-    act: ({ page, words, scene }) =>
-      button(page, named(words.roster.join.joinClass, scene.className)).click(),
+    state: 'listed',
+    act: ({ page, words }) =>
+      page.getByRole('dialog').getByRole('button', { name: words.common.close }).click(),
   },
   { route: 'classes/new', as: 'invited' },
 
@@ -156,6 +156,8 @@ export const stops: Stop[] = [
       await page.getByRole('dialog').waitFor({ state: 'detached' });
     },
   },
+  { route: 'classes/[id]/rename', as: 'teacher' },
+  { route: 'classes/[id]/next-year', as: 'teacher' },
   { route: 'classes/[id]/roster', as: 'teacher' },
   {
     route: 'classes/[id]/roster',

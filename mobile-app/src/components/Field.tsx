@@ -6,7 +6,6 @@ import {
   type ReactElement,
   type ReactNode,
   type Ref,
-  type RefObject,
 } from 'react';
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
@@ -93,14 +92,13 @@ interface FormFieldProps<Values extends FieldValues, Output> extends Omit<FieldP
   name: FieldPath<Values>;
   /** Rewrites the text as it is typed. */
   format?: (text: string) => string;
-  inputRef?: RefObject<TextInput | null>;
 }
 
 export function FormField<Values extends FieldValues, Output>(
   props: FormFieldProps<Values, Output>,
 ): ReactElement {
-  const ownRef = useRef<TextInput>(null);
-  const { control, name, format, error, onChangeText, inputRef = ownRef, ...rest } = props;
+  const inputRef = useRef<TextInput>(null);
+  const { control, name, format, error, onChangeText, ...rest } = props;
   const {
     field: { ref, value, onChange },
     fieldState,

@@ -10,8 +10,4 @@ async function removeDatabases(): Promise<void> {
   for (const { name } of (await indexedDB.databases?.()) ?? []) if (name) indexedDB.deleteDatabase(name);
 }
 
-export const platformTraces: (() => unknown)[] = [
-  () => sessionStorage.clear(),
-  removeWorkerAndCaches,
-  removeDatabases,
-];
+export const platformTraces: (() => unknown)[] = [removeWorkerAndCaches, removeDatabases];

@@ -1,5 +1,5 @@
 import { useEffect, useLayoutEffect } from 'react';
-import { useAccountRefresh } from '@/features/auth/account';
+import { useAccountRefresh } from '@/features/auth/queries';
 import { evictGoneDocuments } from '@/features/documents/cache';
 import { recoverPicks } from '@/features/media/recovered';
 import { useOfflineCopy } from '@/features/offline/useOfflineCopy';

@@ -4,7 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card, Divider, SwitchRow, Text, toast } from '@/components';
-import { saveAccount, type AccountChanges } from '@/features/auth/account';
+import { saveAccount, type AccountChanges } from '@/features/auth/queries';
 import { useClasses } from '@/features/classes/queries';
 import { useMe } from '@/lib/session';
 

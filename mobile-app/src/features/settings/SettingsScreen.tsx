@@ -16,7 +16,7 @@ import {
   Screen,
   Text,
 } from '@/components';
-import { saveAccount } from '@/features/auth/account';
+import { saveAccount } from '@/features/auth/queries';
 import { offerToSignOutOthers, signOut } from '@/features/auth/signOut';
 import { DownloadDataCard } from '@/features/deletion/DownloadDataCard';
 import { PrivacyLink } from '@/features/auth/PrivacyLink';

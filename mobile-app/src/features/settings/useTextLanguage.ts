@@ -2,7 +2,7 @@ import { firstSpoken } from '@school-family/contract/languages';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppState } from 'react-native';
-import { saveAccount } from '@/features/auth/account';
+import { saveAccount } from '@/features/auth/queries';
 import { useOnline } from '@/lib/network';
 import { useMe } from '@/lib/session';
 
