@@ -117,6 +117,15 @@ it("lets a teacher's record settle a dispute, until a guardian chooses against i
   expect(await teacher.call(api.removeRecordedAnswer, { params })).toMatchObject({ disputed: true });
 });
 
+it('keeps what a guardian wrote when a teacher records another choice', async () => {
+  const { teacher, mother, father, id, minjun } = await classWithSlip(world);
+  await answer(mother, id, minjun, REFUSE, '땅콩 알레르기');
+  expect(await answer(teacher, id, minjun, AGREE)).toMatchObject({ values: [AGREE, '땅콩 알레르기'] });
+  expect(await answersSeenBy(father, id)).toMatchObject([
+    { values: [AGREE, ''], given: [{ byTeacher: true }] },
+  ]);
+});
+
 it("stops counting a removed guardian's answer, and keeps a recorded one when its teacher's account goes", async () => {
   const { teacher, mother, father, classId, id, minjun, unjoined } = await classWithSlip(world);
   await Promise.all([answer(mother, id, minjun, AGREE), answer(father, id, minjun, REFUSE)]);

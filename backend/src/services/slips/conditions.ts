@@ -5,39 +5,36 @@ import type { Role } from '@school-family/contract';
 import { iso } from '../../db/sql.ts';
 import { isGuardianOf, isInAudience } from '../access/visibility.ts';
 
-/** An answer counts unless a teacher has taken its guardian off the child. */
-function counts(answer: string): string {
-  return `NOT EXISTS (
+/** The child's answers as `given`, without those of a guardian whom a teacher has taken off the child. */
+function fromAnswersThatCount(child: string, post: string): string {
+  return `FROM "SlipAnswer" given WHERE given."postId" = ${post}.id AND given."childId" = ${child}.id AND NOT EXISTS (
     SELECT FROM "FormerGuardian" former
-    WHERE former."childId" = ${answer}."childId" AND former."userId" = ${answer}."guardianId" AND former."removedByTeacher"
+    WHERE former."childId" = given."childId" AND former."userId" = given."guardianId" AND former."removedByTeacher"
       AND NOT ${isGuardianOf('former', 'former."childId"')})`;
 }
 
 /**
- * A subquery of the "SlipAnswer" rows that make up a child's answer. A teacher's record takes the place of the
- * guardians' earlier answers, until a guardian chooses against it: then the guardians' answers decide again.
+ * A subquery of a child's "SlipAnswer" rows, each with whether its choices are `inForce`. A teacher's record takes
+ * the place of the guardians' earlier choices, until a guardian chooses against it: then the guardians decide again.
  */
-export function answersInForce(child: string, post: string): string {
+export function answersOf(child: string, post: string): string {
   return `(
-    SELECT * FROM (
-      SELECT given.*, bool_or(given.contests) OVER () OR every(given."guardianId" IS NOT NULL) OVER () AS "guardiansDecide"
-      FROM "SlipAnswer" given
-      WHERE given."postId" = ${post}.id AND given."childId" = ${child}.id AND ${counts('given')}) counted
-    WHERE CASE WHEN "guardiansDecide" THEN "guardianId" IS NOT NULL ELSE NOT overruled END)`;
+    SELECT given.*, CASE WHEN bool_or(contests) OVER () OR every("guardianId" IS NOT NULL) OVER ()
+      THEN "guardianId" IS NOT NULL ELSE NOT overruled END AS "inForce"
+    ${fromAnswersThatCount(child, post)})`;
 }
 
 /** True of a disputed child too. */
-export function hasAnswered(child: string, post: string): string {
-  return `EXISTS (
-    SELECT FROM "SlipAnswer" given
-    WHERE given."postId" = ${post}.id AND given."childId" = ${child}.id AND ${counts('given')})`;
+function hasAnswered(child: string, post: string): string {
+  return `EXISTS (SELECT ${fromAnswersThatCount(child, post)})`;
 }
 
 /** Whether the answers in force choose differently on any question. A text, or a skipped question, is no choice. */
 export function isDisputed(child: string, post: string): string {
   return `EXISTS (
-    SELECT FROM ${answersInForce(child, post)} answer, jsonb_array_elements(answer."values") WITH ORDINALITY question(choice, place)
-    WHERE jsonb_typeof(choice) = 'array' AND choice <> '[]' GROUP BY place HAVING count(DISTINCT choice) > 1)`;
+    SELECT FROM ${answersOf(child, post)} answer, jsonb_array_elements(answer."values") WITH ORDINALITY question(choice, place)
+    WHERE "inForce" AND jsonb_typeof(choice) = 'array' AND choice <> '[]'
+    GROUP BY place HAVING count(DISTINCT choice) > 1)`;
 }
 
 function isClosed(slip: string): string {
@@ -57,13 +54,22 @@ export function awaitsAnswer(child: string, post: string, now: string): string {
   return `(${hasOpenSlip(post, now)} AND ${isInAudience(child, post)} AND NOT ${hasAnswered(child, post)})`;
 }
 
+/** A subquery of one row, whose `state` is unanswered, disputed or answered. Most children have no two answers to compare. */
+export function answerState(child: string, post: string): string {
+  return `(
+    SELECT CASE WHEN count(*) = 0 THEN 'unanswered'
+      WHEN count(*) > 1 AND ${isDisputed(child, post)} THEN 'disputed' ELSE 'answered' END AS state
+    ${fromAnswersThatCount(child, post)})`;
+}
+
 /** A subquery of one row, which counts the children in a post's audience that meet a condition on `pupil`. */
 export function answerCounts(post: string, condition = 'true'): string {
   return `(
     SELECT count(*)::int AS children,
-      count(*) FILTER (WHERE NOT ${hasAnswered('pupil', post)})::int AS unanswered,
-      count(*) FILTER (WHERE ${isDisputed('pupil', post)})::int AS disputed
-    FROM "Child" pupil WHERE ${isInAudience('pupil', post)} AND ${condition})`;
+      count(*) FILTER (WHERE own.state = 'unanswered')::int AS unanswered,
+      count(*) FILTER (WHERE own.state = 'disputed')::int AS disputed
+    FROM "Child" pupil, LATERAL ${answerState('pupil', post)} own
+    WHERE ${isInAudience('pupil', post)} AND ${condition})`;
 }
 
 /** A post's `slip` as JSON, as a member with this role sees it, or null. */

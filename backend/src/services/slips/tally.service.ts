@@ -15,7 +15,7 @@ import { found } from '../../lib/app-error.ts';
 import type { PostViewer } from '../access/callers.ts';
 import { canSeePost, isGuardianOf, isInAudience } from '../access/visibility.ts';
 import { childNameFor, hasJoined } from '../roster/child-name.ts';
-import { answersInForce, isDisputed } from './conditions.ts';
+import { answersOf, isDisputed } from './conditions.ts';
 
 const byName = new Intl.Collator('ko', { numeric: true });
 
@@ -31,7 +31,7 @@ const childColumns = {
   name: text,
   joined: bool,
   disputed: bool,
-  given: json<GivenAnswer[]>(),
+  given: json<[answer: GivenAnswer, inForce: boolean][]>(),
 };
 
 function childrenSeenBy($: { postId: string; userId: string }): string {
@@ -42,8 +42,8 @@ function childrenSeenBy($: { postId: string; userId: string }): string {
     JOIN "Membership" m ON m."userId" = ${$.userId} AND ${canSeePost('m', 'p')}
     JOIN "Child" k ON ${isInAudience('k', 'p')} AND (m.role = 'teacher' OR ${isGuardianOf('m', 'k.id')}),
     LATERAL (
-      SELECT count(*), json_agg(${givenAnswer('a', $.userId)} ORDER BY a."answeredAt") AS given
-      FROM ${answersInForce('k', 'p')} a) answers
+      SELECT count(*), json_agg(json_build_array(${givenAnswer('a', $.userId)}, a."inForce") ORDER BY a."answeredAt") AS given
+      FROM ${answersOf('k', 'p')} a) answers
     WHERE p.id = ${$.postId}`;
 }
 
@@ -60,6 +60,12 @@ function asSeenBy(role: Role, answer: GivenAnswer): GivenAnswer {
   return { ...answer, values: answer.values.map((value) => (typeof value === 'string' ? '' : value)) };
 }
 
+/** What is left of an answer whose choices were overruled: a note about an allergy still has to reach the teacher. */
+function textsOf(answer: GivenAnswer): GivenAnswer[] {
+  const values = answer.values.map((value) => (typeof value === 'string' ? value : []));
+  return values.some(({ length }) => length > 0) ? [{ ...answer, values }] : [];
+}
+
 /** For each question, the latest value that is not blank. */
 function combined([first, ...later]: GivenAnswer[]): AnswerValue[] | null {
   const latest = (value: AnswerValue, place: number): AnswerValue =>
@@ -68,7 +74,10 @@ function combined([first, ...later]: GivenAnswer[]): AnswerValue[] | null {
 }
 
 function present(role: Role, row: RowOf<typeof allChildren>): ChildAnswer {
-  const given = row.given.map((answer) => asSeenBy(role, answer));
+  const given = row.given.flatMap(([answer, inForce]) => {
+    const seen = asSeenBy(role, answer);
+    return inForce ? seen : textsOf(seen);
+  });
   return { ...row, given, values: row.disputed ? null : combined(given) };
 }
 
@@ -112,7 +121,7 @@ const familyAnswers = sql({
       UNION
       SELECT shared.id FROM "Guardian" g JOIN "Child" k ON k.id = g."childId"
       JOIN "Slip" asked ON asked."classId" = k."classId" JOIN "Post" notice ON notice.id = asked."postId",
-      LATERAL ${answersInForce('k', 'notice')} shared WHERE g."userId" = ${$.userId})
+      LATERAL ${answersOf('k', 'notice')} shared WHERE g."userId" = ${$.userId} AND shared."inForce")
     ORDER BY a."answeredAt"`,
 });
 

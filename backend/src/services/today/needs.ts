@@ -6,7 +6,7 @@ import { canSeePost, canSeeRequest, isInAudience } from '../access/visibility.ts
 import { hasRead } from '../posts/read-counts.ts';
 import { isOpenDose, isUnansweredMessage, needsTeacher } from '../requests/conditions.ts';
 import { childNameFor } from '../roster/child-name.ts';
-import { answerCounts, hasAnswered, isDisputed, isOpen } from '../slips/conditions.ts';
+import { answerCounts, answerState, isOpen } from '../slips/conditions.ts';
 
 /** Placeholders for the present moment, and for its date in Seoul. */
 interface Moment {
@@ -14,7 +14,7 @@ interface Moment {
   date: string;
 }
 
-export function jsonList(query: string): string {
+function jsonList(query: string): string {
   return `to_json(ARRAY(SELECT item FROM (${query}) item))`;
 }
 
@@ -28,12 +28,12 @@ function requestsWhere(condition: string): string {
 }
 
 export function childrenOfParent({ now, date }: Moment): string {
-  const isWaiting = `${isOpen('s', now)} AND (NOT ${hasAnswered('k', 'p')} OR ${isDisputed('k', 'p')})`;
-  const slips = jsonList(`
-    SELECT p.id, p.title, ${iso('s."dueAt"')} AS "dueAt", ${hasAnswered('k', 'p')} AS disputed
-    FROM "Slip" s JOIN "Post" p ON p.id = s."postId"
-    WHERE s."classId" = c.id AND ${canSeePost('m', 'p')} AND ${isInAudience('k', 'p')} AND ${isWaiting}
-    ORDER BY s."dueAt", p."createdAt" DESC`);
+  const slips = `
+    SELECT p.id, p.title, ${iso('s."dueAt"')} AS "dueAt", answer.state = 'disputed' AS disputed
+    FROM "Slip" s JOIN "Post" p ON p.id = s."postId", LATERAL ${answerState('k', 'p')} answer
+    WHERE s."classId" = c.id AND ${isOpen('s', now)} AND ${canSeePost('m', 'p')} AND ${isInAudience('k', 'p')}
+      AND answer.state <> 'answered'
+    ORDER BY s."dueAt", p."createdAt" DESC`;
   // Among the same latest notices as the class's unread count.
   const unreadNotices = jsonList(`
     SELECT p.id, p.title, p.urgent, ${iso('p."createdAt"')} AS "createdAt"
@@ -41,20 +41,20 @@ export function childrenOfParent({ now, date }: Moment): string {
       SELECT p.id FROM "Post" p WHERE ${canSeePost('m', 'p')} AND p.kind = 'notice' AND NOT c.archived
       ORDER BY p."createdAt" DESC LIMIT ${limits.unreadCount}) latest
     JOIN "Post" p USING (id)
-    WHERE NOT ${hasRead('m', 'latest')} AND ${isInAudience('k', 'p')}
-      AND NOT EXISTS (SELECT FROM "Slip" s WHERE s."postId" = p.id AND ${isWaiting})
+    WHERE NOT ${hasRead('m', 'latest')} AND ${isInAudience('k', 'p')} AND p.id <> ALL(waiting.ids)
     ORDER BY p.urgent DESC, p."createdAt" DESC LIMIT ${limits.todayNotices}`);
   const doses = requestsWhere(`r."childId" = k.id AND r.type = 'medication' AND r.date = ${date}
     AND (r."withdrawnAt" IS NULL OR r."cancelReason" IS NOT NULL)`);
   return jsonList(`
-    SELECT k.id, ${childNameFor('m.role', 'k')} AS name, ${slips} AS slips, ${unreadNotices} AS "unreadNotices",
+    SELECT k.id, ${childNameFor('m.role', 'k')} AS name, waiting.slips, ${unreadNotices} AS "unreadNotices",
       ${doses} AS doses
-    FROM "Guardian" g JOIN "Child" k ON k.id = g."childId"
-    WHERE m.role = 'parent' AND g."userId" = m."userId" AND g."classId" = c.id ORDER BY name, k.id`);
+    FROM "Guardian" g JOIN "Child" k ON k.id = g."childId", LATERAL (
+      SELECT coalesce(json_agg(slip), '[]') AS slips, coalesce(array_agg(slip.id), '{}') AS ids FROM (${slips}) slip) waiting
+    WHERE g."userId" = m."userId" AND g."classId" = c.id ORDER BY name, k.id`);
 }
 
 export function requestsForTeacher({ date }: Moment): string {
-  return requestsWhere(`m.role = 'teacher' AND NOT c.archived AND ${needsTeacher('r')}
+  return requestsWhere(`NOT c.archived AND ${needsTeacher('r')}
     AND (r."awaitsConfirmation" OR ${isUnansweredMessage('r')} OR (${isOpenDose('r')} AND r.date = ${date}))`);
 }
 
@@ -63,7 +63,7 @@ export function closingSlips({ now }: Moment): string {
     SELECT p.id, p.title, ${iso('s."dueAt"')} AS "dueAt", tally.children AS "childCount",
       tally.children - tally.unanswered - tally.disputed AS "answeredCount"
     FROM "Slip" s JOIN "Post" p ON p.id = s."postId", LATERAL ${answerCounts('p')} tally
-    WHERE m.role = 'teacher' AND s."classId" = c.id AND ${canSeePost('m', 'p')} AND p."publishAt" IS NULL
+    WHERE s."classId" = c.id AND ${canSeePost('m', 'p')} AND p."publishAt" IS NULL
       AND ${isOpen('s', now)} AND s."dueAt" <= ${now} + interval '2 days' AND tally.unanswered + tally.disputed > 0
     ORDER BY s."dueAt"`);
 }

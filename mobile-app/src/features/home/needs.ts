@@ -34,6 +34,7 @@ export interface NeedGroup {
 }
 
 const joined = (...parts: (string | false | null)[]): string => parts.filter(Boolean).join(' · ');
+const unbrokenDue = (dueAt: string): string => dueLabel(dueAt).replaceAll(' ', '\u00a0');
 const timesOf = ({ times }: RequestOutline): string => times.map(dosingTimeLabel).join(', ');
 
 function doseNeed({ id }: RequestOutline, tone: Tone, title: string, detail: string): Need {
@@ -105,7 +106,7 @@ function childsNeeds(child: ChildToday, classId: string): Need[] {
   const slips = child.slips.map((slip) => {
     const detail = joined(
       t(slip.disputed ? 'slips.states.disputed' : 'slips.states.unanswered'),
-      slip.dueAt && dueLabel(slip.dueAt),
+      slip.dueAt && unbrokenDue(slip.dueAt),
     );
     return slipNeed(slip, slip.disputed ? 'danger' : 'warning', detail, `/posts/${slip.id}`);
   });
@@ -115,7 +116,10 @@ function childsNeeds(child: ChildToday, classId: string): Need[] {
 function teachersNeeds({ requests, closingSlips }: ClassToday, now: Date): Need[] {
   const slips = closingSlips.map((slip) => {
     const { answeredCount, childCount, dueAt } = slip;
-    const detail = joined(t('slips.answeredCount', { answeredCount, childCount }), dueAt && dueLabel(dueAt));
+    const detail = joined(
+      t('slips.answeredCount', { answeredCount, childCount }),
+      dueAt && unbrokenDue(dueAt),
+    );
     return slipNeed(slip, 'warning', detail, `/posts/${slip.id}/answers`);
   });
   return [...requests.map((request) => teachersRequest(request, now)), ...slips];

@@ -1,20 +1,20 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, IconButton } from '@/components';
+import { IconButton, ListRow } from '@/components';
 import { ReportSheet } from './ReportSheet';
 
-/** For a post it is an icon, which fits a header. For a class it is a line of text. */
+/** For a post it is an icon, which fits a header. For a class it is a row of a list. */
 export function ReportButton(target: { postId: string } | { classId: string }): ReactElement {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
   const title = t('postId' in target ? 'moderation.report.post' : 'moderation.report.class');
-  const button = { icon: 'flag', accessibilityLabel: title, onPress: () => setIsOpen(true) } as const;
+  const open = (): void => setIsOpen(true);
   return (
     <>
       {'postId' in target ? (
-        <IconButton {...button} color="secondary" />
+        <IconButton icon="flag" color="secondary" accessibilityLabel={title} onPress={open} />
       ) : (
-        <Button {...button} compact variant="quiet" />
+        <ListRow icon="flag" tone="neutral" title={title} onPress={open} />
       )}
       {isOpen && <ReportSheet title={title} target={target} onClose={() => setIsOpen(false)} />}
     </>

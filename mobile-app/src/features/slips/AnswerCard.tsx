@@ -26,8 +26,8 @@ export function AnswerCard({ post, slip, child }: AnswerCardProps): ReactElement
   const form = useAnswerForm(slip.questions, earlier, sending.isPending || !deadline.isOpen);
   const [isChanging, setIsChanging] = useState(false);
   const isAnswered = child.given.length > 0;
-  // Typed text stays on screen when the other guardian answers first, or the slip closes.
-  const showsForm = form.hasUnsentText || (deadline.isOpen && (isChanging || !isAnswered));
+  // What was entered stays when the other guardian answers first, and typed text even when the slip closes.
+  const showsForm = form.hasUnsentText || (deadline.isOpen && (isChanging || form.isChanged || !isAnswered));
   useDiscardGuard(form.hasUnsentText && deadline.isOpen);
 
   function closeForm(): void {

@@ -32,7 +32,7 @@ export function QuestionField({
   );
 
   function toggle(chosen: number[], index: number): void {
-    if (!chosen.includes(index)) onChange(isSingle ? [index] : [...chosen, index]);
+    if (!chosen.includes(index)) onChange(isSingle ? [index] : [...chosen, index].sort((a, b) => a - b));
     else if (!isSingle || !required) onChange(chosen.filter((other) => other !== index));
   }
 

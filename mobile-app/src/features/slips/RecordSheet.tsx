@@ -20,7 +20,10 @@ export function RecordSheet({ post, slip, child, readOnly, onClose }: RecordShee
   const { t } = useTranslation();
   const offline = !useOnline();
   const sending = useSendAnswer(post, child.childId);
-  const form = useAnswerForm(slip.questions, child.values, sending.isPending);
+  // A guardian's text must go with their account, so it is never copied into a teacher's record.
+  const choices = child.values?.map((value) => (typeof value === 'string' ? '' : value));
+  const earlier = child.given.find(({ byTeacher }) => byTeacher)?.values ?? choices ?? null;
+  const form = useAnswerForm(slip.questions, earlier, sending.isPending);
   const [isRecording, setIsRecording] = useState(!child.values && !readOnly);
 
   function send(values: AnswerValue[] | null): void {

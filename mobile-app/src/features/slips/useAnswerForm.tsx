@@ -10,6 +10,8 @@ import { QuestionField } from './QuestionField';
 
 export interface AnswerForm {
   fields: ReactElement[];
+  /** Whether it differs from the answer that the server has. */
+  isChanged: boolean;
   /** Whether there is typed text that leaving would lose. */
   hasUnsentText: boolean;
   /** The values if they can be sent. Otherwise it shows what is wrong. */
@@ -37,6 +39,7 @@ export function useAnswerForm(
     const value = entered[key] ?? saved;
     return { key, question, value, saved, problem: problemOf(question, value) };
   });
+  const changed = rows.filter(({ value, saved }) => String(value).trim().normalize() !== String(saved));
 
   return {
     fields: rows.map(({ key, question, value, problem }) => (
@@ -49,7 +52,8 @@ export function useAnswerForm(
         onChange={(next) => setEntered((old) => ({ ...old, [key]: next }))}
       />
     )),
-    hasUnsentText: rows.some(({ value, saved }) => typeof value === 'string' && value.trim() !== saved),
+    isChanged: changed.length > 0,
+    hasUnsentText: changed.some(({ question }) => question.type === 'text'),
     check() {
       setShowProblems(true);
       return rows.some(({ problem }) => problem) ? undefined : rows.map(({ value }) => value);

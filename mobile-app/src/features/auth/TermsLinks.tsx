@@ -1,0 +1,26 @@
+import { api } from '@school-family/contract';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Row, Text } from '@/components';
+import { PageLink, PrivacyLink } from './PrivacyLink';
+
+/** The terms beside the privacy page. Under a form that signs up, `agreeing` says that going on agrees to them. */
+export function TermsLinks({ agreeing = false }: { agreeing?: boolean }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View>
+      {agreeing && (
+        <Text variant="hint" color="muted" center>
+          {t('moderation.agreement')}
+        </Text>
+      )}
+      <Row wrap gap="xl" style={styles.links}>
+        <PageLink path={api.termsPage.path} label={t('moderation.terms')} />
+        <PrivacyLink />
+      </Row>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ links: { justifyContent: 'center', rowGap: 0 } });
