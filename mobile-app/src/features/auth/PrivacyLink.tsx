@@ -7,17 +7,21 @@ import { currentLanguage } from '@/i18n';
 import { absoluteUrl } from '@/lib/server';
 import { size } from '@/theme';
 
-export function PrivacyLink({ onDark = false }: { onDark?: boolean }): ReactElement {
-  const { t } = useTranslation();
-  const open = (): void =>
-    void Linking.openURL(absoluteUrl(`${api.privacyPage.path}?lang=${currentLanguage()}`));
+/** Opens one of the server's public pages. */
+export function PageLink({ path, label }: { path: string; label: string }): ReactElement {
+  const open = (): void => void Linking.openURL(absoluteUrl(`${path}?lang=${currentLanguage()}`));
   return (
     <Touchable role="link" onPress={open} style={styles.link}>
-      <Text variant="label" color={onDark ? 'onDarkSoft' : 'action'} style={styles.words}>
-        {t('deletion.privacy')}
+      <Text variant="label" color="action" style={styles.words}>
+        {label}
       </Text>
     </Touchable>
   );
+}
+
+export function PrivacyLink(): ReactElement {
+  const { t } = useTranslation();
+  return <PageLink path={api.privacyPage.path} label={t('deletion.privacy')} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { PrivacyLink } from './PrivacyLink';
 import { AuthFrame } from './AuthFrame';
 import { ensureCodeSent, sentCode } from './codes';
 import { useDestination, withDestination } from './destination';
 import { NumberForm } from './NumberForm';
+import { TermsLinks } from './TermsLinks';
 
 export function SignInScreen(): ReactElement {
   const { t } = useTranslation();
@@ -22,7 +22,7 @@ export function SignInScreen(): ReactElement {
         submit={ensureCodeSent}
         onSent={() => router.push(withDestination('/code', next))}
       />
-      <PrivacyLink />
+      <TermsLinks agreeing />
     </AuthFrame>
   );
 }

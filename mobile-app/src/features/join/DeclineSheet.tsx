@@ -2,6 +2,7 @@ import { api } from '@school-family/contract';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Checkbox, ErrorCard, Sheet, Text } from '@/components';
+import { ReportButton } from '@/features/moderation/ReportButton';
 import { useAction } from '@/features/roster/useAction';
 import { call } from '@/lib/api';
 import type { Offer } from './offers';
@@ -30,6 +31,7 @@ export function DeclineSheet({ offer, onClose }: { offer: Offer; onClose: () => 
           onChange={setBlock}
         />
       )}
+      <ReportButton classId={offer[0].classId} />
       <ErrorCard error={error} onRetry={retry} />
       <Button
         variant="danger"

@@ -24,7 +24,7 @@ import { PostMediaList } from '@/features/media/PostMediaList';
 import { ReportButton } from '@/features/moderation/ReportButton';
 import { refreshPostScreen } from '@/features/posts/cache';
 import { recordRead } from '@/features/posts/readOutbox';
-import { SlipBadge } from '@/features/posts/SlipBadge';
+import { SlipHeadline } from '@/features/slips/SlipHeadline';
 import { SlipSection } from '@/features/slips/SlipSection';
 import { useOnline } from '@/lib/network';
 import { useMe } from '@/lib/session';
@@ -52,7 +52,7 @@ function FullPost({ post }: Pick<PostInClass, 'post'>): ReactElement {
           {post.title}
         </Text>
       )}
-      <SlipBadge post={post} />
+      <SlipHeadline post={post} />
       {!!post.body && <LinkedText text={post.body} />}
       <PostDocuments post={post} />
       <PostMediaList post={post} />

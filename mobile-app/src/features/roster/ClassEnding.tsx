@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, ErrorCard, ListRow } from '@/components';
+import { ReportButton } from '@/features/moderation/ReportButton';
 import { call } from '@/lib/api';
 import { useAction, type Action } from './useAction';
 
@@ -50,6 +51,7 @@ export function ClassEnding({ schoolClass, isOnlyTeacher = false }: ClassEndingP
           onPress={archive}
         />
       )}
+      <ReportButton classId={id} />
       <ListRow
         icon="log-out"
         tone={mustStay ? 'neutral' : 'danger'}

@@ -18,8 +18,9 @@ import {
 } from '@/components';
 import { saveAccount } from '@/features/auth/queries';
 import { offerToSignOutOthers, signOut } from '@/features/auth/signOut';
+import { TermsLinks } from '@/features/auth/TermsLinks';
 import { DownloadDataCard } from '@/features/deletion/DownloadDataCard';
-import { PrivacyLink } from '@/features/auth/PrivacyLink';
+import { BlockedCommenters } from '@/features/moderation/BlockedCommenters';
 import { currentLanguage } from '@/i18n';
 import { useMe } from '@/lib/session';
 import { useStore } from '@/lib/store';
@@ -119,6 +120,7 @@ export function SettingsScreen(): ReactElement {
 
       <Heading>{t('settings.notifications')}</Heading>
       <NotificationSwitches />
+      <BlockedCommenters />
 
       <Heading>{t('settings.language')}</Heading>
       <LanguageCard />
@@ -142,7 +144,7 @@ export function SettingsScreen(): ReactElement {
         />
       </Card>
       <DownloadDataCard />
-      <PrivacyLink />
+      <TermsLinks />
     </Screen>
   );
 }
