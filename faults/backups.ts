@@ -29,6 +29,9 @@ export async function fullBackupDisk(stage: Stage): Promise<string> {
   assert.deepEqual(await listBackups(shelf), [recent]);
   assert.equal((await stage.health()).backup.state, 'failed');
 
+  // A new process starts a new journal file. The last one still had room in its final block.
+  await stage.server.stop();
+  await stage.start();
   await disk.fill();
   await leaver.call(api.deleteMe);
   assert.equal((await stage.health()).backup.journalCopy, 'behind');

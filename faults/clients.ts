@@ -4,9 +4,9 @@ import { once } from 'node:events';
 import { readdir } from 'node:fs/promises';
 import { request } from 'node:http';
 import { api } from '@school-family/contract';
-import { NOTIFY_SQL, signalPayloads, type Signal } from '../backend/src/db/signals.ts';
+import { sendSignals, type Signal } from '../backend/src/db/signals.ts';
 import type { Client } from '../backend/test/support/client.ts';
-import { beginUpload } from '../backend/test/support/everyday.ts';
+import { beginUpload, createClass, inviteAndJoin } from '../backend/test/support/everyday.ts';
 import { describeMemory } from './outages.ts';
 import { until, type Stage } from './stage.ts';
 
@@ -29,7 +29,7 @@ export async function unreadSocket(stage: Stage): Promise<string> {
 
   const memory = await stage.memoryDuring(async () => {
     for (let sent = EVENTS_AT_ONCE; sent <= EVENTS; sent += EVENTS_AT_ONCE) {
-      await stage.query(NOTIFY_SQL, [signalPayloads(Array.from({ length: EVENTS_AT_ONCE }, signal))]);
+      await stage.inDatabase((client) => sendSignals(client, Array.from({ length: EVENTS_AT_ONCE }, signal)));
       await until('the reading client keeps up', () => reader.messages.length > sent);
     }
   });
@@ -63,6 +63,7 @@ async function sendHalf(person: Client, uploadId: string, sizeBytes: number): Pr
 export async function cutUploads(stage: Stage): Promise<string> {
   await stage.start();
   const teacher = await stage.signIn();
+  await inviteAndJoin(teacher, await createClass(teacher), await stage.signIn(), '김하늘');
   const video = { type: 'video', mimeType: 'video/mp4', sizeBytes: 200 * MB } as const;
   const memory = await stage.memoryDuring(async () => {
     const cutOne = async (): Promise<void> => {

@@ -72,7 +72,7 @@ export async function databaseRestart(stage: Stage): Promise<string> {
   }
 }
 
-export function smsGateway(behaviour: 'hang' | 'fail'): (stage: Stage) => Promise<string> {
+export function smsGateway(behaviour: 'hang' | 'fail' | 'error-in-200'): (stage: Stage) => Promise<string> {
   return async (stage) => {
     await stage.start();
     const teacher = await stage.signIn();
@@ -88,12 +88,13 @@ export function smsGateway(behaviour: 'hang' | 'fail'): (stage: Stage) => Promis
       nobody.attempt(api.sendCode, { body: { phone: (phone = stage.sms.newPhone()) } }),
     );
     await posted;
+    assert.equal((await stage.health()).texts, 'failing');
 
     stage.sms.behaviour = 'accept';
     await stage.sms.signIn(stage.server.url, 'Refused before', phone);
     const texts = (): number => stage.sms.texts.filter(({ to }) => to === invited).length;
     const seconds = await until('the invitation is sent', texts, 300);
-    return `${refused} Posting went on. Afterwards a refused number signed in at once, and the waiting invitation went out in ${seconds} s.`;
+    return `${refused} /health said so, and posting went on. Afterwards a refused number signed in at once, and the waiting invitation went out in ${seconds} s.`;
   };
 }
 

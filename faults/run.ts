@@ -2,19 +2,25 @@
 import { fullBackupDisk, lostDataDisk } from './backups.ts';
 import { cutUploads, unreadSocket } from './clients.ts';
 import { clockStepped, clockYearAhead } from './clocks.ts';
+import { slowGateway } from './gateways.ts';
 import { kills } from './kills.ts';
 import { databaseRestart, smsGateway, storageFailure } from './outages.ts';
 import { CannotRun } from './rigs.ts';
 import { Stage } from './stage.ts';
+import { fullDataDisk, largeFiles } from './uploads.ts';
 
 const faults: Record<string, (stage: Stage) => Promise<string>> = {
   kills,
   'database-restart': databaseRestart,
   'sms-hangs': smsGateway('hang'),
   'sms-fails': smsGateway('fail'),
+  'sms-error-in-200': smsGateway('error-in-200'),
+  'sms-slow': slowGateway,
   'storage-fails': storageFailure,
   'unread-socket': unreadSocket,
   'cut-uploads': cutUploads,
+  'large-files': largeFiles,
+  'full-disk': fullDataDisk,
   'clock-back': clockStepped(-3),
   'clock-forward': clockStepped(3),
   'clock-year-ahead': clockYearAhead,

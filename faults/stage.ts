@@ -1,13 +1,14 @@
 import assert from 'node:assert/strict';
-import { execFileSync } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { api, type Endpoint, type HealthReport } from '@school-family/contract';
+import type pg from 'pg';
 import { withConnection } from '../backend/src/db/connection.ts';
 import { clusterFolder, clusterPid, clusterUrl } from '../backend/src/db/embedded-cluster.ts';
+import { run } from '../backend/src/db/embedded-programs.ts';
 import { startEmbeddedDatabase } from '../backend/src/db/embedded.ts';
 import { Client, type CallOptions } from '../backend/test/support/client.ts';
 import {
@@ -33,8 +34,10 @@ export class Stage {
       DATA_DIR: this.dataDir,
       PORT: String(await freePort()),
       SMS_URL: (await this.sms.start()).url,
+      SMS_SUCCESS: SmsSink.SUCCESS,
       BACKUP_PASSPHRASE: randomUUID(),
       // One address and one teacher stand in for many here.
+      CODES_PER_DAY: '1000000',
       CODES_PER_ADDRESS_PER_HOUR: '1000000',
       VERIFIES_PER_ADDRESS_PER_HOUR: '1000000',
       INVITATION_TEXTS_PER_TEACHER_PER_DAY: '1000000',
@@ -82,20 +85,29 @@ export class Stage {
   }
 
   /** Connects directly, so that it is never this script that brings the database back. */
-  query<Row extends object>(sql: string, values: unknown[] = []): Promise<Row[]> {
-    const url = clusterUrl(clusterFolder(this.dataDir));
-    return withConnection(url, async (client) => (await client.query<Row>(sql, values)).rows);
+  inDatabase<T>(work: (client: pg.Client) => Promise<T>): Promise<T> {
+    return withConnection(clusterUrl(clusterFolder(this.dataDir)), work);
   }
 
-  /** Runs `work`, and gives the server's resident memory before it and at its highest. */
+  query<Row extends object>(sql: string, values: unknown[] = []): Promise<Row[]> {
+    return this.inDatabase(async (client) => (await client.query<Row>(sql, values)).rows);
+  }
+
+  /** Runs `work`, and gives the resident memory of the server and its decoders before it and at its highest. */
   async memoryDuring(work: () => Promise<void>): Promise<{ before: number; peak: number }> {
-    const megabytes = (): number =>
-      Math.round(Number(execFileSync('ps', ['-o', 'rss=', '-p', `${this.server.child.pid}`])) / 1024);
-    const before = megabytes();
-    let peak = before;
-    const sampler = setInterval(() => (peak = Math.max(peak, megabytes())), 200);
+    const megabytes = async (): Promise<number> => {
+      const { stdout } = await run('ps', ['-A', '-o', 'pid=,ppid=,rss=,comm=']);
+      const own = [...stdout.matchAll(/(\d+) +(\d+) +(\d+) (.*)/g)].filter(
+        ([, pid, parent, , name]) =>
+          [pid, parent].includes(`${this.server.child.pid}`) && !name?.endsWith('postgres'),
+      );
+      return Math.round(own.reduce((sum, [, , , kilobytes]) => sum + Number(kilobytes), 0) / 1024);
+    };
+    const before = await megabytes();
+    const samples: Promise<number>[] = [];
+    const sampler = setInterval(() => samples.push(megabytes()), 200);
     await work().finally(() => clearInterval(sampler));
-    return { before, peak: Math.max(peak, megabytes()) };
+    return { before, peak: Math.max(before, ...(await Promise.all([...samples, megabytes()]))) };
   }
 
   async close(): Promise<void> {
