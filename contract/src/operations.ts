@@ -10,6 +10,8 @@ export const healthReport = z.object({
   database: z.literal('ok'),
   /** `full`: uploads are refused, to keep room for everything else. */
   storage: z.enum(['ok', 'full', 'down']),
+  /** `failing`: the gateway has not taken the latest text. */
+  texts: z.enum(['ok', 'failing']),
   /** `leapt`: it has jumped over half a year ahead. `skewed`: the server and the database disagree on the time. */
   clock: z.enum(['ok', 'leapt', 'skewed']),
   backup: z.object({

@@ -1,10 +1,16 @@
--- The key of an existing post is derived, so that it comes out the same when an older backup is restored.
+-- The key of an existing row is derived, so that it comes out the same when an older backup is restored.
 ALTER TABLE "Post" ADD COLUMN "journalKey" TEXT;
 UPDATE "Post" p SET "journalKey" = md5(concat(u."journalKey", p.id, p.title, p.body))
 FROM "User" u WHERE u.id = p."authorId";
 ALTER TABLE "Post"
   ALTER COLUMN "journalKey" SET NOT NULL,
   ALTER COLUMN "journalKey" SET DEFAULT (gen_random_uuid())::text;
+
+ALTER TABLE "Class" ADD COLUMN "journalKey" TEXT NOT NULL DEFAULT (gen_random_uuid())::text;
+UPDATE "Class" SET "journalKey" = md5(concat(id, extract(epoch FROM "createdAt"), name));
+
+ALTER TABLE "Child" ADD COLUMN "journalKey" TEXT NOT NULL DEFAULT (gen_random_uuid())::text;
+UPDATE "Child" SET "journalKey" = md5(concat(id, extract(epoch FROM "createdAt"), "homeName"));
 
 -- The rest is the operating tools' own bookkeeping. Prisma does not describe it, and backups leave it out.
 

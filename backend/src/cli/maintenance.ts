@@ -57,7 +57,7 @@ export async function scrub(settings: Config): Promise<void> {
   if (settings.databaseUrl) {
     throw new OperatorError(
       'DATABASE_URL is set, and scrub works on the embedded database only. ' +
-        'docs/backups.md gives the steps for a PostgreSQL of your own.',
+        'docs/operating.md gives the steps for a PostgreSQL of your own.',
     );
   }
   await withExistingDatabase(settings, (config) => scrubDatabase(config.databaseUrl, config.dataDir, report));

@@ -12,6 +12,7 @@ it('reports a sound server', async () => {
     status: 'ok',
     database: 'ok',
     storage: 'ok',
+    texts: 'ok',
     clock: 'ok',
     backup: { state: 'none', lastGoodAt: null, journalCopy: 'none' },
     queue: { waiting: 0, oldestWaitingSec: 0, retrying: 0, failed: 0, scheduleLateSec: 0 },
@@ -23,6 +24,15 @@ it('reports storage that has gone, until it is back', async () => {
   await rename(`${world.dataDir}/media`, `${world.dataDir}/unmounted`);
   expect(await health()).toMatchObject({ status: 'degraded', storage: 'down' });
   await rename(`${world.dataDir}/unmounted`, `${world.dataDir}/media`);
+  expect(await health()).toMatchObject({ status: 'ok' });
+});
+
+it('reports failing texts, until one gets through', async () => {
+  world.smsDown = true;
+  await world.nobody().attempt(api.sendCode, { body: { phone: world.newPhone() } });
+  expect(await health()).toMatchObject({ status: 'degraded', texts: 'failing' });
+  world.smsDown = false;
+  await world.signIn();
   expect(await health()).toMatchObject({ status: 'ok' });
 });
 

@@ -16,6 +16,10 @@ const releases: Record<string, RegExp[]> = {
     /^(teacher|coTeacher) .* was "김민준", is "김민준.+"$/,
     // A child is on the roster from the moment that they are listed.
     /^(teacher|coTeacher) \S+\/(children|reads \w+) gained .*"(한서아|오다온|이지호)"/,
+    // That includes the family that declined.
+    /^(teacher|coTeacher) \S+\/reads notJoinedCount was 3, is 4$/,
+    // The dose that was withdrawn after it was acknowledged now waits for a teacher's confirmation.
+    /^teacher \/classes \S+ unreadCount was 3, is 4$|^coTeacher \/classes \S+ unreadCount was 7, is 8$/,
     // A co-teacher's invitation has no child, so its `familyId` is its own id.
     /^(teacher|coTeacher) \S+\/invitations (\S+) familyId was \S+ is "\2"$/,
   ],

@@ -1,6 +1,6 @@
 import type { RequestState } from '@school-family/contract';
 
-export type EditedTable = 'Post' | 'User';
+export type EditedTable = 'Post' | 'User' | 'Class' | 'Child';
 
 /** Why someone is out of a class: a teacher `removed` them, or `transferred` their child out, or they `left`. */
 export type Departure = 'removed' | 'transferred' | 'left';

@@ -7,6 +7,7 @@ import { AppError, found } from '../../lib/app-error.ts';
 import { HOUR } from '../../lib/clock.ts';
 import { countOverduePurges } from '../deletion/receipt.service.ts';
 import { isDiskLow } from '../media/disk-reserve.ts';
+import { areTextsFailing } from '../texts/usage.service.ts';
 import { clockState } from './clock.service.ts';
 import { readInstallation } from './installation.service.ts';
 import { copyState } from './journal/journal.service.ts';
@@ -52,8 +53,8 @@ async function measure(ctx: Context): Promise<HealthReport> {
   return { status: isSound(findings) ? 'ok' : 'degraded', database: 'ok', ...findings };
 }
 
-function isSound({ storage, clock, backup, queue, overduePurges }: Findings): boolean {
-  const states = [storage, clock, backup.state, backup.journalCopy];
+function isSound({ storage, texts, clock, backup, queue, overduePurges }: Findings): boolean {
+  const states = [storage, texts, clock, backup.state, backup.journalCopy];
   return (
     states.every((state) => state === 'ok' || state === 'none') &&
     Math.max(queue.oldestWaitingSec, queue.scheduleLateSec) < STALLED_QUEUE_SEC &&
@@ -69,6 +70,7 @@ async function storageState(ctx: Context): Promise<HealthReport['storage']> {
 
 async function readDatabase(ctx: Context): Promise<Omit<Findings, 'storage'>> {
   return {
+    texts: (await areTextsFailing(ctx)) ? 'failing' : 'ok',
     clock: await clockState(ctx),
     backup: await backupState(ctx),
     queue: found((await queueState(ctx.pool, {}))[0]),

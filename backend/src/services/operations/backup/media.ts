@@ -1,3 +1,4 @@
+import { Readable } from 'node:stream';
 import type pg from 'pg';
 import { OperatorError } from '../../../config/operator-error.ts';
 import { bool, int, listOf, orNull, uuid } from '../../../db/columns.ts';
@@ -123,7 +124,11 @@ export async function restoreMedia(storage: StorageGateway, archive: Archive, re
   const fileDone = progressOf('Media files restored', names.length, report);
   await forEachFile(names, async (name) => {
     const { stream, sizeBytes } = await openFile(archive, name);
-    await storage.put(name.slice(MEDIA_PREFIX.length), stream, sizeBytes);
+    let tries = 0;
+    async function* content(): AsyncGenerator<Buffer> {
+      yield* tries++ === 0 ? stream : (await openFile(archive, name)).stream;
+    }
+    await storage.put(name.slice(MEDIA_PREFIX.length), () => Readable.from(content()), sizeBytes);
     fileDone();
   });
   const later: string[] = [];

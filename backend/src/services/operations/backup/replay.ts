@@ -16,7 +16,8 @@ import { absorbChild } from '../../roster/merge.service.ts';
 import { archiveClass, removeChild, removeMember, unlinkGuardian } from '../../roster/removal.ts';
 import { dropAnswers } from '../../slips/slip.service.ts';
 import { progressOf, type Report } from '../maintenance.ts';
-import { repeatBlock, repeatDecline, repeatEdit, repeatMove } from './repeat.ts';
+import { repeatBlock, repeatDecline, repeatMove } from './repeat.ts';
+import { repeatEdit } from './repeat-edit.ts';
 
 function replay(change: Change, entry: JournalEntry): Promise<unknown> {
   switch (entry.kind) {

@@ -1,13 +1,24 @@
 import { text, uuid } from '../../../db/columns.ts';
-import { sql } from '../../../db/sql.ts';
+import { sql, type Statement } from '../../../db/sql.ts';
 import type { EditedTable } from '../../../gateways/journal/journal.gateway.ts';
 import type { Change } from '../../change.ts';
 import { seal } from './seal.ts';
 
 const byId = { takes: { id: uuid }, gives: { journalKey: text, content: text } };
 
+type Reader = Statement<{ id: string }, { journalKey: string; content: string }>;
+
+function columnsOf(table: EditedTable, columns: string): Reader {
+  return sql({
+    ...byId,
+    text: ($) => `
+      SELECT "journalKey", to_json(chosen)::text AS content
+      FROM "${table}", LATERAL (SELECT ${columns}) chosen WHERE id = ${$.id}`,
+  });
+}
+
 /** Reads the columns of a row that an edit can change, as a JSON object. A post's slip goes with it. */
-export const editableContent = {
+export const editableContent: Record<EditedTable, Reader> = {
   Post: sql({
     ...byId,
     text: ($) => `
@@ -15,14 +26,10 @@ export const editableContent = {
         || jsonb_build_object('slip', to_jsonb(s)))::text AS content
       FROM "Post" p LEFT JOIN "Slip" s ON s."postId" = p.id WHERE id = ${$.id}`,
   }),
-  User: sql({
-    ...byId,
-    text: ($) => `
-      SELECT "journalKey", to_json(profile)::text AS content
-      FROM "User", LATERAL (SELECT "displayName", language, "mutedPushes", "followUpTexts", "textUntilIRead") profile
-      WHERE id = ${$.id} AND "deletionRequestedAt" IS NULL`,
-  }),
-} satisfies Record<EditedTable, unknown>;
+  User: columnsOf('User', '"displayName", language, "mutedPushes", "followUpTexts", "textUntilIRead"'),
+  Class: columnsOf('Class', 'name, "institutionName"'),
+  Child: columnsOf('Child', 'name, tag, unnamed, "formerNames", "homeName"'),
+};
 
 /** Call it after changing the row. A restore then writes the row back as it is now. */
 export async function journalEdit(change: Change, table: EditedTable, id: string): Promise<void> {
