@@ -10,6 +10,8 @@ model Class {
   createdBy       String?  @db.Uuid
   createdAt       DateTime @db.Timestamptz(3)
   archived        Boolean  @default(false)
+  /// Seals a new name for the journal.
+  journalKey String @default(dbgenerated("(gen_random_uuid())::text"))
 
   creator         User?            @relation(fields: [createdBy], references: [id], onDelete: SetNull)
   memberships     Membership[]
@@ -64,6 +66,8 @@ model Child {
   createdAt   DateTime  @db.Timestamptz(3)
   /// Set while the child is off the roster. Such a child has no Guardian rows and is in no count.
   removedAt   DateTime? @db.Timestamptz(3)
+  /// Seals a new name for the journal.
+  journalKey String @default(dbgenerated("(gen_random_uuid())::text"))
 
   class           Class            @relation(fields: [classId], references: [id], onDelete: Cascade)
   lookalike       Child?           @relation("lookalike", fields: [maybeSameAs], references: [id], onDelete: SetNull)

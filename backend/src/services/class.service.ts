@@ -18,6 +18,7 @@ import { hasRead } from './posts/read-counts.ts';
 import { needsTeacher } from './requests/conditions.ts';
 import { nameFor } from './roster/child-name.ts';
 import { refreshClass } from './roster/refresh.ts';
+import { journalEdit } from './operations/journal/edits.ts';
 import { enterClass, write, writeOnce } from './write.ts';
 
 // Each part looks at a bounded number of rows, so an old class costs no more than a new one.
@@ -103,6 +104,7 @@ export async function renameClass(
       where: { id: classId },
       data: { name, institutionName: institutionName === '' ? null : institutionName },
     });
+    await journalEdit(change, 'Class', classId);
     await refreshClass(change, classId, await membersOfClass(change.tx, classId));
     await tellInvitees(change, await change.tx.invitation.findMany({ where: { classId, state: 'pending' } }));
   });

@@ -47,7 +47,7 @@ export function wave(seconds: number) {
 /** A playable H.264 video of any length and size: the fixture's first frame, repeated and padded with filler. */
 export async function writeVideo<T extends Target>(
   target: T,
-  { seconds, fps = 1, bytes = 0 }: Record<string, number>,
+  { seconds, fps = 1, bytes = 0 }: { seconds: number; fps?: number; bytes?: number },
 ) {
   const track = (await new Input({
     formats: [MP4],

@@ -118,7 +118,7 @@ export const storageRules = {
     postgres: 'Deleted rows stay readable in its files until the next scrub.',
     'postgres.log': 'Holds no statements and no values.',
     journal:
-      "Ids. Changed numbers and edits are sealed with a key that goes with the account's or the post's row.",
+      'Ids. Changed numbers and edits are sealed with a key that goes with the row that they belong to.',
     secret: 'The signing key, with nothing about people.',
   },
 };

@@ -8,6 +8,7 @@ import { admit, lookalikeOf } from '../invitations/admit.ts';
 import { invitationNamed } from '../invitations/name-check.ts';
 import { pendingIn } from '../invitations/pending.service.ts';
 import { turnAwayIfRemoved } from '../invitations/turn-away.ts';
+import { journalEdit } from '../operations/journal/edits.ts';
 import { enterClass, write, writeOnce } from '../write.ts';
 import { listedName, nameFor } from './child-name.ts';
 import { refreshClass } from './refresh.ts';
@@ -63,6 +64,7 @@ export async function renameChild(
       data: { homeName: name },
       include: { guardians: true },
     });
+    await journalEdit(change, 'Child', childId);
     await refreshClass(
       change,
       classId,

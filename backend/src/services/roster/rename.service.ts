@@ -7,6 +7,7 @@ import type { Change } from '../change.ts';
 import { listChildren } from '../class.service.ts';
 import { tellInvitees } from '../invitations/announce.ts';
 import { knownNames, UNLOCKED } from '../invitations/state.ts';
+import { journalEdit } from '../operations/journal/edits.ts';
 import { enterClass, write } from '../write.ts';
 import { listedName } from './child-name.ts';
 import { settleRoster } from './settle.ts';
@@ -21,8 +22,14 @@ export async function setListedName(change: Change, child: ChildRow, name: strin
     where: { id: child.id },
     data: { name, tag: null, unnamed: false, formerNames: formerNames.slice(0, FORMER_NAMES_KEPT) },
   });
-  const asking = await tx.invitation.updateManyAndReturn({
-    where: { childId: child.id, checkWaived: false, state: { not: 'joined' } },
+  await journalEdit(change, 'Child', child.id);
+  await askForName(change, child.id, name);
+}
+
+/** Has the child's open invitations ask for this name at Join. */
+export async function askForName(change: Change, childId: string, name: string): Promise<void> {
+  const asking = await change.tx.invitation.updateManyAndReturn({
+    where: { childId, checkWaived: false, state: { not: 'joined' } },
     data: { childName: name, ...UNLOCKED },
   });
   await tellInvitees(change, asking);
