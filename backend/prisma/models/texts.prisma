@@ -1,6 +1,6 @@
 /// One try at sending a text, for the allowances, /health and the usage report. It holds no number and no wording.
 model SentText {
-  id        String   @id @default(uuid(7)) @db.Uuid
+  id        String   @id @db.Uuid
   kind      String
   classId   String?  @db.Uuid
   /// Keyed hashes of the recipient's number, and of the number of the account that caused it. Emptied after two days.
@@ -8,7 +8,7 @@ model SentText {
   payerKey  String?
   /// Whether the account's own share paid for it, or the common allowance. Null for a sign-in code.
   source    String?
-  /// `sending`, then `sent`, `failed`, `unconfirmed` or `withheld`.
+  /// `charged` until the gateway is tried, then `sent`, `failed` or `unconfirmed`.
   outcome   String
   /// What a carrier bills: 1, or 3 for a long message.
   units     Int      @default(0)

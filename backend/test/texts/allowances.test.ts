@@ -19,10 +19,8 @@ async function inviteMany(count: number, room?: Awaited<ReturnType<World['classr
   const { teacher, params } = room ?? (await world.classroom());
   const phones = newPhones(world, count);
   await teacher.call(api.createInvitations, { params, body: { phones } });
-  function texted() {
-    const all = new Set(world.texts.map(({ to }) => to));
-    return phones.filter((phone) => all.has(phone));
-  }
+  const invited = new Set(phones);
+  const texted = () => world.texts.map(({ to }) => to).filter((phone) => invited.has(phone));
   return { teacher, params, texted };
 }
 

@@ -4,9 +4,9 @@ import { later } from '../care/support.ts';
 import { useWorld } from '../support/world.ts';
 import { billedUnitsOfMonth } from './month.ts';
 
-// Measured by giving `billedUnitsOfMonth` the `World` and `later` of a checkout of commit 29c1858, with the same
+// Measured by running month.ts on the server and test support of a checkout of commit 29c1858, with the same
 // PUBLIC_URL. Measure it again if the month changes.
-const UNITS_AT_29C1858 = 0;
+const UNITS_AT_29C1858 = 7324;
 
 const world = useWorld({ env: { PUBLIC_URL: 'http://alrim.schools.test' } });
 

@@ -1,13 +1,14 @@
 import { randomInt } from 'node:crypto';
 import { limits, type api, type Language, type ReplyOf } from '@school-family/contract';
 import type { Context } from '../../context.ts';
+import { text, time } from '../../db/columns.ts';
+import { sql } from '../../db/sql.ts';
 import { catalogues } from '../../i18n/index.ts';
 import { AppError } from '../../lib/app-error.ts';
 import { after, DAY, HOUR, MINUTE, SECOND, secondsUntil } from '../../lib/clock.ts';
 import { hold, transact, type Change } from '../change.ts';
 import { sampleCodeFor } from '../moderation/sample-code.ts';
 import { spendOrRefuse } from '../rate-limit.ts';
-import { numberKeyOf } from '../texts/allowance.ts';
 import { CodeAllowance, RESEND_GAP } from '../texts/code-allowance.ts';
 import { deliver } from '../texts/delivery.ts';
 
@@ -36,19 +37,20 @@ function askerOf(ctx: Context, phone: string, address: string): { phoneKey: stri
   return { phoneKey: ctx.keys.hash('phone', phone), addressKey: ctx.keys.hash('address', address) };
 }
 
-async function storeCode(ctx: Context, { phone, address }: CodeRequest, code: string): Promise<void> {
-  const asker = askerOf(ctx, phone, address);
-  const { phoneKey } = asker;
-  await transact(ctx, async (change) => {
-    const { tx, now } = change;
-    await hold(change, phoneKey);
-    const fresh = { codeHash: hashCode(ctx, phone, code), expiresAt: after(now, CODE_LIFETIME) };
-    const newest = { phoneKey, ...fresh, forgetAt: after(now, LONGEST_LOCK + DAY) };
-    await tx.signInCode.upsert({ where: { phoneKey }, create: newest, update: newest });
-    const asked = { ...asker, ...fresh, missed: false };
-    await tx.askedCode.upsert({ where: { phoneKey_addressKey: asker }, create: asked, update: asked });
-  });
-}
+const storeCode = sql({
+  takes: { phoneKey: text, addressKey: text, codeHash: text, expiresAt: time, forgetAt: time },
+  text: ($) => `
+    WITH newest AS (
+      INSERT INTO "SignInCode" ("phoneKey", "codeHash", "expiresAt", "forgetAt")
+      VALUES (${$.phoneKey}, ${$.codeHash}, ${$.expiresAt}, ${$.forgetAt})
+      ON CONFLICT ("phoneKey")
+        DO UPDATE SET "codeHash" = ${$.codeHash}, "expiresAt" = ${$.expiresAt}, "forgetAt" = ${$.forgetAt}
+      RETURNING "phoneKey")
+    INSERT INTO "AskedCode" ("phoneKey", "addressKey", "codeHash", "expiresAt", missed)
+    SELECT "phoneKey", ${$.addressKey}, ${$.codeHash}, ${$.expiresAt}, false FROM newest
+    ON CONFLICT ("phoneKey", "addressKey")
+      DO UPDATE SET "codeHash" = ${$.codeHash}, "expiresAt" = ${$.expiresAt}, missed = false`,
+});
 
 export async function sendCode(ctx: Context, request: CodeRequest): Promise<ReplyOf<typeof api.sendCode>> {
   const { phone, language, address } = request;
@@ -57,16 +59,19 @@ export async function sendCode(ctx: Context, request: CodeRequest): Promise<Repl
   const { knownOnly, isTexted } = await allowance.spendShared();
   const sampleCode = await sampleCodeFor(ctx, phone);
   const code = sampleCode ?? String(randomInt(10 ** limits.codeDigits)).padStart(limits.codeDigits, '0');
-  await storeCode(ctx, request, code);
+  const now = ctx.clock.now();
+  await storeCode(ctx.pool, {
+    ...askerOf(ctx, phone, address),
+    codeHash: hashCode(ctx, phone, code),
+    expiresAt: after(now, CODE_LIFETIME),
+    forgetAt: after(now, LONGEST_LOCK + DAY),
+  });
   if (isTexted && !sampleCode) {
-    const tried = await deliver(ctx, phone, catalogues[language].texts.code(code));
-    await ctx.prisma.sentText.createMany({
-      data: { ...tried, kind: 'code', numberKey: numberKeyOf(ctx, phone) },
-    });
-    if (tried.outcome !== 'sent') {
+    const outcome = await deliver(ctx, phone, catalogues[language].texts.code(code));
+    if (outcome !== 'sent') {
       // A code that may have arrived stays spent, but the person can ask again at once.
-      await allowance.giveBack(tried.outcome === 'unconfirmed' ? RESEND_GAP : undefined);
-      throw new AppError(`sms_${tried.outcome}`);
+      await allowance.giveBack(outcome === 'unconfirmed' ? RESEND_GAP : undefined);
+      throw new AppError(`sms_${outcome}`);
     }
   }
   return { expiresInSec: CODE_LIFETIME / SECOND, resendAfterSec: RESEND_GAP.windowMs / SECOND, knownOnly };

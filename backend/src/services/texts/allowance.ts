@@ -5,6 +5,7 @@ import type { Prisma } from '../../db/generated/client.ts';
 import { sql } from '../../db/sql.ts';
 import { hold, transact } from '../change.ts';
 import { Budget, type Shortage, type Source, type TextKind } from './budget.ts';
+import { numberKeyOf } from './delivery.ts';
 import { joinedPeople, sharesOf } from './shares.ts';
 
 export interface Claim {
@@ -17,10 +18,6 @@ export interface Claim {
 
 /** The "SentText" row that a text may go out under, or why it must wait. A sample or suspended account's is withheld. */
 export type Grant = { entryId: string } | { shortage: Shortage } | 'withheld';
-
-export function numberKeyOf(ctx: Context, phone: string): string {
-  return ctx.keys.hash('texted-number', phone);
-}
 
 // Accounts and numbers that are not in question are lumped together. The upper bound leaves out what was
 // written while the clock was far ahead.
@@ -68,7 +65,7 @@ export function claimTexts<Text extends Claim>(ctx: Context, texts: Text[]): Pro
         if ('source' in verdict) {
           const id = randomUUID();
           budget.spend(charge, verdict.source);
-          entries.push({ ...charge, ...verdict, id, classId, outcome: 'sending', triedAt: now });
+          entries.push({ ...charge, ...verdict, id, classId, outcome: 'charged', triedAt: now });
           return { entryId: id };
         }
         shortage = verdict.shortage;

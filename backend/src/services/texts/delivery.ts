@@ -1,4 +1,7 @@
+import { randomUUID } from 'node:crypto';
 import type { Context } from '../../context.ts';
+import { int, text, time, uuid } from '../../db/columns.ts';
+import { sql } from '../../db/sql.ts';
 import { mayHaveArrived } from '../../gateways/sms/sms.gateway.ts';
 import { after, MINUTE, SECOND } from '../../lib/clock.ts';
 import { billedUnits } from '../../lib/sms-size.ts';
@@ -6,15 +9,29 @@ import { billedUnits } from '../../lib/sms-size.ts';
 /** `unconfirmed` means that the gateway did not answer, so the text may or may not have arrived. */
 export type Delivery = 'sent' | 'failed' | 'unconfirmed';
 
-/** Hands a text to the gateway, and gives what its "SentText" row should say. */
+export function numberKeyOf(ctx: Context, phone: string): string {
+  return ctx.keys.hash('texted-number', phone);
+}
+
+// A sign-in code gets its row here. Every other text has had one since it was charged to an allowance.
+const recordOutcome = sql({
+  takes: { entryId: uuid, numberKey: text, outcome: text, units: int, now: time },
+  text: ($) => `
+    INSERT INTO "SentText" (id, kind, "numberKey", outcome, units, "triedAt")
+    VALUES (${$.entryId}, 'code', ${$.numberKey}, ${$.outcome}, ${$.units}, ${$.now})
+    ON CONFLICT (id) DO UPDATE SET outcome = ${$.outcome}, units = ${$.units}, "triedAt" = ${$.now}`,
+});
+
+/** Hands a text to the gateway, and records what came of it. Every text that the server sends passes through here. */
 export async function deliver(
   ctx: Context,
   phone: string,
-  text: string,
-): Promise<{ outcome: Delivery; units: number; triedAt: Date }> {
+  wording: string,
+  entryId: string = randomUUID(),
+): Promise<Delivery> {
   let outcome: Delivery = 'sent';
   try {
-    await ctx.sms.send(phone, text);
+    await ctx.sms.send(phone, wording);
   } catch (err) {
     outcome = mayHaveArrived(err) ? 'unconfirmed' : 'failed';
     ctx.log.warn(
@@ -22,7 +39,15 @@ export async function deliver(
       'the SMS gateway did not take a text; `school-family test-text` shows why',
     );
   }
-  return { outcome, units: billedUnits(text), triedAt: ctx.clock.now() };
+  const numberKey = numberKeyOf(ctx, phone);
+  await recordOutcome(ctx.pool, {
+    entryId,
+    numberKey,
+    outcome,
+    units: billedUnits(wording),
+    now: ctx.clock.now(),
+  });
+  return outcome;
 }
 
 export const QUICK_RETRIES = 5;

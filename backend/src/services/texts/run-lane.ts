@@ -44,13 +44,8 @@ async function send(ctx: Context, text: Outgoing, grant: Grant): Promise<Deliver
     return 'held';
   }
   const wording = await text.compose();
-  const tried = wording === null ? null : await deliver(ctx, text.phone, wording);
-  const delivery = tried?.outcome ?? 'sent';
+  const delivery = wording === null ? 'sent' : await deliver(ctx, text.phone, wording, grant.entryId);
   await text.onTried(delivery);
-  await ctx.prisma.sentText.updateMany({
-    where: { id: grant.entryId },
-    data: tried ?? { outcome: 'withheld' },
-  });
   return delivery;
 }
 

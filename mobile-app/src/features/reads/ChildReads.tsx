@@ -25,11 +25,15 @@ function ContactLine({ name, status, phone }: Contact): ReactElement {
   const { t } = useTranslation();
   const number = phone && formatPhone(phone);
   return (
-    <Row gap="xs">
+    <Row gap="xs" style={styles.contact}>
       <Grow>
-        <Text color="secondary" selectable>
-          {[...new Set([name, number])].filter(Boolean).join(' · ')}
-        </Text>
+        <Row wrap style={styles.names}>
+          {[...new Set([name, number ?? name])].map((part) => (
+            <Text key={part} color="secondary" selectable style={styles.shrink}>
+              {part}
+            </Text>
+          ))}
+        </Row>
         {status && (
           <Row gap="xs">
             <Icon name={status.icon} size={size.skeleton} color={tones[status.tone].text} />
@@ -99,5 +103,7 @@ const styles = StyleSheet.create({
   heading: { marginTop: space.xs },
   rows: { gap: space.md },
   child: { alignItems: 'flex-start' },
+  contact: { marginTop: space.xs },
+  names: { rowGap: 0 },
   shrink: { flexShrink: 1 },
 });
