@@ -54,7 +54,10 @@ const suites = {
   server: (args) => run('vitest', ['run', ...args], { cwd: 'backend' }),
   app: (args) => run('jest', args, { cwd: 'mobile-app' }),
   browser: playwright,
+  webkit: (args) => run('playwright', ['test', '--config', 'webkit.config.ts', ...args], { cwd: 'e2e' }),
 };
+// WebKit has to be installed as root, so .ci/run does that and asks for it by name.
+const usualSuites = ['contract', 'server', 'app', 'browser'];
 
 async function test([name, ...args]) {
   if (name && !suites[name]) {
@@ -62,8 +65,8 @@ async function test([name, ...args]) {
     process.exit(2);
   }
   if (name === 'server') await buildServer();
-  if (!name || name === 'browser') await build();
-  for (const suite of name ? [name] : Object.keys(suites)) await suites[suite](args);
+  if (!name || name === 'browser' || name === 'webkit') await build();
+  for (const suite of name ? [name] : usualSuites) await suites[suite](args);
 }
 
 async function typecheck() {
