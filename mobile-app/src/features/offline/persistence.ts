@@ -9,8 +9,8 @@ import { queryClient } from '@/lib/queries';
 import { currentSession } from '@/lib/session';
 import { rowOrFile } from './rowOrFile';
 
-// Raise it when a kept reply changes shape.
-const FORMAT = 2;
+/** A hash of the shapes of the kept replies, which a test keeps current. A copy in another format is dropped. */
+export const FORMAT = '5fb9a0d0';
 // Nothing outlives the 30 days within which deleted data must be gone.
 const MAX_AGE_MS = 30 * 24 * 3600 * 1000;
 const SAVE_AFTER_MS = 300;
