@@ -16,14 +16,21 @@ test('a covered screen is out of the reach of the keyboard, and a closed one lea
   const page = await devices.signedIn(teacher, `classes/${classId}`);
   await button(page, 'Members').click();
   await expect(page.getByText('Minjun').first()).toBeVisible();
-  for (let press = 0; press < 25; press++) {
-    await page.keyboard.press('Tab');
-    await expect(page.locator('[aria-hidden=true] :focus')).toHaveCount(0);
-  }
+  const tabThrough = async () => {
+    for (let press = 0; press < 25; press++) {
+      await page.keyboard.press('Tab');
+      await expect(page.locator('[aria-hidden=true] :focus')).toHaveCount(0);
+    }
+  };
+  await tabThrough();
 
   await button(page, 'Back').click();
   await expect(card(page, 'Picnic')).toBeVisible();
   await expect(page.getByText('Minjun')).toHaveCount(0);
+
+  await button(page, 'Back').click();
+  await tab(page, 'Inbox').click();
+  await tabThrough();
 });
 
 test("a tapped screen has its address, for the browser's back, forward and reload", async ({

@@ -48,7 +48,7 @@
       }
       /* The navigator removes a covered screen from the layout, and its list would lose its place. */
       [aria-hidden='true'][style*='display: none'],
-      [aria-hidden='true'] > [role='tabpanel'] {
+      [aria-hidden='true'] [role='tabpanel'] {
         display: flex !important;
         visibility: hidden;
         content-visibility: hidden;
