@@ -4,13 +4,16 @@ import path from 'node:path';
 import { Readable } from 'node:stream';
 import { api } from '@school-family/contract';
 import aws4 from 'aws4';
+import sharp from 'sharp';
 import { afterAll, beforeAll, expect, it, onTestFinished, vi } from 'vitest';
 import { S3Storage, type S3Settings } from '../../src/gateways/storage/s3.storage.ts';
 import { DAY } from '../../src/lib/clock.ts';
 import { sweepMediaJob } from '../../src/services/media/sweep.service.ts';
 import { listed, storageSuite } from '../storage/storage-suite.ts';
 import { embeddedIn, openInstallation, privateFolder, succeed } from '../operations/scratch.ts';
+import type { Client } from '../support/client.ts';
 import { freePort } from '../support/command.ts';
+import { uploadDocument } from '../support/documents.ts';
 import { download, upload } from '../support/media.ts';
 import { World } from '../support/world.ts';
 import { startDaemon } from './daemon.ts';
@@ -114,7 +117,14 @@ it('is backed up and restored into another bucket, and keeps no file of a delete
   const [world, shelf] = [await openInstallation(env), await privateFolder()];
   const [stayer, leaver] = [await world.classroom(), await world.classroom()];
   const [kept, gone] = [await upload(stayer.teacher, 'photo'), await upload(leaver.teacher, 'photo')];
-  const { id } = await stayer.post({ mediaIds: [kept.id] });
+  const document = await uploadDocument(stayer.teacher);
+  async function lastPage(server: World, viewer: Client) {
+    const { pages } = await viewer.call(api.getDocument, { params: { id: document.id } });
+    return { text: pages[1].text, picture: (await download(server, pages[1].url)).bytes };
+  }
+  const page = await lastPage(world, stayer.teacher);
+  expect([page.text, (await sharp(page.picture).metadata()).format]).toEqual(['참가 동의서', 'webp']);
+  const { id } = await stayer.post({ mediaIds: [kept.id, document.id] });
   await leaver.post({ mediaIds: [gone.id] });
   const { bytes } = await download(world, kept.url);
   const filesOf = async (media: { id: string }, bucket: S3Settings) =>
@@ -133,4 +143,5 @@ it('is backed up and restored into another bucket, and keeps no file of a delete
   const teacher = await restored.signIn('Teacher', stayer.teacher.phone);
   const { media } = await teacher.call(api.getPost, { params: { id } });
   expect((await download(restored, media[0]!.url)).bytes).toEqual(bytes);
+  expect(await lastPage(restored, teacher)).toEqual(page);
 });

@@ -1,7 +1,14 @@
 import { crc32 } from 'node:zlib';
 import { api, limits, type MediaType } from '@school-family/contract';
 import fc from 'fast-check';
-import { ALL_FORMATS, BufferSource, BufferTarget, Input } from 'mediabunny';
+import {
+  ALL_FORMATS,
+  BufferSource,
+  BufferTarget,
+  EncodedPacketSink,
+  Input,
+  type EncodedPacket,
+} from 'mediabunny';
 import sharp from 'sharp';
 import { beforeAll, describe, expect, it } from 'vitest';
 import { listed } from '../storage/storage-suite.ts';
@@ -16,6 +23,15 @@ beforeAll(async () => void ({ teacher } = await world.classroom()));
 const hasLocation = (bytes: Buffer) => ['37.5665', 'loci', 'Exif'].some((mark) => bytes.includes(mark));
 const videoOf = async (seconds: number) =>
   Buffer.from((await writeVideo(new BufferTarget(), { seconds })).buffer!);
+
+const opened = (bytes: Buffer) => new Input({ formats: ALL_FORMATS, source: new BufferSource(bytes) });
+
+async function framesOf(video: Buffer) {
+  const frames: EncodedPacket[] = [];
+  for await (const frame of new EncodedPacketSink((await opened(video).getPrimaryVideoTrack())!).packets())
+    frames.push(frame);
+  return frames;
+}
 
 async function redCorners(jpeg: Buffer) {
   const pixels = await sharp(jpeg).resize(2, 2, { fit: 'fill' }).raw().toBuffer();
@@ -124,6 +140,14 @@ describe('photos', () => {
     });
   });
 
+  it('that must be held whole in memory are taken, several at once', async () => {
+    const progressive = await sharp(await photo({ width: 4400, height: 3300 }))
+      .jpeg({ progressive: true })
+      .toBuffer();
+    const items = await Promise.all([1, 2].map(() => upload(teacher, 'photo', progressive)));
+    expect(items).toMatchObject([{ width: 2560 }, { width: 2560 }]);
+  });
+
   it('with absurd dimensions are refused before they are decoded', async () => {
     const png = await sharp(await photo())
       .png()
@@ -165,7 +189,7 @@ describe('video and audio', () => {
         false,
       ]);
 
-      const served = new Input({ formats: ALL_FORMATS, source: new BufferSource(bytes) });
+      const served = opened(bytes);
       expect(await served.computeDuration()).toBeCloseTo(2, 0);
       expect((await served.getTracks()).map((track) => track.type)).toEqual(
         type === 'video' ? ['video', 'audio'] : ['audio'],
@@ -177,6 +201,49 @@ describe('video and audio', () => {
   it('is held to five minutes by its real length, whatever the device said', async () => {
     expect((await upload(teacher, 'video', await videoOf(300))).durationSec).toBe(300);
     expect(await refusalOf('video', await videoOf(301))).toBe('video_too_long');
+  });
+
+  it('is held to two hours of sound by its real length', async () => {
+    // One sample a second.
+    const slowed = (seconds: number) => {
+      const file = wave(1).subarray(0, 44 + seconds * 2);
+      for (const [at, value] of [
+        [4, file.length - 8],
+        [24, 1],
+        [28, 2],
+        [40, seconds * 2],
+      ])
+        file.writeUInt32LE(value, at);
+      return file;
+    };
+    expect((await upload(teacher, 'audio', slowed(limits.audioSeconds))).durationSec).toBe(
+      limits.audioSeconds,
+    );
+    expect(await refusalOf('audio', slowed(limits.audioSeconds + 1))).toBe('audio_too_long');
+  });
+
+  it("from a browser's recorder is served as AAC, which every iPhone plays", async () => {
+    const { bytes } = await download(world, (await upload(teacher, 'audio', fixture('recording.webm'))).url);
+    expect(await (await opened(bytes).getPrimaryAudioTrack())!.getCodec()).toBe('aac');
+  });
+
+  it('that was trimmed on the phone keeps no frame from before or after the cut', async () => {
+    const original = fixture('trimmed.mp4');
+    const item = await upload(teacher, 'video', original);
+    const [before, served] = [
+      await framesOf(original),
+      await framesOf((await download(world, item.url)).bytes),
+    ];
+    // The first key frame that is shown comes half a second in.
+    const shown = before.filter(({ timestamp }) => timestamp > 0.49 && timestamp < 1.99);
+    expect([before.length, shown.length, item.durationSec]).toEqual([40, 15, 1.5]);
+    expect(served.map(({ data }) => data)).toEqual(shown.map(({ data }) => data));
+  });
+
+  it('is refused if what it shows cannot be copied without what was cut', async () => {
+    const shorter = fixture('trimmed.mp4');
+    shorter.writeUInt32BE(300, shorter.indexOf('elst') + 12);
+    expect(await refusalOf('video', shorter)).toBe('video_keeps_cuts');
   });
 
   it('takes a poster, with no location, until it is complete', async () => {

@@ -125,7 +125,7 @@ describe('who can fetch', () => {
 
 describe('a video', () => {
   it('is served in ranges', async () => {
-    const { url, sizeBytes: size } = await upload(await world.signIn(), 'video');
+    const { url, sizeBytes: size } = await upload((await world.classroom()).teacher, 'video');
     const whole = await download(world, url);
     expect(whole.headers.get('accept-ranges')).toBe('bytes');
     const ranges = {
@@ -146,7 +146,7 @@ describe('a video', () => {
   });
 
   it('downloads under a name made from its id', async () => {
-    const { id, url, sizeBytes } = await upload(await world.signIn(), 'video');
+    const { id, url, sizeBytes } = await upload((await world.classroom()).teacher, 'video');
     const { headers } = await download(world, `${url}&download=1`, { method: 'HEAD' });
     expect(headers.get('content-disposition')).toBe(`attachment; filename="${id}.mp4"`);
     expect(headers.get('content-length')).toBe(String(sizeBytes));

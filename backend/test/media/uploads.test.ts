@@ -46,6 +46,9 @@ it.each([
   [{ type: 'photo', sizeBytes: 0 }, 400, 'media_damaged'],
   [{ type: 'video', sizeBytes: limits.mediaBytes.video, durationSec: 300.4 }, 201, undefined],
   [{ type: 'audio', sizeBytes: 1, durationSec: 3600 }, 201, undefined],
+  [{ type: 'audio', sizeBytes: 1, durationSec: 7201 }, 413, 'audio_too_long'],
+  [{ type: 'document', sizeBytes: limits.mediaBytes.document + 1, name: 'a.pdf' }, 413, 'media_too_large'],
+  [{ type: 'document', sizeBytes: 1 }, 400, 'invalid_input'],
 ] as const)('init answers %j with %i', async (file, status, code) => {
   const reply = await (await newTeacher()).attempt(api.initUpload, { body: { ...file, mimeType: 'a/b' } });
   expect([reply.status, reply.error?.code]).toEqual([status, code]);

@@ -6,15 +6,15 @@ import { pdf } from './pdf.ts';
 
 export { pdf };
 
+export function announceDocument(client: Client, bytes: Uint8Array, name: string) {
+  return client.call(api.initUpload, {
+    body: { type: 'document', name, sizeBytes: bytes.length, mimeType: 'application/octet-stream' },
+  });
+}
+
 /** Init, PUT and complete, as the contract describes them. Gives the first refusal, or the last reply. */
 export async function attemptDocument(client: Client, bytes: Uint8Array, name: string) {
-  const file = {
-    type: 'document',
-    name,
-    sizeBytes: bytes.length,
-    mimeType: 'application/octet-stream',
-  } as const;
-  const params = await client.call(api.initUpload, { body: file });
+  const params = await announceDocument(client, bytes, name);
   const sent = await client.attempt(api.putUpload, { params, body: fileForm(bytes) });
   if (sent.error) return { ...params, ...sent };
   for (;;) {

@@ -1,7 +1,7 @@
 // Small PDFs written by hand, so that a test says exactly what is in its file.
 
 /** A Korean font that the file only names, as older programs write it. */
-export const NAMED_FONT = `<</Type/Font/Subtype/Type0/BaseFont/HYGoThic-Medium/Encoding/UniKS-UCS2-H/DescendantFonts[
+const NAMED_FONT = `<</Type/Font/Subtype/Type0/BaseFont/HYGoThic-Medium/Encoding/UniKS-UCS2-H/DescendantFonts[
   <</Type/Font/Subtype/CIDFontType0/BaseFont/HYGoThic-Medium/DW 1000/W[1 95 560]
     /CIDSystemInfo<</Registry(Adobe)/Ordering(Korea1)/Supplement 1>>
     /FontDescriptor<</Type/FontDescriptor/FontName/HYGoThic-Medium/Flags 6/FontBBox[0 -148 1001 880]
@@ -27,19 +27,19 @@ interface PdfExtras {
   /** Numbered from 3, so that `3 0 R` is the first. */
   objects?: string[];
   fonts?: string;
-  resources?: string;
   catalog?: string;
+  trailer?: string;
 }
 
 export function pdfOf(
   pages: PdfPage[],
-  { objects = [], fonts = '', resources = '', catalog = '' }: PdfExtras = {},
+  { objects = [], fonts = '', catalog = '', trailer = '' }: PdfExtras = {},
 ) {
   const numberOf = (page: number) => 3 + objects.length + page * 2;
   const all = [
     `<</Type/Catalog/Pages 2 0 R${catalog}>>`,
     `<</Type/Pages/Count ${pages.length}/Kids[${pages.map((_, page) => `${numberOf(page)} 0 R`).join(' ')}]
-      /Resources<</Font<</F1 ${NAMED_FONT}${fonts}>>${resources}>>>>`,
+      /Resources<</Font<</F1 ${NAMED_FONT}${fonts}>>>>>>`,
     ...objects,
     ...pages.flatMap(({ content, entries = '', size = [595, 842] }, page) => [
       `<</Type/Page/Parent 2 0 R/MediaBox[0 0 ${size.join(' ')}]/Contents ${numberOf(page) + 1} 0 R${entries}>>`,
@@ -53,7 +53,7 @@ export function pdfOf(
     file += `${index + 1} 0 obj\n${object}\nendobj\n`;
   }
   return Buffer.from(
-    `${file}${table}trailer<</Size ${all.length + 1}/Root 1 0 R>>\nstartxref\n${file.length}\n%%EOF\n`,
+    `${file}${table}trailer<</Size ${all.length + 1}/Root 1 0 R${trailer}>>\nstartxref\n${file.length}\n%%EOF\n`,
     'latin1',
   );
 }

@@ -1,29 +1,38 @@
 import { mkdir, statfs } from 'node:fs/promises';
 import path from 'node:path';
-import { limits } from '@school-family/contract';
 import type { Context } from '../../context.ts';
 import { AppError } from '../../lib/app-error.ts';
 
 /** Uploads leave this much free, so that the database can still write: for sign-in, text posts and deletion. */
 const RESERVE = { bytes: 1024 ** 3, shareOfSmallDisk: 0.25 };
 
-async function bytesBeyondReserve(folder: string): Promise<number> {
+interface Disk {
+  freeBytes: number;
+  reserveBytes: number;
+}
+
+async function diskOf(folder: string): Promise<Disk> {
   await mkdir(folder, { recursive: true, mode: 0o700 });
   const { bavail, blocks, bsize } = await statfs(folder);
-  return bavail * bsize - Math.min(RESERVE.bytes, blocks * bsize * RESERVE.shareOfSmallDisk);
+  return {
+    freeBytes: bavail * bsize,
+    reserveBytes: Math.min(RESERVE.bytes, blocks * bsize * RESERVE.shareOfSmallDisk),
+  };
 }
 
 /** The operator may have mounted a disk of its own at either folder. */
-async function roomForUploads({ config }: Context): Promise<number> {
-  const folders = (config.s3 ? ['spool'] : ['spool', 'media']).map((name) => path.join(config.dataDir, name));
-  return Math.min(...(await Promise.all(folders.map(bytesBeyondReserve))));
+function disksForUploads({ config }: Context): Promise<Disk[]> {
+  const folders = config.s3 ? ['spool'] : ['spool', 'media'];
+  return Promise.all(folders.map((name) => diskOf(path.join(config.dataDir, name))));
 }
 
 export async function requireRoom(ctx: Context, bytes: number): Promise<void> {
-  if ((await roomForUploads(ctx)) < bytes) throw new AppError('storage_full');
+  const disks = await disksForUploads(ctx);
+  if (disks.some(({ freeBytes, reserveBytes }) => freeBytes - bytes < reserveBytes))
+    throw new AppError('storage_full');
 }
 
-/** True once a large photo would be refused. */
+/** True from before the first upload is refused: the largest video needs nearly a reserve's worth of room. */
 export async function isDiskLow(ctx: Context): Promise<boolean> {
-  return (await roomForUploads(ctx)) < limits.mediaBytes.photo;
+  return (await disksForUploads(ctx)).some(({ freeBytes, reserveBytes }) => freeBytes < 2 * reserveBytes);
 }

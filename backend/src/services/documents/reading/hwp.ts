@@ -44,7 +44,7 @@ export async function openHwp(bytes: Buffer): Promise<PagedDocument> {
   const document = parse(bytes);
   return {
     pageCount: document.pageCount(),
-    readPage: async (index) => ({ pixels: await draw(document, index), text: hwpPageText(document, index) }),
+    readPage: async (index) => ({ text: hwpPageText(document, index), pixels: await draw(document, index) }),
     close: () => document.free(),
   };
 }

@@ -4,6 +4,7 @@ import { createBirpc, type BirpcReturn } from 'birpc';
 import { MINUTE } from '../../../lib/clock.ts';
 import type { DecoderSide, Order, Outcome, ServerSide } from './decoder.worker.ts';
 import type { Source, Target } from './task.ts';
+import { OUT_OF_TIME } from './watchdog.ts';
 
 export interface Files {
   source: Source;
@@ -22,6 +23,11 @@ const LOADER = extension === '.ts' ? ['--import', import.meta.resolve('tsx')] : 
 const THRIFTY_FLAGS = ['--expose-gc', '--max-semi-space-size=2', '--wasm-tiering-budget=500000000'];
 const THRIFTY_ENV = { MALLOC_MMAP_THRESHOLD_: '1048576', MALLOC_ARENA_MAX: '2' };
 
+function outcomeOfDeath(signal: NodeJS.Signals | null): Outcome {
+  if (!signal) return { refusal: 'failed', isReusable: false };
+  return { refusal: signal === OUT_OF_TIME ? 'media_too_complex' : 'needs_much_memory', isReusable: false };
+}
+
 /**
  * A child process that decodes one file at a time. A thread would not do: it shares the server's memory, cannot be
  * stopped inside native code, and takes the server along when that code crashes.
@@ -29,7 +35,7 @@ const THRIFTY_ENV = { MALLOC_MMAP_THRESHOLD_: '1048576', MALLOC_ARENA_MAX: '2' }
 export class DecoderProcess {
   private readonly child: ChildProcess;
   private readonly remote: BirpcReturn<DecoderSide, ServerSide>;
-  private current?: Files & { abandon(error?: unknown): void };
+  private current?: Files & { resolve(outcome: Outcome): void; reject(error: unknown): void };
 
   constructor() {
     this.child = fork(PROGRAM, {
@@ -39,8 +45,8 @@ export class DecoderProcess {
       // The libraries' warnings quote the file's own text.
       stdio: ['ignore', 'ignore', 'ignore', 'ipc'],
     });
-    this.child.on('exit', () => this.current?.abandon());
-    this.child.on('error', (error) => this.current?.abandon(error));
+    this.child.on('exit', (_code, signal) => this.current?.resolve(outcomeOfDeath(signal)));
+    this.child.on('error', (error) => this.current?.reject(error));
     this.remote = createBirpc<DecoderSide, ServerSide>(
       {
         read: (start, end) => this.useFiles(({ source }) => source.read(start, end)),
@@ -62,12 +68,12 @@ export class DecoderProcess {
     return this.child.connected && !this.child.killed;
   }
 
-  /** Gives undefined if the process died, or passed its bounds. Rejects if the server's own disk failed. */
-  async run(order: Order, files: Files): Promise<Outcome | undefined> {
-    const deadline = setTimeout(() => this.end(), LONGEST_TASK_MS);
+  /** Rejects if the fault is the server's, such as a full disk. */
+  async run(order: Order, files: Files): Promise<Outcome> {
+    const deadline = setTimeout(() => this.child.kill(OUT_OF_TIME), LONGEST_TASK_MS);
     try {
       return await new Promise((resolve, reject) => {
-        this.current = { ...files, abandon: (error) => (error ? reject(error) : resolve(undefined)) };
+        this.current = { ...files, resolve, reject };
         this.remote.run(order).then(resolve, reject);
       });
     } catch (error) {
@@ -87,7 +93,7 @@ export class DecoderProcess {
     const { current } = this;
     if (!current) throw new Error('The task has ended.');
     const using = use(current);
-    using.catch(current.abandon);
+    using.catch(current.reject);
     return using;
   }
 }

@@ -22,7 +22,7 @@ export interface Order {
 }
 
 /** `failed` means that a library threw, which is how they all answer a damaged file. */
-export type Outcome = ({ result: object } | { refusal: RefusalCode | 'failed' }) & { megabytes: number };
+export type Outcome = ({ result: object } | { refusal: RefusalCode | 'failed' }) & { isReusable: boolean };
 
 export interface DecoderSide {
   run(order: Order): Promise<Outcome>;
@@ -31,6 +31,9 @@ export type ServerSide = Pick<Source, 'read'> & Target;
 
 /** A larger message would hold up the server's event loop. */
 const MESSAGE_BYTES = 512 * 1024;
+
+/** WebAssembly never gives memory back, so a process that has grown past this is replaced. */
+const REUSABLE_BYTES = 240 * 2 ** 20;
 
 const setBounds = startWatchdog();
 const server = createBirpc<ServerSide, DecoderSide>(
@@ -45,17 +48,21 @@ process.on('disconnect', () => process.exit());
 // Ctrl-C and service managers signal every process of the server, which still has requests to finish.
 for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => undefined);
 
-function taskFor({ sizeBytes, bounds, hasMuchMemory }: Order): Task {
+/** A library may still read or write after it has failed. By then the server's files are another upload's. */
+function taskFor({ sizeBytes, bounds, hasMuchMemory }: Order, ended: AbortSignal): Task {
   async function read(start = 0, end = sizeBytes): Promise<Buffer> {
     const bytes = Buffer.alloc(Math.max(0, Math.min(end, sizeBytes) - start));
-    for (let at = 0; at < bytes.length; at += MESSAGE_BYTES)
+    for (let at = 0; at < bytes.length; at += MESSAGE_BYTES) {
+      ended.throwIfAborted();
       bytes.set(await server.read(start + at, start + Math.min(at + MESSAGE_BYTES, bytes.length)), at);
+    }
     return bytes;
   }
-  function write(bytes: Uint8Array, position: number): Promise<void> {
+  async function write(bytes: Uint8Array, position: number): Promise<void> {
+    ended.throwIfAborted();
     // Output is progress, so each page of a long document gets the whole allowance of time.
     setBounds(bounds);
-    return server.write(bytes, position);
+    await server.write(bytes, position);
   }
   return { source: { sizeBytes, read }, target: { write }, hasMuchMemory };
 }
@@ -63,9 +70,18 @@ function taskFor({ sizeBytes, bounds, hasMuchMemory }: Order): Task {
 async function run(order: Order): Promise<Outcome> {
   setBounds(order.bounds);
   const decode = await decoders[order.kind]();
-  const outcome = await decode(taskFor(order), order.detail as never).then(
-    (result) => ({ result }),
-    (error: unknown) => ({ refusal: error instanceof Refusal ? error.code : ('failed' as const) }),
-  );
-  return { ...outcome, megabytes: process.memoryUsage.rss() / 2 ** 20 };
+  const task = new AbortController();
+  const isSmall = (): boolean => process.memoryUsage.rss() < REUSABLE_BYTES;
+  try {
+    return {
+      result: await decode(taskFor(order, task.signal), order.detail as never),
+      isReusable: isSmall(),
+    };
+  } catch (error) {
+    // WebAssembly that was stopped halfway, by a trap or a full stack, may have left its memory in any state.
+    const isBroken = error instanceof WebAssembly.RuntimeError || error instanceof RangeError;
+    return { refusal: error instanceof Refusal ? error.code : 'failed', isReusable: isSmall() && !isBroken };
+  } finally {
+    task.abort();
+  }
 }

@@ -12,8 +12,6 @@ export interface Decoding<Kind extends keyof Decoders> extends Files {
 
 const CPU_SECONDS = 30;
 const MEGABYTES = { usual: 450, much: 1200 };
-/** WebAssembly never gives memory back, so a process that has grown past this is replaced. */
-const MEGABYTES_WORTH_KEEPING = 240;
 const IDLE_MS = MINUTE;
 
 const processTurns = pLimit(3);
@@ -40,34 +38,28 @@ function keepForAWhile(decoder: DecoderProcess): void {
   idle.set(decoder, setTimeout(retire, IDLE_MS).unref());
 }
 
-function refusalOf(outcome: Outcome): string | undefined {
-  return 'refusal' in outcome ? outcome.refusal : undefined;
-}
-
-function runOnce(order: Order, files: Files): Promise<Outcome | undefined> {
+function runOnce(order: Order, files: Files): Promise<Outcome> {
   return processTurns(async () => {
     const decoder = takeProcess();
     const outcome = await decoder.run(order, files);
-    // A library that threw may have left its memory in any state.
-    const isSound = outcome && refusalOf(outcome) !== 'failed' && outcome.megabytes < MEGABYTES_WORTH_KEEPING;
-    if (isSound) keepForAWhile(decoder);
+    if (outcome.isReusable) keepForAWhile(decoder);
     else decoder.end();
     return outcome;
   });
 }
 
 async function runWithinBounds({ kind, detail, source, target }: Decoding<keyof Decoders>): Promise<object> {
-  function attempt(memory: keyof typeof MEGABYTES): Promise<Outcome | undefined> {
+  function attempt(memory: keyof typeof MEGABYTES): Promise<Outcome> {
     const bounds = { megabytes: MEGABYTES[memory], cpuSeconds: CPU_SECONDS };
     const order = { kind, detail, sizeBytes: source.sizeBytes, bounds, hasMuchMemory: memory === 'much' };
     return runOnce(order, { source, target });
   }
   let outcome = await attempt('usual');
-  if (!outcome || refusalOf(outcome) === 'needs_much_memory')
+  if ('refusal' in outcome && outcome.refusal === 'needs_much_memory')
     outcome = await muchMemoryTurns(attempt, 'much');
 
-  if (outcome && 'result' in outcome) return outcome.result;
-  if (!outcome || outcome.refusal === 'needs_much_memory') throw new AppError('media_too_complex');
+  if ('result' in outcome) return outcome.result;
+  if (outcome.refusal === 'needs_much_memory') throw new AppError('media_too_complex');
   if (outcome.refusal !== 'failed') throw new AppError(outcome.refusal);
   throw new AppError(kind === 'document' ? 'document_damaged' : 'media_damaged');
 }

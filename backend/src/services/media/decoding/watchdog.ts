@@ -7,12 +7,15 @@ export interface Bounds {
   cpuSeconds: number;
 }
 
+/** The signal that ends a process whose time is up. Nothing handles it, and it leaves no core dump. */
+export const OUT_OF_TIME = 'SIGALRM';
+
 // A decoder can block the main thread for ever, so the check needs a thread of its own.
 const CHECK_FOR_EVER = `
   const ceilings = require('node:worker_threads').workerData;
   setInterval(() => {
-    if (process.memoryUsage.rss() > ceilings[0] || process.cpuUsage().user > ceilings[1])
-      process.kill(process.pid, 'SIGKILL');
+    if (process.memoryUsage.rss() > ceilings[0]) process.kill(process.pid, 'SIGKILL');
+    if (process.cpuUsage().user > ceilings[1]) process.kill(process.pid, '${OUT_OF_TIME}');
   }, 25);`;
 
 /** Returns a function that sets this process's bounds from that moment on. The process is killed once it passes one. */
