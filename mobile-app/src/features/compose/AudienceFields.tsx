@@ -1,11 +1,12 @@
 import { useEffect, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Chip, Choice, FieldError, QueryState, Row, Stack, Text } from '@/components';
+import { Choice, FieldError, QueryState, Row, Stack, Text } from '@/components';
 import { useChildren } from '@/features/classes/queries';
 import { childNames } from '@/features/posts/childNames';
 import { problemText } from '@/i18n/messages';
-import { toggled, type PostForm } from './postForm';
+import type { PostForm } from './postForm';
+import { RecipientChip } from './RecipientChip';
 
 interface AudienceFieldsProps {
   classId: string;
@@ -51,12 +52,13 @@ export function AudienceFields({ classId, form: { control }, locked }: AudienceF
               <Row wrap role="group" aria-label={t('posts.compose.chosen')}>
                 {list.length === 0 && <Text color="secondary">{t('posts.compose.noChildren')}</Text>}
                 {list.map(({ id, name, parentUserId }) => (
-                  <Chip
+                  <RecipientChip
                     key={id}
                     label={parentUserId ? name : t('posts.compose.notJoined', { name })}
-                    selected={chosen.includes(id)}
+                    ids={[id]}
+                    chosen={chosen}
+                    onChange={choose}
                     disabled={locked}
-                    onPress={() => choose(toggled(chosen, id))}
                   />
                 ))}
               </Row>

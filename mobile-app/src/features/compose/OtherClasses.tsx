@@ -1,10 +1,11 @@
 import { useEffect, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Chip, FieldError, Row, Stack, Text } from '@/components';
+import { FieldError, Row, Stack, Text } from '@/components';
 import { canPostIn, useClasses } from '@/features/classes/queries';
 import { problemText } from '@/i18n/messages';
-import { toggled, type PostForm } from './postForm';
+import type { PostForm } from './postForm';
+import { RecipientChip } from './RecipientChip';
 
 interface OtherClassesProps {
   classId: string;
@@ -27,7 +28,7 @@ export function OtherClasses({ classId, form: { control }, locked }: OtherClasse
   });
 
   if (others.length === 0) return null;
-  const hasAll = chosen.length === others.length;
+  const choice = { chosen, onChange: choose, disabled: locked };
   return (
     <Stack gap="xs">
       <Text variant="label" color="secondary">
@@ -35,21 +36,10 @@ export function OtherClasses({ classId, form: { control }, locked }: OtherClasse
       </Text>
       <Row wrap role="group" aria-label={t('posts.options.classes')}>
         {others.length > 1 && (
-          <Chip
-            label={t('posts.options.allClasses')}
-            selected={hasAll}
-            disabled={locked}
-            onPress={() => choose(hasAll ? [] : allIds)}
-          />
+          <RecipientChip {...choice} label={t('posts.options.allClasses')} ids={allIds} />
         )}
         {others.map(({ id, name }) => (
-          <Chip
-            key={id}
-            label={name}
-            selected={chosen.includes(id)}
-            disabled={locked}
-            onPress={() => choose(toggled(chosen, id))}
-          />
+          <RecipientChip key={id} {...choice} label={name} ids={[id]} />
         ))}
       </Row>
       <FieldError message={fieldState.error && problemText(fieldState.error.message ?? 'invalid')} />

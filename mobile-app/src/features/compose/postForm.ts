@@ -65,10 +65,6 @@ export function hasContent({ title, body, learningContentUrl, slip }: PostValues
   return !!slip || (title + body + learningContentUrl).trim() !== '';
 }
 
-export function toggled(ids: string[], id: string): string[] {
-  return ids.includes(id) ? ids.filter((other) => other !== id) : [...ids, id];
-}
-
 export function requestFrom(values: PostValues, hasMedia: boolean): BodyInput<typeof api.createPost> {
   return {
     ...values,

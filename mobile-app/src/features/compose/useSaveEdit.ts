@@ -30,6 +30,14 @@ interface EditSaver {
   sheet: ReactElement | null;
 }
 
+/** The post with the answers of all the classes that an edit reaches, since new questions drop them in each. */
+function withAnswersOf(post: Post, copies: Pick<Post, 'slip'>[]): Post {
+  const total = (count: 'answeredCount' | 'disputedCount'): number =>
+    copies.reduce((sum, { slip }) => sum + (slip?.[count] ?? 0), 0);
+  const counts = { answeredCount: total('answeredCount'), disputedCount: total('disputedCount') };
+  return { ...post, slip: post.slip && { ...post.slip, ...counts } };
+}
+
 /** Keeps an edit on the device as it is made, and until the server has it. */
 export function useSaveEdit({ post, restored, form, attachments, askToReread }: EditParts): EditSaver {
   const slot = useMemo(() => editSlot(post.id), [post.id]);
@@ -72,7 +80,8 @@ export function useSaveEdit({ post, restored, form, attachments, askToReread }: 
       title: t('posts.copies.editTitle'),
       confirmLabel: t('common.save'),
     });
-    if (!reach || ('slip' in edit && !(await confirmSlipEdit(post, values.slip)))) return false;
+    if (!reach || ('slip' in edit && !(await confirmSlipEdit(withAnswersOf(post, reach.posts), values.slip))))
+      return false;
     const content = {
       title: request.title,
       body: request.body,
@@ -82,7 +91,7 @@ export function useSaveEdit({ post, restored, form, attachments, askToReread }: 
     const hasNewContent = hasOtherFiles || 'title' in edit || 'body' in edit;
     if (hasNewContent && !(await confirmNoLeak(post.classId, content))) return false;
 
-    const body = { ...edit, ...reach, askToReread, version: version ?? post.version };
+    const body = { ...edit, allClasses: reach.allClasses, askToReread, version: version ?? post.version };
     setVersion(body.version);
     storePost(await call(api.editPost, { params: { id: post.id }, body }));
     await dropDraft();

@@ -32,6 +32,8 @@ export function useSendDraft(draft: Draft, form: PostForm, attachments: Attachme
   const isSent = useRef(false);
   const isOpen = useRef(true);
   const media = attachments.uploaded;
+  // A teacher who has changed the attachments has seen which are there.
+  const lostCount = attachments.changed ? 0 : draft.lostCount;
   const [isKept, setKept] = useState(true);
   const isAtRisk = !isKept || attachments.count > media.length;
   const allowLeaving = useDiscardGuard(isAtRisk);
@@ -39,14 +41,14 @@ export function useSendDraft(draft: Draft, form: PostForm, attachments: Attachme
   useEffect(() => {
     const keep = (): void => {
       if (isSent.current) return;
-      saveDraft({ ...draft, idempotencyKey, values: form.getValues(), media }).then(
+      saveDraft({ ...draft, idempotencyKey, values: form.getValues(), media, lostCount }).then(
         () => setKept(true),
         () => setKept(false),
       );
     };
     keep();
     return form.subscribe({ formState: { values: true }, callback: keep });
-  }, [draft, form, idempotencyKey, media]);
+  }, [draft, form, idempotencyKey, media, lostCount]);
 
   useEffect(() => {
     isOpen.current = true;

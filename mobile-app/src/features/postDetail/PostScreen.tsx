@@ -1,7 +1,8 @@
+import { readableSymbols } from '@school-family/contract';
 import { router } from 'expo-router';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
+import { RefreshControl, StyleSheet, View, type ScrollView } from 'react-native';
 import {
   Banner,
   Button,
@@ -12,6 +13,7 @@ import {
   IconButton,
   ListRow,
   OfflineBanner,
+  RevealingScrollView,
   Screen,
   Text,
   useContentStyle,
@@ -49,7 +51,7 @@ function FullPost({ post }: Pick<PostInClass, 'post'>): ReactElement {
       <PostAudience post={post} full />
       {!!post.title && (
         <Text variant="section" selectable>
-          {post.title}
+          {readableSymbols(post.title)}
         </Text>
       )}
       <SlipHeadline post={post} />
@@ -87,7 +89,7 @@ function Receipt({ post }: Pick<PostInClass, 'post'>): ReactElement | null {
   const { paddingHorizontal } = useContentStyle();
   if (!useReadOnOpen(post)) return null;
   return (
-    <View style={{ paddingHorizontal }}>
+    <View style={{ paddingHorizontal, paddingVertical: space.sm }}>
       <Banner
         tone="warning"
         icon="refresh-cw"
@@ -151,10 +153,8 @@ function PostDetail({ onDeleted, ...subject }: PostDetailProps): ReactElement {
         )
       }
     >
-      <Receipt post={post} />
-      <ScrollView
+      <RevealingScrollView
         ref={scroller}
-        keyboardShouldPersistTaps="handled"
         contentContainerStyle={[useContentStyle(), styles.spaced]}
         refreshControl={<RefreshControl {...pull} />}
         onContentSizeChange={() => {
@@ -170,7 +170,8 @@ function PostDetail({ onDeleted, ...subject }: PostDetailProps): ReactElement {
         {!!post.batchId && <CopiesCard post={post} />}
         {schoolClass.role === 'teacher' && <TeacherTools {...subject} />}
         <Comments {...subject} onReply={setFamily} />
-      </ScrollView>
+      </RevealingScrollView>
+      <Receipt post={post} />
     </Screen>
   );
 }

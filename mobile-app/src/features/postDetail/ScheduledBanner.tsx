@@ -25,7 +25,8 @@ export function ScheduledBanner({
       const act = { title: t('posts.scheduled.sendNowTitle'), confirmLabel: t('common.send') };
       const reach = await whichClasses.ask(act, confirm);
       if (!reach) return;
-      storePost(await call(api.editPost, { params: { id: post.id }, body: { publishAt: null, ...reach } }));
+      const body = { publishAt: null, allClasses: reach.allClasses };
+      storePost(await call(api.editPost, { params: { id: post.id }, body }));
       toast.success(t('posts.compose.sent'));
     },
     onError: (error) => toast.error(error),

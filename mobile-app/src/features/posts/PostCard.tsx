@@ -1,4 +1,4 @@
-import type { Post } from '@school-family/contract';
+import { readableSymbols, type Post } from '@school-family/contract';
 import { router } from 'expo-router';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -71,7 +71,7 @@ export const PostCard = memo(function PostCard({ post }: { post: Post }): ReactE
           <Touchable onPress={open}>
             {post.title ? (
               <Text variant="card" numberOfLines={isWhole ? undefined : 3}>
-                {post.title}
+                {readableSymbols(post.title)}
               </Text>
             ) : (
               preview
@@ -80,9 +80,9 @@ export const PostCard = memo(function PostCard({ post }: { post: Post }): ReactE
           {!!post.title && preview}
         </Stack>
       )}
+      <SlipBadge post={post} />
       <DocumentCovers post={post} />
       <MediaGrid post={post} />
-      <SlipBadge post={post} />
       {isUnread && isWhole && (
         <Button
           compact

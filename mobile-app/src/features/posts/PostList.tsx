@@ -45,6 +45,7 @@ export function PostList({ classId, header, empty, ...filter }: PostListProps): 
   const { data: posts = [], hasNextPage, isFetchNextPageError, error, fetchNextPage } = query;
   const loadMore = useLoadMore(query);
   const pull = usePullToRefresh(() => refreshFirstPage(classId, filter));
+  const content = useContentStyle();
   const list = useRef<FlashListRef<ListRow>>(null);
   const { hasNewPost, scrollToTop, onScroll } = useNewPostMarker(list, posts[0]);
 
@@ -64,7 +65,7 @@ export function PostList({ classId, header, empty, ...filter }: PostListProps): 
         renderItem={renderRow}
         keyExtractor={({ id }) => id}
         getItemType={typeOf}
-        contentContainerStyle={{ ...useContentStyle(), paddingTop: 0 }}
+        contentContainerStyle={{ ...content, paddingTop: 0 }}
         keyboardShouldPersistTaps="handled"
         onScroll={onScroll}
         onEndReached={loadMore}
@@ -82,7 +83,7 @@ export function PostList({ classId, header, empty, ...filter }: PostListProps): 
         }
       />
       {hasNewPost && (
-        <View aria-live="polite" style={styles.marker}>
+        <View aria-live="polite" style={[styles.marker, { bottom: content.paddingBottom }]}>
           <Button
             compact
             pill
@@ -101,10 +102,10 @@ const styles = StyleSheet.create({
   top: { gap: space.md, paddingTop: space.md },
   item: { paddingBottom: space.md },
   footer: { paddingBottom: size.fab },
+  // At the bottom, since the toast about the same post covers the top.
   marker: {
     ...shadow.floating,
     position: 'absolute',
-    top: space.md,
     alignSelf: 'center',
     borderRadius: radius.pill,
   },
