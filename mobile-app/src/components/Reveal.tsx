@@ -4,10 +4,12 @@ import {
   createRef,
   use,
   useEffect,
+  useImperativeHandle,
   useRef,
   useState,
   type ReactElement,
   type ReactNode,
+  type Ref,
 } from 'react';
 import { ScrollView, View, type HostInstance, type ScrollViewProps } from 'react-native';
 
@@ -57,8 +59,12 @@ export function RevealScope({ children }: { children: ReactNode }): ReactElement
   );
 }
 
-export function RevealingScrollView(props: ScrollViewProps): ReactElement {
+export function RevealingScrollView({
+  ref,
+  ...props
+}: ScrollViewProps & { ref?: Ref<ScrollView> }): ReactElement {
   const errors = use(Errors);
+  useImperativeHandle(ref, () => errors?.scroller.current as ScrollView);
   return (
     <IsInScroller value>
       <ScrollView

@@ -14,7 +14,7 @@ export { Divider, Grow, Row, Stack } from './Layout';
 export { ListRow } from './ListRow';
 export { Overlays } from './Overlays';
 export { QueryState, type QueryLike } from './QueryState';
-export { Reveal } from './Reveal';
+export { Reveal, RevealingScrollView } from './Reveal';
 export { BottomBarClearance, goBack, Screen, useContentStyle } from './Screen';
 export { Sheet } from './Sheet';
 export { Empty, Loading, ProgressBar } from './States';
