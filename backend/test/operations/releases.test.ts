@@ -20,6 +20,8 @@ const releases: Record<string, RegExp[]> = {
     /^(teacher|coTeacher) \S+\/reads notJoinedCount was 3, is 4$/,
     // The dose that was withdrawn after it was acknowledged now waits for a teacher's confirmation.
     /^teacher \/classes \S+ unreadCount was 3, is 4$|^coTeacher \/classes \S+ unreadCount was 7, is 8$/,
+    // A restore repeats the account's deletion by today's rules, which tell the teachers.
+    /^(teacher|coTeacher) \/notifications\S+ gained .*"family_erased"/,
     // A co-teacher's invitation has no child, so its `familyId` is its own id.
     /^(teacher|coTeacher) \S+\/invitations (\S+) familyId was \S+ is "\2"$/,
   ],
