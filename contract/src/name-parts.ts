@@ -14,7 +14,9 @@ const HANGUL_WORD = /^[가-힣]+$/;
 const TOKEN =
   /\d+(?:번|세|살|반|학년)?|[가-힣]+|[^\P{L}가-힣](?:(?:[^\P{L}가-힣]|[\p{M}\d'-])*(?:[^\P{L}가-힣]|\p{M}))?/gu;
 const MARK = /^(?:\d.*|[a-z]|큰|작은)$/;
-const NOT_AN_ALIAS = /^(?:.|boy|girl|male|female|twins?|new|big|small|little|남아|여아|쌍둥이)$/;
+/** Words beside a name that anyone could guess. */
+export const COMMON_NOTE =
+  /^(?:.|boy|girl|male|female|twins?|new|big|small|little|[남여][아자]|쌍둥이?|첫째|둘째|동생|아이)$/;
 
 const BEFORE_HANGUL =
   /^(?:(?:안녕하세요|저희|우리|아이는|이름은) ?|(?:네|제|저|아이|애|아들|딸|자녀|이름|\S+반)[은는]? )/;
@@ -70,7 +72,7 @@ export function partsOf(name: string): NameParts {
   // In brackets, a word in another script is another name of the child: "이서연(Sophie)".
   const noted = (hasNotes && text.match(BRACKETS)?.join(' ').match(TOKEN)) || [];
   const aliases = noted.filter(
-    (word) => HANGUL_WORD.test(word) !== isKorean && !MARK.test(word) && !NOT_AN_ALIAS.test(word),
+    (word) => HANGUL_WORD.test(word) !== isKorean && !MARK.test(word) && !COMMON_NOTE.test(word),
   );
   const named = [...words, ...aliases];
   const hangul = named.filter((word) => HANGUL_WORD.test(word));

@@ -1,4 +1,4 @@
-import { partsOf, type NameParts } from './name-parts.ts';
+import { COMMON_NOTE, partsOf, type NameParts } from './name-parts.ts';
 import { romanises } from './romanised.ts';
 
 const COMPOUND_SURNAMES = '남궁|황보|제갈|선우|독고|사공|서문|동방';
@@ -60,19 +60,20 @@ function formsOfWords(words: string[]): Form[] {
   return forms([first], [words.slice(0, -1).join('')], [first, last]);
 }
 
-function formsOfHangul(reading: string, isAsListed: boolean): Form[] {
-  const words = reading.split(' ');
-  const whole = words.join('');
+function formsOfKoreanName(whole: string, isAsListed: boolean): Form[] {
   if (whole.length < (isAsListed ? 1 : 2)) return [];
-  if (words.length > 1 && whole.length > 4) {
-    // A foreign name in Hangul, or a Korean one with a note after it.
-    const [first = ''] = words;
-    const isKorean = first.length === 3 && !VIETNAMESE_SURNAME.test(first);
-    return [...formsOfWords(words), ...(isKorean ? formsOfHangul(first, true) : [])];
-  }
   const given = (KOREAN_NAME.exec(whole) ?? (isAsListed ? SURNAME_AND_SYLLABLE.exec(whole) : null))?.[1];
   if (!given) return [formOf([whole], true)];
   return [formOf([whole.slice(0, -given.length), given], true), formOf([given])];
+}
+
+/** Several words are a spaced name, a foreign one, or a name with the teacher's note, as in "안경 민준". */
+function formsOfHangul(reading: string, isAsListed: boolean): Form[] {
+  const words = reading.split(' ');
+  if (words.length === 1) return formsOfKoreanName(reading, isAsListed);
+  if (VIETNAMESE_SURNAME.test(words[0] ?? '')) return formsOfWords(words);
+  const names = [words.join(''), ...words.filter((word) => !COMMON_NOTE.test(word))];
+  return names.flatMap((name) => formsOfKoreanName(name, false));
 }
 
 function formsOf({ hangul, latin }: NameParts): { hangul: Form[]; latin: Form[] } {

@@ -26,6 +26,20 @@ import { pendingIn } from './pending.service.ts';
 import { revokeWhere } from './revoke.ts';
 import { UNLOCKED } from './state.ts';
 
+/** The number's latest invitation for each of its other children, where that was neither joined nor revoked. */
+async function siblingsOf(
+  { tx }: Change,
+  { classId, listedPhone, childId }: InvitationRow,
+): Promise<InvitationRow[]> {
+  if (!childId) return [];
+  const latest = await tx.invitation.findMany({
+    where: { classId, listedPhone, childId: { not: childId } },
+    orderBy: { createdAt: 'desc' },
+    distinct: 'childId',
+  });
+  return latest.filter(({ joinedAt, state }) => !joinedAt && state !== 'revoked');
+}
+
 /** A number that is wrong for one twin is wrong for the other, so all of its invitations go to the right one. */
 export async function correctNumber(
   ctx: Context,
@@ -35,14 +49,9 @@ export async function correctNumber(
 ): Promise<Invitation> {
   const sentId = await write(ctx, teacher, async (change) => {
     const wrong = await enterUnjoined(change, teacher, id);
-    const { classId, listedPhone, role, childId } = wrong;
+    const { classId, listedPhone } = wrong;
     if (listedPhone === correction.phone) return id;
-    const siblings =
-      correction.onlyThisChild || !childId
-        ? []
-        : await change.tx.invitation.findMany({
-            where: { classId, listedPhone, role, id: { not: id }, joinedAt: null, state: { not: 'revoked' } },
-          });
+    const siblings = correction.onlyThisChild ? [] : await siblingsOf(change, wrong);
     const rightId = idOfNew(await inviteInPlaceOf(change, teacher, wrong, correction));
     for (const sibling of siblings) await inviteInPlaceOf(change, teacher, sibling, correction);
     const wrongIds = [wrong, ...siblings].map((invitation) => invitation.id);

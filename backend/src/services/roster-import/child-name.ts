@@ -73,7 +73,7 @@ const MENTIONS_RELATION = new RegExp(`${RELATIONS}|(?:${NICKNAMES})(?![가-힣])
 const HEADING =
   /.반$|학년|학기|학교|유치원|어린이집|학원|연락|명단|명렬|명부|목록|현황|요일$|^(?:class|list|roster|contacts?|grade|school|room|page|sheet)$/i;
 // Words of headings and notes that children are also called, and full names that end like one: 김이반.
-const ALSO_A_NAME = /^(?:수정|기준|현재|재원|미정|동일|인원|[김이박최].반|[김이박최]학[기원년])$/;
+const ALSO_A_NAME = /^(?:수정|기준|현재|재원|미정|동일|인원|이상|[김이박최정].반|[김이박최]학[기원년])$/;
 const SENTENCE_END = /(?:니다|[세해어아에예네게구고려]요|니까)$/;
 const FULL_NAME = new RegExp(
   `^(?:[${SURNAMES}][가-힣]{2}|(?:남궁|황보|제갈|선우|독고|사공|서문|동방)[가-힣]{2})`,

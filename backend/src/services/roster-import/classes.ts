@@ -14,11 +14,12 @@ export function classIn(text: string): string | undefined {
 }
 
 /** The words and numbers that tell one class from another, without its year or its age group. */
-function partsOfClass(name: string): string {
+export function partsOfClass(name: string): string {
   const plain = name
     .toLowerCase()
     .replace(/20\d\d(?:학?년도?)?|만? ?\d세|학년|반(?![가-힣])|class|grade/g, ' ');
-  return ` ${(plain.match(/\p{L}+|[1-9]\d*/gu) ?? []).join(' ')} `;
+  // Some classes have no name but their age group.
+  return ` ${((plain.trim() || name).match(/\p{L}+|[1-9]\d*/gu) ?? []).join(' ')} `;
 }
 
 /** The one of a list's classes, or sheets, that a class's own name means: "1-2" for "1학년 2반". */

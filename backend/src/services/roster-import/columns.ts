@@ -39,11 +39,12 @@ const PHONE_WORDS = new RegExp(`${PHONES}|${FURTHER.source}|번호|contact|numbe
 
 /** Its names are those of contacts, not of children. */
 function isAddressBook(headings: Heading[]): boolean {
-  const fields = headings.filter(({ label }) => CONTACT_FIELD.test(label));
-  return (
-    fields.length >= 2 &&
-    !headings.some(({ owner, kind }) => (owner === 'child' ? kind === 'name' : owner === 'guardian'))
+  const fields = headings.filter(({ label }) => CONTACT_FIELD.test(label)).length;
+  const hasEmail = headings.some(({ label }) => /메일|mail/.test(label));
+  const isOfFamilies = headings.some(({ owner, kind }) =>
+    owner === 'child' ? kind === 'name' : owner === 'guardian',
   );
+  return fields >= (hasEmail ? 1 : 2) && !isOfFamilies;
 }
 
 function columnsWhere(headings: Heading[], test: (heading: Heading) => boolean): number[] {
@@ -130,7 +131,7 @@ function describeTable(all: Heading[], rows: SheetRow[], start: number, end: num
     birthday: childs(/생년|생일|birth/),
     grade: childs(/^(?:학년|grade)$/),
     className: childs(
-      /^(?:(?:소속|배정|학년)?[ /·-]?반|학[급반]|class(?:room)?|homeroom) ?(?:명|이름|name)?$/,
+      /^(?:(?:소속|배정|학년)?[ /·-]?반|학[급반]|소속|class(?:room)?|homeroom) ?(?:명|이름|name)?$/,
     ),
     headings,
     guardians,

@@ -6,7 +6,7 @@ import {
   type LeftOutNumber,
 } from '@school-family/contract';
 import { groupBy } from '../../lib/group.ts';
-import { matchingClass } from './classes.ts';
+import { matchingClass, partsOfClass } from './classes.ts';
 import type { FoundNumber } from './numbers.ts';
 import { ListRefusal } from './refusal.ts';
 
@@ -105,13 +105,15 @@ export function countNumbers(list: ClassList): number {
 
 export function toClassList(families: Family[], wanted: Wanted): ClassList {
   const list: ClassList = { rows: [], problems: [], sources: [], leftOut: [] };
-  const classes = [...new Set(families.flatMap(({ className }) => className ?? []))];
+  const spellings = groupBy(new Set(families.flatMap(({ className }) => className ?? [])), partsOfClass);
+  const classes = [...spellings.values()].flatMap((names) => names.slice(0, 1));
   if (classes.length > 1) {
     list.classes = classes;
     list.class = wanted.class ?? matchingClass(classes, wanted.className ?? '');
   }
+  const taken = list.class === undefined ? [] : spellings.get(partsOfClass(list.class));
   const isWanted = ({ className }: Family): boolean =>
-    !list.classes || list.class === EVERY_CLASS || (className !== undefined && className === list.class);
+    !list.classes || list.class === EVERY_CLASS || !!taken?.includes(className ?? '');
 
   const children = families.flatMap((family) =>
     [family.childName, ...(family.siblings ?? [])].map((childName): Family => ({

@@ -29,6 +29,7 @@ interface Layout {
 }
 
 const LONGEST_HEADING = 200;
+const WORD_BEFORE_RELATION = new RegExp(`^\\s*(?!${RELATIONS})[가-힣]{2} ?(?:${RELATIONS}|맘)`);
 const HOME_HEADING = new RegExp(`(?<![\\p{L}])(?:${FIXED_LINES})`, 'iu');
 const PHONE_HEADING = new RegExp(PHONES, 'i');
 const GUARDIAN_FIRST = new RegExp(
@@ -142,7 +143,8 @@ function familiesOn(line: Line, layout: Layout): Family[] {
     const another = name !== null && name !== current?.childName && !guardian;
     if (!current || (namesFollow ? current.childName !== null : another)) {
       current = familyOn(line, name, isUnsure(naming, layout));
-      if (naming && !layout.first && areSiblings(naming.names)) current.siblings = naming.names.slice(1);
+      if (naming && !layout.first && (areSiblings(naming.names) || line.text.includes('쌍둥이')))
+        current.siblings = naming.names.slice(1);
       families.push(current);
       width = naming?.nameCount ?? 0;
     }
@@ -163,6 +165,8 @@ function familiesOn(line: Line, layout: Layout): Family[] {
 function belongsAbove(line: Line, above: Family, stacked: boolean): boolean {
   if (isDitto(line.row.cells.find(Boolean) ?? '')) return true;
   if (isNamed(line) || above.childName === null || /^\d{1,3}[.)번]\s/.test(line.text)) return false;
+  // A word before "엄마" may be a name that was not recognised.
+  if (WORD_BEFORE_RELATION.test(line.words[0] ?? '')) return false;
   if (line.namings.some((naming) => naming.related))
     return (
       line.adjacent &&

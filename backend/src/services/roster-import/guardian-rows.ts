@@ -26,7 +26,9 @@ export function joinGuardianRows(rows: Map<Family, SheetRow>, table: Table): Set
           (column) => cellAt(row, column) && agrees(column),
         );
         const relatives = [...earlier.entries, ...family.entries].map(({ relative }) => relative);
-        const areOthers = relatives.every(Boolean) && new Set(relatives).size === relatives.length;
+        const areOthers = relatives.every(Boolean)
+          ? new Set(relatives).size === relatives.length
+          : repeats > 1 && relatives.length === 2 && !table.guardians.every(agrees);
         if (!isCertain && !(repeatsAreUsual && areOthers)) continue;
         earlier.entries.push(...family.entries);
         earlier.leftOut ??= family.leftOut;

@@ -8,11 +8,11 @@ import { CHILDREN, EMERGENCY, FIXED_LINES, OUTSIDERS, PHONES, RELATIVES } from '
 const HAS_LEFT = new RegExp(
   String.raw`(?<!에서 ?|병원 ?)(?:(?:전출|퇴소|퇴원|자퇴|퇴학|제적|휴학|휴원)[생자]?|전학|이사 ?감)(?:함|감|갔.+|완료|처리|됨)?` +
     String.raw`(?![가-힣]| ?(?:[옴온와왔]|예정|후))|(?:^|\()(?:left|moved)(?: (?:on|in|away|school|the|\d).*)?(?:$|\))` +
-    String.raw`|\b(?:transferred(?! (?:in|from))|withdr[ae]wn?)\b`,
+    String.raw`|\b(?:transferred(?! (?:in|from))|withdr[ae]wn?)\b|^(?:졸업|수료|이사|그만.+|inactive|graduated)$`,
   'i',
 );
 const IS_EXAMPLE =
-  /(?:^|[(<[])\s*(?:(?:작성|입력)? ?예시|보기|견본|샘플|example|sample)\s*(?:$|[\d)>\]:])|^\(?(?:예|ex|e\.g)[).:]|^예시 /i;
+  /(?:^|[(<[])\s*(?:(?:작성|입력)? ?예시|보기|견본|샘플|example|sample)\s*(?:$|[\d)>\]:])|^\(?(?:예|ex|e\.g)[).:]|^예시(?: |입니다)|^작성 ?예$|^[o○\u110b]{3}$/i;
 const NO_CONTACT = new RegExp(
   String.raw`(?:연락|문자|초대|접근|수신|발송)[은을는]? ?(?:절대 ?)?(?:금지|불가|거부|사절|제외|하지|하면 ?안|안 ?[됨함돼]|원치|[x×✕❌](?![a-z]))` +
     String.raw`|전화 ?금지|(?:do not|don['’]t|never|no) (?:contact|call|text)|restraining`,
@@ -78,7 +78,13 @@ function labelled(words: string): { before: RegExp; after: RegExp } {
 const NOT_A_GUARDIAN = labelled(`(?<![\\p{L}])(?:${FIXED_LINES})|본인|${OUTSIDERS}`);
 // Before the first number, "김민준 학생" and "비상 연락처" only introduce the family.
 const NOT_A_SECOND_GUARDIAN = labelled(`${CHILDREN}|${EMERGENCY}`);
+const CROSSED_OUT = /^ ?\([x×✕❌]\)/i;
 const BRACKET_AFTER = /^ ?\([^)]*\)/;
+
+/** Whether a relation, as a table's column gives it, is no guardian's: "본인", "하원 도우미". */
+export function isOutsider(relation: string): boolean {
+  return NOT_A_GUARDIAN.before.test(relation) || NOT_A_SECOND_GUARDIAN.before.test(relation);
+}
 
 /** The numbers of a text, each with what the words around it say of it. */
 export function labelledEntries({ words, numbers }: NumberedText, line: number): Entry[] {
@@ -88,6 +94,7 @@ export function labelledEntries({ words, numbers }: NumberedText, line: number):
     const labels = i > 0 ? [NOT_A_GUARDIAN, NOT_A_SECOND_GUARDIAN] : [NOT_A_GUARDIAN];
     const isOthers = labels.some((label) => label.before.test(before) || label.after.test(after));
     const [relative] = [BRACKET_AFTER.exec(after)?.[0] ?? '', before].flatMap(relativesIn);
+    if (CROSSED_OUT.test(after)) return { line, number, relative, leftOut: 'do_not_contact' };
     return { line, number, relative, leftOut: isOthers ? 'other_column' : undefined };
   });
   for (const [i, note] of words.entries()) heedNote(note, entries, entries[Math.max(0, i - 1)]);

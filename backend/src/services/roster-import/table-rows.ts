@@ -4,7 +4,7 @@ import { startFamily, type Entry, type Family } from './families.ts';
 import { readLines } from './free-lines.ts';
 import { joinGuardianRows } from './guardian-rows.ts';
 import { cutAtNumbers, cutPhoneCell, hasPhone } from './numbers.ts';
-import { heedNote, labelledEntries, relativesIn, verdictOnRow, verdictUnder } from './remarks.ts';
+import { heedNote, isOutsider, labelledEntries, relativesIn, verdictOnRow, verdictUnder } from './remarks.ts';
 import { cellAt, filledCells, isDitto, type SheetRow } from './sheet.ts';
 import { namesInCell } from './siblings.ts';
 
@@ -36,7 +36,12 @@ function entriesOf(row: SheetRow, { uses, headings, guardians }: Table): Entry[]
       const about = guardians.filter((other) => uses[other] !== 'phones' || !hasPhone(cellAt(row, other)));
       const nearest = about.toSorted((a, b) => Math.abs(a - column + 0.5) - Math.abs(b - column + 0.5));
       const [relative] = [label, group, ...nearest.map((other) => cellAt(row, other))].flatMap(relativesIn);
-      return { ...entry, relative: entry.relative ?? relative };
+      const relation = cellAt(
+        row,
+        nearest.find((other) => headings[other]?.label.includes('관계')),
+      );
+      const leftOut = entry.leftOut ?? (isOutsider(relation) ? 'other_column' : undefined);
+      return { ...entry, relative: entry.relative ?? relative, leftOut };
     }),
   );
   for (const [column, cell] of row.cells.entries()) {
