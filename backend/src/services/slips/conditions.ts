@@ -9,7 +9,7 @@ import { isGuardianOf, isInAudience } from '../access/visibility.ts';
 function fromAnswersThatCount(child: string, post: string): string {
   return `FROM "SlipAnswer" given WHERE given."postId" = ${post}.id AND given."childId" = ${child}.id AND NOT EXISTS (
     SELECT FROM "FormerGuardian" former
-    WHERE former."childId" = given."childId" AND former."userId" = given."guardianId" AND former."removedByTeacher"
+    WHERE former."childId" = given."childId" AND former."userId" = given."guardianId" AND former.barred
       AND NOT ${isGuardianOf('former', 'former."childId"')})`;
 }
 

@@ -9,11 +9,12 @@ import {
   type Role,
 } from '@school-family/contract';
 import type { Context } from '../../context.ts';
-import { bool, json, orNull, text, uuid } from '../../db/columns.ts';
+import { bool, json, orNull, text, time, uuid } from '../../db/columns.ts';
 import { iso, sql, type Connection, type RowOf } from '../../db/sql.ts';
 import { found } from '../../lib/app-error.ts';
 import type { PostViewer } from '../access/callers.ts';
 import { canSeePost, isGuardianOf, isInAudience } from '../access/visibility.ts';
+import { ownLinks } from '../export/posts.ts';
 import { childNameFor, hasJoined } from '../roster/child-name.ts';
 import { answersOf, isDisputed } from './conditions.ts';
 
@@ -104,7 +105,7 @@ export async function listAnswers(
 }
 
 const familyAnswers = sql({
-  takes: { userId: uuid },
+  takes: { userId: uuid, now: time },
   gives: {
     postId: uuid,
     classId: uuid,
@@ -119,9 +120,9 @@ const familyAnswers = sql({
     WHERE a.id IN (
       SELECT id FROM "SlipAnswer" WHERE "guardianId" = ${$.userId}
       UNION
-      SELECT shared.id FROM "Guardian" g JOIN "Child" k ON k.id = g."childId"
+      SELECT shared.id FROM ${ownLinks($)} tie JOIN "Child" k ON k.id = tie."childId"
       JOIN "Slip" asked ON asked."classId" = k."classId" JOIN "Post" notice ON notice.id = asked."postId",
-      LATERAL ${answersOf('k', 'notice')} shared WHERE g."userId" = ${$.userId} AND shared."inForce")
+      LATERAL ${answersOf('k', 'notice')} shared WHERE shared."inForce" AND shared."answeredAt" <= tie."endedAt")
     ORDER BY a."answeredAt"`,
 });
 
@@ -135,7 +136,8 @@ export interface FamilyAnswer extends Omit<GivenAnswer, 'values'> {
 
 /** For a person's download: every answer that they gave, and those of others that they can see for their children. */
 export async function answersOfFamily(ctx: Context, userId: string): Promise<FamilyAnswer[]> {
-  return (await familyAnswers(ctx.pool, { userId })).map(({ questions, answer, ...about }) => {
+  const rows = await familyAnswers(ctx.pool, { userId, now: ctx.clock.now() });
+  return rows.map(({ questions, answer, ...about }) => {
     const { values, ...author } = asSeenBy('parent', answer);
     const lines = questions.map((question, place) => ({
       prompt: question.prompt,
