@@ -5,6 +5,8 @@ import type { ErrorTable } from './errors.ts';
 import { id, line, pageQuery, required, timestamp } from './fields.ts';
 import { limits } from './limits.ts';
 
+export * from './media-limits.ts';
+
 export const mediaErrors = {
   ...documentErrors,
   media_too_large: [
@@ -67,23 +69,6 @@ export type Upload = z.output<typeof upload>;
 export const UNUSED_UPLOAD_HOURS = 24;
 /** A teacher's finished upload is kept longer, since a draft may hold it. */
 export const DRAFT_UPLOAD_DAYS = 14;
-
-export interface MediaMeasure {
-  type: UploadType;
-  sizeBytes: number;
-  durationSec?: number | null;
-}
-
-/** The one check of the limits: the device runs it on what the picker says, the server on the real file. */
-export function mediaLimitProblem(media: MediaMeasure): MediaErrorCode | null {
-  if (media.sizeBytes === 0) return 'media_damaged';
-  if (media.sizeBytes > limits.mediaBytes[media.type]) return 'media_too_large';
-  // A camera stopped at 5:00 runs a few frames over.
-  const seconds = Math.round(media.durationSec ?? 0);
-  if (media.type === 'video' && seconds > limits.videoSeconds) return 'video_too_long';
-  if (media.type === 'audio' && seconds > limits.audioSeconds) return 'audio_too_long';
-  return null;
-}
 
 /** The formats that the server serves, with the extension that a saved copy gets. */
 export const mediaExtensions = {

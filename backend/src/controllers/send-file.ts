@@ -28,8 +28,9 @@ export async function sendFile(
 
   // Nothing may outlive a deletion in a proxy, or a sign-out in a shared computer's browser.
   res.setHeader('Cache-Control', 'private, no-store, no-transform');
-  if (asDownload || file.downloadOnly) res.attachment(fileName);
-  else res.setHeader('Content-Disposition', `inline; filename="${fileName}"`);
+  if (file.downloadOnly) res.attachment(fileName);
+  else
+    res.setHeader('Content-Disposition', `${asDownload ? 'attachment' : 'inline'}; filename="${fileName}"`);
   res.setHeader('Content-Type', file.mimeType);
   if (sizeBytes !== null) {
     res.setHeader('Accept-Ranges', 'bytes');

@@ -3,7 +3,7 @@ import sharp from 'sharp';
 import { beforeAll, describe, expect, it } from 'vitest';
 import type { Client } from '../support/client.ts';
 import { uploadDocument } from '../support/documents.ts';
-import { hwp } from '../support/hwp.ts';
+import { hwp, hwpWithTextArt } from '../support/hwp.ts';
 import { download } from '../support/media.ts';
 import { hex, pdf, pdfOf, stream, textAt } from '../support/pdf.ts';
 import { useWorld } from '../support/world.ts';
@@ -206,6 +206,14 @@ describe('a Hangul document', () => {
       ]);
     },
   );
+
+  it.each(['hwp', 'hwpx'] as const)('in %s shows and reads a title that is text art', async (format) => {
+    const pageOf = async (title: string) =>
+      (await pagesOf(await hwpWithTextArt(title, format), `제목.${format}`))[0];
+    const [spring, autumn] = [await pageOf('봄 소풍'), await pageOf('가을 운동회')];
+    expect([spring.text, autumn.text]).toEqual(['봄 소풍', '가을 운동회']);
+    expect(await likeness(spring, autumn)).toBeLessThan(0.5);
+  });
 
   it('draws each unusual character as itself, and none as the same empty box', async () => {
     const signs = ['金', '这', '☎', '☑', '🌸', '\uf06c', 'ก'];

@@ -1,4 +1,5 @@
 import type { HwpDocument } from '@rhwp/core';
+import { takeTextArt, type TextArt } from './hwp-text-art.ts';
 import { readingText, type Box, type Cell, type Piece } from './reading-order.ts';
 
 /** A node of the tree that the library lays a page out as. */
@@ -43,7 +44,7 @@ function labelOf({ formType = '', value, caption = '', text = '' }: FormControl)
   return /CheckBox|Radio/.test(formType) ? `${value ? '☑' : '☐'} ${caption}` : text || caption;
 }
 
-export function hwpPageText(document: HwpDocument, page: number): string {
+export function hwpPageText(document: HwpDocument, page: number, arts: TextArt[]): string {
   function piecesIn({ type, children = [] }: LayoutNode, cell?: Cell): Piece[] {
     const rows: Record<number, Cell[]> = {};
     return children.flatMap((node, index): Piece[] => {
@@ -57,6 +58,8 @@ export function hwpPageText(document: HwpDocument, page: number): string {
         const control = JSON.parse(document.getFormObjectAt(page, x + w / 2, y + h / 2)) as FormControl;
         return [{ ...boxOf(node), text: labelOf(control), cell }];
       }
+      const art = node.type === 'Rect' && takeTextArt(arts, node.bbox.w, node.bbox.h);
+      if (art) return [{ ...boxOf(node), text: art.lines.join('\n'), cell }];
       // The text around a table that is set like a character belongs to no line.
       if (node.type === 'TextRun' && type !== 'TextLine')
         return [{ ...boxOf(node), text: shownText(node), cell }];

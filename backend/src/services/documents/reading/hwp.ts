@@ -2,6 +2,7 @@ import init, { HwpDocument } from '@rhwp/core';
 import sharp from 'sharp';
 import { Refusal } from '../../media/decoding/task.ts';
 import { readPackageFile } from './fonts.ts';
+import { findTextArt, withTextArt, type TextArt } from './hwp-text-art.ts';
 import { hwpPageText } from './hwp-text.ts';
 import { pictureSize, type PagedDocument, type Pixels } from './pages.ts';
 import { withTextAsShapes } from './svg-text.ts';
@@ -11,9 +12,9 @@ const PAGE_SIZE = / width="([\d.]+)" height="([\d.]+)"/;
 
 let loading: Promise<unknown> | undefined;
 
-async function draw(document: HwpDocument, index: number): Promise<Pixels> {
+async function draw(document: HwpDocument, index: number, arts: TextArt[]): Promise<Pixels> {
   // The print profile leaves out what only an editor shows, such as the hints in empty fields.
-  const svg = withTextAsShapes(document.renderPageSvgWithProfile(index, 'print'));
+  const svg = withTextAsShapes(withTextArt(document.renderPageSvgWithProfile(index, 'print'), arts));
   const [, across, down] = PAGE_SIZE.exec(svg) ?? [];
   const { width, height } = pictureSize({ width: Number(across), height: Number(down) }, SVG_UNITS_PER_INCH);
   const scaled = Buffer.from(svg.replace(PAGE_SIZE, ` width="${width}" height="${height}"`));
@@ -36,15 +37,21 @@ function parse(bytes: Buffer): HwpDocument {
   }
 }
 
-export async function openHwp(bytes: Buffer): Promise<PagedDocument> {
+export async function openHwp(file: Buffer): Promise<PagedDocument> {
   loading ??= init({
     module_or_path: readPackageFile('@rhwp/core/rhwp_bg.wasm'),
   });
   await loading;
+  // A locked file is for the library to refuse. A scrambled copy for distribution it can read, without the text art.
+  const { arts, bytes } = await findTextArt(file).catch(() => ({ arts: [], bytes: file }));
   const document = parse(bytes);
+  const [toRead, toDraw] = [[...arts], [...arts]];
   return {
     pageCount: document.pageCount(),
-    readPage: async (index) => ({ text: hwpPageText(document, index), pixels: await draw(document, index) }),
+    readPage: async (index) => ({
+      text: hwpPageText(document, index, toRead),
+      pixels: await draw(document, index, toDraw),
+    }),
     close: () => document.free(),
   };
 }

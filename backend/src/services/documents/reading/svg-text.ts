@@ -3,13 +3,10 @@
 import { readableSymbols } from '@school-family/contract';
 import type { Glyph } from 'fontkit';
 import { outlineOf } from './fonts.ts';
-import { unescapeXml } from './xml.ts';
-
-type Attributes = Partial<Record<string, string>>;
+import { attributesOf, unescapeXml, type Attributes } from './xml.ts';
 
 /** Also captures where the next text starts, if one follows at once. */
 const TEXT = /<text\b([^<>]*)>([^<>]*)<\/text>(?=\s*<text x="([^"]*)" y="([^"]*)"|)/g;
-const ATTRIBUTE = /([\w:-]+)="([^"]*)"/g;
 const NESTED_SVG = /(?<=data:image\/svg\+xml;base64,)[^"]+/g;
 const PAINT = /^(?:fill|stroke|opacity|style)/;
 const INVISIBLE = /[\p{Cc}\p{Default_Ignorable_Code_Point}]/gu;
@@ -61,9 +58,7 @@ export function withTextAsShapes(svg: string): string {
   }
   const drawn = svg
     .replace(TEXT, (_, written: string, text: string, nextX?: string, nextY?: string) => {
-      const attributes = Object.fromEntries(
-        [...written.matchAll(ATTRIBUTE)].map((match) => match.slice(1)),
-      ) as Attributes;
+      const attributes = attributesOf(written);
       const step = nextY === attributes.y ? Number(nextX) - Number(attributes.x) : Infinity;
       return shapesFor(attributes, unescapeXml(text), step, idOf);
     })
