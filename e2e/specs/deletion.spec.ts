@@ -122,12 +122,12 @@ test('the receipt still comes when the reply is lost, and nothing is claimed whe
 }) => {
   const person = await scenes.account('Unlucky');
   const page = await devices.signedIn(person, 'delete-account');
-  await page.route(`${server.url}/me`, (route) => route.abort());
+  await page.route(`${server.url}/me?*`, (route) => route.abort());
   await confirmDeletion(page);
   await expect(shown(page, /^We could not confirm the deletion/)).toBeVisible();
   await person.call(api.getMe);
 
-  await page.route(`${server.url}/me`, (route) => route.fetch().then(() => route.abort()));
+  await page.route(`${server.url}/me?*`, (route) => route.fetch().then(() => route.abort()));
   await button(page, 'Delete for good').click();
   await expectReceiptAndNoTraces(page);
 });

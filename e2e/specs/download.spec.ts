@@ -40,6 +40,7 @@ test("a messenger's browser, with no downloads and no service worker, claims no 
   page.on('console', (message) => message.text().includes('wipe') && warnings.push(message.text()));
   await page.addInitScript(() => {
     Reflect.deleteProperty(Navigator.prototype, 'serviceWorker');
+    Reflect.deleteProperty(window, 'caches');
     HTMLAnchorElement.prototype.click = () => {};
   });
   await page.goto('settings');

@@ -6,7 +6,7 @@ export const NO_TRACES = { storage: [], caches: [], databases: [], workers: 0, c
 export function deviceTraces(page: Page) {
   return page.evaluate(async () => ({
     storage: [...Object.keys(localStorage), ...Object.keys(sessionStorage)],
-    caches: await caches.keys(),
+    caches: (await window.caches?.keys()) ?? [],
     databases: await indexedDB.databases(),
     workers: (await navigator.serviceWorker?.getRegistrations())?.length ?? 0,
     cookies: document.cookie,

@@ -3,7 +3,7 @@ import { describe, expect, it } from 'vitest';
 import { DAY } from '../../src/lib/clock.ts';
 import { transact } from '../../src/services/change.ts';
 import { deleteAccount } from '../../src/services/deletion/account.service.ts';
-import { lanes } from '../../src/services/follow-up/lanes.ts';
+import { lanes } from '../../src/services/texts/lanes.ts';
 import type { Client } from '../support/client.ts';
 import { announce, download, fileForm, photo, upload } from '../support/media.ts';
 import { useWorld } from '../support/world.ts';
@@ -170,7 +170,7 @@ describe('before the purge has run', () => {
     await parent.call(api.deleteMe);
 
     const sent = world.texts.length;
-    await world.runJob(lanes.urgent.job);
+    await world.runJob(lanes.urgent);
     await world.drainJobs();
     expect(world.texts.slice(sent).map(({ to }) => to)).toEqual([neighbour.phone]);
   });

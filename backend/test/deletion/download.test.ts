@@ -37,13 +37,18 @@ async function busyFamily() {
       body: said(),
       audienceChildIds,
       mediaIds: [(await upload(teacher)).id],
-      slip: { questions: [{ prompt: said(), type: 'text' }] },
+      slip: {
+        questions: [
+          { prompt: said(), type: 'text' },
+          { prompt: 'Coming?', type: 'one', options: ['Yes', 'No'] },
+        ],
+      },
     });
     const thread = audienceChildIds.length > 0 ? childId : undefined;
     for (const author of [mother, father, teacher]) await comment(author, id, said(), thread);
     await comment(colleague, id, said());
     for (const guardian of [mother, father])
-      await guardian.call(api.answerSlip, { params: { id, childId }, body: { values: [said()] } });
+      await guardian.call(api.answerSlip, { params: { id, childId }, body: { values: [said(), [0]] } });
     if (audienceChildIds.length !== 1) await comment(neighbour, id, 'Another family');
   }
   const { id: lessonId } = await lesson(teacher, classId);
@@ -119,7 +124,9 @@ it('holds just what the API shows about the family, and still does for 30 days a
 
   await world.advance(2 * DAY);
   const { data } = await exportOf(mother);
-  expect([data.posts.length, data.requests.length, data.recordings.length]).toEqual([2, 3, 2]);
+  expect(['posts', 'requests', 'recordings', 'answers'].map((list) => data[list].length)).toEqual([
+    2, 3, 2, 6,
+  ]);
 });
 
 it('gives a guardian who left nothing that came later, and one who was barred only what they wrote', async () => {

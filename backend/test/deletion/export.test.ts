@@ -32,7 +32,8 @@ it("holds all of the person's own and what they see as a parent, and nothing of 
     'deletedPost',
     'commentUnderPost',
   ];
-  for (const text of [pages, json])
+  // Reports are in data.json alone.
+  for (const text of [pages + texts.report, json])
     expect(
       Object.keys(texts)
         .filter((name) => !text.replace('9753-1864', '97531864').includes(texts[name]!))

@@ -43,8 +43,7 @@ async function foundInNewBackup(markers: Markers, { ctx: { config, storage } }: 
   );
   const archive = await openArchive(folder, passphrase);
   const contents: Buffer[] = [];
-  for (const onDisk of [...archive.sums.keys()].filter((name) => /^(tables|media)\//.test(name))) {
-    const name = onDisk.slice(0, -archive.suffix.length);
+  for (const name of [...archive.sums.keys()].filter((name) => /^(tables|media)\//.test(name))) {
     const bytes = await readSmallFile(archive, name);
     contents.push(name.endsWith('.gz') ? gunzipSync(bytes) : bytes);
   }
@@ -54,7 +53,7 @@ async function foundInNewBackup(markers: Markers, { ctx: { config, storage } }: 
 /** Leaves out the counters and the queue, which every request moves. */
 async function lastingRows(world: World) {
   return (await dump(world)).filter(
-    ({ schema, table }) => schema === 'public' && !['RateLimit', 'SignInCode'].includes(table),
+    ({ schema, table }) => schema === 'public' && !['RateLimit', 'SignInCode', 'SentText'].includes(table),
   );
 }
 
@@ -129,6 +128,7 @@ it('leaves no trace of a person, and all of everyone else', { timeout: 300_000 }
     'data_deleted',
     kept.invitationId,
     kept.phone,
+    `****-${kept.phone.slice(-4)}`,
   ];
   expect(added.filter(({ json }) => !keptIds.some((id) => json.includes(id)))).toEqual([]);
   expect(keptIds.filter((id) => !added.some(({ json }) => json.includes(id)))).toEqual([]);

@@ -5,7 +5,7 @@ import path from 'node:path';
 import { api } from '@school-family/contract';
 import { expect, it } from 'vitest';
 import { MINUTE } from '../../src/lib/clock.ts';
-import { purgeRules } from '../../src/services/deletion/apply-rules.ts';
+import { purgeSteps } from '../../src/services/deletion/apply-rules.ts';
 import { purgePending } from '../../src/services/deletion/purge.service.ts';
 import { countOverduePurges, purgeJob } from '../../src/services/deletion/receipt.service.ts';
 import { upload } from '../support/media.ts';
@@ -45,7 +45,7 @@ it('survives kill -9 at every step, and says "purged" only at the end', { timeou
   };
 
   // Before each commit of the account's rows, and of the empty class.
-  for (let step = 1; step <= purgeRules.length + 1; step++) await killAt(step);
+  for (let step = 1; step <= purgeSteps.length + 1; step++) await killAt(step);
   expect(await tablesHolding(world, teacher.id)).toEqual([]);
   // With some of the files removed, and then with all.
   const files = await storedKeys(world);

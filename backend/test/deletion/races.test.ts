@@ -1,6 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { api } from '@school-family/contract';
 import { expect, it, vi } from 'vitest';
+import { isRowGone } from '../../src/db/failures.ts';
 import { transact } from '../../src/services/change.ts';
 import { notify } from '../../src/services/notify.ts';
 import type { Client } from '../support/client.ts';
@@ -187,7 +188,12 @@ it.each(['Post', 'User'])(
       await expect.poll(async () => (await ctx.pool.query(blocked)).rowCount, { timeout: 20_000 }).toBe(1);
     });
     await erasure;
-    await transact(ctx, (change) => notify(change, [userId], subject));
+    // An erased reader is skipped. A change about an erased post is refused, which its caller sees as a 404.
+    const wasRefused = await transact(ctx, (change) => notify(change, [userId], subject)).then(
+      () => false,
+      isRowGone,
+    );
+    expect(wasRefused).toBe(table === 'Post');
     const where = table === 'Post' ? { postId } : { userId };
     expect(await ctx.prisma.notification.count({ where })).toBe(0);
   },

@@ -77,6 +77,7 @@ const lossesOf = sql({
       ), taught AS (
         SELECT "classId" FROM post WHERE "authorId" = ${$.accountId}
         UNION SELECT "classId" FROM "Membership" WHERE "userId" = ${$.accountId} AND role = 'teacher'
+        UNION SELECT "classId" FROM "Request" WHERE "acknowledgedBy" = ${$.accountId}
       ), seen AS (
         SELECT m."userId", true AS "isMember", p.* FROM post p JOIN "Membership" m ON ${canSeePost('m', 'p')}
         UNION ALL

@@ -104,13 +104,14 @@ export async function exportOf(
   scope: ExportScope,
   allowance = (): Promise<void> => spendExport(ctx, caller, scope),
 ): Promise<Archive> {
-  const classes = await readClasses(ctx, caller);
-  const className = scope.classId && plainName(found(classes.find(({ id }) => id === scope.classId)).name);
+  const { classId } = scope;
+  const className =
+    classId && plainName(found((await readClasses(ctx, caller)).find(({ id }) => id === classId)).name);
   return {
     name: `${['school-family', className, scope.month ?? seoulDate(ctx.clock.now())].filter(Boolean).join('-')}.zip`,
     async open() {
       await allowance();
-      return makeZip(entries(ctx, caller, await recordsOf(ctx, caller, classes, scope), scope));
+      return makeZip(entries(ctx, caller, await recordsOf(ctx, caller, scope), scope));
     },
   };
 }

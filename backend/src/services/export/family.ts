@@ -8,7 +8,7 @@ import type { Caller } from '../access/callers.ts';
 import { childrenOf } from '../deletion/custody.ts';
 import { childNameFor } from '../roster/child-name.ts';
 import { answersOfFamily, type FamilyAnswer } from '../slips/tally.service.ts';
-import { ownLinks } from './posts.ts';
+import { ownLinks } from './former-access.ts';
 
 const takes = { userId: uuid, now: time };
 const CHILD_NAME = childNameFor("'parent'", 'k');

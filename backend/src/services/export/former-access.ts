@@ -23,3 +23,9 @@ export function givesPost(link: string, post: string): string {
     AND ${post}."createdAt" <= ${link}."endedAt" AND CASE WHEN ${post}."wholeClass" THEN ${link}."isRecent"
       ELSE EXISTS (SELECT FROM "PostAudience" WHERE "postId" = ${post}.id AND "childId" = ${link}."childId") END)`;
 }
+
+/** SQL for the user's children, present and former, each with the time until which the user was their guardian. */
+export function ownLinks({ userId, now }: Record<'userId' | 'now', string>): string {
+  return `(SELECT "classId", "childId", 'infinity'::timestamptz AS "endedAt" FROM "Guardian" WHERE "userId" = ${userId}
+    UNION ALL SELECT "classId", "childId", "endedAt" FROM ${formerLinks(now)} link WHERE "userId" = ${userId})`;
+}

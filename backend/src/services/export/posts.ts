@@ -4,7 +4,7 @@ import { bool, json, orNull, text, time, uuid, word } from '../../db/columns.ts'
 import { iso, sql, type RowOf } from '../../db/sql.ts';
 import type { Caller } from '../access/callers.ts';
 import { canSeePost } from '../access/visibility.ts';
-import { formerLinks, givesPost } from './former-access.ts';
+import { formerLinks, givesPost, ownLinks } from './former-access.ts';
 
 export interface StoredFile {
   id: string;
@@ -17,12 +17,6 @@ export interface StoredFile {
 }
 
 type Values = Record<'userId' | 'now', string>;
-
-/** SQL for the user's children, present and former, each with the time until which the user was their guardian. */
-export function ownLinks({ userId, now }: Values): string {
-  return `(SELECT "classId", "childId", 'infinity'::timestamptz AS "endedAt" FROM "Guardian" WHERE "userId" = ${userId}
-    UNION ALL SELECT "classId", "childId", "endedAt" FROM ${formerLinks(now)} link WHERE "userId" = ${userId})`;
-}
 
 /**
  * SQL for the posts that the user wrote, or sees or saw as a guardian. Files and comments that were added after

@@ -4,7 +4,7 @@ import { confirmCaller, type Caller } from '../access/callers.ts';
 import { readDetails, readProfile, readUploads, type DetailName, type Profile } from './account.ts';
 import { readFamily, type Family } from './family.ts';
 import { classFolder, datedName } from './file-names.ts';
-import { readPosts, type ClassRow, type PostRow, type StoredFile } from './posts.ts';
+import { readClasses, readPosts, type ClassRow, type PostRow, type StoredFile } from './posts.ts';
 
 /** `file` is its path inside the ZIP. */
 export type ExportedFile<Row = StoredFile> = Row & { file: string };
@@ -28,12 +28,7 @@ function filedUnder<Row extends StoredFile & { createdAt: Date }>(
   return rows.map((row) => ({ ...row, file: `${folder}/${datedName(row.createdAt, row)}` }));
 }
 
-export async function recordsOf(
-  ctx: Context,
-  caller: Caller,
-  classes: ClassRow[],
-  scope: ExportScope,
-): Promise<Records> {
+export async function recordsOf(ctx: Context, caller: Caller, scope: ExportScope): Promise<Records> {
   const isWhole = !scope.classId && !scope.month;
   const isChosenClass = (classId: string): boolean => classId === (scope.classId ?? classId);
   const isInScope = ({ classId, createdAt }: { classId: string; createdAt: Date }): boolean =>
@@ -44,7 +39,7 @@ export async function recordsOf(
   return {
     profile,
     // A class has the same folder in every part, so that the parts can be unpacked into one place.
-    classes: classes
+    classes: (await readClasses(ctx, caller))
       .map((row, place) => ({
         ...row,
         months: row.months.map(({ month }) => month).filter((month) => month === (scope.month ?? month)),

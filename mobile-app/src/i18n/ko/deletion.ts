@@ -41,8 +41,8 @@ export const deletion: Strings['deletion'] = {
   },
   families: {
     title: '가정에서 볼 수 없게 되는 것',
-    lose_one: '1가정에서 아래 내용이 사라지고, 그 사실을 알림으로 알려요.',
-    lose_other: '{{count}}가정에서 아래 내용이 사라지고, 그 사실을 알림으로 알려요.',
+    lose_one: '1가정에서 아래 내용이 사라져요. 삭제되면 알림이 가요.',
+    lose_other: '{{count}}가정에서 아래 내용이 사라져요. 삭제되면 알림이 가요.',
     left_one: '다른 선생님의 게시글 1개는 남아요.',
     left_other: '다른 선생님의 게시글 {{count}}개는 남아요.',
     noneLeft: '이 반에는 글도 사진도 남지 않아요.',
