@@ -25,7 +25,7 @@ export const deviceFiles = {
     return content ? URL.createObjectURL(await content.blob()) : null;
   },
   async remove(name: string): Promise<void> {
-    // A page served over plain http has no caches.
-    if (isSecureContext) await caches.delete(cacheName(name));
+    // A page served over plain http has no caches, and a messenger's own browser may have none.
+    if ('caches' in window) await caches.delete(cacheName(name));
   },
 };

@@ -14,7 +14,7 @@ import { iso, sql, type Connection, type RowOf } from '../../db/sql.ts';
 import { found } from '../../lib/app-error.ts';
 import type { PostViewer } from '../access/callers.ts';
 import { canSeePost, isGuardianOf, isInAudience } from '../access/visibility.ts';
-import { ownLinks } from '../export/posts.ts';
+import { ownLinks } from '../export/former-access.ts';
 import { childNameFor, hasJoined } from '../roster/child-name.ts';
 import { answersOf, isDisputed } from './conditions.ts';
 

@@ -62,8 +62,9 @@ export function useWaitingRequestCount({ id, role }: SchoolClass): number {
   const { data = 0 } = useQuery({
     queryKey: classKey(id, 'requests', 'waiting'),
     async queryFn({ signal }) {
-      const page = await call(api.listRequests, { params: { id }, signal });
-      return page.data.filter(({ state }) => state === 'sent').length;
+      const page = await call(api.listRequests, { params: { id }, query: { withdrawn: 'include' }, signal });
+      return page.data.filter((one) => (one.withdrawnAt ? one.awaitsConfirmation : one.state === 'sent'))
+        .length;
     },
     enabled: role === 'teacher',
     meta: { refreshOn: ['request_updated'] },

@@ -8,7 +8,7 @@ function uri(mediaId: string): string {
 export const thumbnailStore = {
   available: (): boolean => !!navigator.serviceWorker?.controller,
   async list(): Promise<string[]> {
-    if (!isSecureContext) return [];
+    if (!('caches' in window)) return [];
     const requests = await (await caches.open(CACHE)).keys();
     return requests.map((request) => request.url.slice(uri('').length));
   },

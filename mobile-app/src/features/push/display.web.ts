@@ -2,7 +2,7 @@ import { t } from '@/i18n';
 import type { DisplayPermission, NotificationDisplay } from './display.types';
 
 // Safari on an iPhone has notifications only for pages added to the home screen.
-const supported = isSecureContext && 'Notification' in window;
+const supported = 'serviceWorker' in navigator && 'Notification' in window;
 
 function permission(): DisplayPermission {
   if (!supported) return 'unavailable';
