@@ -21,6 +21,7 @@ function clientOf(scope: Scope): object {
   if (!('tx' in scope)) return scope.pool;
   return {
     async query({ text, values }: { text: string; values: unknown[] }) {
+      // eslint-disable-next-line no-restricted-syntax -- The library writes this SQL.
       const rows = await scope.tx.$queryRawUnsafe<RateLimit[]>(text, ...values);
       return { rows: rows.map(({ points, expire }) => ({ points, expire: Number(expire) })) };
     },
