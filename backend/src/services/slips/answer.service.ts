@@ -36,6 +36,10 @@ function checkedValues(questions: Question[], given: Answer['values']): AnswerVa
   });
 }
 
+function choicesOf({ values }: ChildAnswer): string {
+  return JSON.stringify(values?.filter(Array.isArray));
+}
+
 /** Changes one child's answers under their lock, and tells the teachers and that child's guardians. */
 function changeAnswers(
   ctx: Context,
@@ -51,8 +55,12 @@ function changeAnswers(
     await hold(change, `answer ${postId} ${childId}`);
     const slip = found(await tx.slip.findUnique({ where: { postId }, include: { post: true } }));
     const before = await answerOfChild(tx, viewer, childId);
+    const earlier = await tx.slipAnswer.findMany({ where: { postId, childId }, select: { id: true } });
     await work(change, slip);
     const answer = await answerOfChild(tx, viewer, childId);
+    // An older backup holds these without the answer that overturned them, so a restore has the family asked again.
+    if (before.values && choicesOf(before) !== choicesOf(answer))
+      change.journal({ kind: 'answers_dropped', answerIds: earlier.map(({ id }) => id) });
 
     const guardians = await tx.guardian.findMany({ where: { childId } });
     const told = [

@@ -54,8 +54,8 @@ export function childrenOfParent({ now, date }: Moment): string {
 }
 
 export function requestsForTeacher({ date }: Moment): string {
-  return requestsWhere(`NOT c.archived AND ${needsTeacher('r')}
-    AND (r."awaitsConfirmation" OR ${isUnansweredMessage('r')} OR (${isOpenDose('r')} AND r.date = ${date}))`);
+  return requestsWhere(`${needsTeacher('r')} AND (r."awaitsConfirmation"
+    OR (${isUnansweredMessage('r')} AND NOT c.archived) OR (${isOpenDose('r')} AND r.date = ${date}))`);
 }
 
 export function closingSlips({ now }: Moment): string {

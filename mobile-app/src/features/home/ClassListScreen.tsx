@@ -79,8 +79,11 @@ export function ClassListScreen(): ReactElement {
       <Greeting />
       <OfflineBanner />
       {!!invitedTo?.length && entry}
-      {classes.data?.some(({ archived }) => !archived) && (today.data || today.isLoading) && (
-        <Today classes={today.data?.classes} />
+      {(today.data || today.isLoading) && (
+        <Today
+          classes={today.data?.classes}
+          evenIfEmpty={!!classes.data?.some(({ archived }) => !archived)}
+        />
       )}
       <Text variant="section">{t('classes.list.heading')}</Text>
       <QueryState query={classes}>

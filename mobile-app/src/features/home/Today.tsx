@@ -37,10 +37,17 @@ function NeedRow({ need }: { need: Need }): ReactElement {
   );
 }
 
+interface TodayProps {
+  /** Undefined while loading. */
+  classes?: ClassToday[];
+  evenIfEmpty: boolean;
+}
+
 /** What needs this person now: a card for each of their children, and for each class that they teach. */
-export function Today({ classes }: { classes?: ClassToday[] }): ReactElement {
+export function Today({ classes, evenIfEmpty }: TodayProps): ReactElement | null {
   const { t } = useTranslation();
   const groups = needGroups(classes ?? [], useNow());
+  if (groups.length === 0 && !evenIfEmpty) return null;
   return (
     <>
       <Text variant="section">{t('home.title')}</Text>
