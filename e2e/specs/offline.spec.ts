@@ -58,7 +58,7 @@ test('a restart with no network shows the posts, and a notice opened then is cou
         .map(({ url }) => url)
         .join();
     });
-  await expect.poll(savedScripts).toContain('ViewerScreen');
+  await expect.poll(savedScripts).toContain('/Stage-');
   // Only the service worker's copy may answer.
   await (await context.newCDPSession(before)).send('Network.clearBrowserCache');
   await context.setOffline(true);

@@ -169,7 +169,7 @@ test('a connected parent downloads at most 10 kB when a text post is sent, edite
   scenes,
   devices,
 }) => {
-  const { teacher, parents, classId, post } = await scenes.classroom('Minjun');
+  const { teacher, parents, post } = await scenes.classroom('Minjun');
   for (let n = 1; n <= 105; n++) await post({ title: `Old ${n}` });
   const page = await devices.signedIn(parents[0]!, 'inbox');
   await tab(page, 'Classes').click();

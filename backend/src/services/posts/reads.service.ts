@@ -1,6 +1,6 @@
 import type { ReadList } from '@school-family/contract';
 import type { Context } from '../../context.ts';
-import { bool, int, listOf, orNull, text, time, uuid } from '../../db/columns.ts';
+import { int, listOf, orNull, text, time, uuid } from '../../db/columns.ts';
 import { sendSignals } from '../../db/signals.ts';
 import { sql } from '../../db/sql.ts';
 import type { PostViewer } from '../access/callers.ts';
