@@ -3,7 +3,6 @@ import assert from 'node:assert/strict';
 import { execFileSync } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
-import { devNull } from 'node:os';
 import path from 'node:path';
 import { test } from 'node:test';
 import { setTimeout as sleep } from 'node:timers/promises';
@@ -68,7 +67,14 @@ for (const platform of ['android', 'ios'] as const) {
     { skip: process.platform !== 'linux' || process.arch !== 'x64' },
     () => {
       const hermesc = require.resolve('hermes-compiler/hermesc/linux64-bin/hermesc');
-      execFileSync(hermesc, ['-emit-binary', '-O0', '-w', '-out', devNull, bundleFor(platform)]);
+      execFileSync(hermesc, [
+        '-emit-binary',
+        '-O0',
+        '-w',
+        '-out',
+        `${bundleFor(platform)}.hbc`,
+        bundleFor(platform),
+      ]);
     },
   );
 
