@@ -4,7 +4,6 @@ import { AppError, found } from '../../lib/app-error.ts';
 import type { Member } from '../access/callers.ts';
 import type { Change } from '../change.ts';
 import { getClass } from '../class.service.ts';
-import { revokeWhere } from '../invitations/revoke.ts';
 import { enterClass, write } from '../write.ts';
 import { archiveClass, removeChild, removeMember, unlinkGuardian } from './removal.ts';
 

@@ -1,6 +1,5 @@
 import { api, type BodyOf, type SchoolClass } from '@school-family/contract';
 import { useMutation } from '@tanstack/react-query';
-import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Card, ErrorCard, FormField, Screen, Stack, Text, useDiscardGuard } from '@/components';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Badge, Button, Card, Divider, Grow, IconButton, Row, Stack, Text } from '@/components';
 import { space, tones } from '@/theme';
-import { changeNumber, changeRow, closeRow, mergeRows, removeRows, type ChangeRow } from './draft/draft';
+import { changeRow, closeRow, mergeRows, removeRows, type ChangeRow } from './draft/draft';
 import { needsMending, type ReviewedRow } from './draft/review';
 import type { EditDraft } from './draft/useDraft';
 import { kindTones } from './ListSummary';
