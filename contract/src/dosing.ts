@@ -12,6 +12,8 @@ const HOUR_MS = 60 * 60 * 1000;
 const END_OF_DAY = '23:59';
 /** With these and digits alone, a text is a mistyped time or a dose in the wrong field. */
 const CLOCK_AND_DOSE_WORDS = /오전|오후|[시분반]|[ap]\.?m|ml|mg|cc/gi;
+const CLOCK_AMONG_WORDS =
+  /(?:오[전후] ?)?\d{1,2}(?::\d\d(?: ?[ap]m)?| ?[ap]m| ?시(?!간)(?: ?\d{1,2}분| ?반)?)/i;
 
 /** Roughly when a school day reaches these moments. The first match counts. */
 const USUAL_TIMES: [words: RegExp, time: string][] = [
@@ -25,13 +27,26 @@ const USUAL_TIMES: [words: RegExp, time: string][] = [
   [/점심|식사|식후|밥|lunch|meal/i, '12:30'],
 ];
 
+/** The clock time in a text such as "13시 식후", if it has one. */
+function clockTimeIn(text: string): TimeOfDay | undefined {
+  const [clock] = CLOCK_AMONG_WORDS.exec(text.normalize('NFKC')) ?? [];
+  return clock === undefined ? undefined : readTimeOfDay(clock);
+}
+
+function statedTime(time: string): string | undefined {
+  const reading = clockTimeIn(time);
+  return reading && 'time' in reading ? reading.time : undefined;
+}
+
 /** Reads a clock time as `HH:mm`, and takes words as they are, since prescriptions are written that way. */
 export function readDosingTime(typed: string): TimeOfDay {
   const reading = readTimeOfDay(typed);
   if ('time' in reading || reading.problem === 'am_or_pm') return reading;
   const text = typed.normalize('NFKC');
   const words = /\d/.test(text) ? text.replace(CLOCK_AND_DOSE_WORDS, '') : text;
-  return /\p{L}/u.test(words) ? { time: typed } : reading;
+  const clock = clockTimeIn(text);
+  const isImpossible = clock && 'problem' in clock && clock.problem === 'not_a_time';
+  return /\p{L}/u.test(words) && !isImpossible ? { time: typed } : reading;
 }
 
 export function isClockTime(time: string): boolean {
@@ -40,7 +55,7 @@ export function isClockTime(time: string): boolean {
 
 /** Good for ordering, and never shown. Words that name no moment, such as "as needed", come last. */
 function estimate(time: string): string {
-  return isClockTime(time) ? time : (USUAL_TIMES.find(([words]) => words.test(time))?.[1] ?? END_OF_DAY);
+  return statedTime(time) ?? USUAL_TIMES.find(([words]) => words.test(time))?.[1] ?? END_OF_DAY;
 }
 
 function instantOf(date: string, clockTime: string): number {
@@ -63,9 +78,9 @@ export function nextDoseAt(dosing: Dosing, from: Date): Date | null {
   return next === undefined ? null : new Date(next);
 }
 
-/** Words are past only with their day, since each school has its own lunch and nap times. */
+/** Words without a clock time are past only with their day, since each school has its own lunch and nap times. */
 export function pastTimes({ date, times }: Dosing, now: Date): string[] {
-  return times.filter((time) => instantOf(date, isClockTime(time) ? time : END_OF_DAY) < now.getTime());
+  return times.filter((time) => instantOf(date, statedTime(time) ?? END_OF_DAY) < now.getTime());
 }
 
 /** Only after the last time: a request is completed once, so its earlier doses may well have been given. */

@@ -17,7 +17,7 @@ it.each(['점심 식후', '낮잠 전', '필요시', '식후 30분', '4시간마
   (time) => expect(readDosingTime(time)).toEqual({ time }),
 );
 
-it.each(['25:00', '9:60', '오전 13시', '9:00, 13:00', '9시 1시', '5ml', '５ＭＬ', '...'])(
+it.each(['25:00', '25시쯤', '9:60', '오전 13시', '9:00, 13:00', '9시 1시', '5ml', '５ＭＬ', '...'])(
   'refuses %j, which is no time and no words',
   (typed) => expect(readDosingTime(typed)).toEqual({ problem: 'not_a_time' }),
 );
@@ -27,7 +27,17 @@ it('still reads a clock time, and asks which half of the day it is in', () => {
 });
 
 it('puts words among clock times, whatever order they were typed in', () => {
-  const day = ['등원 후', '10:30', '점심 식전', '점심 식후', '낮잠 전', '14:00', '낮잠 후', '필요시'];
+  const day = [
+    '등원 후',
+    '10:30',
+    '점심 식전',
+    '점심 식후',
+    '낮잠 전',
+    '13시 30분 식후',
+    '14:00',
+    '낮잠 후',
+    '필요시',
+  ];
   fc.assert(
     fc.property(fc.shuffledSubarray(day), (typed) => {
       expect(inDosingOrder([...typed, '', ...typed])).toEqual(day.filter((time) => typed.includes(time)));
@@ -40,6 +50,7 @@ it('calls a request overdue only once its last time has passed, and words only w
   const twice = { date, times: ['09:00', '13:00'] };
   expect([pastTimes(twice, at('10:00')), isOverdue(twice, at('10:00'))]).toEqual([['09:00'], false]);
   expect(isOverdue(twice, at('13:01'))).toBe(true);
+  expect(isOverdue({ date, times: ['오후 1시 식후'] }, at('13:01'))).toBe(true);
   const inWords = { date, times: ['점심 식후'] };
   expect([isOverdue(inWords, at('17:00')), isOverdue(inWords, at('24:00'))]).toEqual([false, true]);
 });

@@ -48,3 +48,7 @@ CREATE TABLE "Download" (
   CONSTRAINT "Download_sessionId_fkey" FOREIGN KEY ("sessionId") REFERENCES "Session"("id") ON DELETE CASCADE ON UPDATE CASCADE
 );
 CREATE INDEX "Download_sessionId_idx" ON "Download"("sessionId");
+
+ALTER TABLE "FormerGuardian" ADD COLUMN "mayEraseChild" BOOLEAN NOT NULL DEFAULT false;
+UPDATE "FormerGuardian" former SET "mayEraseChild" = true
+FROM "Child" k WHERE k.id = former."childId" AND former.barred AND former."endedAt" >= k."removedAt";

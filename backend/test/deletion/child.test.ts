@@ -119,6 +119,14 @@ describe('a child who has left the class', () => {
     expect(await traces()).toEqual([]);
   });
 
+  it('is not in the hands of a wrong guardian, even if nobody else had joined', async () => {
+    const { teacher, parent: stranger, classId, childId, note } = await family();
+    await teacher.call(api.removeGuardian, { params: { id: classId, childId, userId: stranger.id } });
+    expect((await stranger.call(api.previewDeletion)).children).toEqual([]);
+    await stranger.call(api.deleteMe);
+    expect(await postIds(teacher, classId)).toContain(note.id);
+  });
+
   it('is not in the hands of someone who was removed earlier', async () => {
     const { teacher, parent, partner: stranger, classId, childId, traces } = await family(2);
     await teacher.call(api.removeGuardian, { params: { id: classId, childId, userId: stranger.id } });

@@ -136,12 +136,22 @@ it('gives a guardian who left nothing that came later, and one who was barred on
   await publish(teacher, classId, { body: 'said-1', mediaIds: [(await upload(teacher)).id] });
   await publish(teacher, classId, { body: 'said-2', audienceChildIds: [childId, otherChildId] });
   await askForMedicine(neighbour, classId, otherChildId, { notes: 'said-3' });
+  const message = await neighbour.call(api.createRequest, {
+    params,
+    body: { type: 'home', childId: otherChildId, notes: 'Hello' },
+  });
+  const corrected = await publish(teacher, classId);
   await leave(father, classId);
   await teacher.call(api.removeGuardian, {
     params: { ...params, childId: otherChildId, userId: neighbour.id },
   });
   await publish(teacher, classId, { body: 'said-4', audienceChildIds: [childId] });
   await askForMedicine(mother, classId, childId, { notes: 'said-5' });
+  await teacher.call(api.moveRequest, {
+    params: { id: message.id },
+    body: { state: 'acknowledged', reply: 'said-6' },
+  });
+  await teacher.call(api.editPost, { params: { id: corrected.id }, body: { body: 'said-7' } });
 
   expect((await downloadedBy(father)).sayings).toEqual(['said-1', 'said-2']);
   expect(await downloadedBy(neighbour)).toEqual({ sayings: ['said-3'], fileIds: [] });

@@ -13,6 +13,7 @@ export const download = {
     uploads: 'Profile photo and other uploads',
   },
   question: 'Reply slip',
+  editedSinceLeaving: 'The text is left out, because it was changed after you left the class.',
   scheduled: 'Scheduled',
   none: 'None',
   photo: 'Photo',

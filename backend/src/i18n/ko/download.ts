@@ -15,6 +15,7 @@ export const download: Catalogue['download'] = {
     uploads: '프로필 사진과 기타 파일',
   },
   question: '회신서',
+  editedSinceLeaving: '반을 떠난 뒤에 수정된 글이라 본문은 담지 않았습니다.',
   scheduled: '예약됨',
   none: '없음',
   photo: '사진',

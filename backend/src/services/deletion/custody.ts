@@ -1,14 +1,12 @@
 /** How long a child who has left a class, or an account that has lost its number, is kept. */
 export const LAPSE_DAYS = 90;
 
-/**
- * SQL for whether a "FormerGuardian" row's person still decides about its child's data: they were the last guardian
- * to go. One whom a teacher removed does so only while the child is off the roster.
- */
+/** SQL for whether a "FormerGuardian" still decides about the child's data: they were the last to go, and not barred. */
 export function keepsCustody(former: string): string {
   return `(NOT EXISTS (SELECT FROM "Guardian" WHERE "childId" = ${former}."childId")
     AND ${former}."endedAt" = (SELECT max("endedAt") FROM "FormerGuardian" WHERE "childId" = ${former}."childId")
-    AND (NOT ${former}.barred OR ${former}."endedAt" >= (SELECT "removedAt" FROM "Child" WHERE id = ${former}."childId")))`;
+    AND (NOT ${former}.barred OR (${former}."mayEraseChild"
+      AND EXISTS (SELECT FROM "Child" WHERE id = ${former}."childId" AND "removedAt" IS NOT NULL))))`;
 }
 
 const CUSTODY = `(SELECT "childId", "userId" FROM "Guardian"

@@ -19,6 +19,11 @@ function ownOrShared($: Record<keyof typeof takes, string>, table: string, isSha
     UNION SELECT id FROM ${ownLinks($)} own JOIN "${table}" USING ("childId") WHERE "createdAt" <= own."endedAt" AND ${isShared})`;
 }
 
+/** SQL for a value about child `k`, or null unless the user was the child's guardian at a time and was not barred. */
+function ifGuardianAt($: Record<keyof typeof takes, string>, moment: string, value: string): string {
+  return `CASE WHEN EXISTS (SELECT FROM ${ownLinks($)} own WHERE own."childId" = k.id AND ${moment} <= own."endedAt") THEN ${value} END`;
+}
+
 const children = sql({
   takes: { userId: uuid },
   gives: { id: uuid, createdAt: time, name: text, classId: uuid, className: text, leftClassAt: orNull(time) },
@@ -35,7 +40,7 @@ const requests = sql({
     createdAt: time,
     classId: uuid,
     childId: uuid,
-    childName: text,
+    childName: orNull(text),
     parentName: orNull(text),
     type: word<RequestType>(),
     date: text,
@@ -52,9 +57,10 @@ const requests = sql({
     cancelReason: orNull(word<CancelReason>()),
   },
   text: ($) => `
-    SELECT r.id, r."createdAt", r."classId", r."childId", ${CHILD_NAME} AS "childName", r.type::text, r.date,
+    SELECT r.id, r."createdAt", r."classId", r."childId", ${ifGuardianAt($, 'r."createdAt"', CHILD_NAME)} AS "childName", r.type::text, r.date,
       (SELECT "displayName" FROM "User" WHERE id = r."parentId") AS "parentName", r."medicineName", r.dose, r.times, r.notes,
-      r.consent, r.state::text, r.reply, r."acknowledgedAt", r."completedAt", r."withdrawnAt", r."cancelReason"::text
+      r.consent, r.state::text, ${ifGuardianAt($, 'r."acknowledgedAt"', 'r.reply')} AS reply,
+      r."acknowledgedAt", r."completedAt", r."withdrawnAt", r."cancelReason"::text
     FROM "Request" r JOIN "Child" k ON k.id = r."childId"
     WHERE r.id IN ${ownOrShared($, 'Request', "type = 'medication'")} ORDER BY r."createdAt"`,
 });
@@ -71,12 +77,12 @@ const recordings = sql({
     createdAt: time,
     classId: uuid,
     childId: uuid,
-    childName: text,
+    childName: orNull(text),
     postTitle: orNull(text),
   },
   text: ($) => `
     SELECT f.id, f."sourceId", f.type::text, f."mimeType", f.name, f."durationSec", s."createdAt", k."classId", s."childId",
-      ${CHILD_NAME} AS "childName", (SELECT title FROM "Post" WHERE id = s."postId" AND "deletedAt" IS NULL) AS "postTitle"
+      ${ifGuardianAt($, 's."createdAt"', CHILD_NAME)} AS "childName", (SELECT title FROM "Post" WHERE id = s."postId" AND "deletedAt" IS NULL) AS "postTitle"
     FROM "Submission" s JOIN "Media" f ON f.id = s."mediaId" JOIN "Child" k ON k.id = s."childId"
     WHERE s.id IN ${ownOrShared($, 'Submission')} ORDER BY s."createdAt"`,
 });

@@ -85,7 +85,7 @@ function postCard(words: Wording, post: ExportedPost): Markup {
       seoulDateTime(post.publishAt ?? post.createdAt),
       post.publishAt && words.scheduled,
     ),
-    typed(post.body),
+    typed(post.editedSinceLeaving ? words.editedSinceLeaving : post.body),
     link ? html`<p><a href="${link}" rel="noreferrer">${link}</a></p>` : null,
     [...post.documents, ...post.media].map((item) => player(words, item, MONTH_TO_ROOT)),
     (post.questions ?? []).map(({ prompt, options }) =>

@@ -93,6 +93,7 @@ const postsOfMonth = sql({
     classId: uuid,
     createdAt: time,
     editedAt: orNull(time),
+    editedSinceLeaving: bool,
     publishAt: orNull(time),
     kind: word<PostKind>(),
     title: orNull(text),
@@ -107,6 +108,7 @@ const postsOfMonth = sql({
     const firstDay = `(${$.month} || '-01')::timestamp`;
     return `
       SELECT p.id, p."classId", p."createdAt", p."editedAt", p."publishAt", p.kind::text, p.title, p.body,
+        coalesce(p."editedAt" > p."seenUntil", false) AS "editedSinceLeaving",
         p."learningContentUrl", (SELECT "displayName" FROM "User" WHERE id = p."authorId") AS "authorName",
         (SELECT questions::json FROM "Slip" WHERE "postId" = p.id) AS questions,
         (SELECT coalesce(json_agg(file), '[]') FROM (
@@ -123,11 +125,14 @@ const postsOfMonth = sql({
 });
 export type PostRow = RowOf<typeof postsOfMonth>;
 
-export function readPosts(
+/** A post's earlier text is not kept, so one that was edited after the family left comes with its files alone. */
+export async function readPosts(
   ctx: Context,
   { userId }: Caller,
   classId: string,
   month: string,
 ): Promise<PostRow[]> {
-  return postsOfMonth(ctx.pool, { userId, now: ctx.clock.now(), classId, month });
+  const posts = await postsOfMonth(ctx.pool, { userId, now: ctx.clock.now(), classId, month });
+  const noText = { title: null, body: '', learningContentUrl: null, questions: null };
+  return posts.map((post) => (post.editedSinceLeaving ? { ...post, ...noText } : post));
 }

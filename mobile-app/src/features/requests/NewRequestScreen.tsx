@@ -10,7 +10,6 @@ import {
   Choice,
   Empty,
   ErrorCard,
-  FieldError,
   FormField,
   QueryState,
   Screen,
