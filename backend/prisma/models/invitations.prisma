@@ -85,6 +85,8 @@ model FormerGuardian {
   removedByTeacher Boolean
   /// A teacher removed this person, and not just their child.
   barred           Boolean  @default(false)
+  /// Release 0.1.0 did not tell a transfer from a bar. Those who had that right then keep it, though they count as barred.
+  mayEraseChild    Boolean  @default(false)
   /// Set once they have changed number. Teachers are then not told "removed", which would say whose it is.
   silent           Boolean  @default(false)
   endedAt          DateTime @db.Timestamptz(3)
