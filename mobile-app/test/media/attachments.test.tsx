@@ -1,6 +1,7 @@
 import { api, type MediaItem } from '@school-family/contract';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { File, UploadType } from 'expo-file-system';
+import { Image } from 'expo-image';
 import { launchCameraAsync } from 'expo-image-picker';
 import * as Linking from 'expo-linking';
 import { shareAsync } from 'expo-sharing';
@@ -180,6 +181,12 @@ it('gives up on a silent upload, but not on a slow one or on a server that is st
   expect(screen.getByText(/took too long/)).toBeOnTheScreen();
   expect(attachments.uploads.map(({ state }) => state.status)).toEqual(['failed', 'done']);
   expect(phone.uploads).toHaveLength(2);
+});
+
+it("shows an old draft's photo by a fresh link, since its own has expired", async () => {
+  fakeServer.on(api.completeUpload, () => mediaItem(1, { thumbUrl: '/thumb?t=fresh' }));
+  await compose([mediaItem(1, { createdAt: new Date(Date.now() - 3 * 86_400_000).toISOString() })]);
+  await waitFor(() => expect(screen.UNSAFE_getByType(Image).props.source.uri).toContain('t=fresh'));
 });
 
 it('stops at twenty, counting those that the post already has', async () => {

@@ -1,3 +1,4 @@
+import type { MediaItem } from '@school-family/contract';
 import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,6 +10,7 @@ import { colors, radius, size } from '@/theme';
 import { mediaSize } from '@/theme/media';
 import { FileTypeTile } from './FileTypeTile';
 import { mediaIcons } from './labels';
+import { useFreshLinks } from './queries';
 import { Thumbnail } from './Thumbnail';
 import { SENDING_SHARE } from './upload/sendFile';
 import { uploadProgress } from './upload/uploadMachine';
@@ -35,6 +37,10 @@ function isFaultOfFile(error: unknown): boolean {
   );
 }
 
+function UploadedPreview({ item }: { item: MediaItem }): ReactElement {
+  return <Thumbnail item={useFreshLinks(item)} bare />;
+}
+
 function Preview({
   upload: { type, file, state },
   name,
@@ -44,7 +50,7 @@ function Preview({
 }): ReactElement {
   if (type === 'document') return <FileTypeTile name={name} size={mediaSize.attachmentThumb} />;
   if (state.status === 'done' && state.media.type !== 'document')
-    return <Thumbnail item={state.media} bare />;
+    return <UploadedPreview item={state.media} />;
   return (
     <>
       <Icon name={mediaIcons[type]} color="action" size={size.iconLarge} />

@@ -1,5 +1,6 @@
-import { api, limits, type AlbumItem } from '@school-family/contract';
-import { useInfiniteQuery, type UseInfiniteQueryResult } from '@tanstack/react-query';
+import { api, limits, type AlbumItem, type MediaItem } from '@school-family/contract';
+import { useInfiniteQuery, useQuery, type UseInfiniteQueryResult } from '@tanstack/react-query';
+import { differenceInDays } from 'date-fns/differenceInDays';
 import { call } from '@/lib/api';
 import { classKey, itemsIn, nextPage, queryClient } from '@/lib/queries';
 
@@ -22,4 +23,14 @@ export function useAlbum(classId: string): AlbumQuery {
 
 export function refreshAlbum(classId: string): void {
   void queryClient.invalidateQueries({ queryKey: classKey(classId, 'album') });
+}
+
+/** A link lasts a day or more, and a draft two weeks. Completing an upload again gives fresh links. */
+export function useFreshLinks(item: MediaItem): MediaItem {
+  const { data } = useQuery({
+    queryKey: ['upload', item.id],
+    queryFn: ({ signal }) => call(api.completeUpload, { body: { uploadId: item.id }, signal }),
+    enabled: () => !item.postId && differenceInDays(Date.now(), item.createdAt) > 0,
+  });
+  return data && data.type !== 'document' ? data : item;
 }

@@ -9,7 +9,7 @@ export const letter = {
   genuine:
     'You will get a text that names {{teacher}} and {{className}}. You can trust it if its link begins with this address:',
   never:
-    'We never ask for money, bank details or a resident registration number. Tell nobody your six-digit code.',
+    'Joining never asks for money, bank details or a resident registration number. Tell nobody your six-digit code.',
   howTitle: 'How to join',
   open: "Tap the link in the text, or point your phone's camera at this code.",
   signIn: 'Enter the mobile number that you gave us, then the six-digit code that is texted to it.',
