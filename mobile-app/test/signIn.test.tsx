@@ -5,6 +5,7 @@ import fc from 'fast-check';
 import { Platform } from 'react-native';
 import { extractCode } from '@/features/auth/codes';
 import { safeDestination } from '@/features/auth/destination';
+import { defineBackgroundNews } from '@/features/push/backgroundNews';
 import { me, startRouter } from './support/render';
 import { fakeServer, refusal } from './support/server';
 import { FakeSocket } from './support/socket';
@@ -15,6 +16,7 @@ const type = async (label: string, text: string) =>
   fireEventAsync.changeText(await screen.findByLabelText(label), text);
 
 test('the whole app signs in from a link, keeps its tokens in the keychain, and is wiped when the sign-in dies', async () => {
+  defineBackgroundNews(async () => {});
   FakeSocket.install();
   const tokens = { accessToken: 'access-1', refreshToken: 'refresh-1' };
   fakeServer.on(api.sendCode, () => ({ expiresInSec: 300, resendAfterSec: 30, knownOnly: false }));
