@@ -2,6 +2,7 @@ import { sendFollowUps } from '../services/follow-up/send.service.ts';
 import { remindOfSlips, slipRemindersJob } from '../services/follow-up/slip-reminders.ts';
 import { sendInvitations } from '../services/texts/invitations.service.ts';
 import { lanes, type Lane } from '../services/texts/lanes.ts';
+import { resumeTexts, resumeTextsJob } from '../services/texts/retries.ts';
 import { TextsRefused } from '../services/texts/run-lane.ts';
 import { handle, type JobHandler } from './handler.ts';
 
@@ -15,6 +16,7 @@ function handleLane(lane: Lane): JobHandler {
 }
 
 export const followUpJobs: JobHandler[] = [
+  handle(resumeTextsJob, resumeTexts),
   handle(slipRemindersJob, remindOfSlips),
   ...(Object.keys(lanes) as Lane[]).map(handleLane),
 ];

@@ -1,5 +1,6 @@
 import { api } from '@school-family/contract';
 import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
+import { UnmatchedAnswer } from '../../src/gateways/sms/sms.gateway.ts';
 import { DAY, HOUR, MINUTE } from '../../src/lib/clock.ts';
 import { lanes } from '../../src/services/texts/lanes.ts';
 import { useWorld, World } from '../support/world.ts';
@@ -88,6 +89,21 @@ it('repeats a text of any kind once at most when the gateway delivers but never 
   expect(await teacher.call(api.listInvitations, { params })).toMatchObject([{ textState: 'unconfirmed' }]);
   const { children } = await teacher.call(api.listReads, { params: { id } });
   expect(children[0].guardians).toMatchObject([{ textedAt: null, textProblem: 'unconfirmed' }]);
+});
+
+it('thins out tries that do not match SMS_SUCCESS to one a day, and resumes once any text gets through', async () => {
+  const { post, parents } = await world.classroom('Minjun');
+  await world.advance(HOUR);
+  const send = vi.spyOn(world.ctx.sms, 'send').mockRejectedValue(new UnmatchedAnswer());
+  await post({ urgent: true });
+  for (let hour = 0; hour < 20; hour++) await later(world, HOUR);
+  expect(send.mock.calls.filter(([to]) => to === parents[0].phone)).toHaveLength(8);
+
+  send.mockRestore();
+  await world.signIn();
+  await later(world, MINUTE);
+  await later(world, 10 * MINUTE);
+  expect(followUps(world, parents[0])).toHaveLength(1);
 });
 
 it('takes over from a process that died in the middle of a send', async () => {

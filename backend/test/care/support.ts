@@ -1,6 +1,7 @@
 import { api, shortPath } from '@school-family/contract';
 import { slipRemindersJob } from '../../src/services/follow-up/slip-reminders.ts';
 import { lanes } from '../../src/services/texts/lanes.ts';
+import { resumeTextsJob } from '../../src/services/texts/retries.ts';
 import type { Client } from '../support/client.ts';
 import { upload, wave } from '../support/media.ts';
 import type { World } from '../support/world.ts';
@@ -18,7 +19,7 @@ export async function inboxKinds(person: Client) {
 /** Moves the clock, then does what the schedule does each minute. A refused text fails its job, as it should. */
 export async function later(world: World, ms = 0) {
   await world.advance(ms);
-  for (const job of [slipRemindersJob, ...Object.values(lanes)])
+  for (const job of [resumeTextsJob, slipRemindersJob, ...Object.values(lanes)])
     await world.runJob(job).catch((error) => {
       if (!error.message.includes('refused')) throw error;
     });

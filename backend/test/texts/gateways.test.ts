@@ -5,6 +5,7 @@ import { createServer, type IncomingHttpHeaders, type ServerResponse } from 'nod
 import type { AddressInfo } from 'node:net';
 import { text as readText } from 'node:stream/consumers';
 import fc from 'fast-check';
+import iconv from 'iconv-lite';
 import { describe, expect, it, onTestFinished } from 'vitest';
 import { loadConfig } from '../../src/config/config.ts';
 import { HttpSms } from '../../src/gateways/sms/http.sms.ts';
@@ -98,6 +99,11 @@ it("sends through the operator's module, which signs its requests", async () => 
     }`);
   expect(await (await gatewayOf({ SMS_MODULE })).send(to, text)).toBe('taken');
   expect(JSON.parse(requests[0].body)).toEqual({ to, text });
+});
+
+it('reads an answer in EUC-KR', async () => {
+  const { url } = await provider((response) => response.end(iconv.encode('전송 성공', 'euc-kr')));
+  expect(await (await gatewayOf({ SMS_URL: url, SMS_SUCCESS: '성공' })).send(to, text)).toBe('전송 성공');
 });
 
 it('names what is wrong with a module', async () => {

@@ -1,6 +1,6 @@
 import { PLACEHOLDER, type SmsRequest } from '../../config/sms-settings.ts';
 import { callGateway } from './gateway-request.ts';
-import { SMS_TIMEOUT_MS, type SmsGateway } from './sms.gateway.ts';
+import { SMS_TIMEOUT_MS, UnmatchedAnswer, type SmsGateway } from './sms.gateway.ts';
 
 const PLAIN_BODY = '{"to":"{{to}}","text":"{{text}}"}';
 
@@ -26,7 +26,7 @@ export class HttpSms implements SmsGateway {
 
     const answer = await callGateway(new URL(url), { method: 'POST', headers, body }, this.timeoutMs);
     if (success && !success.test(answer))
-      throw new Error(`The SMS gateway's answer does not match SMS_SUCCESS: ${answer}`);
+      throw new UnmatchedAnswer(`The SMS gateway's answer does not match SMS_SUCCESS: ${answer}`);
     return answer;
   }
 }

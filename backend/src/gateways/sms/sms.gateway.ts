@@ -5,6 +5,9 @@ export interface SmsGateway {
 
 export const SMS_TIMEOUT_MS = 8000;
 
+/** A 2xx answer without the sign of success. It is a refusal, unless SMS_SUCCESS is what is wrong. */
+export class UnmatchedAnswer extends Error {}
+
 const CUT_OFF =
   /^(TimeoutError|AbortError|ECONNRESET|ECONNABORTED|UND_ERR_(SOCKET|HEADERS_TIMEOUT|BODY_TIMEOUT))$/;
 

@@ -67,7 +67,7 @@ export async function sendCode(ctx: Context, request: CodeRequest): Promise<Repl
     forgetAt: after(now, LONGEST_LOCK + DAY),
   });
   if (isTexted && !sampleCode) {
-    const outcome = await deliver(ctx, phone, catalogues[language].texts.code(code));
+    const { outcome } = await deliver(ctx, phone, catalogues[language].texts.code(code));
     if (outcome !== 'sent') {
       // A code that may have arrived stays spent, but the person can ask again at once.
       await allowance.giveBack(outcome === 'unconfirmed' ? RESEND_GAP : undefined);

@@ -2,12 +2,15 @@ import { randomUUID } from 'node:crypto';
 import type { Context } from '../../context.ts';
 import { int, text, time, uuid } from '../../db/columns.ts';
 import { sql } from '../../db/sql.ts';
-import { mayHaveArrived } from '../../gateways/sms/sms.gateway.ts';
-import { after, MINUTE, SECOND } from '../../lib/clock.ts';
+import { mayHaveArrived, UnmatchedAnswer } from '../../gateways/sms/sms.gateway.ts';
 import { billedUnits } from '../../lib/sms-size.ts';
 
-/** `unconfirmed` means that the gateway did not answer, so the text may or may not have arrived. */
-export type Delivery = 'sent' | 'failed' | 'unconfirmed';
+export interface Delivery {
+  /** `unconfirmed` means that the gateway did not answer, so the text may or may not have arrived. */
+  outcome: 'sent' | 'failed' | 'unconfirmed';
+  /** It failed only by not matching SMS_SUCCESS. */
+  isUnmatched?: boolean;
+}
 
 export function numberKeyOf(ctx: Context, phone: string): string {
   return ctx.keys.hash('texted-number', phone);
@@ -29,13 +32,16 @@ export async function deliver(
   wording: string,
   entryId: string = randomUUID(),
 ): Promise<Delivery> {
-  let outcome: Delivery = 'sent';
+  let delivery: Delivery = { outcome: 'sent' };
   try {
     await ctx.sms.send(phone, wording);
   } catch (err) {
-    outcome = mayHaveArrived(err) ? 'unconfirmed' : 'failed';
+    delivery = {
+      outcome: mayHaveArrived(err) ? 'unconfirmed' : 'failed',
+      isUnmatched: err instanceof UnmatchedAnswer,
+    };
     ctx.log.warn(
-      { err, outcome },
+      { err, ...delivery },
       'the SMS gateway did not take a text; `school-family test-text` shows why',
     );
   }
@@ -43,32 +49,9 @@ export async function deliver(
   await recordOutcome(ctx.pool, {
     entryId,
     numberKey,
-    outcome,
+    outcome: delivery.outcome,
     units: billedUnits(wording),
     now: ctx.clock.now(),
   });
-  return outcome;
-}
-
-export const QUICK_RETRIES = 5;
-const LONGEST_PAUSE = 10 * MINUTE;
-const REPEAT_AFTER = 30 * SECOND;
-
-interface Tries {
-  textFailures: number;
-  textIsRepeat: boolean;
-}
-
-/** When a text is tried again, if at all. An unconfirmed one may have been billed, so it is repeated only once. */
-export function nextTry(
-  { textFailures, textIsRepeat }: Tries,
-  delivery: Delivery,
-  now: Date,
-): (Tries & { textDueAt: Date }) | null {
-  if (delivery === 'failed') {
-    const pause = Math.min(Math.max(textFailures + 1 - QUICK_RETRIES, 0) * MINUTE, LONGEST_PAUSE);
-    return { textFailures: textFailures + 1, textIsRepeat, textDueAt: after(now, pause) };
-  }
-  if (delivery === 'sent' || textIsRepeat) return null;
-  return { textFailures, textIsRepeat: true, textDueAt: after(now, REPEAT_AFTER) };
+  return delivery;
 }

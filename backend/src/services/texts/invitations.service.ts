@@ -10,8 +10,8 @@ import { rememberTexted } from '../auth/texted-names.ts';
 import { transact } from '../change.ts';
 import { tellTeachers } from '../invitations/announce.ts';
 import { invitationLink } from '../invitations/text.service.ts';
-import { nextTry } from './delivery.ts';
 import { isNight } from './night.ts';
+import { nextTry } from './retries.ts';
 import { ROUND_SIZE, runLane, type Outgoing } from './run-lane.ts';
 
 /** A teacher may invite at night. A text that had to wait longer than this is no longer at the moment they chose. */
@@ -108,7 +108,7 @@ export async function sendInvitations(ctx: Context): Promise<void> {
         compose: () => compose(ctx, invitation),
         async onTried(delivery) {
           const data = nextTry(invitation, delivery, ctx.clock.now());
-          await show(delivery, [invitation.textId]);
+          await show(delivery.outcome, [invitation.textId]);
           if (data) await ctx.prisma.invitationText.updateMany({ where, data });
           else await ctx.prisma.invitationText.deleteMany({ where });
         },

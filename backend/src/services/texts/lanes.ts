@@ -1,5 +1,5 @@
 import { jobKind, type JobKind } from '../../db/queue.ts';
-import { QUICK_RETRIES } from './delivery.ts';
+import { QUICK_RETRIES } from './retries.ts';
 
 function laneJob(name: string): JobKind<Record<string, never>> {
   // Retries cover the first minute of an outage; after that the schedule does.

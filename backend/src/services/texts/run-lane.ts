@@ -26,6 +26,10 @@ export interface Outgoing extends Claim {
   onHeld(shortage: Shortage): Promise<unknown>;
 }
 
+type Outcome = Delivery['outcome'] | 'held';
+
+const SEEMS_SENT: Delivery = { outcome: 'sent' };
+
 // The timeout frees the lane from a machine that froze while it held the lock.
 const lockLane = sql({
   takes: { name: text },
@@ -34,9 +38,9 @@ const lockLane = sql({
       pg_advisory_lock(hashtextextended(${$.name}, 0))`,
 });
 
-async function send(ctx: Context, text: Outgoing, grant: Grant): Promise<Delivery | 'held'> {
+async function send(ctx: Context, text: Outgoing, grant: Grant): Promise<Outcome> {
   if (grant === 'withheld') {
-    await text.onTried('sent');
+    await text.onTried(SEEMS_SENT);
     return 'sent';
   }
   if ('shortage' in grant) {
@@ -44,13 +48,13 @@ async function send(ctx: Context, text: Outgoing, grant: Grant): Promise<Deliver
     return 'held';
   }
   const wording = await text.compose();
-  const delivery = wording === null ? 'sent' : await deliver(ctx, text.phone, wording, grant.entryId);
+  const delivery = wording === null ? SEEMS_SENT : await deliver(ctx, text.phone, wording, grant.entryId);
   await text.onTried(delivery);
-  return delivery;
+  return delivery.outcome;
 }
 
 /** Waits for every send even when one throws, since the lane must stay locked while any is under way. */
-async function sendRound(ctx: Context, texts: Outgoing[]): Promise<(Delivery | 'held')[]> {
+async function sendRound(ctx: Context, texts: Outgoing[]): Promise<Outcome[]> {
   const grants = texts.length > 0 ? await claimTexts(ctx, texts) : [];
   const sends = grants.map(([text, grant]) => send(ctx, text, grant));
   await Promise.allSettled(sends);
