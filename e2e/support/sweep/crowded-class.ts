@@ -1,4 +1,6 @@
 import { api, limits, type Language } from '@school-family/contract';
+import { DAY } from '../../../backend/src/lib/clock.ts';
+import { pdf, uploadDocument } from '../../../backend/test/support/documents.ts';
 import { upload } from '../../../backend/test/support/media.ts';
 import { enrol, uploadPhoto } from '../../../demo/actors.ts';
 import { drawPicture } from '../../../demo/pictures.ts';
@@ -34,7 +36,7 @@ export async function crowdedClass(scenes: Scenes, language: Language) {
   });
   const params = { id: classId };
   const childName = long(limits.childName, 'unbroken');
-  const childId = await enrol(teacher, classId, childName, [parent]);
+  const childId = await enrol(teacher, classId, childName, [parent, other]);
   const otherChildId = await enrol(teacher, classId, long(limits.childName), [other]);
   await teacher.call(api.createInvitations, {
     params,
@@ -54,9 +56,40 @@ export async function crowdedClass(scenes: Scenes, language: Language) {
     params,
     body: { kind: 'news', body: long(40), mediaIds },
   });
+  const paper = await uploadDocument(teacher, pdf([[long(30)], [long(30, 'unbroken')]]), `${long(60)}.pdf`);
+  const prompt = long(limits.slip.prompt);
+  const options = [long(limits.slip.option), long(limits.slip.option, 'unbroken')];
+  const tomorrow = new Date(Date.now() + DAY).toISOString();
   const notice = await teacher.call(api.createPost, {
     params,
-    body: { ...content, kind: 'notice', urgent: true, audienceChildIds: [childId, otherChildId] },
+    body: {
+      ...content,
+      kind: 'notice',
+      urgent: true,
+      audienceChildIds: [childId, otherChildId],
+      mediaIds: [paper.id],
+      slip: {
+        questions: [
+          { prompt, type: 'one', options },
+          { prompt: long(20), type: 'text' },
+        ],
+        dueAt: tomorrow,
+      },
+    },
+  });
+  for (const [choice, guardian] of [parent, other].entries())
+    await guardian.call(api.answerSlip, {
+      params: { id: notice.id, childId },
+      body: { values: [[choice], long(60, 'unbroken')] },
+    });
+  await teacher.call(api.createPost, { params, body: { ...content, kind: 'notice', publishAt: tomorrow } });
+  const rude = await other.call(api.createComment, {
+    params: { id: news.id },
+    body: { body: long(60, 'unbroken') },
+  });
+  await parent.call(api.reportPost, {
+    params: { id: news.id },
+    body: { reason: 'harmful', note: long(60, 'unbroken'), commentId: rude.id },
   });
   await parent.call(api.markPostRead, { params: { id: notice.id } });
   for (const author of [parent, teacher])

@@ -43,7 +43,7 @@ const RAW_KEY = new RegExp(
   'g',
 );
 const OTHER_SCRIPT = { en: /[가-힣]+/g, ko: /[A-Za-z]{3,}/g };
-const SAME_IN_BOTH = /^(한국어|English|CSV|ZIP|vCard|https)$/;
+const SAME_IN_BOTH = /^(한국어|English|CSV|ZIP|PDF|pdf|HWPX?|vCard|https)$/;
 
 export async function wordingFaults(page: Page, language: Language) {
   const wording = await page.evaluate(() =>

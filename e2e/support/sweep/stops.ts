@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import type { Strings } from '../wording.ts';
-import { button, field } from '../screens.ts';
+import { button, field, tab } from '../screens.ts';
 import type { Server } from '../server.ts';
 import { MATERIAL_URL, type CrowdedClass } from './crowded-class.ts';
 
@@ -107,6 +107,37 @@ export const stops: Stop[] = [
     as: 'parent',
     path: ({ news }) => `viewer?postId=${news.id}&mediaId=${news.media[0]!.id}`,
   },
+  {
+    route: 'viewer',
+    as: 'parent',
+    state: 'document',
+    path: (scene) => `viewer?documentId=${scene.notice.documents[0]!.id}&page=1`,
+  },
+  {
+    route: 'posts/[id]',
+    as: 'parent',
+    state: 'answering',
+    path: notice(''),
+    async act({ page, words }) {
+      await tab(page, words.documents.asText).click();
+      await button(page, words.slips.card.change).click();
+    },
+  },
+  {
+    route: 'posts/[id]',
+    as: 'parent',
+    state: 'reporting',
+    path: ({ news }) => `posts/${news.id}`,
+    act: ({ page, words }) => button(page, withAnyName(words.moderation.commentMenu)).click(),
+  },
+  {
+    route: 'classes/[id]/search',
+    as: 'parent',
+    async act({ page, words, scene }) {
+      await page.getByLabel(words.posts.search.field, { exact: true }).fill(scene.className.slice(0, 4));
+      await page.getByRole('article').first().waitFor();
+    },
+  },
   { route: 'learning/[id]', as: 'parent', path: lesson },
   {
     route: 'learning/[id]',
@@ -125,7 +156,10 @@ export const stops: Stop[] = [
     },
   },
 
+  { route: 'index', as: 'teacher', path: () => '' },
   { route: 'classes/[id]/notices', as: 'teacher' },
+  { route: 'classes/[id]/scheduled', as: 'teacher' },
+  { route: 'classes/[id]/reports', as: 'teacher' },
   {
     route: 'classes/[id]',
     as: 'teacher',
@@ -185,6 +219,21 @@ export const stops: Stop[] = [
     },
   },
   { route: 'posts/[id]/edit', as: 'teacher', path: ({ news }) => `posts/${news.id}/edit` },
+  {
+    route: 'posts/[id]/edit',
+    as: 'teacher',
+    state: 'slip',
+    path: notice('/edit'),
+    act: ({ page, words }) => button(page, named(words.slips.editor.editQuestion, '1')).click(),
+  },
+  { route: 'posts/[id]/answers', as: 'teacher', path: notice('/answers') },
+  {
+    route: 'posts/[id]/answers',
+    as: 'teacher',
+    state: 'recording',
+    path: notice('/answers'),
+    act: ({ page, scene }) => button(page, scene.childName).click(),
+  },
   { route: 'posts/[id]/reads', as: 'teacher', path: notice('/reads') },
   { route: 'requests/[id]', as: 'teacher', path: ({ request }) => `requests/${request.id}` },
 ];
