@@ -14,7 +14,7 @@ const unreadDisc = { fill: colors.actionSoft, text: colors.action };
 export function InboxRow({ row }: { row: InboxItem }): ReactElement {
   const { t } = useTranslation();
   const unread = !row.readAt;
-  const title = t(`inbox.kinds.${row.kind}`);
+  const title = t(row.accepted ? 'inbox.joined' : `inbox.kinds.${row.kind}`);
   const detail =
     row.kind === 'new_sign_in' ? t('inbox.notYou') : row.lost ? countsText(row.lost) : row.postTitle;
   const source = [row.className, row.actorName].filter(Boolean).join(' · ');

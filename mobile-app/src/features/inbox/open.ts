@@ -12,7 +12,7 @@ export function screenOf({ kind, targetId, classId, accepted }: Subject): Href {
   if (kind === 'learning' || kind === 'submission') return `/learning/${targetId}`;
   if (kind === 'report') return `/classes/${targetId}/reports`;
   if (kind === 'invitation_missed') return classId ? `/classes/${classId}/roster` : '/inbox';
-  // A family that has left the class can only have lost part of its download.
+  // A row with no class is for a family that has left it, whose only screen for the class is the download.
   if (kind === 'teacher_erased' && !classId) return classId === null ? '/download' : '/inbox';
   const screens = {
     post: `/posts/${targetId}`,

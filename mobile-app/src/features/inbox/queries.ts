@@ -4,7 +4,7 @@ import { call } from '@/lib/api';
 import { itemsIn, nextPage, queryClient } from '@/lib/queries';
 
 const inboxKey = ['inbox'];
-const meta = { refreshOn: ['push', 'inbox', 'post_updated', 'post_deleted', 'invitation'] } as const;
+const meta = { refreshOn: ['push', 'inbox', 'post_updated', 'post_deleted', 'comment', 'request_updated', 'invitation'] } as const;
 
 export function useInbox(): UseInfiniteQueryResult<InboxItem[]> {
   return useInfiniteQuery({

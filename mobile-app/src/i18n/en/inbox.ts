@@ -9,6 +9,7 @@ export const inbox = {
   unreadCount: '{{number}} unread',
   allRead: 'All caught up',
   markAllRead: 'Mark all read',
+  joined: 'You joined this class',
   notYou: 'Not you? Tap to sign out your other devices.',
   wasItYou:
     'Your account was opened on another device. If that was not you, sign out every device but this one.',

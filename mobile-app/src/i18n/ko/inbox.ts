@@ -7,6 +7,7 @@ export const inbox: Strings['inbox'] = {
   unreadCount: '안 읽은 알림 {{number}}개',
   allRead: '모두 확인했어요',
   markAllRead: '모두 읽음',
+  joined: '초대받은 반에 참여했어요',
   notYou: '본인이 아니라면 눌러서 로그아웃시켜 주세요.',
   wasItYou: '다른 기기에서 내 계정에 로그인했어요. 본인이 아니라면 이 기기만 남기고 모두 로그아웃해 주세요.',
   channel: '우리 반 알림',
