@@ -33,7 +33,7 @@ function reclaimBrokenConnections(pool: pg.Pool): void {
     client.on('error', (error) => {
       if (!lent.has(client)) return;
       client.release(error);
-      // A borrower that does return it would be refused the second release.
+      // Its borrower may still release it, and pg throws on a second release.
       client.release = () => undefined;
     }),
   );

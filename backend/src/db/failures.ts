@@ -28,7 +28,7 @@ export function isOutage(error: unknown): boolean {
     hasCode(error, /^(?:ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|08...|53...|57P0.|P10..|P2024|P2028)$/) ||
     // The embedded database's socket file is missing while it is down.
     (error as NodeJS.ErrnoException | null)?.syscall === 'connect' ||
-    // pg gives these no code.
+    // pg reports these lost connections with a message and no error code.
     (error instanceof Error && /Connection terminated|not queryable|timeout exceeded/.test(error.message))
   );
 }

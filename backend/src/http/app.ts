@@ -17,7 +17,7 @@ export function createApp(ctx: Context): Express {
   app.set('trust proxy', ctx.config.trustProxy);
   app.set('etag', false);
   app.use(requestLog(ctx.log));
-  // Pages set a policy of their own. Any origin may call, since nothing here trusts a cookie.
+  // HTML pages replace this content security policy with their own. Any origin may call, since nothing here trusts a cookie.
   app.use(
     helmet({
       contentSecurityPolicy: {

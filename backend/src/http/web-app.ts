@@ -21,7 +21,7 @@ export function webApp(config: Pick<Config, 'publicUrl'>, folder = webBuildDir):
         res.setHeader('Cache-Control', CONTENT_HASH.test(path.basename(file)) ? FOREVER : 'no-cache'),
     },
   });
-  // Any other address is one of the app's screens. A missing file stays a 404, so no page is taken for a script.
+  // Any other address is one of the app's screens. A missing file stays a 404: a browser would run the page as its script.
   const screens: RequestHandler = (req, res, next) => {
     if (!['GET', 'HEAD'].includes(req.method) || path.extname(req.path)) return next();
     res.set('Cache-Control', 'no-cache').sendFile('index.html', { root: folder });

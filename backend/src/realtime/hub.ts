@@ -27,7 +27,7 @@ export function sendText(socket: WebSocket, text: string | Buffer): void {
 export class Hub {
   private readonly ctx: Context;
   private readonly connections = new Map<string, Set<Connection>>();
-  /** Posts being counted, each with the signal that came meanwhile, if one did. */
+  /** Posts whose readers are being counted. The value is a request to count again, if one came meanwhile. */
   private readonly recounting = new Map<string, Recount | null>();
 
   constructor(ctx: Context) {
@@ -75,7 +75,7 @@ export class Hub {
     for (const { socket, ready } of this.connectionsOf(userIds)) if (ready) sendText(socket, text);
   }
 
-  /** Counted here, one at a time for a post, so that the last figure a teacher gets is the latest. */
+  /** Counts a post's readers, one count at a time, so that an older figure never overtakes a newer one. */
   private async recount(signal: Recount): Promise<void> {
     const { to, classId, postId } = signal;
     if (this.connectionsOf(to).length === 0) return;

@@ -23,7 +23,7 @@ function serve(ctx: Context, hub: Hub, socket: WebSocket): void {
     if (greeted) return sendText(socket, '{"type":"pong"}');
     greeted = true;
     const caller = readAccessToken(ctx, message.type === 'auth' ? message.accessToken : '');
-    // Added before it is confirmed, so that a sign-out in between still finds it.
+    // The hub gets the socket before its sign-in is checked, so that a sign-out in between closes it.
     const connection = { ...caller, socket, ready: false };
     hub.add(connection);
     try {

@@ -19,7 +19,7 @@ export interface Change {
   /** Closes those of the user's sockets whose Session row is gone. */
   sessionsEnded(userId: string): void;
   enqueue<Payload extends object>(kind: JobKind<Payload>, ...payloads: Payload[]): Promise<void>;
-  /** Keeps a removal in force across a restore. */
+  /** Records something that restoring an older backup must do again, such as a deletion. */
   journal(entry: JournalEntry): void;
 }
 
@@ -49,7 +49,7 @@ async function run<T>(ctx: Context, tx: Transaction, work: (change: Change) => P
     journal: (entry) => entries.push(entry),
   });
   await sendSignals(tx, signals);
-  // Before the commit: after a crash in between, a restore errs towards the removal that was asked for.
+  // Written before the commit, so that a crash can never leave a deletion that a restore would not repeat.
   if (entries.length > 0) await writeJournal(ctx.journal, tx, entries);
   return result;
 }

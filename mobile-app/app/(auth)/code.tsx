@@ -3,7 +3,7 @@ import { CodeScreen } from '@/features/auth/CodeScreen';
 import { loadScreens } from '@/providers/screens';
 
 export default function CodeRoute(): ReactElement {
-  // They download while the text is on its way.
+  // The signed-in screens download while the code is on its way.
   useEffect(() => void loadScreens(), []);
   return <CodeScreen />;
 }

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 
 export interface CoverImageProps {
   uri: string;
-  /** Names the picture, where its link changes. */
+  /** A stable name for the cache, since a picture's signed link changes daily. */
   cacheKey?: string;
   /** Shows if the picture cannot load. */
   fallback?: ReactElement;

@@ -139,7 +139,7 @@ const styles = StyleSheet.create({
     minHeight: size.control,
     paddingVertical: space.md,
     color: colors.text,
-    // The box shows the focus.
+    // The surrounding box shows the focus, so the browser's own outline is switched off.
     outlineStyle: 'solid',
     outlineWidth: 0,
   },

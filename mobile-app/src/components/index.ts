@@ -1,4 +1,4 @@
-// By name, since `export *` would run every module at launch.
+// Each export is named, since `export *` would make the web app run every one of these modules at launch.
 export { Avatar } from './Avatar';
 export { Badge, CountBadge, formatCount } from './Badge';
 export { Banner, ErrorCard, OfflineBanner } from './Banner';

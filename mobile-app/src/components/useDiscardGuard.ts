@@ -1,4 +1,4 @@
-import { useNavigation, useRoute } from 'expo-router';
+import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useRef } from 'react';
 import { t } from '@/i18n';
@@ -17,10 +17,7 @@ export function confirmDiscard(): Promise<boolean> {
 export function useDiscardGuard(dirty: boolean, ask = confirmDiscard): () => void {
   const navigation = useNavigation();
   const allowed = useRef(false);
-  // A browser keeps a closed screen for a frame, and guarding that one would throw.
-  const { key } = useRoute();
-  const isOpen = !!navigation.getState()?.routes.some((route) => route.key === key);
-  usePreventRemove(dirty && isOpen, async ({ data }) => {
+  usePreventRemove(dirty, async ({ data }) => {
     if (allowed.current || (await ask())) navigation.dispatch(data.action);
   });
   return () => {

@@ -1,6 +1,6 @@
 import { acceptsWrites } from './deviceStore';
 
-// Each file is a cache of its own. No page or server has this address.
+// Each file has a browser cache of its own, where it is stored under this made-up address.
 const ADDRESS = '/kept-file';
 
 function cacheName(name: string): string {

@@ -1,6 +1,6 @@
 import { QueryClient, useQuery, type UseQueryResult } from '@tanstack/react-query';
 
-// Apart from the data's client, which a sign-out empties. Offline, the service worker may have the script.
+// Not the app's own query client, which a sign-out empties. Offline, the service worker may have the script.
 const scripts = new QueryClient({
   defaultOptions: { queries: { networkMode: 'always', staleTime: 'static', gcTime: Infinity, retry: 1 } },
 });

@@ -62,7 +62,7 @@ export const queryClient: QueryClient = new QueryClient({
       refetchOnWindowFocus: false,
       retry: (failures, error) => failures < 1 && isRetryable(error) && !hasCode(error, 'timeout'),
     },
-    // A paused mutation would look like a hang, and would send later, when nobody expects it.
+    // By default a change made offline would wait, looking like a hang, and be sent when nobody expects it.
     mutations: { networkMode: 'always' },
   },
 });

@@ -92,7 +92,7 @@ export function followOtherTabs(): void {
 
 async function tradeRefreshToken({ user, tokens: held }: Session): Promise<string> {
   const stillSignedIn = (): boolean => session.get()?.tokens === held;
-  // Another tab may have traded it since, and reusing a long-spent token ends the sign-in.
+  // Another tab may have used this refresh token already, and the server ends a sign-in that reuses one.
   const { refreshToken } = (await storedTokens()) ?? held;
   const tokens = await send(api.refreshTokens, { body: { refreshToken } }).catch(async (error: unknown) => {
     if (error instanceof ApiError && error.status === 401 && stillSignedIn()) await endSession();
@@ -104,7 +104,7 @@ async function tradeRefreshToken({ user, tokens: held }: Session): Promise<strin
   return tokens.accessToken;
 }
 
-/** Requests that are refused together share one trade. Only the server's 401 to that trade ends the sign-in. */
+/** Requests that are refused together share one token refresh. Only a 401 to that refresh signs out. */
 export async function renewAccessToken(refused: string): Promise<string> {
   const current = session.get();
   if (!current) throw new ApiError('unauthenticated', 401);

@@ -8,7 +8,7 @@ async function waiting(): Promise<string[]> {
   return JSON.parse((await signOutVault.read()) ?? '[]');
 }
 
-/** The one thing that outlasts the wipe. It names nobody, and can only end its sign-in. */
+/** A sign-out token is all that is kept through a wipe. It names nobody, and can only end its own sign-in. */
 export async function keepSignOut(signOutToken: string): Promise<void> {
   await signOutVault.write(JSON.stringify([...(await waiting()), signOutToken]));
 }

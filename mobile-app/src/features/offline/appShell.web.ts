@@ -43,7 +43,7 @@ export async function keepAppShell(): Promise<void> {
     (list) => void addMissing(cache, buildFiles(list.getEntries())).catch(() => {}),
   );
   observer.observe({ type: 'resource' });
-  // The page goes last, so that it is never there without its script.
+  // The HTML page is cached last, so that an offline launch never finds it without its scripts.
   await addMissing(cache, [...buildFiles(performance.getEntriesByType('resource')), BASE]);
 
   const older = (await caches.keys()).filter((other) => other.startsWith(PREFIX) && other !== name);

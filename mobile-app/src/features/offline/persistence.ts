@@ -19,7 +19,7 @@ function owner(userId: string | undefined): string {
   return `${FORMAT}:${userId}`;
 }
 
-/** The next launch shows each reply, whatever became of its last refetch, and asks again. */
+/** Saves each query as successful but stale, so that the next launch shows its data and then refetches. */
 function serialize(client: PersistedClient): string {
   const queries = client.clientState.queries.map((query) => ({
     ...query,

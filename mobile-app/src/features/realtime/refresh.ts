@@ -10,7 +10,7 @@ async function refetch(predicate: Match): Promise<void> {
   await queryClient.invalidateQueries({ predicate });
 }
 
-/** What no screen shows would not be refetched, and could show deleted things when it is next opened. */
+/** Drops queries that no screen uses. They are not refetched, and would briefly show deleted things later. */
 function dropUnwatched(match: Match): void {
   queryClient.removeQueries({
     predicate: (query) =>

@@ -2,15 +2,15 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, goBack, Screen, Stack, toast, useDiscardGuard } from '@/components';
 import { ProfileForm } from '@/features/auth/ProfileForm';
-import { queryClient } from '@/lib/queries';
+import { membersChanged } from '@/features/classes/queries';
 
 export function ProfileScreen(): ReactElement {
   const { t } = useTranslation();
   const [dirty, setDirty] = useState(false);
   const allowLeaving = useDiscardGuard(dirty);
   const finish = (): void => {
-    // The name and photo also stand on posts and comments.
-    void queryClient.invalidateQueries();
+    // Posts and comments show the name and photo too.
+    membersChanged();
     toast.success(t('common.saved'));
     allowLeaving();
     goBack();

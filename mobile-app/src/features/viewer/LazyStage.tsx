@@ -1,4 +1,4 @@
 export { Stage as LazyStage } from './Stage';
 
-/** A phone's bundle holds it already. */
+/** Does nothing on a phone, whose bundle holds the stage already. */
 export function prefetchStage(): void {}

@@ -6,7 +6,7 @@ import type { Viewable } from './usePagerGestures';
 
 const script = lazyScript('stage', () => import('./Stage'));
 
-/** So that the service worker has it for offline use. */
+/** Downloads the script early, so that the service worker has it for offline use. */
 export const prefetchStage = script.load;
 
 /** The gesture and animation libraries are a quarter of the app, so a browser downloads them apart. */
