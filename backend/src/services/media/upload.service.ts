@@ -80,6 +80,7 @@ export async function receiveUpload(
   file: IncomingFile,
 ): Promise<void> {
   const upload = await findUnfinished(ctx, { id, ownerId: caller.userId });
+  // A long document's request is answered first, while its spool stays open until the work has ended.
   await new Promise<void>((answer, refuse) => {
     withReceived(ctx, caller, { id, type: upload.type, file }, async (received) => {
       if (upload.state === 'initiated' && received.sizeBytes < upload.sizeBytes)

@@ -32,6 +32,9 @@ function contentOf(open: PdfPage): Page {
 }
 
 export async function openPdf(bytes: Buffer): Promise<PagedDocument> {
+  // PDFium would open what there is of a file that was cut short, and leave the rest of its pages blank.
+  if (Math.max(bytes.lastIndexOf('%%EOF'), bytes.lastIndexOf('trailer')) < bytes.lastIndexOf('endobj'))
+    throw new Refusal('document_damaged');
   const lib = await loadPdfium();
   const address = copyIn(lib, bytes);
   const document = lib.FPDF_LoadMemDocument(address, bytes.length, '');

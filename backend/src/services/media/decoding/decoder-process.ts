@@ -18,7 +18,7 @@ const extension = path.extname(import.meta.filename);
 const PROGRAM = path.join(import.meta.dirname, `decoder.worker${extension}`);
 const LOADER = extension === '.ts' ? ['--import', import.meta.resolve('tsx')] : [];
 
-// Together these halve a decoder's memory: garbage goes sooner, only the busiest WebAssembly is compiled a second
+// These keep a decoder small: garbage goes sooner, only the busiest WebAssembly is compiled a second
 // time, and the C library gives large blocks back to the system.
 const THRIFTY_FLAGS = ['--expose-gc', '--max-semi-space-size=2', '--wasm-tiering-budget=500000000'];
 const THRIFTY_ENV = { MALLOC_MMAP_THRESHOLD_: '1048576', MALLOC_ARENA_MAX: '2' };
