@@ -49,6 +49,15 @@ describe('links in text', () => {
       ['https://forms.gle/a1', 'https://example.org/12'],
     ],
     ['https://example.org/a또는https://example.org/b', ['https://example.org/a', 'https://example.org/b']],
+    [
+      'https://example.org/2027학년도_통신문(3월).hwp를 보세요',
+      ['https://example.org/2027학년도_통신문(3월).hwp'],
+    ],
+    [
+      '(https://example.org/d?name=[안내]소풍(제3호).pdf&v=2)',
+      ['https://example.org/d?name=[안내]소풍(제3호).pdf&v=2'],
+    ],
+    ['http://달님유치원.kr/공지 https://달님.한국에서', ['http://달님유치원.kr/공지', 'https://달님.한국']],
   ])('%s', (text, expected) => expect(urls(text)).toEqual(expected));
 
   it('keeps every character, and links to the web only', () => {
@@ -64,7 +73,7 @@ describe('links in text', () => {
             .map((part) => part.text)
             .join(''),
         ).toBe(text);
-        for (const url of urls(text)) expect(url).toMatch(/^https?:\/\/\w/);
+        for (const url of urls(text)) expect(url).toMatch(/^https?:\/\/[\w가-힣]/);
       }),
       seeded,
     );

@@ -38,6 +38,8 @@ export function useReaders(
   const family = isParent && open[0] === null ? null : addresseeOf(open, chosen);
 
   function sentence(): string {
+    if (family === null && mustBePrivate && post.wholeClass)
+      return t('posts.comments.seenByClassUnlikeFamilies');
     if (family === null)
       return t(post.wholeClass ? 'posts.comments.seenByClass' : 'posts.comments.seenByChosen');
     if (isParent) return t('posts.comments.seenByFamily');

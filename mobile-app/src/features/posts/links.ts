@@ -3,8 +3,9 @@ export interface TextPart {
   url?: string;
 }
 
-const ADDRESS_LIKE = /[a-z0-9][\w\-.~:/?#@!$&'()*+,;=%]*/gi;
-const SCHEME = /https?:\/\/[a-z0-9]/i;
+const ADDRESS_LIKE =
+  /(?:https?:\/\/(?:www\.)?[가-힣][\w가-힣-]*\.(?:한국|[a-z])|[a-z0-9])[\w\-.~:/?#@!$&'()*+,;=%]*/gi;
+const SCHEME = /https?:\/\/[a-z0-9가-힣]/i;
 const BARE_ADDRESS = /^(?:www\.[a-z0-9-]+\.[a-z]|(?:[a-z0-9-]+\.)+[a-z]{2,}\/[\w@가-힣])/i;
 const HAS_PATH = /[^/:][/?#]/;
 
@@ -16,6 +17,8 @@ const PARTICLE_AFTER_WORD = /(?:를|에|에서[는도]?|으로|입니다|이에�
 const OPENS_A_WORD = /(?:[/=#@&+_-]|_\()$/;
 const UNIT = /^(?:학년|학기|[년월일세반회차주호])/;
 const ADDRESS_GOES_ON = /^(?:[\w\-+%]*(?:[/=]|[?&#]\w|\.[a-z]{2,4}\b)|[_+-]$)/i;
+const REST_OF_FILE_NAME =
+  /^[^\s:]*?\.(?:pdf|hwpx?|docx?|xlsx?|pptx?|zip|jpe?g|png|mp[34]|html?)\b[\w\-.?#&=%]*/i;
 
 function isPartOfAddress(before: string, korean: string, after: string): boolean {
   if (!HAS_PATH.test(before) || PARTICLE.test(korean)) return false;
@@ -27,6 +30,8 @@ function isPartOfAddress(before: string, korean: string, after: string): boolean
 /** Lengthens an address by as much of the text after it as is Korean that belongs to it. */
 function withKorean(address: string, rest: string): string {
   const [stretch, korean = '', after = ''] = KOREAN_STRETCH.exec(rest) ?? [];
+  const fileName = HAS_PATH.test(address) && !PARTICLE.test(korean) && REST_OF_FILE_NAME.exec(rest);
+  if (fileName) return address + fileName[0];
   if (!stretch || !isPartOfAddress(address, korean, after)) return address;
   return withKorean(address + stretch, rest.slice(stretch.length));
 }

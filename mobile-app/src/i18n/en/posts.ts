@@ -163,6 +163,7 @@ export const posts = {
     placeholder: 'Write a comment',
     send: 'Send comment',
     seenByClass: 'The whole class will see your comment',
+    seenByClassUnlikeFamilies: "The whole class will see yours. Families' comments are private",
     seenByFamily: 'Only your family and the teachers will see it',
     seenByChosen: 'All the chosen families will see it',
     seenByChild: "Only {{name}}'s family and the teachers will see it",

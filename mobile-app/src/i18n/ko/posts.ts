@@ -162,6 +162,7 @@ export const posts: Strings['posts'] = {
     placeholder: '댓글을 남겨 보세요',
     send: '댓글 보내기',
     seenByClass: '댓글은 반 전체가 볼 수 있어요',
+    seenByClassUnlikeFamilies: '가정의 댓글은 비공개이고, 이 댓글은 반 전체가 볼 수 있어요',
     seenByFamily: '우리 가족과 선생님만 볼 수 있어요',
     seenByChosen: '글을 받은 모든 가정이 볼 수 있어요',
     seenByChild: '{{name}} 가정과 선생님만 볼 수 있어요',
