@@ -25,6 +25,8 @@ const TITLES =
 const SPEECH = '입니다|[에예]?요|라고 ?(?:합니다|해)|감사합니다|네|의';
 // The last group could be the end of a name, so it counts only as a word of its own.
 const AFTER_HANGUL = new RegExp(` ?(?:${TITLES}|${SPEECH})$| (?:모|부|이모|고모|삼촌|군|양|씨|이|남|여)$`);
+// A parent signs with their own name last: "민준 엄마 이수진".
+const SIGNATURE = new RegExp(`^(.{2,}(?:${TITLES})) [가-힣]{2,4}$`);
 
 const RELATIONS = 'mom|mum|mommy|mummy|mother|dad|daddy|father|parent|guardian|teacher';
 const BEFORE_LATIN = new RegExp(
@@ -40,8 +42,8 @@ function shortenings(text: string, shorten: (text: string) => string): string[] 
 
 /** Korean adds 이 to a name that ends in a consonant: "민준이". */
 function withoutEnding(text: string): string {
-  const shorter = text.replace(AFTER_HANGUL, '');
-  if (shorter !== text) return shorter;
+  if (AFTER_HANGUL.test(text)) return text.replace(AFTER_HANGUL, '');
+  if (SIGNATURE.test(text)) return text.replace(SIGNATURE, '$1');
   return /[\u11a8-\u11c2]\u110b\u1175$/.test(text.normalize('NFD')) ? text.slice(0, -1) : text;
 }
 

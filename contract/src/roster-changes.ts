@@ -12,6 +12,8 @@ export const numberStatus = z.enum([
   'new',
   'already_invited',
   'already_member',
+  /** The number is another child's, and the list puts it beside this one, as a slipped sort does. */
+  'other_family',
   'expired',
   'declined',
   'revoked',
@@ -19,8 +21,13 @@ export const numberStatus = z.enum([
 ]);
 export type NumberStatus = z.output<typeof numberStatus>;
 
-/** Someone chose to end these, so a later list does not text the number again unless the teacher confirms it. */
-export const needConfirming = ['declined', 'revoked', 'removed'] as const satisfies NumberStatus[];
+/** A list does not invite these numbers unless the teacher confirms it. */
+export const needConfirming = [
+  'other_family',
+  'declined',
+  'revoked',
+  'removed',
+] as const satisfies NumberStatus[];
 
 const listedChild = z.object({
   id,

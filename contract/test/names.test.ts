@@ -49,6 +49,7 @@ describe('nameMatches', () => {
     ['도윤', '박도윤|남궁도윤|도윤이|Park Doyun', '윤|도|서준도윤'],
     ['박도윤(여)', '박도윤|도윤', '여|박도윤(남)'],
     ['박도윤(정미경)', '도윤', '정미경'],
+    ['박도윤', '박도윤 엄마 김수진|도윤맘 김수진입니다', '서준 엄마 도윤|서준 엄마 도윤 엄마'],
     ['안경 도윤', '박도윤|도윤이', '윤'],
     ['큰 박도윤', '박도윤|도윤', '큰'],
     ['박도윤 쌍둥이', '박도윤|도윤', '쌍둥이'],
@@ -71,7 +72,7 @@ describe('nameMatches', () => {
   it('never takes two names in one answer', () => {
     const name = fc.constantFrom('민준', '서준', '도윤', '하은', '지우', '김민준', '이서연');
     fc.assert(
-      fc.property(name, name, fc.constantFrom(' ', ', ', '/', '이 ', ' 엄마 '), (one, other, between) => {
+      fc.property(name, name, fc.constantFrom(' ', ', ', '/', '이 '), (one, other, between) => {
         expect([one, other].filter((listed) => nameMatches(one + between + other, listed))).toEqual([]);
       }),
       { seed: 4 },

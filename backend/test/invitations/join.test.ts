@@ -243,6 +243,14 @@ describe('siblings', () => {
     expect(children.map(({ name }) => name)).toEqual(['김민준', '김서준']);
   });
 
+  it('can be named in one answer, if every name in it is right', async () => {
+    const { invite, answer } = await school(world);
+    const [parent] = await people(world, 1);
+    const [{ invitation }] = await invite(row('김민준', parent), row('김민서', parent));
+    expect(refusal(await answer(parent, invitation!.id, '민준, 서준'))).toBe('400 wrong_name');
+    expect((await answer(parent, invitation!.id, '민준, 민서')).data.children).toHaveLength(2);
+  });
+
   it('do not double a child whom the parent added meanwhile', async () => {
     const { teacher, enrol, invite, join, params, childIdsOf } = await school(world);
     const [mother, father] = await people(world, 2);

@@ -98,6 +98,17 @@ describe('a changed list', () => {
   });
 });
 
+it("holds back numbers that a slipped sort put beside another child, but not a twin's", async () => {
+  const { teacher, params, invite } = await school(world);
+  const [a, b, c, d, e, f] = Array.from({ length: 6 }, () => world.newPhone());
+  await invite(row('김민준', a, b), row('이서연', c, d), row('강하율', e, f), row('강하람', e));
+  const text = textOf([row('김민준', a, d), row('이서연', c, b), row('강하율', e, f), row('강하람', e, f)]);
+  expect((await teacher.call(api.previewInvitations, { params, body: { text } })).leftOut).toMatchObject([
+    { phone: d, reason: 'other_family' },
+    { phone: b, reason: 'other_family' },
+  ]);
+});
+
 it('asks about a typed row with a known name, and misses nobody', async () => {
   const { teacher, params, ids } = await changedClass();
   const body = { rows: [row('지우', world.newPhone())] };

@@ -16,6 +16,7 @@ describe('a row that is not a child of the class', () => {
     '전학 감',
     '자퇴',
     '졸업',
+    '입학 취소',
     'Transferred',
     'left',
     'withdrawn 3/2',
@@ -63,6 +64,7 @@ describe('a number that must not be contacted', () => {
     ['어머니께만 연락', '김민준 1; - do_not_contact 2'],
     ['Do not contact mother', '김민준 2; - do_not_contact 1'],
     ['문자 수신 거부', '- do_not_contact 1; - do_not_contact 2'],
+    ['문자 보내지 마세요', '- do_not_contact 1; - do_not_contact 2'],
     ['할아버지 연락 금지', '김민준 1 2'],
     ['우유 금지', '김민준 1 2'],
     ['아플 때 부 연락', '김민준 1 2'],
@@ -101,6 +103,8 @@ it.each([
   ['이름,휴대폰,그룹,회사,부서|이영희,#1,학부모,,', '? 1'],
   ['Name,E-mail,Mobile,Company|Sarah Lee,,#1,', '? 1'],
   ['학번,학생명,관계,연락처|1,김민준,모,#1|1,김민준,하원 도우미,#7', '김민준 1; - other_column 7'],
+  ['성명,모 휴대폰,태권도|김민준,#1,#7', '김민준 1; - other_column 7'],
+  ['4. 김민준 #1 학원차량 #7', '김민준 1; - other_column 7'],
   ['이름,별명,그룹,보호자 연락처|김민준,준이,A,#1', '김민준 1'],
 ])("takes only guardians' numbers, and only children's names, from %j", reads);
 

@@ -36,9 +36,9 @@ export async function join(
     const pending = await pendingIn(change, caller, asked.classId);
     if (await turnAwayIfRemoved(change, caller.userId, pending))
       return { classId: asked.classId, refusal: 'removed_from_class' as const };
-    const invitation = await checkName(change, asked, pending, answer);
-    if (invitation) await admit(change, caller.userId, invitation, answer);
-    return { classId: asked.classId, refusal: invitation ? null : ('wrong_name' as const) };
+    const accepted = await checkName(change, asked, pending, answer);
+    for (const { invitation, name } of accepted) await admit(change, caller.userId, invitation, name);
+    return { classId: asked.classId, refusal: accepted.length > 0 ? null : ('wrong_name' as const) };
   });
   // Thrown after the transaction, so that the miss or the revocation is committed.
   if (refusal) throw new AppError(refusal);

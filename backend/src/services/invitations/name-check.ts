@@ -49,8 +49,23 @@ export function invitationNamed(answer: string, pending: Invitation[], now: Date
   return fitting.find(({ childName }) => foldName(childName ?? '') === foldName(answer)) ?? fitting[0];
 }
 
+export interface Accepted {
+  invitation: Invitation;
+  name: string;
+}
+
+/** Siblings named in one answer, as "민준, 민서". Every name has to be right, so this is no way to try several. */
+function siblingsNamed(answer: string, pending: Invitation[], now: Date): Accepted[] {
+  const names = answer.split(/[,/·& ]+/).filter(Boolean);
+  const accepted = names.flatMap((name) => {
+    const invitation = invitationNamed(name, pending, now);
+    return invitation ? { invitation, name } : [];
+  });
+  return new Set(accepted.map(({ invitation }) => invitation)).size === names.length ? accepted : [];
+}
+
 /**
- * The invitation that an answer joins, or null after a miss. `pending` holds all of the caller's in the class.
+ * The invitations that an answer joins: none after a miss. `pending` holds all of the caller's in the class.
  * An answer is compared with every one of them that is not locked, and a miss counts on each, so siblings'
  * invitations add no guesses. Answers sent in parallel wait for the class's lock, so they add none either.
  */
@@ -59,7 +74,7 @@ export async function checkName(
   asked: Invitation,
   pending: Invitation[],
   answer: string,
-): Promise<Invitation | null> {
+): Promise<Accepted[]> {
   const isPending = pending.some(({ id }) => id === asked.id);
   // A client may keep answering through one id for all siblings, also after that invitation was joined.
   const leadsOn = asked.state === 'joined' && asked.childName !== null;
@@ -67,8 +82,10 @@ export async function checkName(
   if (!isPending && !(leadsOn && named[0])) throw new AppError('invitation_ended');
 
   const match = invitationNamed(answer, isPending ? [asked, ...pending] : pending, change.now);
-  if (match) return match;
-  if (asked.childName === null) return asked;
+  if (match) return [{ invitation: match, name: answer }];
+  const siblings = siblingsNamed(answer, pending, change.now);
+  if (siblings.length > 0) return siblings;
+  if (asked.childName === null) return [{ invitation: asked, name: answer }];
   if (!isPending && nameMatches(answer, asked.childName)) throw new AppError('invitation_ended');
 
   const tried = openToAnswers(pending, change.now);
@@ -78,5 +95,5 @@ export async function checkName(
   if (!canBeName(answer) && tried.every(({ childName }) => canBeName(childName ?? '')))
     throw new AppError('not_a_name');
   await recordMiss(change, tried, answer);
-  return null;
+  return [];
 }

@@ -99,9 +99,14 @@ function guardiansColumns(headings: Heading[], holdsMobiles: (column: number) =>
 function useColumns(headings: Heading[], holdsMobiles: (column: number) => boolean): ColumnUse[] {
   const used = guardiansColumns(headings, holdsMobiles);
   const hasMobileColumn = used.some((column) => headings[column]?.mobile);
-  return headings.map(({ owner, kind = '', mobile }, column) => {
+  const namesGuardians = used.some(
+    (column) => headings[column]?.owner === 'guardian' && holdsMobiles(column),
+  );
+  return headings.map(({ owner, kind = '', mobile, label }, column) => {
     if (used.includes(column)) return hasMobileColumn && !mobile && !owner ? 'mobiles' : 'phones';
-    const isOthers = owner === 'outsider' || (owner === 'emergency' && used.length > 0);
+    // Beside guardians' columns, one with a heading such as "태권도" is someone else's.
+    const isUnheardOf = namesGuardians && label !== '' && !owner && !kind && !FURTHER.test(label);
+    const isOthers = isUnheardOf || owner === 'outsider' || (owner === 'emergency' && used.length > 0);
     return isOthers || ['phone', 'fixed_line', 'other'].includes(kind) ? 'ignored' : 'unknown';
   });
 }

@@ -6,7 +6,7 @@ import { CHILDREN, EMERGENCY, FIXED_LINES, OUTSIDERS, PHONES, RELATIVES } from '
 
 // "전학 옴", "전학생" and "…에서 전학" are arrivals, and "전학수" is a name.
 const HAS_LEFT = new RegExp(
-  String.raw`(?<!에서 ?|병원 ?)(?:(?:전출|퇴소|퇴원|자퇴|퇴학|제적|휴학|휴원)[생자]?|전학|이사 ?감)(?:함|감|갔.+|완료|처리|됨)?` +
+  String.raw`(?<!에서 ?|병원 ?)(?:(?:전출|퇴소|퇴원|자퇴|퇴학|제적|휴학|휴원)[생자]?|전학|이사 ?감|(?:입학|입소|등록) ?(?:취소|포기))(?:함|감|갔.+|완료|처리|됨)?` +
     String.raw`(?![가-힣]| ?(?:[옴온와왔]|예정|후))|(?:^|\()(?:left|moved)(?: (?:on|in|away|school|the|\d).*)?(?:$|\))` +
     String.raw`|\b(?:transferred(?! (?:in|from))|withdr[ae]wn?)\b|^(?:졸업|수료|이사|그만.+|inactive|graduated)$`,
   'i',
@@ -14,7 +14,7 @@ const HAS_LEFT = new RegExp(
 const IS_EXAMPLE =
   /(?:^|[(<[])\s*(?:(?:작성|입력)? ?예시|보기|견본|샘플|example|sample)\s*(?:$|[\d)>\]:])|^\(?(?:예|ex|e\.g)[).:]|^예시(?: |입니다)|^작성 ?예$|^[o○\u110b]{3}$/i;
 const NO_CONTACT = new RegExp(
-  String.raw`(?:연락|문자|초대|접근|수신|발송)[은을는]? ?(?:절대 ?)?(?:금지|불가|거부|사절|제외|하지|하면 ?안|안 ?[됨함돼]|원치|[x×✕❌](?![a-z]))` +
+  String.raw`(?:연락|문자|초대|접근|수신|발송)[은을는]? ?(?:절대 ?)?(?:금지|불가|거부|사절|제외|(?:하|보내|주)지|하면 ?안|안 ?[됨함돼]|원치|[x×✕❌](?![a-z]))` +
     String.raw`|전화 ?금지|(?:do not|don['’]t|never|no) (?:contact|call|text)|restraining`,
   'i',
 );

@@ -11,7 +11,7 @@ export const STAFF =
   '담임|교사|선생님?|원장님?|원감|교장|교감|교무실|행정실|사무실|문의|담당자?|작성자|teacher|principal|office';
 /** People and places around a child who are not guardians. */
 export const OUTSIDERS =
-  '학원|도우미|시터|돌봄|픽업|[등하]원|기사|병원|academy|helper|sitter|nanny|pick.?up|driver|doctor';
+  '학원|도우미|시터|돌봄|픽업|[등하]원|기사|차량|병원|academy|helper|sitter|nanny|pick.?up|driver|doctor';
 export const EMERGENCY = '비상|긴급|emergency';
 export const FIXED_LINES = '집|자택|직장|회사|유선|일반 ?전화|팩스|home|house|work|office|landline|fax';
 export const MOBILES = '휴대|핸드폰|폰|h\\.?p|c\\.?p|mobile|cell';

@@ -13,7 +13,7 @@ import { found } from '../../lib/app-error.ts';
 import { groupBy } from '../../lib/group.ts';
 import type { Member } from '../access/callers.ts';
 import { validRows } from '../invitations/invite.service.ts';
-import type { Match, Row } from '../invitations/match.ts';
+import { isCalled, type Match, type Row } from '../invitations/match.ts';
 import { planInvitations, type Verdict } from '../invitations/plan.ts';
 import { isLive, loadTies, type ClassTies, type Entry, type Tie } from '../invitations/ties.ts';
 
@@ -57,11 +57,22 @@ export async function compareRoster(
   const moved = new Set<string | undefined>(plan.changed.map(({ id }) => id));
   const matchesByChild = groupBy(plan.matches, ({ child }) => child?.id);
 
-  function statusOf(phone: string, { outcome, reason, invitationId }: Verdict, child?: Entry): NumberStatus {
+  /** Whether the list has this tie's number on its child's own row. */
+  function isKept({ child, phone }: Tie): boolean {
+    return !!child && !!matchesByChild.get(child.id)?.some(({ row }) => row.phones.includes(phone));
+  }
+
+  function statusOf(
+    phone: string,
+    { outcome, reason, invitationId }: Verdict,
+    { row, child, candidates }: Match,
+  ): NumberStatus {
     if (reason === 'removed') return 'removed';
     if (outcome === 'already_member' || (outcome === 'already_invited' && !unsent.has(invitationId)))
       return outcome;
     const ties = tiesByPhone.get(phone) ?? [];
+    const isOfListedChild = child ?? candidates.some((one) => one.onRoster && isCalled(one, row.childName));
+    if (isOfListedChild && ties.some(isLive) && !ties.some(isKept)) return 'other_family';
     const own = ties.filter((tie) => child && tie.child === child);
     const kind = latestOf(own.length > 0 ? own : ties)[0]?.kind ?? 'new';
     return kind === 'member' || kind === 'pending' ? 'new' : kind;
@@ -76,14 +87,15 @@ export async function compareRoster(
     return { ...rest, numbers, renames: isRespelt(child, row.childName), dropped };
   }
 
-  function compare({ row, ...match }: Match, verdicts: Verdict[]): ComparedRow {
+  function compare(match: Match, verdicts: Verdict[]): ComparedRow {
+    const { row } = match;
     const numbers = row.phones.map((phone, i) => ({
       phone,
-      status: statusOf(phone, found(verdicts[i]), match.child),
+      status: statusOf(phone, found(verdicts[i]), match),
     }));
     const child = match.child ? beside(row, match.child, plan.isWholeClass || !!row.familyId) : null;
     const adds = numbers.some(({ status }) =>
-      child?.onRoster ? status === 'new' : !status.startsWith('already'),
+      child?.onRoster ? status === 'new' || status === 'other_family' : !status.startsWith('already'),
     );
     const candidates = adds ? match.candidates.map((candidate) => beside(row, candidate, true)) : [];
 

@@ -6,6 +6,7 @@ import type { ReviewedNumber } from './draft/review';
 const statusTones = {
   already_invited: 'warning',
   already_member: 'success',
+  other_family: 'danger',
   expired: 'neutral',
   declined: 'danger',
   revoked: 'danger',

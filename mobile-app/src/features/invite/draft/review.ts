@@ -86,7 +86,9 @@ function append<Value>(groups: Map<string, Value[]>, key: string, value: Value):
 function statusOf(phone?: string, compared?: ComparedRow, child?: ComparedChild): NumberStatus | undefined {
   const status = compared?.numbers.find((number) => number.phone === phone)?.status;
   // The server compared the row before the teacher said which child it is.
-  const known = status === 'new' && child?.numbers.find((number) => number.phone === phone);
+  const known =
+    (status === 'new' || status === 'other_family') &&
+    child?.numbers.find((number) => number.phone === phone);
   if (!known) return status;
   return known.joined ? 'already_member' : 'already_invited';
 }
