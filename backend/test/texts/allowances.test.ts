@@ -3,6 +3,7 @@ import { api } from '@school-family/contract';
 import { afterEach, beforeEach, expect, it } from 'vitest';
 import { DAY, HOUR, MINUTE } from '../../src/lib/clock.ts';
 import { sendCode } from '../../src/services/auth/code.service.ts';
+import { sharesOf } from '../../src/services/texts/shares.ts';
 import { ask, followUps, freshMorning, later, laterAt, medication } from '../care/support.ts';
 import { posterIn, World } from '../support/world.ts';
 import { addFamilies, crowdedClass, newPhones } from './crowd.ts';
@@ -57,6 +58,17 @@ it("holds a parent's requests to the same 30, without holding up another family'
   await later(world, 5 * MINUTE);
   expect(followUps(world, teacher)).toHaveLength(31);
 }, 120_000);
+
+it('divides what a guardian brings among their teachers, however many classes they share', async () => {
+  const [first, second] = [await world.classroom('A', 'B'), await world.classroom()];
+  const { id } = await first.teacher.call(api.createClass, { body: { name: 'Another' } });
+  for (const classId of [id, second.classId]) await world.enrol(classId, first.parents[0], 'A');
+  const shareOf = async ({ id }) => (await sharesOf(world.ctx.pool, { userIds: [id] }))[0].share;
+  const shares = () => Promise.all([first.teacher, second.teacher, first.parents[0]].map(shareOf));
+  expect(await shares()).toEqual([30, 10, 10]);
+  await second.teacher.call(api.archiveClass, { params: second.params });
+  expect(await shares()).toEqual([40, 0, 10]);
+});
 
 it('sends at most 2,000 a day, codes included, while no family has joined', async () => {
   const lists: string[][] = [];

@@ -15,7 +15,7 @@ export function whyUnreachable(user: string, now: string, canBeOff = 'true'): st
 }
 
 /** The ids of a post and of its copies in other classes. */
-export function copiesOf(post: string): string {
+function copiesOf(post: string): string {
   return `(SELECT ${post}.id UNION SELECT id FROM "Post" WHERE "batchId" = ${post}."batchId")`;
 }
 
@@ -39,8 +39,10 @@ export function needsReminder(user: string, child: string, post: string, now: st
 }
 
 function postCallsForText(now: string): string {
+  // OFFSET 0 keeps the planner from going through the whole class for each guardian.
   const forOwnChild = (condition: string): string => `EXISTS (
-    SELECT FROM "Guardian" g JOIN "Child" k ON k.id = g."childId" WHERE g."userId" = u.id AND ${condition})`;
+    SELECT FROM "Guardian" g, LATERAL (SELECT * FROM "Child" WHERE id = g."childId" OFFSET 0) k
+    WHERE g."userId" = u.id AND ${condition})`;
   const remindedOfCopy = `EXISTS (
     SELECT FROM "Notification" other
     WHERE other."postId" IN ${copiesOf('p')} AND other."postId" <> p.id AND other."userId" = u.id
