@@ -1,15 +1,15 @@
 import { foldName, formatPhone } from '@school-family/contract';
 import { FlashList } from '@shopify/flash-list';
-import { useQuery } from '@tanstack/react-query';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Banner, Button, Checkbox, Empty, Field, Loading, Sheet, Stack, Text } from '@/components';
 import { openSettings } from '@/lib/permissions';
 import { space } from '@/theme';
-import { readAddressBook, shareMoreContacts } from './device/contacts';
+import { shareMoreContacts } from './device/contacts';
 import type { PhoneContact } from './device/types';
 import { newRow, type DraftRow } from './draft/draft';
+import { useAddressBook } from './queries';
 
 /** The chosen numbers of each contact, by the contact's id. */
 type Chosen = Record<string, string[]>;
@@ -69,13 +69,7 @@ export function ContactsSheet({
   const { t } = useTranslation();
   const [search, setSearch] = useState('');
   const [chosen, setChosen] = useState<Chosen>({});
-  const book = useQuery({
-    queryKey: ['address-book'],
-    queryFn: readAddressBook,
-    networkMode: 'always',
-    gcTime: 0,
-    retry: false,
-  });
+  const book = useAddressBook();
   const contacts = book.data?.contacts;
   // A contact with no mobile number shows only to a search, so that it does not seem to be missing.
   const shown = useMemo(

@@ -3,6 +3,8 @@ import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react
 import { useEffect, useState } from 'react';
 import { call } from '@/lib/api';
 import { classKey, queryClient } from '@/lib/queries';
+import { readAddressBook } from './device/contacts';
+import type { AddressBook } from './device/types';
 import type { DraftRow } from './draft/draft';
 import { asListRow, review, type Comparison } from './draft/review';
 
@@ -20,6 +22,16 @@ export function useInvitations(classId: string): UseQueryResult<Invitation[]> {
     queryKey: classKey(classId, 'invitations'),
     queryFn: ({ signal }) => call(api.listInvitations, { params: { id: classId }, signal }),
     meta: { refreshOn: ['roster_updated'] },
+  });
+}
+
+export function useAddressBook(): UseQueryResult<AddressBook> {
+  return useQuery({
+    queryKey: ['address-book'],
+    queryFn: readAddressBook,
+    networkMode: 'always',
+    gcTime: 0,
+    retry: false,
   });
 }
 
