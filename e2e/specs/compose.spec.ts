@@ -151,7 +151,7 @@ test('several drafts are kept, with their documents and slips, and a sent post s
   devices,
 }) => {
   const { teacher, classId, params } = await scenes.classroom('Minjun');
-  const page = await devices.signedIn(teacher, `classes/${classId}/notices`);
+  const page = await devices.signedIn(teacher, `classes/${classId}`);
   await button(page, 'New post').click();
   await attachDocument(page, '현장체험학습_안내.pdf', Buffer.from(await pdf([['현장체험학습 안내']])));
   await expect(field(page, 'Title')).toHaveValue('현장체험학습 안내');
@@ -161,7 +161,10 @@ test('several drafts are kept, with their documents and slips, and a sent post s
   await page.reload();
   await button(page, 'Keep it and start another').click();
   await expect(field(page, 'Title')).toHaveValue('');
-  await field(page, 'Title').fill('Next week');
+  await choose(page, 'News');
+  await attachDocument(page, '식단표.pdf', Buffer.from(await pdf([['식단표']])));
+  await expect(shown(page, /^Families see it like this/)).toBeVisible();
+  await expect(page.getByRole('radio', { name: 'News' })).toBeChecked();
   await button(page, 'Drafts (1)').click();
   await button(page, /^현장체험학습 안내/).click();
   await button(page, 'Send').click();
@@ -174,7 +177,11 @@ test('several drafts are kept, with their documents and slips, and a sent post s
   await field(page, 'Title').fill('Again');
   await button(page, 'Send').click();
   await expect(shown(page, 'Sent')).toBeVisible();
-  const whole = { documents: [{ name: '현장체험학습_안내.pdf' }], slip: { questions: [{ type: 'one' }] } };
+  const whole = {
+    kind: 'notice',
+    documents: [{ name: '현장체험학습_안내.pdf' }],
+    slip: { questions: [{ type: 'one' }] },
+  };
   const { data } = await teacher.call(api.listPosts, { params });
   expect(data).toMatchObject([{ ...whole, title: 'Again' }, whole]);
 });

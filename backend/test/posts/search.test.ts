@@ -13,7 +13,7 @@ it('finds words however they are spaced, in titles, texts and documents', async 
   const { teacher, parents, params, post } = await world.classroom('가');
   await post({ title: '현장 체험학습', body: '도시락을\n준비해 주세요.' });
   await post({ kind: 'news', title: null, body: '소나무 아래 풍선 Family Day 100%' });
-  const menu = await uploadDocument(teacher, await pdf([['급식 안내'], ['알레르기 유발 식품']]));
+  const menu = await uploadDocument(teacher, await pdf([['급식 안내'], ['알레르기 유발 식품 Nut Free']]));
   await post({ title: '식단표', mediaIds: [menu.id] });
 
   const results = {
@@ -23,6 +23,7 @@ it('finds words however they are spaced, in titles, texts and documents', async 
     ['을준비'.normalize('NFD')]: ['현장 체험학습'],
     유발식품: ['식단표'],
     '식단 급식': ['식단표'],
+    'NUT fr ee': ['식단표'],
     familyDAY: [null],
     '0%': [null],
     '소 풍': [],

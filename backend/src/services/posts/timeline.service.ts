@@ -114,7 +114,13 @@ const pageOfKind = postsWhere(
 );
 const onePost = postsWhere({ postId: uuid }, ($) => `p.id = ${$.postId}`);
 
-const filter = { ...page, kind: orNull(text), rough: listOf(text), exact: listOf(text) };
+const filter = {
+  ...page,
+  kind: orNull(text),
+  letters: listOf(text),
+  rough: listOf(text),
+  exact: listOf(text),
+};
 
 function filtered(among: string): ReturnType<typeof postsWhere<typeof filter>> {
   return postsWhere(

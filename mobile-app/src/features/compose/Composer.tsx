@@ -43,7 +43,7 @@ function KindField({ form, locked }: { form: PostForm; locked: boolean }): React
         }))}
         value={field.value}
         onChange={(value) => {
-          field.onChange(value);
+          form.setValue('kind', value, { shouldTouch: true });
           // Each kind has its own rules.
           form.clearErrors();
         }}
@@ -91,7 +91,7 @@ export function Composer({
   const { t } = useTranslation();
   const online = useOnline();
   const hasNetwork = useHasNetwork();
-  const { form, attachments } = usePostForm(draft.values, draft.media);
+  const { form, attachments } = usePostForm(draft.values, draft.media, takeAsNotice);
   const [kind, wholeClass, otherClassIds, publishAt] = useWatch({
     control: form.control,
     name: ['kind', 'wholeClass', 'otherClassIds', 'publishAt'],
@@ -99,6 +99,12 @@ export function Composer({
   const sender = useSendDraft(draft, form, attachments);
   const fields = { form, locked: sender.busy };
   const isSendingAnother = useStore(draftsBeingSent).some((other) => other !== draft);
+
+  /** A post that starts from a file is a paper notice, unless the teacher has said otherwise. */
+  function takeAsNotice(): void {
+    const isChosen = isRestored || form.getFieldState('kind').isTouched;
+    if (!isChosen && form.getValues('kind') === 'news') form.setValue('kind', 'notice');
+  }
 
   async function switchTo(next?: Draft): Promise<void> {
     if (!sender.isAtRisk || (await confirmDiscard())) onSwitch(next);

@@ -4,10 +4,11 @@ import { useAttachments, type Attachments } from '@/features/media/useAttachment
 import { useSchemaForm } from '@/lib/forms';
 import { requestFrom, type PostForm, type PostValues } from './postForm';
 
-/** The fields and the attachments of a post that is being written or edited. */
+/** The fields and the attachments of a post that is being written or edited. A document names a post with no title. */
 export function usePostForm(
   values: PostValues,
   media: Upload[],
+  onNamedByDocument?: () => void,
 ): { form: PostForm; attachments: Attachments } {
   const attachments = useAttachments(media, { onDocument: fillEmptyTitle });
   const request = z.transform((typed: PostValues) => requestFrom(typed, attachments.count > 0));
@@ -16,6 +17,7 @@ export function usePostForm(
   function fillEmptyTitle(title: string): void {
     if (form.getValues('title').trim()) return;
     form.setValue('title', title, { shouldValidate: form.formState.isSubmitted });
+    onNamedByDocument?.();
   }
   return { form, attachments };
 }
