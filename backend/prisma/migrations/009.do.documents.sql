@@ -13,6 +13,7 @@ ALTER TABLE "MediaErasure" ADD COLUMN "sourceId" UUID;
 CREATE TABLE "DocumentContent" (
   "mediaId" UUID NOT NULL,
   "text" TEXT NOT NULL,
+  "letters" TEXT NOT NULL,
   "pages" JSONB NOT NULL,
   CONSTRAINT "DocumentContent_pkey" PRIMARY KEY ("mediaId"),
   CONSTRAINT "DocumentContent_mediaId_fkey" FOREIGN KEY ("mediaId") REFERENCES "Media"("id") ON DELETE CASCADE ON UPDATE CASCADE

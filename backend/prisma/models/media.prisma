@@ -61,6 +61,8 @@ model DocumentContent {
   mediaId String @id @db.Uuid
   /// Of all pages, with a form feed between two. A file with no pages has its text here too.
   text    String
+  /// The same in lower case and without spaces, for search.
+  letters String
   /// A `StoredPage` for each page.
   pages   Json
 

@@ -15,8 +15,8 @@ const insertCopies = sql({
         f.width, f.height, f."durationSec", f."hasThumb", f.name, f."pageCount"
       FROM pair JOIN "Media" f ON f.id = pair.original FOR SHARE OF f
       RETURNING id)
-    INSERT INTO "DocumentContent" ("mediaId", text, pages)
-    SELECT pair.copy, content.text, content.pages
+    INSERT INTO "DocumentContent" ("mediaId", text, letters, pages)
+    SELECT pair.copy, content.text, content.letters, content.pages
     FROM copied JOIN pair ON pair.copy = copied.id JOIN "DocumentContent" content ON content."mediaId" = pair.original`,
 });
 

@@ -5,6 +5,7 @@ import type { Context } from '../../context.ts';
 import type { Media, Prisma } from '../../db/generated/client.ts';
 import { AppError, found } from '../../lib/app-error.ts';
 import { safeFileName } from '../documents/file-name.ts';
+import { lettersOf } from '../posts/search.ts';
 import { decode } from './decoding/pool.ts';
 import { removeOrphanedFiles } from './erase.ts';
 import { requireRoom } from './disk-reserve.ts';
@@ -28,12 +29,13 @@ async function prepare({ type, name, ownerId }: Media, source: Spool, target: Sp
     const facts = await decode({ kind: 'clip', detail: type, ...input });
     return { files: { file: target }, facts: { ...facts, sizeBytes: target.sizeBytes } };
   }
-  const { format, thumb, ...content } = await decode({
+  const { format, thumb, text, pages } = await decode({
     kind: 'document',
     detail: documentFormatOf(name ?? ''),
     ...input,
   });
-  const [firstPage] = content.pages;
+  const content = { text, letters: lettersOf(text), pages };
+  const [firstPage] = pages;
   return {
     files: thumb ? { file: source, thumb, pages: target } : { file: source },
     facts: {
