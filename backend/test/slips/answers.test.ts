@@ -196,3 +196,22 @@ it('keeps the answers of both entries when two children are merged', async () =>
   expect((await answersSeenBy(teacher, id))[0]).toMatchObject({ childId: minjun, disputed: true });
   expect((await answersSeenBy(teacher, second.id))[0]).toMatchObject({ childId: minjun, values: [AGREE] });
 });
+
+it('loses nothing in a merge when one person answered for both entries', async () => {
+  const { teacher, mother, classId, post, id, minjun } = await classWithSlip(world);
+  const duplicateId = await world.enrol(classId, mother, '민준');
+  const onPaper = await post({ slip: { questions: [consent, note] } });
+  for (const [person, postId] of [
+    [mother, id],
+    [teacher, onPaper.id],
+  ] as const) {
+    await answer(person, postId, duplicateId, REFUSE, '땅콩');
+    await answer(person, postId, minjun, AGREE, '우유');
+  }
+  await teacher.call(api.mergeChildren, { params: { id: classId, childId: minjun }, body: { duplicateId } });
+  expect((await answersSeenBy(teacher, id))[0]).toMatchObject({ values: [AGREE, '땅콩\n우유'] });
+  expect((await answersSeenBy(teacher, onPaper.id))[0]).toMatchObject({
+    disputed: true,
+    given: [{ values: [REFUSE, '땅콩'] }, { values: [AGREE, '우유'] }],
+  });
+});

@@ -141,14 +141,32 @@ export function removeRecordedAnswer(
   );
 }
 
-/** For merging two entries of one child. Where the same person answered for both, their later answer is kept. */
+/** The later choices, the earlier ones where those are blank, and both texts. */
+function mergedValues(earlier: AnswerValue[], later: AnswerValue[]): AnswerValue[] {
+  return later.map((value, place) => {
+    const other = earlier[place] ?? value;
+    if (typeof value === 'string') return [...new Set([other, value])].filter(Boolean).join('\n');
+    return value.length > 0 ? value : other;
+  });
+}
+
+/**
+ * For merging two entries of one child. A guardian who answered for both is left with one answer. Teachers' records
+ * all stay, so two that differ show as a dispute.
+ */
 export async function moveAnswers({ tx }: Change, fromChildId: string, childId: string): Promise<void> {
   const answers = await tx.slipAnswer.findMany({
-    where: { childId: { in: [fromChildId, childId] } },
-    orderBy: { answeredAt: 'desc' },
+    where: { childId: { in: [fromChildId, childId] }, guardianId: { not: null } },
+    orderBy: { answeredAt: 'asc' },
   });
-  const byAuthor = groupBy(answers, ({ postId, guardianId }) => `${postId} ${guardianId}`);
-  const replaced = [...byAuthor.values()].flatMap((own) => own.slice(1));
-  await tx.slipAnswer.deleteMany({ where: { id: { in: replaced.map(({ id }) => id) } } });
+  for (const [earlier, later] of groupBy(
+    answers,
+    ({ postId, guardianId }) => `${postId} ${guardianId}`,
+  ).values()) {
+    if (!earlier || !later) continue;
+    const values = mergedValues(earlier.values as AnswerValue[], later.values as AnswerValue[]);
+    await tx.slipAnswer.delete({ where: { id: earlier.id } });
+    await tx.slipAnswer.update({ where: { id: later.id }, data: { values } });
+  }
   await tx.slipAnswer.updateMany({ where: { childId: fromChildId }, data: { childId } });
 }

@@ -37,6 +37,7 @@ export const moderation = {
     delete: 'Delete comment',
   },
   errors: {
-    account_suspended: 'This account has been suspended. The terms of use say how to reach the operator.',
+    account_suspended:
+      'This account has been suspended. To object, or to have it deleted, contact the operator named in the terms of use.',
   },
 };

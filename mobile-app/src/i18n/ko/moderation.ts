@@ -39,6 +39,7 @@ export const moderation: Strings['moderation'] = {
     delete: '댓글 삭제',
   },
   errors: {
-    account_suspended: '이용이 정지된 계정이에요. 이용약관에 있는 운영자 연락처로 문의해 주세요.',
+    account_suspended:
+      '이용이 정지된 계정이에요. 이의 신청이나 계정 삭제는 이용약관에 있는 운영자 연락처로 문의해 주세요.',
   },
 };
