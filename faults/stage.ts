@@ -93,13 +93,16 @@ export class Stage {
     return this.inDatabase(async (client) => (await client.query<Row>(sql, values)).rows);
   }
 
-  /** Runs `work`, and gives the resident memory of the server and its decoders before it and at its highest. */
-  async memoryDuring(work: () => Promise<void>): Promise<{ before: number; peak: number }> {
+  /** Runs `work`, and gives the server's resident memory before it and at its highest. */
+  async memoryDuring(
+    work: () => Promise<void>,
+    { withDecoders = false } = {},
+  ): Promise<{ before: number; peak: number }> {
     const megabytes = async (): Promise<number> => {
       const { stdout } = await run('ps', ['-A', '-o', 'pid=,ppid=,rss=,comm=']);
       const own = [...stdout.matchAll(/(\d+) +(\d+) +(\d+) (.*)/g)].filter(
         ([, pid, parent, , name]) =>
-          [pid, parent].includes(`${this.server.child.pid}`) && !name?.endsWith('postgres'),
+          [pid, withDecoders && parent].includes(`${this.server.child.pid}`) && !name?.endsWith('postgres'),
       );
       return Math.round(own.reduce((sum, [, , , kilobytes]) => sum + Number(kilobytes), 0) / 1024);
     };

@@ -1,16 +1,18 @@
 import assert from 'node:assert/strict';
 import { fork } from 'node:child_process';
 import { once } from 'node:events';
+import { existsSync } from 'node:fs';
+import path from 'node:path';
 import { api, type MediaType } from '@school-family/contract';
 import { BufferTarget, EncodedAudioPacketSource, EncodedPacket, OggOutputFormat, Output } from 'mediabunny';
 import sharp from 'sharp';
 import type { Client } from '../backend/test/support/client.ts';
 import { postNotice, uploadPhoto } from '../backend/test/support/everyday.ts';
 import { upload, wave } from '../backend/test/support/media.ts';
-import { percentile, time } from '../bench/support/measure.ts';
+import { percentile } from '../bench/support/measure.ts';
 import { ownDisk } from './rigs.ts';
 import { openSchool, untilHealth, untilPurged } from './school.ts';
-import type { Stage } from './stage.ts';
+import { until, type Stage } from './stage.ts';
 
 /** `taken`, or the code of the refusal. */
 function outcomeOf(person: Client, type: MediaType, bytes: Uint8Array): Promise<string | undefined> {
@@ -21,10 +23,10 @@ function outcomeOf(person: Client, type: MediaType, bytes: Uint8Array): Promise<
 }
 
 export async function fullDataDisk(stage: Stage): Promise<string> {
-  ownDisk(stage, stage.dataDir, 300);
+  const disk = ownDisk(stage, stage.dataDir, 320);
   const { teacher, parent, leaver, classId } = await openSchool(stage);
   let [taken, outcome] = [-1, 'taken' as string | undefined];
-  for (; outcome === 'taken'; taken++) outcome = await outcomeOf(teacher, 'audio', wave(600));
+  for (; outcome === 'taken'; taken++) outcome = await outcomeOf(teacher, 'audio', wave(1200));
   assert.equal(outcome, 'storage_full');
   await untilHealth(
     stage,
@@ -32,14 +34,21 @@ export async function fullDataDisk(stage: Stage): Promise<string> {
     ({ status, storage }) => status === 'degraded' && storage === 'full',
   );
 
+  async function carryOn(deleter: Client): Promise<void> {
+    await postNotice(teacher, classId, 'Meanwhile');
+    await untilPurged(parent, (await deleter.call(api.deleteMe)).receiptId);
+  }
+  await carryOn(await stage.signIn());
+  await disk.fill();
+  await until('the spare room is given up', () => !existsSync(path.join(stage.dataDir, 'spare-room')));
   await stage.signIn();
-  await postNotice(teacher, classId, 'Meanwhile');
-  await untilPurged(parent, (await leaver.call(api.deleteMe)).receiptId);
+  await carryOn(leaver);
+  await disk.free();
   await untilPurged(parent, (await teacher.call(api.deleteMe)).receiptId);
   await untilHealth(stage, 'ok', ({ status }) => status === 'ok');
   return (
     `After ${taken} uploads the next got storage_full, and /health said so. Sign-in, a text post and deletions went ` +
-    'on, and /health was ok once a deletion had made room.'
+    'on, also when another program had taken the last byte. /health was ok once a deletion had made room.'
   );
 }
 
@@ -72,11 +81,14 @@ export async function largeFiles(stage: Stage): Promise<string> {
   const answer = (): Promise<unknown[]> => once(reader, 'message', { signal: AbortSignal.timeout(60_000) });
   await answer();
 
-  const memory = await stage.memoryDuring(async () => {
-    const photos = Array.from({ length: 3 }, () => outcomeOf(teacher, 'photo', jpeg));
-    const outcomes = await Promise.all([outcomeOf(teacher, 'audio', opus), ...photos]);
-    assert.deepEqual(outcomes, ['audio_too_long', 'taken', 'taken', 'taken']);
-  });
+  const memory = await stage.memoryDuring(
+    async () => {
+      const photos = Array.from({ length: 3 }, () => outcomeOf(teacher, 'photo', jpeg));
+      const outcomes = await Promise.all([outcomeOf(teacher, 'audio', opus), ...photos]);
+      assert.deepEqual(outcomes, ['audio_too_long', 'taken', 'taken', 'taken']);
+    },
+    { withDecoders: true },
+  );
   reader.send('stop');
   const [reads] = (await answer()) as [number[]];
   const p99 = Math.round(percentile(reads, 0.99));

@@ -8,7 +8,7 @@ export const healthReport = z.object({
   /** `degraded`: it serves, but something below needs the operator. */
   status: z.enum(['ok', 'degraded']),
   database: z.literal('ok'),
-  /** `full`: uploads are refused, to keep room for everything else. */
+  /** `full`: uploads are refused to keep room for everything else, or soon will be. */
   storage: z.enum(['ok', 'full', 'down']),
   /** `failing`: the gateway has not taken the latest text. */
   texts: z.enum(['ok', 'failing']),

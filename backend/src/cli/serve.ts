@@ -4,12 +4,17 @@ import { OperatorError } from '../config/operator-error.ts';
 import type { Context } from '../context.ts';
 import { startWorkers } from '../jobs/workers.ts';
 import { startServer, type RunningServer } from '../server.ts';
+import { keepSpareRoom } from '../services/operations/spare-room.ts';
 import { withContext, withDatabase } from './database.ts';
 
 export async function serve(settings: Config): Promise<void> {
   // The handlers stay, because under npm one Ctrl-C arrives twice.
   const stopAsked = new Promise((resolve) => process.on('SIGINT', resolve).on('SIGTERM', resolve));
   await requireWritable('DATA_DIR', settings.dataDir);
+  // A failure here shows in /health too, as storage that is full or down.
+  const checkRoom = (): Promise<void> => keepSpareRoom(settings.dataDir).catch(() => undefined);
+  await checkRoom();
+  setInterval(checkRoom, 1000).unref();
   await requireWritable('JOURNAL_DIR', settings.journalDir);
 
   await withDatabase(settings, (config) => withContext({ config }, (ctx) => serveUntil(ctx, stopAsked)), {

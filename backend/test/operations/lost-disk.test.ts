@@ -35,8 +35,10 @@ it('a restore asks for no dose twice, shows nothing that was edited out, and tex
     teacher.call(api.createPost, { params, body: { kind: 'notice', title: '동의서', body: '', ...body } });
   const edited = await notice({ body: 'Zqmistake', slip: slip('Zqquestion'), mediaIds: [document.id] });
   const consent = { id: (await notice({ slip: slip('사진 촬영') })).id, childId: parent.childId };
+  const phonedIn = { ...consent, id: (await notice({ slip: slip('사진 공개') })).id };
   await parent.call(api.markPostRead, { params: { id: edited.id } });
-  await parent.call(api.answerSlip, { params: consent, body: { values: [[0]] } });
+  for (const params of [consent, phonedIn])
+    await parent.call(api.answerSlip, { params, body: { values: [[0]] } });
   const [blocker, decliner] = [await world.signIn(), await world.signIn()];
   const lateBlocker = world.newPhone();
   const refusers = [blocker.phone, decliner.phone, lateBlocker];
@@ -55,6 +57,7 @@ it('a restore asks for no dose twice, shows nothing that was edited out, and tex
     body: { body: 'Corrected text', slip: slip('참가'), askToReread: true },
   });
   await parent.call(api.answerSlip, { params: consent, body: { values: [[1]] } });
+  await teacher.call(api.answerSlip, { params: phonedIn, body: { values: [[1]] } });
   await teacher.call(api.updateSlip, { params: consent, body: { closed: true } });
   await teacher.call(api.renameClass, { params, body: { name: '해바라기반' } });
   await teacher.call(api.renameListedChild, {
@@ -104,9 +107,10 @@ it('a restore asks for no dose twice, shows nothing that was edited out, and tex
     read: false,
   });
   expect(await reader.call(api.getPost, { params: consent })).toMatchObject({ slip: { closed: true } });
-  expect(await reader.call(api.listAnswers, { params: consent })).toMatchObject({
-    children: [{ values: null }],
-  });
+  for (const params of [consent, phonedIn])
+    expect(await reader.call(api.listAnswers, { params })).toMatchObject({
+      children: [{ values: null }],
+    });
   const { url, pages } = await reader.call(api.getDocument, { params: { id: document.id } });
   expect(await download(restored.url, url)).toHaveLength(document.sizeBytes);
   expect((await download(restored.url, pages[0]!.url)).length).toBeGreaterThan(0);
