@@ -62,6 +62,19 @@ it("stores 1,000 MB for all of a teacher's classes together, until a family has 
   expect(await answerTo(teacher, 'video', 300 * MB)).toBe('taken');
 });
 
+it('counts the text of every copy of a document towards that', async () => {
+  const { teacher, post } = await world.classroom();
+  const { id } = await upload(teacher);
+  await post({ mediaIds: [id] });
+  const content = { create: { text: 'a'.repeat(MB), pages: [] } };
+  await world.ctx.prisma.media.update({
+    where: { id },
+    data: { type: 'document', name: 'a.docx', sizeBytes: 998.5 * MB, content },
+  });
+  const copy = async () => (await teacher.attempt(api.copyUpload, { params: { id } })).error?.code;
+  expect([await copy(), await copy()]).toEqual([undefined, 'class_storage_full']);
+});
+
 it('leaves a gigabyte of the disk free, also when it fills while a file is arriving', async () => {
   onTestFinished(() => void vi.mocked(statfs).mockReset());
   const { teacher } = await world.classroom('민준');

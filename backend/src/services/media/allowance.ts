@@ -36,6 +36,7 @@ const rolesOf = sql({
     FROM "Membership" m JOIN "Class" c ON c.id = m."classId" WHERE m."userId" = ${$.userId}`,
 });
 
+// Copies share their files, but each has its own row of text.
 const storedBytesOf = sql({
   takes: { userId: uuid, exceptId: orNull(uuid) },
   gives: { bytes: float },
@@ -43,11 +44,14 @@ const storedBytesOf = sql({
     SELECT coalesce(sum(bytes), 0)::float AS bytes FROM (
       SELECT DISTINCT coalesce("sourceId", id), "sizeBytes" + "pageCount" * ${BYTES_PER_PAGE} AS bytes
       FROM "Media" WHERE "ownerId" = ${$.userId} AND id IS DISTINCT FROM ${$.exceptId}
-        AND (state <> 'initiated' OR "busyUntil" IS NOT NULL)) files`,
+        AND (state <> 'initiated' OR "busyUntil" IS NOT NULL)
+      UNION ALL
+      SELECT f.id, octet_length(content.text) FROM "Media" f JOIN "DocumentContent" content ON content."mediaId" = f.id
+      WHERE f."ownerId" = ${$.userId}) stored`,
 });
 
-async function allowanceFor(ctx: Context, caller: Caller, type: UploadType): Promise<Allowance | undefined> {
-  const { teaches, isParent, hasFamilies } = found((await rolesOf(ctx.pool, caller))[0]);
+async function allowanceFor(ctx: Context, userId: string, type: UploadType): Promise<Allowance | undefined> {
+  const { teaches, isParent, hasFamilies } = found((await rolesOf(ctx.pool, { userId }))[0]);
   if (teaches) return hasFamilies ? POSTS : FIRST_POSTS;
   if (type === 'photo') return PROFILE_PHOTO;
   return type === 'audio' && isParent ? RECORDINGS : undefined;
@@ -60,15 +64,26 @@ interface Request {
   id?: string;
 }
 
-/** Refuses an upload that the caller has no use or allowance for, or that the disk has no room for. */
-export async function admit(ctx: Context, caller: Caller, { type, sizeBytes, id }: Request): Promise<void> {
-  const allowance = await allowanceFor(ctx, caller, type);
+/** Refuses a file that its owner has no use for, or that would take them past what they may store. */
+export async function requireAllowance(
+  ctx: Context,
+  userId: string,
+  { type, sizeBytes, id }: Request,
+): Promise<Allowance> {
+  const allowance = await allowanceFor(ctx, userId, type);
   if (!allowance) throw new AppError('upload_not_allowed');
   if (allowance.megabytesStored) {
-    const [stored] = await storedBytesOf(ctx.pool, { userId: caller.userId, exceptId: id ?? null });
+    const [stored] = await storedBytesOf(ctx.pool, { userId, exceptId: id ?? null });
     if (found(stored).bytes + sizeBytes > allowance.megabytesStored * MB)
       throw new AppError('class_storage_full');
   }
+  return allowance;
+}
+
+/** Also refuses one that the disk or the day's allowance has no room for, and spends the latter. */
+export async function admit(ctx: Context, caller: Caller, request: Request): Promise<void> {
+  const { sizeBytes, id } = request;
+  const allowance = await requireAllowance(ctx, caller.userId, request);
   await requireRoom(ctx, sizeBytes);
 
   const points = Math.min(allowance.megabytesPerDay, ctx.config.caps.uploadMegabytesPerUserPerDay);

@@ -6,6 +6,7 @@ import type { Media, Prisma } from '../../db/generated/client.ts';
 import { AppError, found } from '../../lib/app-error.ts';
 import { safeFileName } from '../documents/file-name.ts';
 import { lettersOf } from '../posts/search.ts';
+import { requireAllowance } from './allowance.ts';
 import { decode } from './decoding/pool.ts';
 import { removeOrphanedFiles } from './erase.ts';
 import { requireRoom } from './disk-reserve.ts';
@@ -87,6 +88,8 @@ async function store(ctx: Context, upload: Media, { files, facts }: Prepared): P
 export function storeUpload(ctx: Context, upload: Media, received: Spool): Promise<void> {
   return Spool.use(ctx, async (target) => {
     const { files, facts } = await prepare(upload, received, target);
+    // Asked again, since other files that were sent at the same time may have been stored meanwhile.
+    await requireAllowance(ctx, upload.ownerId, { ...upload, sizeBytes: received.sizeBytes });
     await store(ctx, upload, { files, facts: { ...facts, state: 'stored' } });
   });
 }

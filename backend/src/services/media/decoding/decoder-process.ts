@@ -1,4 +1,5 @@
 import { fork, type ChildProcess } from 'node:child_process';
+import { getPriority, setPriority } from 'node:os';
 import path from 'node:path';
 import { createBirpc, type BirpcReturn } from 'birpc';
 import { MINUTE } from '../../../lib/clock.ts';
@@ -12,6 +13,9 @@ export interface Files {
 }
 
 const LONGEST_TASK_MS = 5 * MINUTE;
+/** When every core is busy, the server and its database go before a decoder. */
+const NICER_BY = 5;
+const LOWEST_PRIORITY = 19;
 
 // Tests and development run the TypeScript source. In the bundle, the worker is an entry of its own.
 const extension = path.extname(import.meta.filename);
@@ -45,6 +49,7 @@ export class DecoderProcess {
       // The libraries' warnings quote the file's own text.
       stdio: ['ignore', 'ignore', 'ignore', 'ipc'],
     });
+    if (this.child.pid) setPriority(this.child.pid, Math.min(getPriority() + NICER_BY, LOWEST_PRIORITY));
     this.child.on('exit', (_code, signal) => this.current?.resolve(outcomeOfDeath(signal)));
     this.child.on('error', (error) => this.current?.reject(error));
     this.remote = createBirpc<DecoderSide, ServerSide>(
