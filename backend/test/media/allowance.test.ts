@@ -66,7 +66,7 @@ it('counts the text of every copy of a document towards that', async () => {
   const { teacher, post } = await world.classroom();
   const { id } = await upload(teacher);
   await post({ mediaIds: [id] });
-  const content = { create: { text: 'a'.repeat(MB), pages: [] } };
+  const content = { create: { text: 'a'.repeat(MB / 2), letters: 'a'.repeat(MB / 2), pages: [] } };
   await world.ctx.prisma.media.update({
     where: { id },
     data: { type: 'document', name: 'a.docx', sizeBytes: 998.5 * MB, content },

@@ -46,7 +46,8 @@ const storedBytesOf = sql({
       FROM "Media" WHERE "ownerId" = ${$.userId} AND id IS DISTINCT FROM ${$.exceptId}
         AND (state <> 'initiated' OR "busyUntil" IS NOT NULL)
       UNION ALL
-      SELECT f.id, octet_length(content.text) FROM "Media" f JOIN "DocumentContent" content ON content."mediaId" = f.id
+      SELECT f.id, octet_length(content.text) + octet_length(content.letters)
+      FROM "Media" f JOIN "DocumentContent" content ON content."mediaId" = f.id
       WHERE f."ownerId" = ${$.userId}) stored`,
 });
 
