@@ -1,4 +1,5 @@
 import { existsSync } from 'node:fs';
+import pTimeout from 'p-timeout';
 import type { Config, ConnectedConfig } from '../config/config.ts';
 import { OperatorError } from '../config/operator-error.ts';
 import { openContext, type Context, type ContextOptions } from '../context.ts';
@@ -8,6 +9,9 @@ import { startEmbeddedDatabase } from '../db/embedded.ts';
 import { migrate, requireServedDatabase } from '../db/migrate.ts';
 import '../jobs/index.ts';
 import { claimInstallation } from '../services/operations/installation.service.ts';
+
+/** Just over the time that jobs are given to finish. */
+const LONGEST_CLOSE_MS = 12_000;
 
 /**
  * Runs `work` with the database of DATABASE_URL, or else with the embedded one for as long as it takes.
@@ -65,7 +69,8 @@ export async function withContext<T>(
   try {
     return await work(ctx);
   } finally {
-    await ctx.close();
+    // Prisma never returns the connection of a transaction that begins while it disconnects.
+    await pTimeout(ctx.close(), { milliseconds: LONGEST_CLOSE_MS, message: false });
   }
 }
 

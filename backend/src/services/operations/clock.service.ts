@@ -30,13 +30,14 @@ const noteTime = sql({
 });
 
 /** Call it every few seconds. If the clock has gone back since the last call, every wait goes back with it. */
-export function watchClock(ctx: Context): Promise<void> {
-  return transact(ctx, async ({ tx }) => {
-    const { elapsedMs } = found((await noteTime(tx, {}))[0]);
-    if (elapsedMs >= 0) return;
+export async function watchClock(ctx: Context): Promise<void> {
+  const { elapsedMs } = found((await noteTime(ctx.pool, {}))[0]);
+  if (elapsedMs >= 0) return;
+  // If this is cut off, pg-boss's own time is still ahead, so the next call finds the step again.
+  await transact(ctx, async ({ tx }) => {
     for (const rewind of rewinds) await rewind(tx, { ms: -elapsedMs });
-    ctx.log.warn({ seconds: Math.round(-elapsedMs / 1000) }, 'the clock was set back');
   });
+  ctx.log.warn({ seconds: Math.round(-elapsedMs / 1000) }, 'the clock was set back');
 }
 
 const readClock = sql({
