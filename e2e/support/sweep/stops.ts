@@ -197,7 +197,14 @@ export const stops: Stop[] = [
     route: 'classes/[id]/roster',
     as: 'teacher',
     state: 'family',
-    act: ({ page, words }) => button(page, withAnyName(words.roster.manage)).first().click(),
+    act: ({ page, words, scene }) =>
+      button(page, named(words.roster.manage, scene.childName)).first().click(),
+  },
+  {
+    route: 'classes/[id]/roster',
+    as: 'teacher',
+    state: 'menu',
+    act: ({ page, words }) => button(page, words.roster.menu.title).click(),
   },
   { route: 'posts/[id]', as: 'teacher', path: notice('') },
   {

@@ -75,7 +75,7 @@ function teachersRequest(request: RequestOutline, now: Date): Need {
     const need = doseNeed(request, 'info', name, joined(t('home.unanswered'), formatWhen(request.createdAt)));
     return { ...need, icon: 'message-circle', label: t('home.kinds.message') };
   }
-  const title = joined(name, timesOf(request));
+  const title = joined(timesOf(request), name);
   if (request.awaitsConfirmation)
     return doseNeed(request, 'danger', title, t('home.doseForTeacher.withdrawn'));
   if (isOverdue(request, now)) return doseNeed(request, 'danger', title, t('home.doseForTeacher.overdue'));
