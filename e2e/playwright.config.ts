@@ -9,7 +9,8 @@ export default defineConfig({
   outputDir: `test-results/${process.env.E2E_RUN}`,
   globalSetup: './support/copy-build.ts',
   forbidOnly: Boolean(process.env.CI),
-  workers: 1,
+  // Each has a server and a database of its own.
+  workers: '50%',
   reporter: 'list',
   // Generous, since they only bound a failure: nothing here measures speed.
   timeout: 180_000,
