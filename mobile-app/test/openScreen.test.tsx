@@ -1,5 +1,6 @@
 import { act } from '@testing-library/react-native';
 import { router } from 'expo-router';
+import { defineBackgroundNews } from '@/features/push/backgroundNews';
 import { CLASS_ID as id, serveClass } from './posts/fixtures';
 import { signIn, startRouter } from './support/render';
 import { FakeSocket } from './support/socket';
@@ -25,10 +26,11 @@ const addresses = [
 ];
 
 test('each address opens its screen, and only once after a double tap', async () => {
+  defineBackgroundNews(async () => {});
   FakeSocket.install();
   serveClass();
   await signIn();
-  const view = await startRouter({ appDir: './app', overrides: { '(app)/(tabs)/index': () => null } }, '/');
+  const view = await startRouter('./app', '/');
 
   for (const address of addresses) {
     await act(async () => router.navigate(address));

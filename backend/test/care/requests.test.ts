@@ -1,4 +1,4 @@
-import { api } from '@school-family/contract';
+import { api, expandShortPath } from '@school-family/contract';
 import { describe, expect, it } from 'vitest';
 import { DAY, MINUTE } from '../../src/lib/clock.ts';
 import { seoulDate } from '../../src/lib/seoul.ts';
@@ -134,7 +134,8 @@ describe('who sees it', () => {
       { type: 'push', kind: 'medication_request', targetId: data.id },
     ]);
     await later(world, 6 * MINUTE);
-    expect(world.textsTo(teacher.phone).at(-1)).toContain(data.id);
+    const link = new URL(/http\S+/.exec(world.textsTo(teacher.phone).at(-1)!)![0]);
+    expect(expandShortPath(link.pathname)).toBe(`/requests/${data.id}`);
     const traces = [
       await teacher.call(api.listNotifications),
       world.texts,

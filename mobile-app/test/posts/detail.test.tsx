@@ -59,7 +59,7 @@ it('hides Delete once the server has refused it', async () => {
   fakeServer.on(api.getPost, () => postNumber(1, { deletable: false }));
   fireEvent.press(screen.getByRole('button', { name: 'Delete post' }));
   fireEvent.press(await screen.findByRole('button', { name: 'Delete' }));
-  await waitFor(() => expect(screen.queryByRole('button', { name: 'Delete post' })).toBeNull());
+  await waitFor(() => expect(screen.queryByRole('button', { name: 'Delete post' })).not.toBeOnTheScreen());
   expect(screen.getByText('Post 1')).toBeOnTheScreen();
 });
 
