@@ -54,7 +54,6 @@ const forEveryone = {
   audience: orNull(json<{ id: string; name: string }[]>()),
   deletable: bool,
 };
-type PostRow = ValuesOf<typeof forEveryone>;
 
 const forRole = {
   parent: { gives: { read: bool }, columns: `false AS deletable, ${hasRead('m', 'p')} AS read` },
@@ -64,6 +63,9 @@ const forRole = {
       ${readCountOf('p')} AS "readCount", ${audienceCountOf('p')} AS "audienceCount"`,
   },
 };
+
+type PostRow = ValuesOf<typeof forEveryone> &
+  Partial<ValuesOf<typeof forRole.parent.gives & typeof forRole.teacher.gives>>;
 
 /** Declares a query for those posts of a member's class that meet `condition`, as that member sees them. */
 function postsWhere<Takes extends Columns>(
@@ -148,13 +150,37 @@ function selectPage(
   return kind ? pageOfKind(ctx, member, { ...place, kind }) : pageOfAll(ctx, member, place);
 }
 
-function presentPost(links: MediaLinks, { authorName, authorAvatarId, audience, ...row }: PostRow): Post {
+function presentPost(links: MediaLinks, row: PostRow): Post {
+  const { media, documents } = links.attachments(row.media);
+  const audience = row.audience ?? [];
   return {
-    ...row,
-    author: { id: row.authorId, displayName: authorName, avatarUrl: links.avatar(authorAvatarId) },
-    audienceChildIds: audience?.map(({ id }) => id) ?? [],
-    audienceNames: audience?.map(({ name }) => name) ?? [],
-    ...links.attachments(row.media),
+    id: row.id,
+    classId: row.classId,
+    authorId: row.authorId,
+    author: { id: row.authorId, displayName: row.authorName, avatarUrl: links.avatar(row.authorAvatarId) },
+    kind: row.kind,
+    title: row.title,
+    body: row.body,
+    wholeClass: row.wholeClass,
+    audienceChildIds: audience.map(({ id }) => id),
+    audienceNames: audience.map(({ name }) => name),
+    learningContentUrl: row.learningContentUrl,
+    urgent: row.urgent,
+    comments: row.comments,
+    version: row.version,
+    pinned: row.pinned,
+    publishAt: row.publishAt,
+    createdAt: row.createdAt,
+    editedAt: row.editedAt,
+    media,
+    documents,
+    slip: row.slip,
+    commentCount: row.commentCount,
+    deletable: row.deletable,
+    read: row.read,
+    readCount: row.readCount,
+    audienceCount: row.audienceCount,
+    batchId: row.batchId,
   };
 }
 
