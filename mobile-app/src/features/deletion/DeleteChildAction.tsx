@@ -4,6 +4,7 @@ import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Empty, ErrorCard, QueryState, Sheet, Text, toast } from '@/components';
+import { membersChanged } from '@/features/classes/queries';
 import { call } from '@/lib/api';
 import { hasCode, isGone, isRetryable } from '@/lib/apiError';
 import { Counts, type Count } from './Counts';
@@ -11,7 +12,7 @@ import { useIsDownloading } from './download';
 import { DownloadDataCard } from './DownloadDataCard';
 import { MedicationWarning } from './MedicationWarning';
 import { PreviewChanged } from './PreviewChanged';
-import { childDeleted, fetchReceipt, useDeletionPreview } from './queries';
+import { fetchReceipt, useDeletionPreview } from './queries';
 import { receiptScreen } from './screens';
 import { TypedConfirmation } from './TypedConfirmation';
 
@@ -89,7 +90,7 @@ function Decision({ child, onDone }: { child: ChildConsequences; onDone: () => v
       if (receiptId) router.push(receiptScreen(receiptId));
       else toast.success(t('deletion.child.unlinkedToast', { name }));
     },
-    onSettled: childDeleted,
+    onSettled: membersChanged,
   });
   const counted = [...COUNTED.filter((kind) => child[kind] > 0), 'requests', 'recordings'] as const;
 

@@ -36,11 +36,6 @@ export function refreshDeletionPreview(): Promise<void> {
   return queryClient.invalidateQueries({ queryKey: previewKey });
 }
 
-/** Deleting a child's data can change nearly every screen. */
-export function childDeleted(): void {
-  void queryClient.invalidateQueries();
-}
-
 export function useExportableClasses(): UseQueryResult<ExportableClass[]> {
   return useQuery({
     queryKey: ['exportable-classes'],

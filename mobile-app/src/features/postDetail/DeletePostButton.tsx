@@ -28,6 +28,7 @@ export function DeletePostButton({ post, onDeleted }: { post: Post; onDeleted: (
       const count = await countRecordings(post);
       const losses = [
         t(`posts.${wording}.deleteMessage`),
+        !!post.slip?.answeredCount && t('posts.detail.answersGo'),
         count > 0 && t('posts.detail.recordingsGo', { count }),
       ];
       const reach = await whichClasses.ask(

@@ -18,6 +18,7 @@ export const posts = {
     delete: 'Delete post',
     deleteTitle: 'Delete this post?',
     deleteMessage: 'It disappears for everyone, with its photos and comments. This cannot be undone.',
+    answersGo: 'The answers to its slip go too. Download them first if you need them.',
     recordingsGo_one:
       'You will no longer be able to play the recording that a family sent. Save it first if you need it.',
     recordingsGo_other:

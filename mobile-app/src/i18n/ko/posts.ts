@@ -20,6 +20,7 @@ export const posts: Strings['posts'] = {
     delete: '글 삭제',
     deleteTitle: '이 글을 삭제할까요?',
     deleteMessage: '사진과 댓글도 함께 모두에게서 사라지고, 되돌릴 수 없어요.',
+    answersGo: '받은 회신도 함께 삭제돼요. 필요하면 먼저 엑셀로 내려받아 주세요.',
     recordingsGo_one: '가정에서 보낸 녹음 {{count}}개도 더 이상 들을 수 없어요. 필요하면 먼저 저장해 주세요.',
     recordingsGo_other:
       '가정에서 보낸 녹음 {{count}}개도 더 이상 들을 수 없어요. 필요하면 먼저 저장해 주세요.',
