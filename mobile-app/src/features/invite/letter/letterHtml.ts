@@ -14,13 +14,13 @@ interface Letter {
 
 // Lines and no fills, so that it survives a black-and-white copier.
 const STYLE = `
-  @page { size: A4; margin: 16mm 18mm }
+  @page { size: A4; margin: 14mm 16mm }
   body { margin: 0; color: ${colors.text}; word-break: keep-all; overflow-wrap: anywhere;
-    font: 11.5pt/1.65 Pretendard, 'Apple SD Gothic Neo', 'Malgun Gothic', 'Noto Sans KR', sans-serif }
+    font: 11pt/1.5 Pretendard, 'Apple SD Gothic Neo', 'Malgun Gothic', 'Noto Sans KR', sans-serif }
   header { display: flex; justify-content: space-between; gap: 8mm; padding-bottom: 2mm;
     border-bottom: 2pt solid ${colors.navy}; color: ${colors.navy}; font-weight: bold }
   header :first-child { flex: none }
-  h1 { margin: 9mm 0 6mm; font-size: 21pt; line-height: 1.3; text-align: center }
+  h1 { margin: 7mm 0 5mm; font-size: 18pt; line-height: 1.3; text-align: center }
   h2 { margin: 0 0 2mm; font-size: 14pt; color: ${colors.navy} }
   p { margin: 2mm 0 }
   .genuine { margin: 7mm 0; padding: 5mm 6mm 3mm; border: 1.5pt solid ${colors.navy}; border-radius: 3mm }
