@@ -12,6 +12,8 @@ async function expectToOpen(page: Page, kind: NotificationKind, address: string,
     .click();
   await expect(page).toHaveURL(new RegExp(`/app/${address}$`));
   await expect(shown(page, text).first()).toBeVisible();
+  // A single invitation opens its Join sheet by itself.
+  if (kind === 'invitation') await button(page, 'Close').click();
   await button(page, 'Back').click();
 }
 

@@ -11,7 +11,7 @@ test('the keyboard works a tab, a choice and a link', async ({ devices, scenes }
   await expect(english).toBeChecked();
 
   const opened = page.context().waitForEvent('page');
-  await page.getByRole('link').press('Enter');
+  await page.getByRole('link', { name: 'Privacy notice' }).press('Enter');
   await expect(await opened).toHaveURL(/privacy/);
 });
 

@@ -7,7 +7,7 @@ import { useWorld } from '../support/world.ts';
 
 const mayBeUndone = [
   // A restore ends every sign-in.
-  ...['Session', 'RefreshToken', 'DeviceToken', 'SignInCode', 'AskedCode', 'SignInChallenge'],
+  ...['Session', 'RefreshToken', 'DeviceToken', 'SignInCode', 'AskedCode', 'SignInChallenge', 'Download'],
   // Counters, and marks of what someone has seen.
   ...['RateLimit', 'Notification', 'User.lastSeenAt', 'Membership.seenAt', 'Post.remindedAt'],
   // Marks of something added, which a restore loses: a pin, an upload's progress and use, a resent text, a join.

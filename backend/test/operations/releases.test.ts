@@ -4,6 +4,7 @@ import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { api } from '@school-family/contract';
 import { describe, expect, it } from 'vitest';
+import { lanes } from '../../src/services/texts/lanes.ts';
 import type { Client } from '../support/client.ts';
 import type { World } from '../support/world.ts';
 import { differences, viewOf, type Person, type Recording } from './releases/views.ts';
@@ -51,6 +52,7 @@ describe.each(Object.entries(releases))('what release %s stored', (version, inte
     }
     expect(found.filter((line) => !intended.some((pattern) => pattern.test(line)))).toEqual([]);
     await world.drainJobs();
+    await world.runJob(lanes.invitation);
     for (const phone of recording.untexted) expect(world.textsTo(phone)).toHaveLength(1);
   }
 

@@ -5,13 +5,14 @@ import { describe, expect, it } from 'vitest';
 import { loadSecret, secretFile } from '../../src/config/secret.ts';
 import { journalCopyOn, listBackups } from '../../src/services/operations/backup/shelf.ts';
 import { fingerprintOf } from '../../src/services/operations/installation.service.ts';
+import { lanes } from '../../src/services/texts/lanes.ts';
 import type { Client } from '../support/client.ts';
 import { download, invite, inviteAndJoin, postNotice, uploadPhoto } from '../support/everyday.ts';
 import { openEmbedded, refusal, school } from './school.ts';
 import { BACKUP_PASSPHRASE, filesHolding, privateFolder, query, succeed } from './scratch.ts';
 
 describe('restore', () => {
-  it('brings back posts, photos, the secret and waiting jobs after a lost disk, and no sign-in', async () => {
+  it('brings back posts, photos, the secret and waiting texts after a lost disk, and no sign-in', async () => {
     const { env, world, shelf, teacher, classId, params, photo, post } = await school();
     const [invited, bytes] = [world.newPhone(), await download(world.url, photo.url)];
     await invite(teacher, classId, invited);
@@ -32,7 +33,7 @@ describe('restore', () => {
     expect(found).toMatchObject({ id: post.id, title: post.title, createdAt: post.createdAt });
     expect(await download(restored.url, found!.media[0]!.url)).toEqual(bytes);
     expect(await loadSecret({ dataDir: DATA_DIR })).toEqual(secret);
-    await restored.drainJobs();
+    await restored.runJob(lanes.invitation);
     expect(restored.textsTo(invited)).toHaveLength(1);
   });
 

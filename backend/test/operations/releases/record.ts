@@ -37,6 +37,8 @@ try {
   shell(
     'pg_dump --inserts --no-owner -h "$PWD/live/postgres" -U school_family | grep -v "^.\\(un\\)\\?restrict " > database.sql',
   );
+  // The npm copy of PostgreSQL gives each column an option of its own, which other builds refuse in SQL.
+  shell(`sed -i '/ SET (pg_attver=/d' database.sql`);
   for (const name of ['secret', 'media', 'journal'])
     await cp(inFolder('live', name), inFolder('data', name), { recursive: true });
   // A manifest names the journal's folder, which is particular to this run.
