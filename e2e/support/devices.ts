@@ -50,7 +50,7 @@ export class Devices {
 
   /** A device that holds this account's sign-in, as it would after the sign-in screens. */
   async signedIn(account: Client, path = '', options: DeviceOptions = {}) {
-    const user = await account.call(api.getMe);
+    const { data: user } = await account.attempt(api.getMe);
     const { accessToken, refreshToken, signOutToken } = account;
     const tokens = { accessToken, refreshToken, signOutToken };
     const localStorage = Object.entries({ user, tokens }).map(([name, value]) => ({
