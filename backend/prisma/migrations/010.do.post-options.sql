@@ -6,7 +6,13 @@ ALTER TABLE "Post"
   ADD COLUMN "rereadVersion" INTEGER NOT NULL DEFAULT 1,
   ADD COLUMN "batchId" UUID,
   ADD COLUMN "publishAt" TIMESTAMPTZ(3),
-  ADD COLUMN "pinnedAt" TIMESTAMPTZ(3);
+  ADD COLUMN "pinnedAt" TIMESTAMPTZ(3),
+  ADD COLUMN "letters" TEXT GENERATED ALWAYS AS (lower(
+    regexp_replace(coalesce(title, ''), '[\s\u00a0\u200b\u3000]', '', 'g') || ' ' ||
+    regexp_replace(body, '[\s\u00a0\u200b\u3000]', '', 'g'))) STORED;
+
+-- Only documents have a name. Search finds a post's documents from this index alone.
+CREATE INDEX "Media_documents_by_hand" ON "Media"("postId") INCLUDE (id) WHERE name IS NOT NULL;
 
 -- Few posts belong in any of these.
 CREATE INDEX "Post_batchId_by_hand" ON "Post"("batchId") WHERE "batchId" IS NOT NULL;

@@ -18,6 +18,8 @@ model Post {
   kind               PostKind
   title              String?
   body               String
+  /// For search: the title and body in lower case and without spaces. The database keeps it up to date.
+  letters            String?     @ignore
   /// Stored, so that a post whose chosen children are all gone does not open to everyone.
   wholeClass         Boolean
   learningContentUrl String?

@@ -21,7 +21,7 @@ import { mediaLinks, mediaOfPost, type AttachmentRow, type MediaLinks } from '..
 import { childNameFor } from '../roster/child-name.ts';
 import { slipOfPost } from '../slips/conditions.ts';
 import { audienceCountOf, hasRead, readCountOf } from './read-counts.ts';
-import { hasEveryWord, searchPatterns } from './search.ts';
+import { hasEveryWord, wordsOf } from './search.ts';
 
 /** SQL for whether a teacher may delete a post: their own, or one whose author has left the class. */
 export function isDeletableBy(membership: string, post: string): string {
@@ -116,19 +116,13 @@ const pageOfKind = postsWhere(
 );
 const onePost = postsWhere({ postId: uuid }, ($) => `p.id = ${$.postId}`);
 
-const filter = {
-  ...page,
-  kind: orNull(text),
-  letters: listOf(text),
-  rough: listOf(text),
-  exact: listOf(text),
-};
+const filter = { ...page, kind: orNull(text), words: listOf(text) };
 
 function filtered(among: string): ReturnType<typeof postsWhere<typeof filter>> {
   return postsWhere(
     filter,
     ($) =>
-      `${among} AND (${$.kind} IS NULL OR p.kind::text = ${$.kind}) AND ${hasEveryWord('p', $)} AND ${inPage($)}`,
+      `${among} AND (${$.kind} IS NULL OR p.kind::text = ${$.kind}) AND ${hasEveryWord('p', $.words)} AND ${inPage($)}`,
   );
 }
 
@@ -146,7 +140,7 @@ function selectPage(
   const [before, beforeId] = readCursor(cursor);
   const place = { before, beforeId, limit: limit + 1 };
   if (q || only)
-    return filteredPage[only ?? 'all'](ctx, member, { ...place, kind: kind ?? null, ...searchPatterns(q) });
+    return filteredPage[only ?? 'all'](ctx, member, { ...place, kind: kind ?? null, words: wordsOf(q) });
   return kind ? pageOfKind(ctx, member, { ...place, kind }) : pageOfAll(ctx, member, place);
 }
 

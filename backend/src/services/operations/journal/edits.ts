@@ -22,7 +22,7 @@ export const editableContent: Record<EditedTable, Reader> = {
   Post: sql({
     ...byId,
     text: ($) => `
-      SELECT "journalKey", ((to_jsonb(p) - '{id,classId,authorId,journalKey,deletedAt}'::text[])
+      SELECT "journalKey", ((to_jsonb(p) - '{id,classId,authorId,journalKey,deletedAt,letters}'::text[])
         || jsonb_build_object('slip', to_jsonb(s)))::text AS content
       FROM "Post" p LEFT JOIN "Slip" s ON s."postId" = p.id WHERE id = ${$.id}`,
   }),
