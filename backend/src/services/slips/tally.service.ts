@@ -96,10 +96,12 @@ export async function listAnswers(
   ctx: Context,
   viewer: PostViewer,
 ): Promise<ReplyOf<typeof api.listAnswers>> {
-  const slip = found(await ctx.prisma.slip.findUnique({ where: { postId: viewer.postId } }));
-  const rows = await allChildren(ctx.pool, viewer);
+  const [slip, rows] = await Promise.all([
+    ctx.prisma.slip.findUnique({ where: { postId: viewer.postId } }),
+    allChildren(ctx.pool, viewer),
+  ]);
   return {
-    questions: slip.questions as Question[],
+    questions: found(slip).questions as Question[],
     children: rows.map((row) => present(viewer.role, row)).sort((a, b) => byName.compare(a.name, b.name)),
   };
 }
