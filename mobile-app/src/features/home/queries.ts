@@ -1,7 +1,6 @@
 import { api, type ReplyOf } from '@school-family/contract';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { useFocusEffect } from 'expo-router';
-import { useCallback } from 'react';
+import { useIsFocused } from 'expo-router';
 import { call } from '@/lib/api';
 import { classListKey } from '@/lib/queries';
 
@@ -9,10 +8,14 @@ import { classListKey } from '@/lib/queries';
 const REFRESH_MS = 5 * 60_000;
 
 export function useToday(): UseQueryResult<ReplyOf<typeof api.getToday>> {
-  const query = useQuery({
+  return useQuery({
     // Under the class list's key, so that whatever refreshes that list refreshes this too.
     queryKey: [...classListKey, 'today'],
     queryFn: ({ signal }) => call(api.getToday, { signal }),
+    // Fetched each time that the screen comes into view, and never while another screen covers it.
+    subscribed: useIsFocused(),
+    staleTime: 0,
+    gcTime: Infinity,
     refetchInterval: REFRESH_MS,
     meta: {
       refreshOn: [
@@ -25,7 +28,4 @@ export function useToday(): UseQueryResult<ReplyOf<typeof api.getToday>> {
       ],
     },
   });
-  const { refetch } = query;
-  useFocusEffect(useCallback(() => void refetch({ cancelRefetch: false }), [refetch]));
-  return query;
 }
