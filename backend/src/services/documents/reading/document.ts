@@ -31,6 +31,7 @@ const OPENERS: Partial<Record<DocumentFormat, (bytes: Buffer) => Promise<PagedDo
 /** Several times what the smallest print fits on a page. */
 const MAX_PAGE_CHARACTERS = 20_000;
 const MAX_OFFICE_CHARACTERS = 500_000;
+const SHORT_NOTICE_PAGES = 4;
 
 function cleanText(text: string, maxCharacters: number): string {
   return readableSymbols(text.slice(0, maxCharacters))
@@ -60,10 +61,10 @@ async function writePages(
 ): Promise<Omit<PreparedDocument, 'format'>> {
   if (document.pageCount < 1) throw new Refusal('document_damaged');
   if (document.pageCount > limits.documentPages) throw new Refusal('document_too_many_pages');
-  // sharp compresses on other threads, so the next page is drawn meanwhile.
+  // A short notice has its next page drawn while sharp compresses the last. A long document keeps to one core.
   const made: AsyncIterable<MadePage> = Readable.from(Array(document.pageCount).keys()).map(
     (index: number) => makePage(document, index),
-    { concurrency: 2 },
+    { concurrency: document.pageCount <= SHORT_NOTICE_PAGES ? 2 : 1 },
   );
   const pages: StoredPage[] = [];
   const texts: string[] = [];
