@@ -2,7 +2,9 @@
 import { Readable } from 'node:stream';
 import { documentFormatOf, documentFormats } from '@school-family/contract';
 import type { Context } from '../../context.ts';
+import { text, uuid } from '../../db/columns.ts';
 import type { Media, Prisma } from '../../db/generated/client.ts';
+import { sql } from '../../db/sql.ts';
 import { AppError, found } from '../../lib/app-error.ts';
 import { safeFileName } from '../documents/file-name.ts';
 import { lettersOf } from '../posts/search.ts';
@@ -17,7 +19,18 @@ import { reportOutage } from './storage-outage.ts';
 interface Prepared {
   files: Partial<Record<FilePart, Buffer | Spool>>;
   facts: Prisma.MediaUpdateInput;
+  /** A document's text, and its pages as JSON. */
+  content?: Record<'text' | 'letters' | 'pages', string>;
 }
+
+// Prisma takes over 100 ms to compile a query that holds ten pages of text, and every request would wait for it.
+const saveContent = sql({
+  takes: { id: uuid, text, letters: text, pages: text },
+  text: ($) => `
+    INSERT INTO "DocumentContent" ("mediaId", text, letters, pages)
+    SELECT id, ${$.text}, ${$.letters}, ${$.pages}::jsonb FROM "Media" WHERE id = ${$.id} AND state <> 'ready' FOR SHARE
+    ON CONFLICT ("mediaId") DO UPDATE SET text = excluded.text, letters = excluded.letters, pages = excluded.pages`,
+});
 
 async function prepare({ type, name, ownerId }: Media, source: Spool, target: Spool): Promise<Prepared> {
   const input = { ownerId, source, target };
@@ -30,12 +43,16 @@ async function prepare({ type, name, ownerId }: Media, source: Spool, target: Sp
     const facts = await decode({ kind: 'clip', detail: type, ...input });
     return { files: { file: target }, facts: { ...facts, sizeBytes: target.sizeBytes } };
   }
-  const { format, thumb, text, pages } = await decode({
+  const {
+    format,
+    thumb,
+    text: read,
+    pages,
+  } = await decode({
     kind: 'document',
     detail: documentFormatOf(name ?? ''),
     ...input,
   });
-  const content = { text, letters: lettersOf(text), pages };
   const [firstPage] = pages;
   return {
     files: thumb ? { file: source, thumb, pages: target } : { file: source },
@@ -43,12 +60,12 @@ async function prepare({ type, name, ownerId }: Media, source: Spool, target: Sp
       name: safeFileName(name ?? '', format),
       mimeType: documentFormats[format].mimeType,
       sizeBytes: source.sizeBytes,
-      pageCount: content.pages.length,
+      pageCount: pages.length,
       hasThumb: thumb !== null,
       width: firstPage?.width,
       height: firstPage?.height,
-      content: { upsert: { create: content, update: content } },
     },
+    content: { text: read, letters: lettersOf(read), pages: JSON.stringify(pages) },
   };
 }
 
@@ -73,10 +90,11 @@ export async function findUnfinished(
 }
 
 /** Files first, then the row. If the row was erased meanwhile, its eraser may have missed the files, so they go here. */
-async function store(ctx: Context, upload: Media, { files, facts }: Prepared): Promise<void> {
+async function store(ctx: Context, upload: Media, { files, facts, content }: Prepared): Promise<void> {
   const { id } = await findUnfinished(ctx, upload);
   try {
     await putFiles(ctx, id, files);
+    if (content) await saveContent(ctx.pool, { id, ...content });
     await ctx.prisma.media.update({ where: { id, state: { not: 'ready' } }, data: facts });
   } catch (error) {
     if ((await ctx.prisma.media.count({ where: { id } })) === 0)
@@ -87,10 +105,10 @@ async function store(ctx: Context, upload: Media, { files, facts }: Prepared): P
 
 export function storeUpload(ctx: Context, upload: Media, received: Spool): Promise<void> {
   return Spool.use(ctx, async (target) => {
-    const { files, facts } = await prepare(upload, received, target);
+    const prepared = await prepare(upload, received, target);
     // Asked again, since other files that were sent at the same time may have been stored meanwhile.
     await requireAllowance(ctx, upload.ownerId, { ...upload, sizeBytes: received.sizeBytes });
-    await store(ctx, upload, { files, facts: { ...facts, state: 'stored' } });
+    await store(ctx, upload, { ...prepared, facts: { ...prepared.facts, state: 'stored' } });
   });
 }
 

@@ -33,7 +33,7 @@ export type ServerSide = Pick<Source, 'read'> & Target;
 const MESSAGE_BYTES = 512 * 1024;
 
 /** WebAssembly never gives memory back, so a process that has grown past this is replaced. */
-const REUSABLE_BYTES = 240 * 2 ** 20;
+const REUSABLE_BYTES = 210 * 2 ** 20;
 
 const setBounds = startWatchdog();
 const server = createBirpc<ServerSide, DecoderSide>(
