@@ -33,7 +33,9 @@ export type ServerSide = Pick<Source, 'read'> & Target;
 const MESSAGE_BYTES = 512 * 1024;
 
 /** WebAssembly never gives memory back, so a process that has grown past this is replaced. */
-const REUSABLE_BYTES = 210 * 2 ** 20;
+const REUSABLE_BYTES = 240 * 2 ** 20;
+/** So is one that has done a long task, beside which starting another costs little. */
+const LONG_TASK_MICROSECONDS = 3e6;
 
 const setBounds = startWatchdog();
 const server = createBirpc<ServerSide, DecoderSide>(
@@ -71,16 +73,21 @@ async function run(order: Order): Promise<Outcome> {
   setBounds(order.bounds);
   const decode = await decoders[order.kind]();
   const task = new AbortController();
-  const isSmall = (): boolean => process.memoryUsage.rss() < REUSABLE_BYTES;
+  const cpuBefore = process.cpuUsage();
+  const isWorthKeeping = (): boolean =>
+    process.memoryUsage.rss() < REUSABLE_BYTES && process.cpuUsage(cpuBefore).user < LONG_TASK_MICROSECONDS;
   try {
     return {
       result: await decode(taskFor(order, task.signal), order.detail as never),
-      isReusable: isSmall(),
+      isReusable: isWorthKeeping(),
     };
   } catch (error) {
     // WebAssembly that was stopped halfway, by a trap or a full stack, may have left its memory in any state.
     const isBroken = error instanceof WebAssembly.RuntimeError || error instanceof RangeError;
-    return { refusal: error instanceof Refusal ? error.code : 'failed', isReusable: isSmall() && !isBroken };
+    return {
+      refusal: error instanceof Refusal ? error.code : 'failed',
+      isReusable: isWorthKeeping() && !isBroken,
+    };
   } finally {
     task.abort();
   }
