@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { t } from '@/i18n';
 import { formatDateTime } from '@/i18n/dates';
 import { errorText } from '@/i18n/messages';
 import { isRetryable } from '@/lib/apiError';
@@ -54,7 +54,6 @@ interface ErrorCardProps {
 
 /** Offers a retry only where the same request could succeed. */
 export function ErrorCard({ error, onRetry, inBackground }: ErrorCardProps): ReactElement | null {
-  const { t } = useTranslation();
   if (!error) return null;
   const action = onRetry && isRetryable(error) ? { label: t('common.retry'), onPress: onRetry } : undefined;
   const card = <Banner tone="danger" icon="alert-circle" message={errorText(error)} action={action} />;
@@ -62,7 +61,6 @@ export function ErrorCard({ error, onRetry, inBackground }: ErrorCardProps): Rea
 }
 
 export function OfflineBanner(): ReactElement | null {
-  const { t } = useTranslation();
   const title = t(useHasNetwork() ? 'common.offline.serverDown' : 'common.offline.title');
   if (useOnline()) return null;
   // Every refresh of the saved posts refreshes the class list too, so its time stands for all of them.

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { t } from '@/i18n';
 import { createStore, useStore } from '@/lib/store';
 import { onWipe } from '@/lib/wipe';
 import { colors, radius, shadow, size, space } from '@/theme';
@@ -33,7 +33,6 @@ export function confirm(question: Question): Promise<boolean> {
 }
 
 export function CurrentQuestion(): ReactElement | null {
-  const { t } = useTranslation();
   const question = useStore(asked);
   if (!question) return null;
   const { title, message, destructive, icon = destructive ? 'alert-triangle' : 'help-circle' } = question;

@@ -1,13 +1,9 @@
-import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { t } from '@/i18n';
 import { isGone } from '@/lib/apiError';
+import type { QueryLike } from '@/lib/queries';
 import { ErrorCard } from './Banner';
 import { Empty, Loading } from './States';
-
-export type QueryLike<Data> = Pick<UseQueryResult<Data>, 'data' | 'error' | 'fetchStatus'> & {
-  refetch: () => unknown;
-};
 
 interface QueryStateProps<Data> {
   query: QueryLike<Data>;
@@ -17,9 +13,7 @@ interface QueryStateProps<Data> {
 }
 
 export function QueryState<Data>({ query, gone, children }: QueryStateProps<Data>): ReactElement {
-  const { t } = useTranslation();
-  const { data, error } = query;
-  const paused = query.fetchStatus === 'paused';
+  const { data, error, isPaused } = query;
   if (isGone(error))
     return (
       <Empty
@@ -29,7 +23,7 @@ export function QueryState<Data>({ query, gone, children }: QueryStateProps<Data
       />
     );
 
-  const failure = <ErrorCard inBackground error={paused ? null : error} onRetry={() => query.refetch()} />;
+  const failure = <ErrorCard inBackground error={isPaused ? null : error} onRetry={() => query.refetch()} />;
   if (data !== undefined) {
     return (
       <>
@@ -38,6 +32,6 @@ export function QueryState<Data>({ query, gone, children }: QueryStateProps<Data
       </>
     );
   }
-  if (paused) return <Empty icon="wifi-off" title={t('common.offline.nothingSaved')} />;
+  if (isPaused) return <Empty icon="wifi-off" title={t('common.offline.nothingSaved')} />;
   return error ? failure : <Loading />;
 }

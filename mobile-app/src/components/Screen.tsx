@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import { createContext, use, useMemo, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, RefreshControl, StyleSheet, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { t } from '@/i18n';
 import { colors, size, space, useGutter } from '@/theme';
 import { IconButton } from './Button';
 import { Grow, Row } from './Layout';
@@ -41,7 +41,6 @@ interface HeaderProps {
 }
 
 function Header({ title, titleLines = 2, subtitle, back = true, actions }: HeaderProps): ReactElement {
-  const { t } = useTranslation();
   const gutter = useGutter();
   // An icon sits in the middle of its touch target, so the target reaches into the gutter.
   const iconGutter = gutter - space.md;

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { t } from '@/i18n';
 import { colors, radius, size, space, useGutter } from '@/theme';
 import { IconButton } from './Button';
 import { Dialog } from './Dialog';
@@ -28,7 +28,6 @@ export function Sheet({
   scroll = true,
   children,
 }: SheetProps): ReactElement | null {
-  const { t } = useTranslation();
   const wide = useWindowDimensions().width > size.content;
   const { bottom } = useSafeAreaInsets();
   const gutter = { paddingHorizontal: useGutter() };

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { t } from '@/i18n';
 import { colors, radius, size, space } from '@/theme';
 import { Card } from './Card';
 import { IconDisc, type IconName } from './Icon';
@@ -31,7 +31,6 @@ export function Empty({ title, hint, icon, children }: EmptyProps): ReactElement
 }
 
 export function Loading(): ReactElement {
-  const { t } = useTranslation();
   return (
     <Card accessible role="progressbar" aria-label={t('common.loading')} style={styles.loading}>
       {(['45%', '100%', '75%'] as const).map((width) => (

@@ -13,7 +13,7 @@ export { Icon, IconDisc, type IconName } from './Icon';
 export { Divider, Grow, Row, Stack } from './Layout';
 export { ListRow } from './ListRow';
 export { Overlays } from './Overlays';
-export { QueryState, type QueryLike } from './QueryState';
+export { QueryState } from './QueryState';
 export { Reveal, RevealingScrollView } from './Reveal';
 export { BottomBarClearance, goBack, Screen, useContentStyle } from './Screen';
 export { Sheet } from './Sheet';

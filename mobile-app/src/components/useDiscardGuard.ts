@@ -1,7 +1,8 @@
 import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { t } from '@/i18n';
+import { askBeforeUnload } from '@/lib/unload';
 import { confirm } from './Confirm';
 
 export function confirmDiscard(): Promise<boolean> {
@@ -13,8 +14,14 @@ export function confirmDiscard(): Promise<boolean> {
   });
 }
 
-/** Asks before leaving a screen with unsaved text. Call the returned function before navigating after a save. */
-export function useDiscardGuard(dirty: boolean, ask = confirmDiscard): () => void {
+/**
+ * Asks before leaving a screen with unsaved work. Call the returned function before navigating after a save.
+ * Work that is kept on the device outlasts a reload, and gives `askToDropDraft` in place of the usual question.
+ */
+export function useDiscardGuard(dirty: boolean, askToDropDraft?: () => Promise<boolean>): () => void {
+  const ask = askToDropDraft ?? confirmDiscard;
+  const isLostOnReload = dirty && !askToDropDraft;
+  useEffect(() => (isLostOnReload ? askBeforeUnload() : undefined), [isLostOnReload]);
   const navigation = useNavigation();
   const allowed = useRef(false);
   usePreventRemove(dirty, async ({ data }) => {

@@ -1,6 +1,6 @@
 import { firstSpoken, languages, type Language } from '@school-family/contract/languages';
 import { createInstance } from 'i18next';
-import { initReactI18next } from 'react-i18next';
+import { useSyncExternalStore } from 'react';
 import { catalogues } from './catalogues';
 import { deviceLanguages } from './deviceLanguages';
 import type { Strings } from './en';
@@ -16,7 +16,7 @@ export function deviceLanguage(): Language {
 }
 
 export const i18n = createInstance();
-void i18n.use(initReactI18next).init({
+void i18n.init({
   lng: deviceLanguage(),
   resources: Object.fromEntries(languages.map((code) => [code, { translation: catalogues[code].strings }])),
   initAsync: false,
@@ -28,4 +28,14 @@ export const t = i18n.t;
 
 export function currentLanguage(): Language {
   return firstSpoken([i18n.language]);
+}
+
+function onLanguageChanged(listener: () => void): () => void {
+  i18n.on('languageChanged', listener);
+  return () => i18n.off('languageChanged', listener);
+}
+
+/** Only Settings changes the language, so only what is mounted beside it needs this. */
+export function useLanguage(): Language {
+  return useSyncExternalStore(onLanguageChanged, currentLanguage);
 }

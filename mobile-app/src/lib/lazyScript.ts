@@ -1,4 +1,5 @@
-import { QueryClient, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { QueryClient, useQuery } from '@tanstack/react-query';
+import type { QueryLike } from './queries';
 
 // Not the app's own query client, which a sign-out empties. Offline, the service worker may have the script.
 const scripts = new QueryClient({
@@ -7,7 +8,7 @@ const scripts = new QueryClient({
 
 interface LazyScript<Module> {
   load: () => Promise<void>;
-  useModule: () => Pick<UseQueryResult<Module>, 'data' | 'error' | 'fetchStatus'> & { refetch: () => void };
+  useModule: () => QueryLike<Module>;
 }
 
 /** A part of the web app that is downloaded when it is needed. */
@@ -16,9 +17,9 @@ export function lazyScript<Module>(name: string, queryFn: () => Promise<Module>)
   return {
     load: () => scripts.prefetchQuery(query),
     useModule() {
-      const { data, error, fetchStatus } = useQuery(query, scripts);
+      const { data, error, isPaused } = useQuery(query, scripts);
       // After an upgrade the server no longer has this build's scripts, so only a reload can help.
-      return { data, error, fetchStatus, refetch: () => location.reload() };
+      return { data, error, isPaused, refetch: () => location.reload() };
     },
   };
 }

@@ -1,10 +1,12 @@
-import type { Query } from '@tanstack/react-query';
+import { replaceEqualDeep, type Query } from '@tanstack/react-query';
 import { queryClient } from './queries';
 
 /** Changes a query's data without making it count as fresh, which `setQueryData` would. */
 export function patchQuery<Data>(query: Query, change: (data: Data) => Data): void {
   const apply = (): void => {
-    if (query.state.data) query.setState({ data: change(query.state.data as Data) });
+    const before = query.state.data as Data | undefined;
+    const data = before && replaceEqualDeep(before, change(before));
+    if (data !== before) query.setState({ data });
   };
   apply();
   if (query.state.fetchStatus !== 'fetching') return;

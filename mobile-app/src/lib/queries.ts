@@ -4,7 +4,9 @@ import {
   QueryCache,
   QueryClient,
   type InfiniteData,
+  type NotifyOnChangeProps,
   type QueryKey,
+  type UseQueryResult,
 } from '@tanstack/react-query';
 import { hasCode, isGone, isRetryable } from './apiError';
 import { onWipe } from './wipe';
@@ -29,6 +31,16 @@ export function classKey(classId: string, ...parts: unknown[]): QueryKey {
 export function postKey(postId: string, ...parts: unknown[]): QueryKey {
   return ['post', postId, ...parts];
 }
+
+/** What a screen needs of a query. */
+export type QueryLike<Data> = Pick<UseQueryResult<Data>, 'data' | 'error' | 'isPaused'> & {
+  refetch: () => unknown;
+};
+
+/** For a query that whole screens hang on, as a `QueryLike`: a refetch that brings nothing new renders nothing. */
+export const quietRefetch = {
+  notifyOnChangeProps: ['data', 'error', 'isPaused'] satisfies NotifyOnChangeProps,
+};
 
 export const nextPage = {
   initialPageParam: undefined as string | undefined,

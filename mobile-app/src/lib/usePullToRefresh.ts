@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useOnline } from './network';
 
 /** The spinner shows for a pull only, not for refetches in the background. */
-export function usePullToRefresh(refresh: () => Promise<unknown>): {
+export function usePullToRefresh(refresh: () => unknown): {
   refreshing: boolean;
   onRefresh: () => void;
 } {
@@ -14,7 +14,7 @@ export function usePullToRefresh(refresh: () => Promise<unknown>): {
     onRefresh() {
       if (!online) return;
       setRefreshing(true);
-      void refresh().finally(() => setRefreshing(false));
+      void Promise.resolve(refresh()).finally(() => setRefreshing(false));
     },
   };
 }

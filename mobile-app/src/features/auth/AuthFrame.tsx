@@ -1,9 +1,9 @@
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton, Logo, Row, Stack, Text } from '@/components';
+import { t } from '@/i18n';
 import { colors, radius, size, space, useGutter } from '@/theme';
 
 interface AuthFrameProps {
@@ -14,7 +14,6 @@ interface AuthFrameProps {
 }
 
 export function AuthFrame({ title, intro, onBack, children }: AuthFrameProps): ReactElement {
-  const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const gutter = useGutter();
   return (

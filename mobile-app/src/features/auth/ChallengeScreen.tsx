@@ -2,9 +2,9 @@ import { api, displayName } from '@school-family/contract';
 import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { Button, confirm, Divider, ErrorCard, FormField, Text, toast } from '@/components';
+import { t } from '@/i18n';
 import { errorText } from '@/i18n/messages';
 import { call } from '@/lib/api';
 import { hasCode } from '@/lib/apiError';
@@ -19,7 +19,6 @@ import { Leave } from './gates';
 const schema = z.object({ answer: displayName });
 
 export function ChallengeScreen(): ReactElement {
-  const { t } = useTranslation();
   const token = useStore(challengeToken);
   const next = useDestination();
   // Whoever came to delete an account must not be given a new one.

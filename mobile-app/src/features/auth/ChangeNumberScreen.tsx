@@ -1,8 +1,8 @@
 import { api, formatPhone } from '@school-family/contract';
 import { useEffect, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button, Card, goBack, Screen, Stack, Text, toast } from '@/components';
 import { membersChanged } from '@/features/classes/queries';
+import { t } from '@/i18n';
 import { call } from '@/lib/api';
 import { ApiError, hasCode } from '@/lib/apiError';
 import { updateUser, useMe } from '@/lib/session';
@@ -13,7 +13,6 @@ import { ensureCodeSent, forgetCode, isAwaited, sentCode } from './codes';
 import { NumberForm } from './NumberForm';
 
 export function ChangeNumberScreen(): ReactElement {
-  const { t } = useTranslation();
   const me = useMe();
   const sent = useStore(sentCode);
   const [enteringCode, setEnteringCode] = useState(() => isAwaited(sent));

@@ -1,9 +1,9 @@
 import { limits } from '@school-family/contract';
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet } from 'react-native';
 import { Banner, Button, ErrorCard, Field, toast } from '@/components';
+import { t } from '@/i18n';
 import { formatWait } from '@/i18n/dates';
 import { errorText, problemText } from '@/i18n/messages';
 import { ApiError, hasCode } from '@/lib/apiError';
@@ -17,7 +17,6 @@ interface CodeFormProps {
 }
 
 function ResendButton({ sent, onResent }: { sent: SentCode; onResent: () => void }): ReactElement {
-  const { t } = useTranslation();
   const wait = useCountdown(sent.resendAt);
   const resend = useMutation({ mutationFn: () => sendCode(sent.phone), onSuccess: onResent });
   return (
@@ -37,7 +36,6 @@ function ResendButton({ sent, onResent }: { sent: SentCode; onResent: () => void
 }
 
 export function CodeForm({ sent, submit }: CodeFormProps): ReactElement {
-  const { t } = useTranslation();
   const [code, setCode] = useState('');
   const [incomplete, setIncomplete] = useState(false);
   const [lockedUntil, setLockedUntil] = useState(0);

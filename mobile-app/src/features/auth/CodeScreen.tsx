@@ -1,7 +1,7 @@
 import { api, formatPhone } from '@school-family/contract';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { t } from '@/i18n';
 import { call } from '@/lib/api';
 import { startSession } from '@/lib/session';
 import { useStore } from '@/lib/store';
@@ -12,7 +12,6 @@ import { useDestination, withDestination } from './destination';
 import { Leave } from './gates';
 
 export function CodeScreen(): ReactElement {
-  const { t } = useTranslation();
   const next = useDestination();
   const sent = useStore(sentCode);
   const signIn = withDestination('/sign-in', next);

@@ -1,8 +1,8 @@
 import { api, formatPhone, formatPhoneAsTyped } from '@school-family/contract';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button, ErrorCard, FormField } from '@/components';
+import { t } from '@/i18n';
 import { showFieldErrors, useSchemaForm } from '@/lib/forms';
 
 interface NumberFormProps {
@@ -16,7 +16,6 @@ interface NumberFormProps {
 const schema = api.sendCode.body.pick({ phone: true });
 
 export function NumberForm({ label, initialPhone = '', submit, onSent }: NumberFormProps): ReactElement {
-  const { t } = useTranslation();
   const form = useSchemaForm(schema, { phone: formatPhone(initialPhone) });
   const sending = useMutation({
     mutationFn: submit,

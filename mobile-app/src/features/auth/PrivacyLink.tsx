@@ -1,9 +1,8 @@
 import { api } from '@school-family/contract';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Linking, StyleSheet } from 'react-native';
 import { Text, Touchable } from '@/components';
-import { currentLanguage } from '@/i18n';
+import { currentLanguage, t } from '@/i18n';
 import { absoluteUrl } from '@/lib/server';
 import { size } from '@/theme';
 
@@ -20,7 +19,6 @@ export function PageLink({ path, label }: { path: string; label: string }): Reac
 }
 
 export function PrivacyLink(): ReactElement {
-  const { t } = useTranslation();
   return <PageLink path={api.privacyPage.path} label={t('deletion.privacy')} />;
 }
 

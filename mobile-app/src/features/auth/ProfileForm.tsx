@@ -1,11 +1,10 @@
 import { displayName } from '@school-family/contract';
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { Button, ErrorCard, FormField } from '@/components';
 import { AvatarPicker } from '@/features/media/AvatarPicker';
-import { currentLanguage } from '@/i18n';
+import { currentLanguage, t } from '@/i18n';
 import { showFieldErrors, useSchemaForm } from '@/lib/forms';
 import { useMe } from '@/lib/session';
 import { saveAccount } from './queries';
@@ -19,7 +18,6 @@ interface ProfileFormProps {
 const schema = z.object({ displayName });
 
 export function ProfileForm({ submitLabel, onDirtyChange, onSaved }: ProfileFormProps): ReactElement {
-  const { t } = useTranslation();
   const me = useMe();
   const form = useSchemaForm(schema, { displayName: me.displayName });
   // Undefined leaves the photo as it is, and null removes it.

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '@/components';
+import { t } from '@/i18n';
 import { useSignedInUser } from '@/lib/session';
 import { AuthFrame } from './AuthFrame';
 import { useDestination, withDestination } from './destination';
@@ -9,7 +9,6 @@ import { ProfileForm } from './ProfileForm';
 import { signOut } from './signOut';
 
 export function ProfileSetupScreen(): ReactElement {
-  const { t } = useTranslation();
   const user = useSignedInUser();
   const next = useDestination();
   if (!user) return <Leave to={withDestination('/welcome', next)} />;

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { t } from '@/i18n';
 import { AuthFrame } from './AuthFrame';
 import { ensureCodeSent, sentCode } from './codes';
 import { useDestination, withDestination } from './destination';
@@ -8,7 +8,6 @@ import { NumberForm } from './NumberForm';
 import { TermsLinks } from './TermsLinks';
 
 export function SignInScreen(): ReactElement {
-  const { t } = useTranslation();
   const next = useDestination();
   return (
     <AuthFrame

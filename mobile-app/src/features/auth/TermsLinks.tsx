@@ -1,13 +1,12 @@
 import { api } from '@school-family/contract';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Row, Text } from '@/components';
+import { t } from '@/i18n';
 import { PageLink, PrivacyLink } from './PrivacyLink';
 
 /** The terms beside the privacy page. Under a form that signs up, `agreeing` says that going on agrees to them. */
 export function TermsLinks({ agreeing = false }: { agreeing?: boolean }): ReactElement {
-  const { t } = useTranslation();
   return (
     <View>
       {agreeing && (

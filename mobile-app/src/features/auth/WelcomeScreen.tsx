@@ -1,15 +1,14 @@
 import { router, useIsFocused } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BrandCircles, Button, Logo, Stack, Text } from '@/components';
+import { t } from '@/i18n';
 import { colors, size, space, useGutter } from '@/theme';
 import { useDestination, withDestination } from './destination';
 
 export function WelcomeScreen(): ReactElement {
-  const { t } = useTranslation();
   const next = useDestination();
   const signIn = withDestination('/sign-in', next);
   const shown = useIsFocused();

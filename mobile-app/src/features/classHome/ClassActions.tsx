@@ -1,11 +1,12 @@
 import type { SchoolClass } from '@school-family/contract';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { CountBadge, Icon, Text, Touchable, type IconName } from '@/components';
+import { useWaitingRequestCount } from '@/features/requests/queries';
+import { t } from '@/i18n';
 import { size, space } from '@/theme';
-import { canPostIn, useWaitingRequestCount } from '@/features/classes/queries';
+import { canPostIn } from '@/features/classes/queries';
 
 interface ActionProps {
   icon: IconName;
@@ -24,7 +25,6 @@ function Action({
   onPress,
   waiting = 0,
 }: ActionProps): ReactElement {
-  const { t } = useTranslation();
   const hint = waiting > 0 ? t('classes.home.waiting', { number: waiting }) : undefined;
   return (
     <Touchable aria-label={label} accessibilityHint={hint} onPress={onPress} style={styles.action}>
@@ -42,7 +42,6 @@ function Action({
 }
 
 export function ClassActions({ schoolClass }: { schoolClass: SchoolClass }): ReactElement {
-  const { t } = useTranslation();
   const waiting = useWaitingRequestCount(schoolClass);
   const { id } = schoolClass;
   // With large text, or a teacher's three actions on the smallest phones, the class's name needs the room.

@@ -2,9 +2,9 @@ import type { SchoolClass } from '@school-family/contract';
 import { router, usePathname } from 'expo-router';
 import { TopTabs, type MaterialTopTabBarProps } from 'expo-router/js-top-tabs';
 import { createContext, use, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Banner, Fab, OfflineBanner, Screen, Stack } from '@/components';
+import { t } from '@/i18n';
 import { useOnline } from '@/lib/network';
 import { colors, space, useGutter } from '@/theme';
 import { ClassActions } from './ClassActions';
@@ -32,7 +32,6 @@ export function ClassTab({
 }
 
 function NewPostButton({ classId }: { classId: string }): ReactElement {
-  const { t } = useTranslation();
   const online = useOnline();
   const pathname = usePathname();
   const compose = (): void => {
@@ -48,7 +47,6 @@ function NewPostButton({ classId }: { classId: string }): ReactElement {
 }
 
 function Notes({ archived }: SchoolClass): ReactElement | null {
-  const { t } = useTranslation();
   const gutter = useGutter();
   if (useOnline() && !archived) return null;
   return (
@@ -60,7 +58,6 @@ function Notes({ archived }: SchoolClass): ReactElement | null {
 }
 
 export function ClassHome({ classId }: { classId: string }): ReactElement {
-  const { t } = useTranslation();
   return (
     <ClassGate classId={classId} title={t('classes.home.title')}>
       {(schoolClass) => (

@@ -1,9 +1,9 @@
 import type { MaterialTopTabBarProps } from 'expo-router/js-top-tabs';
 import { useCallback, useEffect, useRef, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Icon, Text, Touchable } from '@/components';
 import { kindLooks } from '@/features/posts/kinds';
+import { t } from '@/i18n';
 import { colors, size, space, typography } from '@/theme';
 
 /** `writes` is the kind of post that Compose starts with from that tab. */
@@ -17,7 +17,6 @@ export const classTabs = [
 type TabProps = (typeof classTabs)[number] & { selected: boolean; onPress: () => void };
 
 function Tab({ label, icon, selected, onPress }: TabProps): ReactElement {
-  const { t } = useTranslation();
   const color = selected ? 'action' : 'secondary';
   return (
     <Touchable

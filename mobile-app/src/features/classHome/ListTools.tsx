@@ -1,14 +1,13 @@
 import type { SchoolClass } from '@school-family/contract';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button, Grow, Icon, Row, Text, Touchable } from '@/components';
 import { usePosts } from '@/features/posts/queries';
+import { t } from '@/i18n';
 import { colors, radius, size, space } from '@/theme';
 
 function ScheduledButton({ classId }: { classId: string }): ReactElement | null {
-  const { t } = useTranslation();
   const { data: posts = [], hasNextPage } = usePosts(classId, { only: 'scheduled' });
   if (posts.length === 0) return null;
   return (
@@ -24,7 +23,6 @@ function ScheduledButton({ classId }: { classId: string }): ReactElement | null 
 
 /** Above a class's posts: the way to search them, and a teacher's way to those that have yet to go out. */
 export function ListTools({ schoolClass: { id, role } }: { schoolClass: SchoolClass }): ReactElement {
-  const { t } = useTranslation();
   return (
     <Row>
       <Touchable onPress={() => router.navigate(`/classes/${id}/search`)} style={styles.search}>

@@ -1,14 +1,13 @@
 import type { SchoolClass } from '@school-family/contract';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Empty } from '@/components';
 import { kindLooks } from '@/features/posts/kinds';
 import { PostList } from '@/features/posts/PostList';
+import { t } from '@/i18n';
 import { ListTools } from './ListTools';
 import { PinnedStrip } from './PinnedStrip';
 
 export function NoticesTab({ schoolClass }: { schoolClass: SchoolClass }): ReactElement {
-  const { t } = useTranslation();
   const { id, role, archived } = schoolClass;
   const hint = archived ? undefined : t(`classes.notices.${role}Hint`);
   return (

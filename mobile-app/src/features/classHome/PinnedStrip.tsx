@@ -1,13 +1,12 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Card, Grow, Icon, Text, Touchable } from '@/components';
 import { usePosts } from '@/features/posts/queries';
+import { t } from '@/i18n';
 import { size, space, tones } from '@/theme';
 
 export function PinnedStrip({ classId }: { classId: string }): ReactElement | null {
-  const { t } = useTranslation();
   const { data: posts = [] } = usePosts(classId, { only: 'pinned' });
   if (posts.length === 0) return null;
   return (

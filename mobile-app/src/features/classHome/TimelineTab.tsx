@@ -1,14 +1,14 @@
 import { api, type SchoolClass } from '@school-family/contract';
 import { router } from 'expo-router';
-import { useEffect, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { Button, Empty } from '@/components';
 import { PostList } from '@/features/posts/PostList';
 import { usePosts } from '@/features/posts/queries';
+import { t } from '@/i18n';
 import { useIsWatched } from '@/lib/useIsWatched';
 import { call } from '@/lib/api';
 import { useOnline } from '@/lib/network';
-import { canPostIn, refreshClasses, useChildren } from '@/features/classes/queries';
+import { canPostIn, refreshUnreadCount, useChildren } from '@/features/classes/queries';
 import { ListTools } from './ListTools';
 
 /**
@@ -20,16 +20,22 @@ function MarkSeen({ classId }: { classId: string }): null {
   const watched = useIsWatched();
   const online = useOnline();
   const newestAt = isFetchedAfterMount || !isStale ? data?.[0]?.createdAt : undefined;
+  const markedUpTo = useRef<string>(undefined);
   useEffect(() => {
-    // If this fails, the count stays until the next look.
-    if (watched && online && newestAt)
-      call(api.markClassSeen, { params: { id: classId } }).then(refreshClasses, () => {});
+    if (!watched || !online || !newestAt || newestAt === markedUpTo.current) return;
+    call(api.markClassSeen, { params: { id: classId } }).then(
+      () => {
+        markedUpTo.current = newestAt;
+        refreshUnreadCount(classId);
+      },
+      // The count then stays until the next look.
+      () => {},
+    );
   }, [watched, online, newestAt, classId]);
   return null;
 }
 
 function FirstSteps({ classId }: { classId: string }): ReactElement {
-  const { t } = useTranslation();
   const online = useOnline();
   const nobodyJoined = !useChildren(classId).data?.length;
   return (
@@ -48,7 +54,6 @@ function FirstSteps({ classId }: { classId: string }): ReactElement {
 }
 
 export function TimelineTab({ schoolClass }: { schoolClass: SchoolClass }): ReactElement {
-  const { t } = useTranslation();
   const { id, archived } = schoolClass;
   const empty = canPostIn(schoolClass) ? (
     <FirstSteps classId={id} />

@@ -1,7 +1,7 @@
 import type { Child } from '@school-family/contract';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Choice, FieldError, Stack } from '@/components';
+import { t } from '@/i18n';
 
 /** An only child needs no choosing. Among several, none is presumed. */
 export function chosenChildId(children: Child[], picked: string | undefined): string | undefined {
@@ -18,7 +18,6 @@ interface ChildChoiceProps {
 }
 
 export function ChildChoice({ options, missing, ...choice }: ChildChoiceProps): ReactElement {
-  const { t } = useTranslation();
   return (
     <Stack gap="xs">
       <Choice {...choice} options={options.map(({ id, name }) => ({ value: id, label: name }))} />

@@ -1,8 +1,8 @@
 import { api, type BodyOf, type SchoolClass } from '@school-family/contract';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button, Card, ErrorCard, FormField, Screen, Stack, Text, useDiscardGuard } from '@/components';
+import { t } from '@/i18n';
 import { call } from '@/lib/api';
 import { hasCode } from '@/lib/apiError';
 import { showFieldErrors, useSchemaForm } from '@/lib/forms';
@@ -32,7 +32,6 @@ export function ClassFormScreen({
   onSaved,
   ...props
 }: ClassFormScreenProps): ReactElement {
-  const { t } = useTranslation();
   const key = useIdempotencyKey();
   const form = useSchemaForm(api.createClass.body, {
     name: initial?.name ?? '',

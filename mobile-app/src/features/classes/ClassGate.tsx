@@ -1,8 +1,8 @@
 import type { SchoolClass } from '@school-family/contract';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button, Empty, QueryState, Screen } from '@/components';
+import { t } from '@/i18n';
 import { isGone } from '@/lib/apiError';
 import { useClass } from './queries';
 
@@ -14,7 +14,6 @@ interface ClassGateProps {
 
 /** Stands in for a class's screen while the class is loading, unreachable or lost. */
 export function ClassGate({ classId, title, children }: ClassGateProps): ReactElement {
-  const { t } = useTranslation();
   const query = useClass(classId);
   if (query.data) return children(query.data);
   return (

@@ -1,10 +1,9 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { t } from '@/i18n';
 import { ClassFormScreen } from './ClassFormScreen';
 
 export function CreateClassScreen(): ReactElement {
-  const { t } = useTranslation();
   return (
     <ClassFormScreen
       title={t('classes.create.title')}

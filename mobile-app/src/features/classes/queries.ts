@@ -1,22 +1,34 @@
 import { api, type Child, type SchoolClass } from '@school-family/contract';
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
-import type { QueryLike } from '@/components';
+import { queryOptions, useIsFetching, useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
 import { call } from '@/lib/api';
 import { ApiError } from '@/lib/apiError';
-import { classKey, classListKey, queryClient } from '@/lib/queries';
+import { classKey, classListKey, queryClient, quietRefetch, type QueryLike } from '@/lib/queries';
 
-export function useClasses(): UseQueryResult<SchoolClass[]> {
-  return useQuery({
-    queryKey: classListKey,
-    queryFn: ({ signal }) => call(api.listClasses, { signal }),
-    gcTime: Infinity,
-    meta: { persist: true, refreshOn: ['new_post', 'post_updated', 'post_deleted', 'request_updated'] },
-  });
+const classListQuery = queryOptions({
+  queryKey: classListKey,
+  queryFn: ({ signal }) => call(api.listClasses, { signal }),
+  gcTime: Infinity,
+  meta: { persist: true, refreshOn: ['new_post', 'post_updated', 'post_deleted', 'request_updated'] },
+});
+
+export function useClasses(): QueryLike<SchoolClass[]> {
+  return useQuery({ ...classListQuery, ...quietRefetch });
 }
 
 export function refreshClasses(): Promise<void> {
   return queryClient.invalidateQueries({ queryKey: classListKey });
+}
+
+export function useIsFetchingClasses(): boolean {
+  return useIsFetching({ queryKey: classListKey, exact: true }) > 0;
+}
+
+/** After something in a class was read. A count that is known to be 0 cannot fall. */
+export function refreshUnreadCount(classId: string): void {
+  const list = queryClient.getQueryState<SchoolClass[]>(classListKey);
+  const count = list?.data?.find(({ id }) => id === classId)?.unreadCount;
+  if (count !== 0 || list?.fetchStatus === 'fetching') void refreshClasses();
 }
 
 export function storeClass(saved: SchoolClass): void {
@@ -36,40 +48,23 @@ const LOST = new ApiError('not_found', 404);
 
 /** One class out of the list. A class that is not in it counts as lost only once the server has been asked. */
 export function useClass(classId: string): QueryLike<SchoolClass> {
-  const query = useClasses();
-  const { refetch } = query;
+  const { data: classes, error, isPaused, refetch } = useClasses();
+  const data = classes?.find(({ id }) => id === classId);
   const [updatedAtFirst] = useState(() => queryClient.getQueryState(classListKey)?.dataUpdatedAt ?? 0);
-  const data = query.data?.find(({ id }) => id === classId);
-  const unsure = !data && query.dataUpdatedAt === updatedAtFirst;
-  useEffect(() => {
-    if (unsure) void refetch({ cancelRefetch: false });
-  }, [unsure, refetch]);
-  return { data, error: data ? null : unsure ? query.error : LOST, fetchStatus: query.fetchStatus, refetch };
+  const { dataUpdatedAt } = useQuery({ ...classListQuery, subscribed: !data, refetchOnMount: 'always' });
+  const whyMissing = dataUpdatedAt === updatedAtFirst ? error : LOST;
+  return { data, error: data ? null : whyMissing, isPaused, refetch };
 }
 
 /** Every child for a teacher, and their own for a parent. */
-export function useChildren(classId: string, { enabled = true } = {}): UseQueryResult<Child[]> {
+export function useChildren(classId: string, { enabled = true } = {}): QueryLike<Child[]> {
   return useQuery({
+    ...quietRefetch,
     queryKey: classKey(classId, 'children'),
     queryFn: ({ signal }) => call(api.listChildren, { params: { id: classId }, signal }),
     enabled,
     meta: { refreshOn: ['roster_updated'] },
   });
-}
-
-/** For a teacher. Only the number is kept, since requests hold health details. */
-export function useWaitingRequestCount({ id, role }: SchoolClass): number {
-  const { data = 0 } = useQuery({
-    queryKey: classKey(id, 'requests', 'waiting'),
-    async queryFn({ signal }) {
-      const page = await call(api.listRequests, { params: { id }, query: { withdrawn: 'include' }, signal });
-      return page.data.filter((one) => (one.withdrawnAt ? one.awaitsConfirmation : one.state === 'sent'))
-        .length;
-    },
-    enabled: role === 'teacher',
-    meta: { refreshOn: ['request_updated'] },
-  });
-  return data;
 }
 
 export function refreshChildren(classId: string): Promise<void> {

@@ -2,10 +2,10 @@ import { api, type BodyOf } from '@school-family/contract';
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Choice, ErrorCard, FormField, Grow, IconButton, Row, Sheet } from '@/components';
 import type { PostInClass } from '@/features/posts/PostGate';
+import { t } from '@/i18n';
 import { call } from '@/lib/api';
 import { hasCode } from '@/lib/apiError';
 import { showFieldErrors, useSchemaForm } from '@/lib/forms';
@@ -32,16 +32,16 @@ export function CommentBox({
   onChoose,
   onSent,
 }: CommentBoxProps): ReactElement | null {
-  const { t } = useTranslation();
   const online = useOnline();
   const readers = useReaders({ post, schoolClass }, chosen);
   const { open, family: childId, isPrivate } = readers;
   const [choosing, setChoosing] = useState(false);
   const form = useSchemaForm(api.createComment.body, { body: '' });
   const text = useWatch({ control: form.control, name: 'body' });
-  const key = useCommentDraft(post.id, { body: text, isPrivate }, (draft) => {
+  const key = useCommentDraft(post.id, { body: text, isPrivate, chosen }, (draft) => {
     form.setValue('body', draft.body);
     if (draft.isPrivate) readers.setPrivate(true);
+    if (draft.chosen !== undefined) onChoose(draft.chosen);
   });
 
   useEffect(() => {

@@ -1,12 +1,12 @@
 import { api, type Comment } from '@school-family/contract';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Avatar, Badge, confirm, Grow, Icon, Row, Text, toast, Touchable } from '@/components';
 import { CommentMenu } from '@/features/moderation/CommentMenu';
 import { LinkedText } from '@/features/posts/LinkedText';
 import type { PostInClass } from '@/features/posts/PostGate';
+import { t } from '@/i18n';
 import { call } from '@/lib/api';
 import { hasCode } from '@/lib/apiError';
 import { useOnline } from '@/lib/network';
@@ -16,7 +16,6 @@ import { size, space } from '@/theme';
 import { changeComments } from './queries';
 
 export function CommentRow({ post, schoolClass, comment }: PostInClass & { comment: Comment }): ReactElement {
-  const { t } = useTranslation();
   const online = useOnline();
   const formatWhen = useFormatWhen();
   const { displayName: name, avatarUrl } = comment.author;

@@ -1,9 +1,9 @@
 import type { Comment } from '@school-family/contract';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button, Card, Grow, Icon, QueryState, Row, Text } from '@/components';
 import type { PostInClass } from '@/features/posts/PostGate';
+import { t } from '@/i18n';
 import { size, space } from '@/theme';
 import { CommentRow } from './CommentRow';
 import { useComments, useFamilyNames } from './queries';
@@ -14,7 +14,6 @@ interface CommentsProps extends PostInClass {
 }
 
 export function Comments({ onReply, ...subject }: CommentsProps): ReactElement {
-  const { t } = useTranslation();
   const { post, schoolClass } = subject;
   const query = useComments(post.id);
   const isTeacher = schoolClass.role === 'teacher';

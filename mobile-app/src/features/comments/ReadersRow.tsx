@@ -1,14 +1,13 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button, Chip, Grow, Icon, Row, Text } from '@/components';
+import { t } from '@/i18n';
 import { size } from '@/theme';
 import { postSize } from '@/theme/posts';
 import type { Readers } from './useReaders';
 
 /** Under the comment box: who will read it, and the ways to change that. */
 export function ReadersRow({ readers, onChoose }: { readers: Readers; onChoose: () => void }): ReactElement {
-  const { t } = useTranslation();
   const { open, family, sentence, isPrivate } = readers;
   return (
     <Row wrap>

@@ -1,14 +1,15 @@
 import { api, type Comment, type Post } from '@school-family/contract';
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import { useChildren } from '@/features/classes/queries';
 import { postChanged } from '@/features/posts/cache';
 import { t } from '@/i18n';
 import { call } from '@/lib/api';
-import { postKey, queryClient } from '@/lib/queries';
+import { postKey, queryClient, quietRefetch, type QueryLike } from '@/lib/queries';
 import type { Family } from './threads';
 
-export function useComments(postId: string): UseQueryResult<Comment[]> {
+export function useComments(postId: string): QueryLike<Comment[]> {
   return useQuery({
+    ...quietRefetch,
     queryKey: postKey(postId, 'comments'),
     queryFn: ({ signal }) => call(api.listComments, { params: { id: postId }, signal }),
     meta: { refreshOn: ['comment'] },

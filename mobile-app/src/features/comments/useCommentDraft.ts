@@ -2,11 +2,13 @@ import { useEffect, useRef } from 'react';
 import { confirmDiscard, useDiscardGuard } from '@/components';
 import { useUnsent } from '@/features/drafts/useUnsent';
 import { newKey, type IdempotencyKey } from '@/lib/idempotency';
+import type { Family } from './threads';
 
 interface Typed {
   body: string;
-  /** Kept with the text, so that a note for the teachers does not come back addressed to the class. */
+  /** These two are kept with the text, so that a private note does not come back addressed to the class. */
   isPrivate?: boolean;
+  chosen?: Family;
 }
 
 interface CommentDraft extends Typed {
@@ -17,7 +19,7 @@ interface CommentDraft extends Typed {
 /** Keeps what is typed until it is sent or discarded, and gives the key to send it with. */
 export function useCommentDraft(
   postId: string,
-  { body, isPrivate }: Typed,
+  { body, isPrivate, chosen }: Typed,
   onRestore: (typed: Typed) => void,
 ): IdempotencyKey {
   const key = useRef<string>(undefined);
@@ -31,10 +33,10 @@ export function useCommentDraft(
   const hasText = body.trim() !== '';
   const isKept = useRef(false);
   useEffect(() => {
-    if (hasText) unsent.keep({ body, isPrivate, idempotencyKey: current() });
+    if (hasText) unsent.keep({ body, isPrivate, chosen, idempotencyKey: current() });
     else if (isKept.current) unsent.drop();
     isKept.current = hasText;
-  }, [unsent, hasText, body, isPrivate]);
+  }, [unsent, hasText, body, isPrivate, chosen]);
 
   useDiscardGuard(hasText, () => unsent.dropIf(confirmDiscard()));
   return { current, renew: () => void (key.current = undefined) };

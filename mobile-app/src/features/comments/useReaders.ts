@@ -24,9 +24,10 @@ export function useReaders(
   chosen: Family | undefined,
 ): Readers {
   const isParent = role === 'parent';
-  const privateFamilies = privateFamiliesIn(useComments(post.id).data);
+  const comments = useComments(post.id).data;
+  const privateFamilies = privateFamiliesIn(comments);
 
-  // Once a parent's box has said "private", only they make it public: a teacher who opens the comments does not.
+  // Once private, it stays so until the parent changes it, even if the teacher makes the comments public.
   const [wantsPrivate, setPrivate] = useState<boolean>();
   const mustBePrivate = post.comments === 'private';
   if (wantsPrivate === undefined && (mustBePrivate || privateFamilies.length > 0)) setPrivate(true);
@@ -35,7 +36,11 @@ export function useReaders(
   const names = useFamilyNames(post, !post.wholeClass || isPrivate || privateFamilies.length > 0);
   const ownChildren = isPrivate ? (names.childIds ?? []) : undefined;
   const open = familiesOpenTo(role, post, isParent ? ownChildren : privateFamilies);
-  const family = isParent && open[0] === null ? null : addresseeOf(open, chosen);
+  // Comments that have not loaded may be private, so a teacher's answer is not assumed to be for the class.
+  const mustChoose =
+    !isParent && post.wholeClass && post.commentCount > 0 && !comments && chosen === undefined;
+  const addressee = mustChoose ? undefined : addresseeOf(open, chosen);
+  const family = isParent && open[0] === null ? null : addressee;
 
   function sentence(): string {
     if (family === null && mustBePrivate && post.wholeClass)

@@ -1,9 +1,9 @@
 import { useEffect, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { Choice, FieldError, QueryState, Row, Stack, Text } from '@/components';
 import { useChildren } from '@/features/classes/queries';
 import { childNames } from '@/features/posts/childNames';
+import { t } from '@/i18n';
 import { problemText } from '@/i18n/messages';
 import type { PostForm } from './postForm';
 import { RecipientChip } from './RecipientChip';
@@ -15,7 +15,6 @@ interface AudienceFieldsProps {
 }
 
 export function AudienceFields({ classId, form: { control }, locked }: AudienceFieldsProps): ReactElement {
-  const { t } = useTranslation();
   const children = useChildren(classId);
   const wholeClass = useController({ control, name: 'wholeClass' }).field;
   const { field, fieldState } = useController({ control, name: 'audienceChildIds' });

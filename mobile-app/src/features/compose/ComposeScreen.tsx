@@ -1,15 +1,14 @@
 import { postKind, type PostKind, type SchoolClass } from '@school-family/contract';
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Empty, Screen } from '@/components';
 import { ClassGate } from '@/features/classes/ClassGate';
 import { canPostIn } from '@/features/classes/queries';
+import { t } from '@/i18n';
 import { Composer } from './Composer';
 import { blankDraft, loadDrafts, type Draft } from './drafts';
 
 /** Opens the draft that was last worked on, and switches between drafts. */
 function Drafts({ schoolClass, kind }: { schoolClass: SchoolClass; kind: PostKind }): ReactElement {
-  const { t } = useTranslation();
   const [open, setOpen] = useState<{ draft: Draft; isRestored: boolean; otherDrafts: Draft[] }>();
 
   async function show(choose: (drafts: Draft[]) => Draft | undefined): Promise<void> {
@@ -33,7 +32,6 @@ function Drafts({ schoolClass, kind }: { schoolClass: SchoolClass; kind: PostKin
 }
 
 export function ComposeScreen({ classId, kind }: { classId: string; kind?: string }): ReactElement {
-  const { t } = useTranslation();
   const title = t('posts.compose.title');
   return (
     <ClassGate classId={classId} title={title}>

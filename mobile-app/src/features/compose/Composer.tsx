@@ -1,7 +1,6 @@
 import { postKind, type SchoolClass } from '@school-family/contract';
 import type { ReactElement } from 'react';
 import { useController, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import {
   Banner,
   Button,
@@ -15,6 +14,7 @@ import {
   Text,
 } from '@/components';
 import { kindLooks } from '@/features/posts/kinds';
+import { t } from '@/i18n';
 import { useHasNetwork, useOnline } from '@/lib/network';
 import { useStore } from '@/lib/store';
 import { AudienceFields } from './AudienceFields';
@@ -29,7 +29,6 @@ import { usePostForm } from './usePostForm';
 import { useSendDraft } from './useSendDraft';
 
 function KindField({ form, locked }: { form: PostForm; locked: boolean }): ReactElement {
-  const { t } = useTranslation();
   const { field } = useController({ control: form.control, name: 'kind' });
   return (
     <Stack gap="xs">
@@ -57,7 +56,6 @@ function KindField({ form, locked }: { form: PostForm; locked: boolean }): React
 }
 
 function UrgentField({ form: { control }, locked }: { form: PostForm; locked: boolean }): ReactElement {
-  const { t } = useTranslation();
   const { field } = useController({ control, name: 'urgent' });
   return (
     <Card tone={field.value ? 'danger' : undefined}>
@@ -88,7 +86,6 @@ export function Composer({
   otherDrafts,
   onSwitch,
 }: ComposerProps): ReactElement {
-  const { t } = useTranslation();
   const online = useOnline();
   const hasNetwork = useHasNetwork();
   const { form, attachments } = usePostForm(draft.values, draft.media, takeAsNotice);

@@ -1,13 +1,13 @@
 import { countCodePoints, limits, readableSymbols } from '@school-family/contract';
 import type { ReactElement } from 'react';
 import { useController, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Banner, Card, FormField, Reveal } from '@/components';
 import { DocumentPreview } from '@/features/documents/DocumentPreview';
 import { AttachmentPicker } from '@/features/media/AttachmentPicker';
 import type { Attachments } from '@/features/media/useAttachments';
 import { SlipEditor } from '@/features/slips/SlipEditor';
+import { t } from '@/i18n';
 import { space, typography } from '@/theme';
 import { growsWithText, postSize } from '@/theme/posts';
 import type { PostForm } from './postForm';
@@ -29,7 +29,6 @@ export function ContentFields({
   lostCount,
   locked,
 }: ContentFieldsProps): ReactElement {
-  const { t } = useTranslation();
   const [kind, body] = useWatch({ control, name: ['kind', 'body'] });
   const length = countCodePoints(body);
   const { field: slip, formState } = useController({ control, name: 'slip' });

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button, confirm, Grow, IconButton, ListRow, Row, Sheet } from '@/components';
 import { kindLooks } from '@/features/posts/kinds';
+import { t } from '@/i18n';
 import { formatDateTime } from '@/i18n/dates';
 import { removeDraft, type Draft } from './drafts';
 
@@ -15,7 +15,6 @@ interface DraftsButtonProps {
 }
 
 export function DraftsButton({ others, disabled, onOpen }: DraftsButtonProps): ReactElement | null {
-  const { t } = useTranslation();
   const [drafts, setDrafts] = useState(others);
   const [isListing, setListing] = useState(false);
 

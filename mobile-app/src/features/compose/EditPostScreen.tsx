@@ -1,9 +1,9 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { Card, Checkbox, Empty, OfflineBanner, Screen, Text } from '@/components';
 import { PostGate, useCanEdit, type PostInClass } from '@/features/posts/PostGate';
 import { PostAudience } from '@/features/posts/PostParts';
+import { t } from '@/i18n';
 import { ContentFields } from './ContentFields';
 import { attachmentsFor, editSlot, type EditDraft } from './editDraft';
 import { MoreOptions } from './MoreOptions';
@@ -13,7 +13,6 @@ import { usePostForm } from './usePostForm';
 import { useSaveEdit } from './useSaveEdit';
 
 function Editor({ post, schoolClass, restored }: PostInClass & { restored: EditDraft }): ReactElement {
-  const { t } = useTranslation();
   const [attached] = useState(() => attachmentsFor(post, restored));
   const { form, attachments } = usePostForm({ ...valuesOf(post), ...restored }, attached);
   const [askToReread, setAskToReread] = useState(!!restored.askToReread);
@@ -43,7 +42,7 @@ function Editor({ post, schoolClass, restored }: PostInClass & { restored: EditD
       <ContentFields
         {...fields}
         attachments={attachments}
-        lostCount={(restored.media ?? attached).length - attached.length}
+        lostCount={(restored.media ?? attached).length - attached.length + (restored.lostCount ?? 0)}
       />
       {post.kind === 'notice' && !post.publishAt && (
         <Card>
@@ -63,7 +62,6 @@ function Editor({ post, schoolClass, restored }: PostInClass & { restored: EditD
 }
 
 function EditorIfAllowed(subject: PostInClass): ReactElement {
-  const { t } = useTranslation();
   const postId = subject.post.id;
   const canEdit = useCanEdit(subject);
   const [restored, setRestored] = useState<EditDraft>();
@@ -84,7 +82,6 @@ function EditorIfAllowed(subject: PostInClass): ReactElement {
 }
 
 export function EditPostScreen({ postId }: { postId: string }): ReactElement {
-  const { t } = useTranslation();
   return (
     <PostGate postId={postId} title={t('posts.detail.edit')}>
       {(subject) => <EditorIfAllowed key={postId} {...subject} />}

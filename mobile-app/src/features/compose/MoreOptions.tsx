@@ -3,10 +3,10 @@ import { setHours } from 'date-fns/setHours';
 import { startOfTomorrow } from 'date-fns/startOfTomorrow';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useController, useFormState, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Card, Choice, FieldError, Grow, Icon, Stack, Text, Touchable } from '@/components';
 import { DayTimeField } from '@/features/posts/DayTimeField';
+import { t } from '@/i18n';
 import { formatDateTime } from '@/i18n/dates';
 import { problemText } from '@/i18n/messages';
 import { size, space } from '@/theme';
@@ -20,7 +20,6 @@ interface OptionProps {
 }
 
 function When({ form: { control }, locked }: OptionProps): ReactElement {
-  const { t } = useTranslation();
   const { field, fieldState } = useController({ control, name: 'publishAt' });
   const later = (): string => field.value ?? setHours(startOfTomorrow(), USUAL_HOUR).toISOString();
   return (
@@ -49,7 +48,6 @@ function When({ form: { control }, locked }: OptionProps): ReactElement {
 }
 
 function CommentChoice({ form: { control }, locked }: OptionProps): ReactElement {
-  const { t } = useTranslation();
   const { field } = useController({ control, name: 'comments' });
   // Under a post for chosen children, each family's comments are private in any case.
   const wholeClass = useWatch({ control, name: 'wholeClass' });
@@ -79,7 +77,6 @@ interface MoreOptionsProps extends OptionProps {
 
 /** What most posts do not need. Whatever is chosen in it stays written on it while it is closed. */
 export function MoreOptions({ canSchedule, classes, ...props }: MoreOptionsProps): ReactElement {
-  const { t } = useTranslation();
   const { control } = props.form;
   const [isUnfolded, setUnfolded] = useState(false);
   const { errors } = useFormState({ control, name: ['publishAt', 'otherClassIds'] });

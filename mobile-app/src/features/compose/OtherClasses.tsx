@@ -1,8 +1,8 @@
 import { useEffect, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { FieldError, Row, Stack, Text } from '@/components';
 import { canPostIn, useClasses } from '@/features/classes/queries';
+import { currentLanguage, t } from '@/i18n';
 import { problemText } from '@/i18n/messages';
 import type { PostForm } from './postForm';
 import { RecipientChip } from './RecipientChip';
@@ -14,12 +14,11 @@ interface OtherClassesProps {
 }
 
 export function OtherClasses({ classId, form: { control }, locked }: OtherClassesProps): ReactElement | null {
-  const { t, i18n } = useTranslation();
   const { field, fieldState } = useController({ control, name: 'otherClassIds' });
   const { value: chosen, onChange: choose } = field;
   const others = (useClasses().data ?? [])
     .filter((each) => each.id !== classId && canPostIn(each))
-    .sort((one, other) => one.name.localeCompare(other.name, i18n.language, { numeric: true }));
+    .sort((one, other) => one.name.localeCompare(other.name, currentLanguage(), { numeric: true }));
   const allIds = others.map(({ id }) => id);
 
   // A chosen class that has since been archived or left would have no chip to untick.

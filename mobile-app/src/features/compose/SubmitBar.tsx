@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useFormState } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { Button, ErrorCard, FieldError, ProgressBar, type IconName } from '@/components';
 import type { Attachments } from '@/features/media/useAttachments';
+import { t } from '@/i18n';
 import { hasCode } from '@/lib/apiError';
 import { useOnline } from '@/lib/network';
 import type { PostForm } from './postForm';
@@ -27,7 +27,6 @@ export function SubmitBar({
   busy,
   onSubmit,
 }: SubmitBarProps): ReactElement {
-  const { t } = useTranslation();
   const online = useOnline();
   const hasFieldErrors = Object.keys(useFormState({ control: form.control }).errors).length > 0;
   return (

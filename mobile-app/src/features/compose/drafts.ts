@@ -15,7 +15,7 @@ export interface Draft {
   idempotencyKey: string;
   values: PostValues;
   media: Upload[];
-  /** How many of its attachments have expired, or could not be copied. */
+  /** How many of its attachments have expired, could not be copied, or never finished uploading. */
   lostCount: number;
   changedAt: number;
 }

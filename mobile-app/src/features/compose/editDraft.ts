@@ -9,6 +9,8 @@ type Editable = (typeof EDITABLE)[number];
 /** Holds only what was changed, since the other fields may be edited elsewhere meanwhile. */
 export interface EditDraft extends Partial<Pick<PostValues, Editable>> {
   media?: Upload[];
+  /** How many more were still uploading. */
+  lostCount?: number;
   askToReread?: boolean;
   /** The post's version when saving was first tried, by which the server knows a repeat. */
   version?: number;

@@ -49,15 +49,18 @@ export function useSaveEdit({ post, restored, form, attachments, askToReread }: 
   const hasOtherFiles = attachments.changed || !!restored.media;
   const isChanged = hasOtherFiles || Object.keys(typed).length > 0;
   const media = hasOtherFiles ? attachments.uploaded : undefined;
+  const lostCount = attachments.count - attachments.uploaded.length;
 
   const isOver = useRef(false);
   useEffect(() => {
     if (isOver.current) return;
     const kept =
-      isChanged || askToReread ? slot.save({ ...typed, media, askToReread, version }) : slot.clear();
+      isChanged || askToReread
+        ? slot.save({ ...typed, media, lostCount, askToReread, version })
+        : slot.clear();
     // A full device keeps nothing. The screen still holds the edit, and asks before it is left.
     kept.catch(() => {});
-  }, [slot, isChanged, typed, media, askToReread, version]);
+  }, [slot, isChanged, typed, media, lostCount, askToReread, version]);
 
   function dropDraft(): Promise<void> {
     isOver.current = true;

@@ -32,8 +32,8 @@ export function useSendDraft(draft: Draft, form: PostForm, attachments: Attachme
   const isSent = useRef(false);
   const isOpen = useRef(true);
   const media = attachments.uploaded;
-  // A teacher who has changed the attachments has seen which are there.
-  const lostCount = attachments.changed ? 0 : draft.lostCount;
+  // A draft cannot keep files that are still on their way. Earlier losses count until the attachments are changed.
+  const lostCount = attachments.count - media.length + (attachments.changed ? 0 : draft.lostCount);
   const [isKept, setKept] = useState(true);
   const isAtRisk = !isKept || attachments.count > media.length;
   const allowLeaving = useDiscardGuard(isAtRisk);

@@ -5,15 +5,14 @@ import {
   type LostKind,
 } from '@school-family/contract';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Card, ListRow, Text } from '@/components';
+import { t } from '@/i18n';
 import { Counts } from './Counts';
 import { countsText } from './countsText';
 import { MedicationWarning } from './MedicationWarning';
 import { WhatFamiliesLose } from './WhatFamiliesLose';
 
 function ChildRow({ child }: { child: ChildConsequences }): ReactElement {
-  const { t } = useTranslation();
   const { className, stays } = child;
   const along = countsText(child);
   const erased = t(along ? 'deletion.goes.childWith' : 'deletion.goes.child', { className, along });
@@ -30,7 +29,6 @@ function ChildRow({ child }: { child: ChildConsequences }): ReactElement {
 const ALWAYS_COUNTED: LostKind[] = ['children', 'posts', 'photos', 'comments'];
 
 function WhatGoes({ preview }: { preview: DeletionPreview }): ReactElement {
-  const { t } = useTranslation();
   const children = preview.children.filter(({ stays }) => !stays);
   const counts = { ...preview, children: children.length };
   const counted = lostKinds.filter((kind) => counts[kind] > 0 || ALWAYS_COUNTED.includes(kind));
@@ -69,7 +67,6 @@ function WhatGoes({ preview }: { preview: DeletionPreview }): ReactElement {
 }
 
 function WhatStays({ preview }: { preview: DeletionPreview }): ReactElement {
-  const { t } = useTranslation();
   return (
     <Card>
       <Text variant="section">{t('deletion.stays.title')}</Text>

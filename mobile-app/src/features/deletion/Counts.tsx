@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Row, Text } from '@/components';
+import { currentLanguage, t } from '@/i18n';
 import { colors, radius, space } from '@/theme';
 
 export type Count = [label: string, number: number];
 
 export function Counts({ counts }: { counts: Count[] }): ReactElement {
-  const { t, i18n } = useTranslation();
   return (
     <Row wrap role="list" style={styles.grid}>
       {counts.map(([label, number]) => (
@@ -19,7 +18,7 @@ export function Counts({ counts }: { counts: Count[] }): ReactElement {
           style={styles.tile}
         >
           <Text variant="card" color={number > 0 ? 'text' : 'muted'}>
-            {number.toLocaleString(i18n.language)}
+            {number.toLocaleString(currentLanguage())}
           </Text>
           <Text variant="hint" color="secondary">
             {label}

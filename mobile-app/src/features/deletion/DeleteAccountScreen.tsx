@@ -2,10 +2,10 @@ import { api, formatPhone, type DeletionPreview, type User } from '@school-famil
 import { useMutation } from '@tanstack/react-query';
 import { Redirect, router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Banner, Button, QueryState, Reveal, Screen } from '@/components';
 import { PrivacyLink } from '@/features/auth/PrivacyLink';
 import { signOut } from '@/features/auth/signOut';
+import { t } from '@/i18n';
 import { call } from '@/lib/api';
 import { hasCode } from '@/lib/apiError';
 import { currentSession, endSession, useSignedInUser } from '@/lib/session';
@@ -37,7 +37,6 @@ export function DeleteAccountScreen(): ReactElement {
 }
 
 function Review({ user, expectReceipt }: { user: User; expectReceipt: (id?: string) => void }): ReactElement {
-  const { t } = useTranslation();
   const query = useDeletionPreview();
   const [agreedTo, setAgreedTo] = useState<string>();
   const deletion = useMutation({

@@ -2,9 +2,9 @@ import { api, type ChildConsequences } from '@school-family/contract';
 import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button, Empty, ErrorCard, QueryState, Sheet, Text, toast } from '@/components';
 import { membersChanged } from '@/features/classes/queries';
+import { t } from '@/i18n';
 import { call } from '@/lib/api';
 import { hasCode, isGone, isRetryable } from '@/lib/apiError';
 import { Counts, type Count } from './Counts';
@@ -21,7 +21,6 @@ interface ChildProps {
 }
 
 export function DeleteChildAction({ child }: ChildProps): ReactElement {
-  const { t } = useTranslation();
   const [isOpen, setOpen] = useState(false);
   const title = t('deletion.child.actionFor', { name: child.name });
   const close = (): void => setOpen(false);
@@ -43,7 +42,6 @@ export function DeleteChildAction({ child }: ChildProps): ReactElement {
 }
 
 function ChildSheet({ child, onDone }: ChildProps & { onDone: () => void }): ReactElement {
-  const { t } = useTranslation();
   return (
     <QueryState query={useDeletionPreview()}>
       {({ children }) => {
@@ -79,7 +77,6 @@ async function deleteChild({
 const COUNTED = ['photos', 'clips', 'documents', 'comments', 'answers'] as const;
 
 function Decision({ child, onDone }: { child: ChildConsequences; onDone: () => void }): ReactElement {
-  const { t } = useTranslation();
   const isDownloading = useIsDownloading();
   const { name, className, stays, fingerprint } = child;
   const [firstShown] = useState(fingerprint);

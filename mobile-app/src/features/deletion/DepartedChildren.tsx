@@ -1,14 +1,13 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Avatar, Button, Card, Divider, ErrorCard, ListRow, Row, Stack, Text } from '@/components';
+import { t } from '@/i18n';
 import { formatDate } from '@/i18n/dates';
 import { DeleteChildAction } from './DeleteChildAction';
 import { useDeletionPreview } from './queries';
 
 /** The user's children who have left a class, and whose data is still kept. */
 export function DepartedChildren(): ReactElement {
-  const { t } = useTranslation();
   const { data, error, refetch } = useDeletionPreview();
   const departed = data?.children.filter(({ hasLeftClass }) => hasLeftClass) ?? [];
   if (departed.length === 0) return <ErrorCard inBackground error={error} onRetry={refetch} />;

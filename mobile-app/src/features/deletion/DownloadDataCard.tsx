@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button, Card, Text } from '@/components';
+import { t } from '@/i18n';
 import { startDownload, useIsDownloading } from './download';
 import { DownloadParts } from './DownloadParts';
 import { DownloadStatus } from './DownloadStatus';
@@ -8,7 +8,6 @@ import { DownloadStatus } from './DownloadStatus';
 const EVERYTHING = {};
 
 export function DownloadDataCard({ withParts = false }: { withParts?: boolean }): ReactElement {
-  const { t } = useTranslation();
   const [showsParts, setShowsParts] = useState(withParts);
   return (
     <>

@@ -1,8 +1,8 @@
 import type { ExportableClass } from '@school-family/contract';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Badge, Card, IconButton, ListRow, QueryState, Text } from '@/components';
 import { fileSize } from '@/features/media/labels';
+import { t } from '@/i18n';
 import { formatDate, formatMonth } from '@/i18n/dates';
 import { startDownload, useIsDownloading, type Part } from './download';
 import { DownloadStatus } from './DownloadStatus';
@@ -17,7 +17,6 @@ interface PartRowProps {
 }
 
 function PartRow({ title, className, part, months }: PartRowProps): ReactElement {
-  const { t } = useTranslation();
   const total = (key: 'posts' | 'photos' | 'sizeBytes'): number =>
     months.reduce((sum, month) => sum + month[key], 0);
   const content = countsText({ posts: total('posts'), photos: total('photos') });
@@ -42,7 +41,6 @@ function PartRow({ title, className, part, months }: PartRowProps): ReactElement
 }
 
 function ClassParts({ id: classId, name, availableUntil, months }: ExportableClass): ReactElement {
-  const { t } = useTranslation();
   return (
     <Card role="group" aria-label={name}>
       <Text variant="card">{name}</Text>
@@ -75,7 +73,6 @@ function ClassParts({ id: classId, name, availableUntil, months }: ExportableCla
 }
 
 export function DownloadParts(): ReactElement {
-  const { t } = useTranslation();
   return (
     <QueryState query={useExportableClasses()}>
       {(classes) =>

@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Screen } from '@/components';
+import { t } from '@/i18n';
 import { DownloadDataCard } from './DownloadDataCard';
 
 export function DownloadScreen(): ReactElement {
-  const { t } = useTranslation();
   return (
     <Screen title={t('deletion.download.action')}>
       <DownloadDataCard withParts />

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Banner, Reveal } from '@/components';
+import { t } from '@/i18n';
 import { errorText } from '@/i18n/messages';
 import { ApiError } from '@/lib/apiError';
 import { stopDownload, useDownload, type Part } from './download';
@@ -14,7 +14,6 @@ const looks = {
 
 /** How the latest download went, if it was of this part. */
 export function DownloadStatus({ part }: { part: Part }): ReactElement | null {
-  const { t } = useTranslation();
   const download = useDownload();
   if (!download || download.part.classId !== part.classId || download.part.month !== part.month) return null;
   const refusal =

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components';
+import { t } from '@/i18n';
 
 interface MedicationWarningProps {
   whose: 'own' | 'unattended';
@@ -8,7 +8,6 @@ interface MedicationWarningProps {
 }
 
 export function MedicationWarning({ whose, count }: MedicationWarningProps): ReactElement | null {
-  const { t } = useTranslation();
   if (count === 0) return null;
   return (
     <Banner

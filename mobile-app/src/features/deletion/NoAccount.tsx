@@ -2,17 +2,16 @@ import { api, formatPhone, type NumberWithoutAccount } from '@school-family/cont
 import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
 import { Banner, Button, Card, confirm, ErrorCard, Text } from '@/components';
 import { AuthFrame } from '@/features/auth/AuthFrame';
+import { currentLanguage, t } from '@/i18n';
 import { call } from '@/lib/api';
 import { publicPageUrl, receiptScreen } from './screens';
 
 export type UnknownNumber = NumberWithoutAccount & { phone: string };
 
 function Invitations({ phone, numberToken, invitations: count }: UnknownNumber): ReactElement {
-  const { t } = useTranslation();
   const erasing = useMutation({
     mutationFn: () => call(api.eraseInvitations, { body: { phone, numberToken } }),
   });
@@ -47,7 +46,6 @@ function Invitations({ phone, numberToken, invitations: count }: UnknownNumber):
 }
 
 export function NoAccount({ number, onLeave }: { number: UnknownNumber; onLeave: () => void }): ReactElement {
-  const { t, i18n } = useTranslation();
   return (
     <AuthFrame
       title={t('deletion.noAccount.title')}
@@ -67,7 +65,7 @@ export function NoAccount({ number, onLeave }: { number: UnknownNumber; onLeave:
           compact
           variant="quiet"
           accessibilityLabel={t('deletion.noAccount.contact')}
-          onPress={() => Linking.openURL(`${publicPageUrl()}#contact-${i18n.language}`)}
+          onPress={() => Linking.openURL(`${publicPageUrl()}#contact-${currentLanguage()}`)}
         />
       </Card>
     </AuthFrame>

@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Banner, Reveal } from '@/components';
+import { t } from '@/i18n';
 
 export function PreviewChanged(): ReactElement {
-  const { t } = useTranslation();
   return (
     <Reveal>
       <Banner tone="warning" icon="refresh-cw" message={t('deletion.errors.consequences_changed')} />

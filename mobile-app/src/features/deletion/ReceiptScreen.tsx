@@ -1,9 +1,9 @@
 import { id, type DeletionReceipt } from '@school-family/contract';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform, Share } from 'react-native';
 import { Banner, Button, Card, Field, goBack, QueryState, Screen, Stack, Text } from '@/components';
+import { t } from '@/i18n';
 import { formatDate, formatDateTime } from '@/i18n/dates';
 import { isGone } from '@/lib/apiError';
 import { absoluteUrl } from '@/lib/server';
@@ -15,7 +15,6 @@ function receiptIdIn(text: unknown): string | undefined {
 }
 
 export function ReceiptScreen(): ReactElement {
-  const { t } = useTranslation();
   const receiptId = receiptIdIn(useLocalSearchParams().id);
   return (
     <Screen title={t('deletion.receipt.title')} back={false}>
@@ -26,7 +25,6 @@ export function ReceiptScreen(): ReactElement {
 }
 
 function NumberEntry({ initial = '' }: { initial?: string }): ReactElement {
-  const { t } = useTranslation();
   const [typed, setTyped] = useState(initial);
   const [wasTried, setTried] = useState(false);
   const receiptId = receiptIdIn(typed);
@@ -48,7 +46,6 @@ function NumberEntry({ initial = '' }: { initial?: string }): ReactElement {
 }
 
 function LookUp({ receiptId }: { receiptId: string }): ReactElement {
-  const { t } = useTranslation();
   const receipt = useReceipt(receiptId);
   const link = absoluteUrl(`/app/receipt?id=${receiptId}`);
   if (isGone(receipt.error))
@@ -84,7 +81,6 @@ function LookUp({ receiptId }: { receiptId: string }): ReactElement {
 }
 
 function Progress({ receipt }: { receipt: DeletionReceipt }): ReactElement {
-  const { t } = useTranslation();
   const isPurged = receipt.state === 'purged';
   return (
     <Banner

@@ -4,7 +4,6 @@ import { api, formatPhone } from '@school-family/contract';
 import { openURL } from 'expo-linking';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AuthFrame } from '@/features/auth/AuthFrame';
 import { CodeForm } from '@/features/auth/CodeForm';
 import { challengeToken, ensureCodeSent, forgetCode, sentCode } from '@/features/auth/codes';
@@ -12,6 +11,7 @@ import { withDestination } from '@/features/auth/destination';
 import { Leave } from '@/features/auth/gates';
 import { NumberForm } from '@/features/auth/NumberForm';
 import { PrivacyLink } from '@/features/auth/PrivacyLink';
+import { t } from '@/i18n';
 import { call } from '@/lib/api';
 import { startSession } from '@/lib/session';
 import { createStore, useStore } from '@/lib/store';
@@ -24,7 +24,6 @@ const forgetNumber = (): void => unknownNumber.set(null);
 onWipe(forgetNumber);
 
 export function FindAccount(): ReactElement {
-  const { t } = useTranslation();
   const unknown = useStore(unknownNumber);
   if (unknown) return <NoAccount number={unknown} onLeave={forgetNumber} />;
   return (
@@ -45,7 +44,6 @@ export function FindAccount(): ReactElement {
 }
 
 export function DeletionCodeScreen(): ReactElement | null {
-  const { t } = useTranslation();
   const sent = useStore(sentCode);
   const [wasSent] = useState(!!sent);
   const start = deletionScreen('/delete-account');

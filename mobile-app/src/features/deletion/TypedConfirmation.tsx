@@ -1,7 +1,7 @@
 import { foldName } from '@school-family/contract';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button, Card, Field, Text } from '@/components';
+import { t } from '@/i18n';
 import { catalogues } from '@/i18n/catalogues';
 import { useDownload } from './download';
 
@@ -20,7 +20,6 @@ interface TypedConfirmationProps {
 
 /** Give it the preview's fingerprint as its key, so that a word typed for one preview does not confirm another. */
 export function TypedConfirmation({ busy, onType, onConfirm }: TypedConfirmationProps): ReactElement {
-  const { t } = useTranslation();
   const [typed, setTyped] = useState('');
   // Deleting would cut the download off, and with it the last chance of a copy.
   const downloadState = useDownload()?.state ?? 'saved';

@@ -1,16 +1,14 @@
 import { api, type ClassConsequences } from '@school-family/contract';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Banner, Button, Card, confirm, Divider, ErrorCard, Stack, Text } from '@/components';
-import { currentLanguage } from '@/i18n';
+import { currentLanguage, t } from '@/i18n';
 import { formatDate } from '@/i18n/dates';
 import { call } from '@/lib/api';
 import { countsText } from './countsText';
 import { refreshDeletionPreview } from './queries';
 
 function NoticeOffer({ id, name, notice }: ClassConsequences): ReactElement {
-  const { t } = useTranslation();
   const sending = useMutation({
     mutationFn: () => call(api.sendDownloadNotice, { params: { id }, body: { language: currentLanguage() } }),
     onSuccess: refreshDeletionPreview,
@@ -46,7 +44,6 @@ function NoticeOffer({ id, name, notice }: ClassConsequences): ReactElement {
 }
 
 export function WhatFamiliesLose({ classes }: { classes: ClassConsequences[] }): ReactElement | null {
-  const { t } = useTranslation();
   const affected = classes.filter(({ families }) => families > 0);
   if (affected.length === 0) return null;
   return (

@@ -1,8 +1,8 @@
 import type { PostDocument } from '@school-family/contract';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Stack, Text } from '@/components';
+import { t } from '@/i18n';
 import { colors, radius, size, space } from '@/theme';
 import { mediaShape } from '@/theme/media';
 import { DocumentHeading } from './DocumentHeading';
@@ -11,7 +11,6 @@ import { FirstPage, pageShape } from './Paper';
 const MOST_NAMED = 3;
 
 function Cover({ document }: { document: PostDocument }): ReactElement {
-  const { t } = useTranslation();
   const cropped = useWindowDimensions().width > size.dialog ? mediaShape.deskCover : mediaShape.usual;
   return (
     <View
@@ -33,7 +32,6 @@ export function DocumentCovers({
 }: {
   post: { documents: PostDocument[] };
 }): ReactElement | null {
-  const { t } = useTranslation();
   if (documents.length === 0) return null;
   const cover = documents.find(({ pageCount }) => pageCount > 0);
   const inOrder = cover ? [cover, ...documents.filter((other) => other !== cover)] : documents;

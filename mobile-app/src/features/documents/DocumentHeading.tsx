@@ -1,9 +1,9 @@
 import type { PostDocument } from '@school-family/contract';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Grow, Row, Text } from '@/components';
 import { FileTypeTile } from '@/features/media/FileTypeTile';
 import { fileSize } from '@/features/media/labels';
+import { t } from '@/i18n';
 
 export function DocumentHeading({
   document,
@@ -12,7 +12,6 @@ export function DocumentHeading({
   document: PostDocument;
   lines?: number;
 }): ReactElement {
-  const { t } = useTranslation();
   const { name, pageCount, sizeBytes } = document;
   const pages = pageCount > 0 ? t('documents.pages', { count: pageCount }) : t('documents.downloadOnly');
   return (

@@ -1,8 +1,8 @@
 import type { DocumentDetail, PostDocument } from '@school-family/contract';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button, Icon, QueryState, Row, Stack, Text, Touchable } from '@/components';
+import { t } from '@/i18n';
 import { colors, size, space } from '@/theme';
 import { FirstPage, pageShape, Paper } from './Paper';
 import { useDocument, useWholeDocumentKept } from './queries';
@@ -24,7 +24,6 @@ function ViewTabs({
   value: ViewName;
   onChange: (view: ViewName) => void;
 }): ReactElement {
-  const { t } = useTranslation();
   return (
     <Row gap="xxs" role="tablist" style={styles.tabs}>
       {views.map(({ view, icon }) => {
@@ -50,7 +49,6 @@ function ViewTabs({
 }
 
 function Pictures({ detail }: { detail: DocumentDetail }): ReactElement {
-  const { t } = useTranslation();
   const [shown, setShown] = useState(PAGES_AT_ONCE);
   const left = detail.pages.length - shown;
   return (
@@ -73,7 +71,6 @@ function Pictures({ detail }: { detail: DocumentDetail }): ReactElement {
 }
 
 function Texts({ detail: { pages } }: { detail: DocumentDetail }): ReactElement[] {
-  const { t } = useTranslation();
   return pages.map(({ text }, index) => (
     <Stack key={index} gap="sm" style={[styles.sheet, styles.text]}>
       {pages.length > 1 && (
@@ -105,7 +102,7 @@ export function DocumentPages({ document }: { document: PostDocument }): ReactEl
     <>
       <ViewTabs value={view} onChange={setView} />
       <Stack gap="xs" style={styles.desk}>
-        {!query.data && query.fetchStatus === 'fetching' ? (
+        {!query.data && !query.error && !query.isPaused ? (
           <Awaited document={document} />
         ) : (
           <QueryState query={query}>{(detail) => <Pages detail={detail} />}</QueryState>

@@ -1,15 +1,14 @@
 import type { PostDocument } from '@school-family/contract';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 import { Banner, QueryState, Stack, Text } from '@/components';
+import { t } from '@/i18n';
 import { colors, radius, size, space } from '@/theme';
 import { mediaSize } from '@/theme/media';
 import { Paper } from './Paper';
 import { useDocument } from './queries';
 
 function PageStrip({ id }: { id: string }): ReactElement {
-  const { t } = useTranslation();
   return (
     <QueryState query={useDocument(id)}>
       {(detail) => (
@@ -33,7 +32,6 @@ function PageStrip({ id }: { id: string }): ReactElement {
 
 /** For Compose: the very pages that families will get, or that they will get none. */
 export function DocumentPreview({ document }: { document: PostDocument }): ReactElement {
-  const { t } = useTranslation();
   return document.pageCount > 0 ? (
     <PageStrip id={document.id} />
   ) : (

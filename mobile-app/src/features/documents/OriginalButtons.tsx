@@ -1,9 +1,9 @@
 import type { PostDocument } from '@school-family/contract';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button, Row } from '@/components';
 import { reportFailedSave, SaveFileButton } from '@/features/media/SaveFileButton';
+import { t } from '@/i18n';
 import { canShareFiles, shareFile } from '@/lib/files/saveFile';
 
 /** Saves or shares the file that the teacher sent, under its own name. */
@@ -14,7 +14,6 @@ export function OriginalButtons({
   document: PostDocument;
   grow?: boolean;
 }): ReactElement {
-  const { t } = useTranslation();
   const share = useMutation({ mutationFn: () => shareFile(document), onError: reportFailedSave });
   return (
     <Row>

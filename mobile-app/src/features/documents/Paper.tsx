@@ -1,10 +1,10 @@
 import type { DocumentDetail, PostDocument } from '@school-family/contract';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { CoverImage, Icon, Text, Touchable } from '@/components';
 import { thumbnailUri } from '@/features/offline/thumbnails';
+import { t } from '@/i18n';
 import { colors, radius, size, space } from '@/theme';
 import { mediaShape } from '@/theme/media';
 import { usePageUri } from './queries';
@@ -27,7 +27,6 @@ interface PaperProps {
 
 /** One whole page, which opens in the viewer. */
 export function Paper({ detail, index, style }: PaperProps): ReactElement {
-  const { t } = useTranslation();
   const uri = usePageUri(detail, index);
   const [page, total] = [index + 1, detail.pages.length];
   return (

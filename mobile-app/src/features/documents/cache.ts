@@ -43,7 +43,7 @@ async function evictAllGone(): Promise<void> {
   await Promise.allSettled(ids.map(evictIfGone));
 }
 
-function mayEndAStay(event: QueryCacheNotifyEvent): boolean {
+function mayNeedEviction(event: QueryCacheNotifyEvent): boolean {
   const { queryKey, state } = event.query;
   if (isSavedPostsKey(queryKey)) return changesData(event);
   return (
@@ -57,6 +57,6 @@ function mayEndAStay(event: QueryCacheNotifyEvent): boolean {
 export function evictGoneDocuments(): () => void {
   void evictAllGone();
   return queryClient.getQueryCache().subscribe((event) => {
-    if (mayEndAStay(event)) void evictAllGone();
+    if (mayNeedEviction(event)) void evictAllGone();
   });
 }

@@ -1,10 +1,9 @@
 import { api, type DocumentDetail } from '@school-family/contract';
 import { useQuery, type UseQueryOptions } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import type { QueryLike } from '@/components';
 import { call } from '@/lib/api';
 import { isGone } from '@/lib/apiError';
-import { queryClient } from '@/lib/queries';
+import { queryClient, type QueryLike } from '@/lib/queries';
 import { absoluteUrl } from '@/lib/server';
 import { belongsOnDevice, documentKey, writeToDevice } from './cache';
 import { deviceCopy } from './deviceCopy';
@@ -29,8 +28,8 @@ export function useDocument(id: string): QueryLike<DocumentDetail> {
   });
   if (isGone(served.error)) return served;
   const data = served.data ?? kept.data ?? undefined;
-  const fetchStatus = kept.isPending ? 'fetching' : served.fetchStatus;
-  return { data, error: data ? null : served.error, fetchStatus, refetch: served.refetch };
+  const isPaused = !kept.isPending && served.isPaused;
+  return { data, error: data ? null : served.error, isPaused, refetch: served.refetch };
 }
 
 function pageQuery({ id, pages }: DocumentDetail, index: number): UseQueryOptions<string> {

@@ -1,16 +1,15 @@
 import type { SchoolClass } from '@school-family/contract';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Badge, Card, CountBadge, formatCount, Grow, Icon, IconDisc, Row, Text } from '@/components';
+import { t } from '@/i18n';
 import { accents, size, space, tones } from '@/theme';
 
 /** The saved list, which shows offline, has no children. */
 export type ClassOnCard = SchoolClass & { children?: { name: string }[] };
 
 export function ClassCard({ schoolClass, index }: { schoolClass: ClassOnCard; index: number }): ReactElement {
-  const { t } = useTranslation();
   const { id, name, institutionName, role, archived, unreadCount, children = [] } = schoolClass;
   const names = children.map((child) => child.name).join(', ');
   const roleName = names ? t('home.parentOf', { names }) : t(`common.${role}`);

@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import {
   Avatar,
@@ -16,9 +15,11 @@ import {
   Row,
   Screen,
   Text,
-  type QueryLike,
 } from '@/components';
 import { useClasses } from '@/features/classes/queries';
+import { t } from '@/i18n';
+import type { QueryLike } from '@/lib/queries';
+import { useNow } from '@/lib/useNow';
 import { usePullToRefresh } from '@/lib/usePullToRefresh';
 import { formatDate } from '@/i18n/dates';
 import { useOnline } from '@/lib/network';
@@ -29,14 +30,13 @@ import { useToday } from './queries';
 import { Today } from './Today';
 
 function Greeting(): ReactElement {
-  const { t } = useTranslation();
   const { displayName, avatarUrl } = useMe();
   return (
     <Row gap="md" style={styles.greeting}>
       <Avatar name={displayName} url={avatarUrl} size={size.discLarge} />
       <Grow>
         <Text variant="label" color="secondary">
-          {formatDate(new Date())}
+          {formatDate(useNow())}
         </Text>
         <Text variant="page" numberOfLines={2}>
           {t('classes.list.greeting', { name: displayName })}
@@ -47,7 +47,6 @@ function Greeting(): ReactElement {
 }
 
 function InvitationsEntry({ classNames }: { classNames?: string[] }): ReactElement {
-  const { t } = useTranslation();
   const count = classNames?.length ?? 0;
   const tone = count > 0 ? 'warning' : undefined;
   return (
@@ -64,10 +63,8 @@ function InvitationsEntry({ classNames }: { classNames?: string[] }): ReactEleme
   );
 }
 
-export function ClassListScreen(): ReactElement {
-  const { t } = useTranslation();
+const Home = memo(function Home(today: ReturnType<typeof useToday>): ReactElement {
   const online = useOnline();
-  const today = useToday();
   const saved = useClasses();
   const pull = usePullToRefresh(today.refetch);
   // The class list is kept on the device, so it shows at once and offline.
@@ -79,7 +76,7 @@ export function ClassListScreen(): ReactElement {
       <Greeting />
       <OfflineBanner />
       {!!invitedTo?.length && entry}
-      {(today.data || today.isLoading) && (
+      {(today.data || !(today.error || today.isPaused)) && (
         <Today
           classes={today.data?.classes}
           evenIfEmpty={!!classes.data?.some(({ archived }) => !archived)}
@@ -105,6 +102,12 @@ export function ClassListScreen(): ReactElement {
       {!invitedTo?.length && entry}
     </Screen>
   );
+});
+
+/** This renders at each change of focus, and `Home` only when its content has changed. */
+export function ClassListScreen(): ReactElement {
+  const { data, error, isPaused, refetch } = useToday();
+  return <Home data={data} error={error} isPaused={isPaused} refetch={refetch} />;
 }
 
 const styles = StyleSheet.create({ greeting: { marginVertical: space.md } });

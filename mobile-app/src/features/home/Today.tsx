@@ -1,9 +1,9 @@
 import type { ClassToday } from '@school-family/contract';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card, Grow, Icon, ListRow, Row, Text, Touchable } from '@/components';
+import { t } from '@/i18n';
 import { useNow } from '@/lib/useNow';
 import { colors, radius, size, space, tones } from '@/theme';
 import { needGroups, type Need } from './needs';
@@ -45,7 +45,6 @@ interface TodayProps {
 
 /** What needs this person now: a card for each of their children, and for each class that they teach. */
 export function Today({ classes, evenIfEmpty }: TodayProps): ReactElement | null {
-  const { t } = useTranslation();
   const groups = needGroups(classes ?? [], useNow());
   if (groups.length === 0 && !evenIfEmpty) return null;
   return (

@@ -8,7 +8,7 @@ import {
 import type { Href } from 'expo-router';
 import type { IconName } from '@/components';
 import { dueLabel } from '@/features/posts/useDeadline';
-import { dosingTimeLabel } from '@/features/requests/dosing';
+import { dosingTimesLabel } from '@/features/requests/dosing';
 import { t } from '@/i18n';
 import { formatWhen } from '@/i18n/dates';
 import type { Tone } from '@/theme';
@@ -35,7 +35,6 @@ export interface NeedGroup {
 
 const joined = (...parts: (string | false | null)[]): string => parts.filter(Boolean).join(' · ');
 const unbrokenDue = (dueAt: string): string => dueLabel(dueAt).replaceAll(' ', '\u00a0');
-const timesOf = ({ times }: RequestOutline): string => times.map(dosingTimeLabel).join(', ');
 
 function doseNeed({ id }: RequestOutline, tone: Tone, title: string, detail: string): Need {
   return {
@@ -64,7 +63,7 @@ function parentsDose(dose: RequestOutline): Need {
   return doseNeed(
     dose,
     tones[state],
-    timesOf(dose) || t('home.todaysDose'),
+    dosingTimesLabel(dose.times) || t('home.todaysDose'),
     t(`home.doseForParent.${state}`),
   );
 }
@@ -75,7 +74,7 @@ function teachersRequest(request: RequestOutline, now: Date): Need {
     const need = doseNeed(request, 'info', name, joined(t('home.unanswered'), formatWhen(request.createdAt)));
     return { ...need, icon: 'message-circle', label: t('home.kinds.message') };
   }
-  const title = joined(timesOf(request), name);
+  const title = joined(dosingTimesLabel(request.times), name);
   if (request.awaitsConfirmation)
     return doseNeed(request, 'danger', title, t('home.doseForTeacher.withdrawn'));
   if (isOverdue(request, now)) return doseNeed(request, 'danger', title, t('home.doseForTeacher.overdue'));

@@ -1,13 +1,13 @@
 import { api, type ReplyOf } from '@school-family/contract';
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 import { call } from '@/lib/api';
-import { classListKey } from '@/lib/queries';
+import { classListKey, type QueryLike } from '@/lib/queries';
 
 /** Deadlines pass and the day changes with no event to say so. */
 const REFRESH_MS = 5 * 60_000;
 
-export function useToday(): UseQueryResult<ReplyOf<typeof api.getToday>> {
+export function useToday(): QueryLike<ReplyOf<typeof api.getToday>> {
   return useQuery({
     // Under the class list's key, so that whatever refreshes that list refreshes this too.
     queryKey: [...classListKey, 'today'],

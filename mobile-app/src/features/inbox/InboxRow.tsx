@@ -1,9 +1,9 @@
 import type { InboxItem, NotificationKind } from '@school-family/contract';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card, Grow, IconDisc, Row, Text, type IconName } from '@/components';
 import { countsText } from '@/features/deletion/countsText';
+import { t } from '@/i18n';
 import { useFormatWhen } from '@/lib/useFormatWhen';
 import { colors, radius, space, tones } from '@/theme';
 import { openRow } from './open';
@@ -12,7 +12,6 @@ const icons: Partial<Record<NotificationKind, IconName>> = { new_sign_in: 'shiel
 const unreadDisc = { fill: colors.actionSoft, text: colors.action };
 
 export function InboxRow({ row }: { row: InboxItem }): ReactElement {
-  const { t } = useTranslation();
   const unread = !row.readAt;
   const title = t(row.accepted ? 'inbox.joined' : `inbox.kinds.${row.kind}`);
   const detail =

@@ -1,7 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   Button,
   Card,
@@ -15,7 +14,9 @@ import {
   Text,
   toast,
   useContentStyle,
+  useRowsInViewFirst,
 } from '@/components';
+import { t } from '@/i18n';
 import { usePullToRefresh } from '@/lib/usePullToRefresh';
 import { PermissionBanner } from '@/features/push/PermissionBanner';
 import { useLoadMore } from '@/lib/useLoadMore';
@@ -23,7 +24,6 @@ import { InboxRow } from './InboxRow';
 import { markRead, useInbox, useUnreadCount } from './queries';
 
 function UnreadSummary(): ReactElement {
-  const { t } = useTranslation();
   const count = useUnreadCount();
   const markAll = useMutation({ mutationFn: () => markRead(), onError: toast.error });
   return (
@@ -47,7 +47,6 @@ function UnreadSummary(): ReactElement {
 }
 
 function InboxList(): ReactElement {
-  const { t } = useTranslation();
   const inbox = useInbox();
   const pull = usePullToRefresh(inbox.refetch);
   const rows = inbox.data ?? [];
@@ -72,6 +71,7 @@ function InboxList(): ReactElement {
       data={rows}
       keyExtractor={(row) => row.id}
       renderItem={({ item }) => <InboxRow row={item} />}
+      {...useRowsInViewFirst()}
       ListHeaderComponent={header}
       contentContainerStyle={useContentStyle()}
       maintainVisibleContentPosition={{ disabled: true }}
@@ -82,7 +82,6 @@ function InboxList(): ReactElement {
 }
 
 export function InboxScreen(): ReactElement {
-  const { t } = useTranslation();
   return (
     <Screen title={t('common.tabs.inbox')} back={false} scroll={false} padded={false}>
       <InboxList />

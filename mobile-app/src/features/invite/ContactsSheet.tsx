@@ -1,9 +1,9 @@
 import { foldName, formatPhone } from '@school-family/contract';
 import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Banner, Button, Checkbox, Empty, Field, Loading, Sheet, Stack, Text } from '@/components';
+import { t } from '@/i18n';
 import { openSettings } from '@/lib/permissions';
 import { space } from '@/theme';
 import { shareMoreContacts } from './device/contacts';
@@ -27,7 +27,6 @@ interface ContactItemProps {
 }
 
 function ContactItem({ contact: { name, phones }, chosen, onChange }: ContactItemProps): ReactElement {
-  const { t } = useTranslation();
   const tick = (phone: string, label: string, hint?: string): ReactElement => (
     <Checkbox
       key={phone}
@@ -66,7 +65,6 @@ export function ContactsSheet({
   onPick: (rows: DraftRow[]) => void;
   onClose: () => void;
 }): ReactElement {
-  const { t } = useTranslation();
   const [search, setSearch] = useState('');
   const [chosen, setChosen] = useState<Chosen>({});
   const book = useAddressBook();

@@ -1,7 +1,7 @@
 import { memo, useRef, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 import { Card, Text } from '@/components';
+import { t } from '@/i18n';
 import { addEntry, changeRow, isBlank, type ChangeRow } from './draft/draft';
 import { needsMending, type ReviewedRow } from './draft/review';
 import type { EditDraft } from './draft/useDraft';
@@ -14,7 +14,6 @@ export const EntryCard = memo(function EntryCard({
   row: ReviewedRow;
   edit: EditDraft;
 }): ReactElement {
-  const { t } = useTranslation();
   const name = useRef<TextInput>(null);
   const [refusedKey, setRefusedKey] = useState<string>();
   const change: ChangeRow = (update) => edit((draft) => changeRow(draft, row.key, update));

@@ -1,12 +1,20 @@
 import type { SchoolClass } from '@school-family/contract';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useCallback, useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import { Button, ErrorCard, OfflineBanner, Screen, Stack, useContentStyle } from '@/components';
+import {
+  Button,
+  ErrorCard,
+  OfflineBanner,
+  Screen,
+  Stack,
+  useContentStyle,
+  useRowsInViewFirst,
+} from '@/components';
 import type { Panel } from '@/features/roster/panels/panel';
 import { RosterSheet } from '@/features/roster/panels/RosterSheet';
 import { useRoster } from '@/features/roster/queries';
+import { t } from '@/i18n';
 import { space } from '@/theme';
 import { changesOf, countCorrections } from './draft/changes';
 import type { Draft } from './draft/draft';
@@ -36,7 +44,6 @@ interface InviteParentsProps {
 }
 
 export function InviteParents({ schoolClass, draft, edit }: InviteParentsProps): ReactElement {
-  const { t } = useTranslation();
   const classId = schoolClass.id;
   const contentStyle = useContentStyle();
   const list = useRef<FlashListRef<Item>>(null);
@@ -157,6 +164,7 @@ export function InviteParents({ schoolClass, draft, edit }: InviteParentsProps):
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={KEEP_OFFSET}
         contentContainerStyle={contentStyle}
+        {...useRowsInViewFirst()}
         ListHeaderComponent={header}
         ListFooterComponent={<ErrorCard error={roster.error} onRetry={roster.refetch} />}
         renderItem={renderItem}

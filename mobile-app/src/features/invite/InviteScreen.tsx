@@ -1,15 +1,14 @@
 import type { SchoolClass } from '@school-family/contract';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Empty, Loading, Screen } from '@/components';
 import { ClassGate } from '@/features/classes/ClassGate';
 import { canPostIn } from '@/features/classes/queries';
+import { t } from '@/i18n';
 import { useDraft } from './draft/useDraft';
 import { InviteParents } from './InviteParents';
 import { InviteTeacher } from './InviteTeacher';
 
 function WithDraft({ schoolClass }: { schoolClass: SchoolClass }): ReactElement {
-  const { t } = useTranslation();
   const [draft, edit] = useDraft(schoolClass.id);
   if (draft) return <InviteParents schoolClass={schoolClass} draft={draft} edit={edit} />;
   return (
@@ -20,7 +19,6 @@ function WithDraft({ schoolClass }: { schoolClass: SchoolClass }): ReactElement 
 }
 
 export function InviteScreen({ classId, role }: { classId: string; role?: string }): ReactElement {
-  const { t } = useTranslation();
   const render = (schoolClass: SchoolClass): ReactElement => {
     if (!canPostIn(schoolClass)) {
       return (

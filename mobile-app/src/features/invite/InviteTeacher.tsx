@@ -9,7 +9,6 @@ import {
 } from '@school-family/contract';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import {
   Button,
@@ -22,9 +21,10 @@ import {
   toast,
   useDiscardGuard,
 } from '@/components';
+import { t } from '@/i18n';
 import { call } from '@/lib/api';
 import { useSchemaForm } from '@/lib/forms';
-import { refreshClass } from './queries';
+import { rosterChanged } from './queries';
 
 const coTeacher = z.object({ name: required(line(limits.displayName)), phone: phoneNumber });
 
@@ -33,7 +33,6 @@ export function InviteTeacher({
 }: {
   schoolClass: SchoolClass;
 }): ReactElement {
-  const { t } = useTranslation();
   const form = useSchemaForm(coTeacher, { name: '', phone: '' });
   const allowLeaving = useDiscardGuard(form.formState.isDirty);
   const invite = useMutation({
@@ -48,7 +47,7 @@ export function InviteTeacher({
       }),
     async onSuccess([result], given) {
       if (result?.outcome === 'invited') {
-        refreshClass(id);
+        rosterChanged(id);
         toast.success(t('invite.teacher.sent'));
         allowLeaving();
         return goBack();

@@ -1,10 +1,10 @@
 import { formatPhone, type Family, type ListedChild, type Roster } from '@school-family/contract';
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card, Checkbox, Text } from '@/components';
 import { FamilyCard } from '@/features/roster/FamilyCard';
 import type { Panel } from '@/features/roster/panels/panel';
+import { t } from '@/i18n';
 import { space } from '@/theme';
 import { toggled, type SetAside } from './draft/draft';
 import type { ReviewedRow } from './draft/review';
@@ -31,7 +31,6 @@ export function keyOf(item: Item): string {
 }
 
 function MissingCard({ child, edit }: { child: Missing; edit: EditDraft }): ReactElement {
-  const { t } = useTranslation();
   return (
     <Card style={styles.missing}>
       <Checkbox
@@ -62,7 +61,6 @@ interface ListItemProps {
 }
 
 export const ListItem = memo(function ListItem({ item, edit, open }: ListItemProps): ReactElement {
-  const { t } = useTranslation();
   if (typeof item === 'string')
     return <Heading title={t(`invite.${item}.title`)} hint={t(`invite.${item}.hint`)} />;
   if ('ticked' in item) return <MissingCard child={item} edit={edit} />;

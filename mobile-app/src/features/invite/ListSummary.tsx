@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Badge, Button, Chip, confirm, Grow, Row, Stack, Text } from '@/components';
+import { t } from '@/i18n';
 import type { Tally } from './draft/review';
 import type { EditDraft } from './draft/useDraft';
 
@@ -20,7 +20,6 @@ interface ListSummaryProps {
 }
 
 export function ListSummary({ tally, missing, edit, filter }: ListSummaryProps): ReactElement {
-  const { t } = useTranslation();
   const clear = async (): Promise<void> => {
     const sure = await confirm({
       title: t('invite.list.clearTitle'),

@@ -1,12 +1,12 @@
 import { formatPhone, type Family, type SchoolClass } from '@school-family/contract';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Card, Checkbox, Divider, QueryState, toast } from '@/components';
 import { ClassFormScreen } from '@/features/classes/ClassFormScreen';
 import { ClassGate } from '@/features/classes/ClassGate';
 import { useRoster } from '@/features/roster/queries';
 import { familyLabel } from '@/features/roster/states';
+import { t } from '@/i18n';
 import { emptyDraft, newRow, toggled } from './draft/draft';
 import { draftOf } from './draft/useDraft';
 
@@ -17,7 +17,6 @@ function numbersToCarry({ members, invitations }: Family): string[] {
 }
 
 function NextYear({ schoolClass }: { schoolClass: SchoolClass }): ReactElement {
-  const { t } = useTranslation();
   const roster = useRoster(schoolClass.id);
   const [staying, setStaying] = useState<string[]>([]);
   const families = roster.data?.families.filter(({ onRoster }) => onRoster) ?? [];
@@ -71,7 +70,6 @@ function NextYear({ schoolClass }: { schoolClass: SchoolClass }): ReactElement {
 
 /** Makes a new class, and puts the chosen children of this one in its unsent list. */
 export function NextYearScreen({ classId }: { classId: string }): ReactElement {
-  const { t } = useTranslation();
   return (
     <ClassGate classId={classId} title={t('invite.nextYear.title')}>
       {(schoolClass) => <NextYear schoolClass={schoolClass} />}

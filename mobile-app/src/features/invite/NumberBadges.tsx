@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Badge } from '@/components';
+import { t } from '@/i18n';
 import type { ReviewedNumber } from './draft/review';
 
 const statusTones = {
@@ -18,7 +18,6 @@ export function NumberBadges({
 }: {
   number: ReviewedNumber;
 }): ReactElement {
-  const { t } = useTranslation();
   if (duplicate) return <Badge tone="neutral" label={t('invite.number.duplicate')} />;
   return (
     <>

@@ -1,8 +1,8 @@
 import type { ListPreview } from '@school-family/contract';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button, ErrorCard, Field, Sheet } from '@/components';
+import { t } from '@/i18n';
 import { size } from '@/theme';
 import { useListReader } from './useListReader';
 import { WhichPart } from './WhichPart';
@@ -16,7 +16,6 @@ interface PasteSheetProps {
 }
 
 export function PasteSheet({ classId, text, onChangeText, onRead, onClose }: PasteSheetProps): ReactElement {
-  const { t } = useTranslation();
   const reader = useListReader(classId, onRead);
   const read = (): void => reader.read(text);
   if (reader.question) {

@@ -1,8 +1,8 @@
 import { useMemo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path, Rect } from 'react-native-svg';
 import { QueryState, Sheet, Text } from '@/components';
+import { t } from '@/i18n';
 import { colors, size } from '@/theme';
 import { PrintLetterButton } from './letter/PrintLetterButton';
 import { qrOutline } from './letter/qr';
@@ -21,7 +21,6 @@ function QrCode({ value, label }: { value: string; label: string }): ReactElemen
 }
 
 export function QrSheet({ classId, onClose }: { classId: string; onClose: () => void }): ReactElement {
-  const { t } = useTranslation();
   const link = useInvitationLink(classId);
   return (
     <Sheet

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Badge, Button, Card, Divider, Grow, IconButton, Row, Stack, Text } from '@/components';
+import { t } from '@/i18n';
 import { space, tones } from '@/theme';
 import { changeRow, closeRow, mergeRows, removeRows, type ChangeRow } from './draft/draft';
 import { needsMending, type ReviewedRow } from './draft/review';
@@ -17,7 +17,6 @@ interface RowCardProps {
 }
 
 function Source({ row: { source } }: Pick<RowCardProps, 'row'>): ReactElement | null {
-  const { t } = useTranslation();
   if (!source?.text && !source?.line) return null;
   return (
     <Text variant="hint" color="muted" numberOfLines={3}>
@@ -27,7 +26,6 @@ function Source({ row: { source } }: Pick<RowCardProps, 'row'>): ReactElement | 
 }
 
 function Namesake({ row, edit }: RowCardProps): ReactElement | null {
-  const { t } = useTranslation();
   const { namesake } = row;
   if (!namesake) return null;
   return (
@@ -49,7 +47,6 @@ function Namesake({ row, edit }: RowCardProps): ReactElement | null {
 
 /** One child of the list: a summary, or the fields to mend it in place. */
 export function RowCard({ row, edit }: RowCardProps): ReactElement {
-  const { t } = useTranslation();
   const change: ChangeRow = (update) => edit((draft) => changeRow(draft, row.key, update));
   const name = row.childName.trim();
   const label = name || row.numbers[0]?.text || t('invite.row.noName');

@@ -1,7 +1,7 @@
 import { formatPhone, type ComparedChild } from '@school-family/contract';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Card, Checkbox, Chip, Row, Stack, Text } from '@/components';
+import { t } from '@/i18n';
 import { changeNumber, toggled, type ChangeRow } from './draft/draft';
 import { canBeInvited, isUnanswered, mustBeConfirmed, willBeInvited, type ReviewedRow } from './draft/review';
 
@@ -11,7 +11,6 @@ interface RowChangesProps {
 }
 
 function Candidate({ row, onChange, child }: RowChangesProps & { child: ComparedChild }): ReactElement {
-  const { t } = useTranslation();
   const old = child.dropped.map(({ phone }) => phone);
   const isChosen = row.childId === child.id;
   const replaces = isChosen && old.length > 0 && old.every((phone) => row.drop?.includes(phone));
@@ -58,7 +57,6 @@ function Candidate({ row, onChange, child }: RowChangesProps & { child: Compared
 
 /** What a row would do to the roster, each change with a tick. Where its child is in doubt, it asks that first. */
 export function RowChanges({ row, onChange }: RowChangesProps): ReactElement {
-  const { t } = useTranslation();
   const { child, candidates } = row;
   const choices = (isUnanswered(row) ? [] : row.numbers).filter(
     (number) => canBeInvited(number) && (row.kind || mustBeConfirmed(number)),

@@ -1,8 +1,8 @@
 import { formatPhoneAsTyped } from '@school-family/contract';
 import { useRef, useState, type ReactElement, type Ref } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, type TextInput } from 'react-native';
 import { Button, Field, Grow, IconButton, Row, Stack } from '@/components';
+import { t } from '@/i18n';
 import { problemText } from '@/i18n/messages';
 import { space, typography } from '@/theme';
 import { changeNumber, withAnotherNumber, type ChangeRow } from './draft/draft';
@@ -32,7 +32,6 @@ export function RowFields({
   canSubmit,
   onSubmit,
 }: RowFieldsProps): ReactElement {
-  const { t } = useTranslation();
   const firstNumber = useRef<TextInput>(null);
   const [typingIn, setTypingIn] = useState<string>();
   return (

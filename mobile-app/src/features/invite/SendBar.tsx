@@ -1,7 +1,7 @@
 import { limits } from '@school-family/contract';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button, ErrorCard, Text } from '@/components';
+import { t } from '@/i18n';
 import type { Tally } from './draft/review';
 
 interface SendBarProps {
@@ -23,7 +23,6 @@ export function SendBar({
   error,
   onSend,
 }: SendBarProps): ReactElement {
-  const { t } = useTranslation();
   const tooMany = numbers > limits.rosterNumbers;
   // With no new number, sending still gives names to earlier invitations and links their guardians.
   const onlyUpdates = numbers > 0 && toInvite === 0;

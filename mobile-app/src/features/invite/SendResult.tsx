@@ -1,8 +1,8 @@
 import { formatPhone, type Invitation, type InviteResult } from '@school-family/contract';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button, Card, Grow, IconDisc, Row, Stack, Text } from '@/components';
+import { t } from '@/i18n';
 import { problemText } from '@/i18n/messages';
 import { useInvitations } from './queries';
 import { wasRefused, type Sent } from './useSend';
@@ -28,12 +28,11 @@ export function SendResult({
   sent: { results, corrections },
   onShowQr,
 }: SendResultProps): ReactElement {
-  const { t } = useTranslation();
   const countOf = (outcome: InviteResult['outcome']): number =>
     results.filter((result) => result.outcome === outcome && !wasRefused(result)).length;
   const invited = countOf('invited');
 
-  // Green is for texts that the gateway has taken.
+  // It shows success only once the gateway has accepted every text.
   const latest = new Map(useInvitations(classId).data?.map((invitation) => [invitation.id, invitation]));
   const pending = results
     .flatMap(({ outcome, invitation }) =>

@@ -1,12 +1,11 @@
 import { formatPhone } from '@school-family/contract';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button, Card, Grow, Row, Text } from '@/components';
+import { t } from '@/i18n';
 import { takeSetAside, type SetAside } from './draft/draft';
 import type { EditDraft } from './draft/useDraft';
 
 export function SetAsideCard({ item, edit }: { item: SetAside; edit: EditDraft }): ReactElement {
-  const { t } = useTranslation();
   const number = formatPhone(item.phone);
   return (
     <Card tone="neutral">

@@ -1,7 +1,6 @@
 import type { ListPreview } from '@school-family/contract';
 import { getDocumentAsync } from 'expo-document-picker';
 import { memo, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import {
   Banner,
@@ -15,6 +14,7 @@ import {
   toast,
   type IconName,
 } from '@/components';
+import { t } from '@/i18n';
 import { ensurePermission } from '@/lib/permissions';
 import { colors, size, space } from '@/theme';
 import { ContactsSheet } from './ContactsSheet';
@@ -56,7 +56,6 @@ interface SourcesProps {
 
 /** The ways to bring in a list that the teacher already has. */
 export const Sources = memo(function Sources({ classId, pasted, edit, onAdded }: SourcesProps): ReactElement {
-  const { t } = useTranslation();
   const [sheet, setSheet] = useState<'paste' | 'contacts'>();
   const close = (): void => setSheet(undefined);
   const add = (change: (draft: Draft) => Draft): void => {

@@ -1,12 +1,11 @@
 import { EVERY_CLASS } from '@school-family/contract';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ListRow, Text } from '@/components';
+import { t } from '@/i18n';
 import type { ListReader } from './useListReader';
 
 /** The sheets of a workbook, or the classes of a school's list, to choose this class from. */
 export function WhichPart({ reader: { question, choose } }: { reader: ListReader }): ReactElement | null {
-  const { t } = useTranslation();
   if (!question) return null;
   const { about, options } = question;
   return (

@@ -1,8 +1,9 @@
 import { api, limits, type Invitation, type ListRow } from '@school-family/contract';
 import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
+import { refreshQueries } from '@/features/realtime/refresh';
 import { call } from '@/lib/api';
-import { classKey, queryClient } from '@/lib/queries';
+import { classKey } from '@/lib/queries';
 import { readAddressBook } from './device/contacts';
 import type { AddressBook } from './device/types';
 import type { DraftRow } from './draft/draft';
@@ -72,6 +73,7 @@ export function useComparison(classId: string, rows: DraftRow[]): Comparison | u
   }).data;
 }
 
-export function refreshClass(classId: string): void {
-  void queryClient.invalidateQueries({ queryKey: classKey(classId) });
+/** Does what the socket's event will, so that one's own change shows without it. */
+export function rosterChanged(classId: string): void {
+  refreshQueries({ type: 'roster_updated', classId, targetId: classId });
 }

@@ -7,7 +7,7 @@ import { changesOf, countCorrections, type Changes } from './draft/changes';
 import { removeRows, type Draft } from './draft/draft';
 import { isUnanswered, needsMending, review, type Comparison, type ReviewedRow } from './draft/review';
 import type { EditDraft } from './draft/useDraft';
-import { fetchComparison, refreshClass } from './queries';
+import { fetchComparison, rosterChanged } from './queries';
 
 export function wasRefused({ outcome, reason }: InviteResult): boolean {
   return outcome === 'invalid' || outcome === 'blocked' || reason === 'other_role';
@@ -70,7 +70,7 @@ export function useSend(classId: string, edit: EditDraft): UseMutationResult<Sen
     },
     onSuccess(sent, draftAsSent) {
       if (sent) edit((draft) => withoutSent(draft, draftAsSent, sent.results));
-      refreshClass(classId);
+      rosterChanged(classId);
     },
   });
 }

@@ -1,10 +1,10 @@
 import { childName, type api, type BodyOf, type PendingInvitation } from '@school-family/contract';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { Banner, Button, Choice, ErrorCard, FieldError, FormField, Stack, Text } from '@/components';
 import { PrivacyLink } from '@/features/auth/PrivacyLink';
 import { useOwnChildren } from '@/features/roster/queries';
+import { t } from '@/i18n';
 import { errorText } from '@/i18n/messages';
 import { hasCode } from '@/lib/apiError';
 import { useSchemaForm } from '@/lib/forms';
@@ -22,7 +22,6 @@ interface AnswerFormProps {
 const typedName = z.object({ childName });
 
 export function AnswerForm({ invitation, busy, error, onAnswer }: AnswerFormProps): ReactElement {
-  const { t } = useTranslation();
   const isParent = invitation.role === 'parent';
   const own = childrenToOffer(useOwnChildren().data ?? [], invitation.classId);
   // Nothing is chosen beforehand: a wrong choice counts as a miss, and shows the teacher that child's name.

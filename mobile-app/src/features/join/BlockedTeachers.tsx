@@ -1,13 +1,12 @@
 import { api } from '@school-family/contract';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button, Card, ErrorCard, ListRow, Text } from '@/components';
 import { useAction } from '@/features/roster/useAction';
+import { t } from '@/i18n';
 import { call } from '@/lib/api';
 import { useBlockedTeachers } from './queries';
 
 export function BlockedTeachers(): ReactElement | null {
-  const { t } = useTranslation();
   const blocked = useBlockedTeachers().data ?? [];
   const { run, retry, busy, error } = useAction();
   if (blocked.length === 0) return null;

@@ -1,17 +1,16 @@
 import { api } from '@school-family/contract';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button, Checkbox, ErrorCard, Sheet, Text } from '@/components';
 import { ReportButton } from '@/features/moderation/ReportButton';
 import { useAction } from '@/features/roster/useAction';
+import { t } from '@/i18n';
 import { call } from '@/lib/api';
 import type { Offer } from './offers';
 
 export function DeclineSheet({ offer, onClose }: { offer: Offer; onClose: () => void }): ReactElement {
-  const { t } = useTranslation();
   const [{ className, teacherName, invitedBy }] = offer;
   const [block, setBlock] = useState(false);
-  const { run, retry, busy, error } = useAction(onClose);
+  const { run, busy, error } = useAction(onClose);
 
   async function declineAll(): Promise<void> {
     for (const invitation of offer) {
@@ -19,6 +18,8 @@ export function DeclineSheet({ offer, onClose }: { offer: Offer; onClose: () => 
       await call(api.declineInvitation, { params: { id: invitation.id }, body });
     }
   }
+
+  const decline = (): Promise<void> => run({ send: declineAll, done: t('roster.join.declined') });
 
   return (
     <Sheet visible title={t('roster.join.declineClass', { className })} onClose={onClose}>
@@ -32,13 +33,8 @@ export function DeclineSheet({ offer, onClose }: { offer: Offer; onClose: () => 
         />
       )}
       <ReportButton classId={offer[0].classId} />
-      <ErrorCard error={error} onRetry={retry} />
-      <Button
-        variant="danger"
-        accessibilityLabel={t('roster.join.decline')}
-        busy={busy}
-        onPress={() => run({ send: declineAll, done: t('roster.join.declined') })}
-      />
+      <ErrorCard error={error} onRetry={decline} />
+      <Button variant="danger" accessibilityLabel={t('roster.join.decline')} busy={busy} onPress={decline} />
     </Sheet>
   );
 }

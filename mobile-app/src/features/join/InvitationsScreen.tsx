@@ -1,7 +1,7 @@
 import { formatPhone } from '@school-family/contract';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Empty, QueryState, Screen } from '@/components';
+import { t } from '@/i18n';
 import { usePullToRefresh } from '@/lib/usePullToRefresh';
 import { useMe } from '@/lib/session';
 import { BlockedTeachers } from './BlockedTeachers';
@@ -12,7 +12,6 @@ import { offersIn, type Offer } from './offers';
 import { usePendingInvitations } from './queries';
 
 export function InvitationsScreen(): ReactElement {
-  const { t } = useTranslation();
   const phone = formatPhone(useMe().phone);
   const query = usePendingInvitations();
   const [joining, setJoining] = useState<Offer>();

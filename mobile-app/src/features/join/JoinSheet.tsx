@@ -2,9 +2,9 @@ import { api } from '@school-family/contract';
 import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Banner, Button, Sheet, Text, toast } from '@/components';
-import { membersChanged, useClasses } from '@/features/classes/queries';
+import { membersChanged, useClasses, useIsFetchingClasses } from '@/features/classes/queries';
+import { t } from '@/i18n';
 import { call } from '@/lib/api';
 import { hasCode, isRetryable } from '@/lib/apiError';
 import { newKey } from '@/lib/idempotency';
@@ -20,7 +20,6 @@ interface Attempt {
 
 /** Asks for one child after another, until the class has no invitation left for this number. */
 export function JoinSheet({ offer, onClose }: { offer: Offer; onClose: () => void }): ReactElement {
-  const { t } = useTranslation();
   const [{ classId, className, institutionName, teacherName }] = offer;
   const pending = usePendingInvitations();
   const [joinedNames, setJoinedNames] = useState<string[]>([]);
@@ -66,7 +65,8 @@ export function JoinSheet({ offer, onClose }: { offer: Offer; onClose: () => voi
     if (isAccepted) onAccepted();
   }, [isAccepted]);
 
-  const hasEnded = !live && !joining.isPending && !gotNoAnswer && !classes.isFetching;
+  const mayYetBeAccepted = useIsFetchingClasses();
+  const hasEnded = !live && !joining.isPending && !gotNoAnswer && !mayYetBeAccepted;
   const from = [institutionName, teacherName && t('roster.join.from', { name: teacherName })].filter(Boolean);
   const whyEnded = hasCode(joining.error, 'removed_from_class') ? 'removed_from_class' : 'invitation_ended';
   return (

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Badge, Button, Card, Grow, IconDisc, Row, Stack, Text } from '@/components';
+import { t } from '@/i18n';
 import { formatDate } from '@/i18n/dates';
 import { lockNotice, type Offer } from './offers';
 
@@ -11,7 +11,6 @@ interface OfferCardProps {
 }
 
 export function OfferCard({ offer, onJoin, onDecline }: OfferCardProps): ReactElement {
-  const { t } = useTranslation();
   const [{ className, institutionName, teacherName, role, expiresAt }] = offer;
   const lock = lockNotice(offer[0]);
   const details = [

@@ -5,7 +5,7 @@ import { formatTime } from '@/i18n/dates';
 /** One class's invitations to this number: one for each sibling. The first is the one to answer next. */
 export type Offer = [PendingInvitation, ...PendingInvitation[]];
 
-/** Any name would use up a number alone, so those come after the named, and the locked come last. */
+/** An invitation with no name accepts any answer, so the named ones are asked first. Locked ones come last. */
 function turnOf({ checksName, lockedUntil, needsResend }: PendingInvitation): number {
   return (needsResend ? 4 : 0) + (lockedUntil ? 2 : 0) + (checksName ? 0 : 1);
 }

@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Empty } from '@/components';
 import { PostList } from '@/features/posts/PostList';
+import { t } from '@/i18n';
 
 export function LearningScreen({ classId }: { classId: string }): ReactElement {
-  const { t } = useTranslation();
   return (
     <PostList
       classId={classId}

@@ -1,8 +1,8 @@
 import { useIsFocused } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Linking, StyleSheet, useWindowDimensions } from 'react-native';
 import { Button, Empty, Row, Stack, Text } from '@/components';
+import { t } from '@/i18n';
 import { useOnline } from '@/lib/network';
 import { colors, radius, size } from '@/theme';
 import { materialFrame } from '@/theme/learning';
@@ -10,7 +10,6 @@ import { MaterialPage } from './MaterialPage';
 import { youtubePlayerUrl } from './youtube';
 
 export function Material({ url }: { url: string }): ReactElement {
-  const { t } = useTranslation();
   const height = Math.max(materialFrame.minHeight, useWindowDimensions().height * materialFrame.share);
   // A page under another screen would go on playing, and listening.
   const focused = useIsFocused();

@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform, View, type ViewStyle } from 'react-native';
 import { WebView } from 'react-native-webview';
 import { Banner } from '@/components';
+import { t } from '@/i18n';
 import { serverUrl } from '@/lib/server';
 
 export interface MaterialPageProps {
@@ -19,7 +19,6 @@ const STAYS_IN_PAGE = /^(?:https|about|blob):/i;
  * once the app may use them, and offers no hook to refuse. So there, no script runs until the person agrees.
  */
 export function MaterialPage({ url, sendsReferrer, style }: MaterialPageProps): ReactElement {
-  const { t } = useTranslation();
   const [scriptsAllowed, setScriptsAllowed] = useState(Platform.OS !== 'android');
   const [failed, setFailed] = useState(false);
   if (failed) {

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { t } from '@/i18n';
 import type { MaterialPageProps } from './MaterialPage';
 
 const SANDBOX = 'allow-scripts allow-forms allow-popups';
@@ -8,7 +8,6 @@ const FEATURES = "microphone 'none'; camera 'none'; geolocation 'none'; encrypte
 const fill = { flex: 1, border: 0 };
 
 export function MaterialPage({ url, sendsReferrer, style }: MaterialPageProps): ReactElement {
-  const { t } = useTranslation();
   // Most pages need their own storage. For a page at the app's own origin, that storage holds the tokens.
   const isElsewhere = new URL(url).origin !== window.location.origin;
   return (

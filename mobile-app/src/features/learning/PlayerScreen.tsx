@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Card, IconButton, OfflineBanner, Screen, Text, useDiscardGuard } from '@/components';
 import { PostDocuments } from '@/features/documents/PostDocuments';
 import { PostMediaList } from '@/features/media/PostMediaList';
@@ -8,13 +7,13 @@ import { LinkedText } from '@/features/posts/LinkedText';
 import { PostGate, type PostInClass } from '@/features/posts/PostGate';
 import { PostAudience } from '@/features/posts/PostParts';
 import { useReadOnOpen } from '@/features/posts/useReadOnOpen';
+import { t } from '@/i18n';
 import { Material } from './Material';
 import { RecorderBar } from './RecorderBar';
 import { Submissions } from './Submissions';
 import { useRecorder } from './useRecorder';
 
 function Player({ post, schoolClass }: PostInClass): ReactElement {
-  const { t } = useTranslation();
   const recorder = useRecorder(post.id);
   const { phase } = recorder.state;
   const mayRecord = post.kind === 'learning' && schoolClass.role === 'parent' && !schoolClass.archived;
@@ -52,7 +51,6 @@ function Player({ post, schoolClass }: PostInClass): ReactElement {
 }
 
 export function PlayerScreen({ postId }: { postId: string }): ReactElement {
-  const { t } = useTranslation();
   return (
     <PostGate postId={postId} title={t('learning.title')}>
       {(subject) => <Player key={postId} {...subject} />}

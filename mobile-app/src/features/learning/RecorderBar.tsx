@@ -1,13 +1,13 @@
 import { api, type Post } from '@school-family/contract';
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button, ErrorCard, Grow, Icon, ProgressBar, Row, Text, toast } from '@/components';
 import { useChildren } from '@/features/classes/queries';
 import { AudioPlayer } from '@/features/media/AudioPlayer';
 import { clockTime } from '@/features/media/labels';
 import { useUpload } from '@/features/media/useUpload';
 import { ChildChoice, chosenChildId } from '@/features/classes/ChildChoice';
+import { t } from '@/i18n';
 import { call } from '@/lib/api';
 import { ApiError, hasCode } from '@/lib/apiError';
 import { refreshSubmissions } from './queries';
@@ -22,7 +22,6 @@ interface ReviewProps {
 }
 
 function Review({ post, take, recorder }: ReviewProps): ReactElement {
-  const { t } = useTranslation();
   const family = useChildren(post.classId);
   const children = (family.data ?? []).filter(
     ({ id }) => post.wholeClass || post.audienceChildIds.includes(id),
@@ -38,15 +37,16 @@ function Review({ post, take, recorder }: ReviewProps): ReactElement {
       const { uri, durationSec, idempotencyKey } = take;
       const { id: mediaId } = await upload.start({ type: 'audio', uri, durationSec });
       const body = { childId, mediaId };
-      await call(api.createSubmission, { params: { id: post.id }, body, idempotencyKey }).catch(
+      return call(api.createSubmission, { params: { id: post.id }, body, idempotencyKey }).catch(
         (error: unknown) => {
-          // An earlier try got through although its answer did not.
+          // An earlier try got through although its answer did not. It may have named another child.
           if (!hasCode(error, 'already_sent')) throw error;
         },
       );
     },
-    onSuccess() {
-      toast.success(t('learning.recorder.sent'));
+    onSuccess(submission) {
+      if (submission || children.length === 1) toast.success(t('learning.recorder.sent'));
+      else toast.info(t('learning.recorder.sentEarlier'));
       void refreshSubmissions(post.id);
       recorder.discard();
     },
@@ -93,7 +93,6 @@ function Review({ post, take, recorder }: ReviewProps): ReactElement {
 }
 
 function UnderWay({ durationSec, recorder }: { durationSec: number; recorder: Recorder }): ReactElement {
-  const { t } = useTranslation();
   useWhileRecording(recorder.stop);
   return (
     <Row>
@@ -115,7 +114,6 @@ function UnderWay({ durationSec, recorder }: { durationSec: number; recorder: Re
 }
 
 export function RecorderBar({ post, recorder }: { post: Post; recorder: Recorder }): ReactElement {
-  const { t } = useTranslation();
   const { state } = recorder;
   if (state.phase === 'recorded') return <Review post={post} take={state.take} recorder={recorder} />;
   if ('durationSec' in state) return <UnderWay durationSec={state.durationSec} recorder={recorder} />;

@@ -1,15 +1,14 @@
 import type { Role, Submission } from '@school-family/contract';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Card, confirm, Grow, IconButton, QueryState, Row, Stack, Text, toast } from '@/components';
 import { AudioPlayer } from '@/features/media/AudioPlayer';
 import { SaveButton } from '@/features/media/SaveButton';
+import { t } from '@/i18n';
 import { useMe } from '@/lib/session';
 import { useFormatWhen } from '@/lib/useFormatWhen';
 import { deleteSubmission, useSubmissions } from './queries';
 
 function SubmissionCard({ submission }: { submission: Submission }): ReactElement {
-  const { t } = useTranslation();
   const formatWhen = useFormatWhen();
   const { media, durationSec, childName, parentId, parentName, createdAt } = submission;
   const isMine = useMe().id === parentId;
@@ -52,7 +51,6 @@ function SubmissionCard({ submission }: { submission: Submission }): ReactElemen
 }
 
 export function Submissions({ postId, role }: { postId: string; role: Role }): ReactElement {
-  const { t } = useTranslation();
   const query = useSubmissions(postId);
   return (
     <Stack gap="sm">

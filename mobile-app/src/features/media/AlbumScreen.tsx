@@ -1,11 +1,12 @@
 import type { AlbumItem } from '@school-family/contract';
 import { FlashList } from '@shopify/flash-list';
-import { memo, useMemo, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { memo, useMemo, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Empty, Loading, QueryState, Row, Text, useContentStyle, useRowsInViewFirst } from '@/components';
+import { t } from '@/i18n';
 import { formatDate, formatMonth } from '@/i18n/dates';
 import { useLoadMore } from '@/lib/useLoadMore';
+import { usePullToRefresh } from '@/lib/usePullToRefresh';
 import { size, space } from '@/theme';
 import { mediaSize } from '@/theme/media';
 import { albumRows, type AlbumRow } from './albumRows';
@@ -23,7 +24,6 @@ interface TileRowProps {
 
 // Keyed by column, so that a recycled row keeps its views.
 const TileRow = memo(function TileRow({ classId, items, columns }: TileRowProps): ReactElement {
-  const { t } = useTranslation();
   return (
     <Row gap="xs" style={styles.tiles}>
       {Array.from({ length: columns }, (_, column) => {
@@ -40,19 +40,13 @@ const TileRow = memo(function TileRow({ classId, items, columns }: TileRowProps)
 });
 
 export function AlbumScreen({ classId }: { classId: string }): ReactElement {
-  const { t } = useTranslation();
   const album = useAlbum(classId);
   const loadMore = useLoadMore(album);
-  const [pulled, setPulled] = useState(false);
+  const pull = usePullToRefresh(album.refetch);
   const width = Math.min(useWindowDimensions().width, size.content);
   const columns = Math.max(FEWEST_COLUMNS, Math.floor(width / mediaSize.albumTile));
   const items = album.data ?? NO_ITEMS;
   const rows = useMemo(() => albumRows(items, columns), [items, columns]);
-
-  function refresh(): void {
-    setPulled(true);
-    void album.refetch().finally(() => setPulled(false));
-  }
 
   const renderRow = ({ item: row }: { item: AlbumRow }): ReactElement =>
     row.kind === 'tiles' ? (
@@ -86,8 +80,7 @@ export function AlbumScreen({ classId }: { classId: string }): ReactElement {
       onEndReached={loadMore}
       onEndReachedThreshold={2}
       {...useRowsInViewFirst()}
-      refreshing={pulled}
-      onRefresh={refresh}
+      {...pull}
     />
   );
 }

@@ -1,7 +1,7 @@
 import { limits, type PostDocument } from '@school-family/contract';
 import type { ComponentType, ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Banner, Button, ProgressBar, Reveal, Row, Stack, Text } from '@/components';
+import { t } from '@/i18n';
 import { AttachmentRow } from './AttachmentRow';
 import { DocumentButton } from './DocumentButton';
 import { positionLabel } from './labels';
@@ -31,7 +31,6 @@ export function AttachmentPicker({
   disabled,
   DocumentPreview,
 }: AttachmentPickerProps): ReactElement {
-  const { t } = useTranslation();
   const { uploads, count, refusals } = attachments;
   const takesNoMore = disabled || count >= limits.attachments;
   return (

@@ -1,9 +1,9 @@
 import type { MediaItem } from '@school-family/contract';
 import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { FieldError, Grow, Icon, IconButton, Row, Text } from '@/components';
+import { t } from '@/i18n';
 import { errorText } from '@/i18n/messages';
 import { ApiError } from '@/lib/apiError';
 import { colors, radius, size } from '@/theme';
@@ -17,7 +17,6 @@ import { uploadProgress } from './upload/uploadMachine';
 import type { UploadEntry } from './upload/uploadQueue';
 
 function Status({ upload: { type, state } }: { upload: UploadEntry }): ReactElement {
-  const { t } = useTranslation();
   if (state.status === 'failed') return <FieldError message={errorText(state.error)} />;
   const progress = uploadProgress(state);
   const isMakingPages = type === 'document' && state.status === 'uploading' && progress >= SENDING_SHARE;
@@ -81,7 +80,6 @@ export function AttachmentRow({
   onRetry,
   onRemove,
 }: AttachmentRowProps): ReactElement {
-  const { t } = useTranslation();
   const { state } = upload;
   const failed = state.status === 'failed';
   return (

@@ -1,9 +1,9 @@
 import { setAudioModeAsync, useAudioPlayer, useAudioPlayerStatus } from 'expo-audio';
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useEffect, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { FieldError, Grow, IconButton, ProgressBar, Row, Stack, Text } from '@/components';
+import { t } from '@/i18n';
 import { absoluteUrl } from '@/lib/server';
 import { createStore, useStore } from '@/lib/store';
 import { colors, radius, size, space } from '@/theme';
@@ -33,7 +33,6 @@ function Controls({
   onToggle,
   onSeek,
 }: ControlsProps): ReactElement {
-  const { t } = useTranslation();
   const totalSec = durationSec ?? 0;
   return (
     <Row gap="xs" style={styles.controls}>
@@ -104,7 +103,6 @@ function Playback({ uri, onEnd, ...shown }: PlaybackProps): ReactElement {
 const nowPlaying = createStore<{ owner: object; uri: string } | null>(null);
 
 function Player({ url, durationSec, label }: AudioPlayerProps): ReactElement {
-  const { t } = useTranslation();
   const [owner] = useState({});
   const [failed, setFailed] = useState(false);
   const current = useStore(nowPlaying);

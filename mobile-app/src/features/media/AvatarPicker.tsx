@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Avatar, Button, FieldError, ProgressBar, Row, Stack } from '@/components';
+import { t } from '@/i18n';
 import { errorText } from '@/i18n/messages';
 import { size } from '@/theme';
 import { deleteLocalFile } from './device/localFiles';
@@ -19,7 +19,6 @@ interface AvatarPickerProps {
 }
 
 export function AvatarPicker({ name, url, onChange, onBusyChange }: AvatarPickerProps): ReactElement {
-  const { t } = useTranslation();
   const upload = useUpload();
   const [chosenUrl, setChosenUrl] = useState<string | null>();
   const [problem, setProblem] = useState<string | null>(null);

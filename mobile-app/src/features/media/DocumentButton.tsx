@@ -1,7 +1,7 @@
 import { useRef, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Grow, IconDisc, Text, Touchable } from '@/components';
+import { t } from '@/i18n';
 import { accents, colors, radius, size, space, tones } from '@/theme';
 import type { LocalFile } from './device/types';
 import { canDropFiles, useFileDrop } from './device/useFileDrop';
@@ -14,7 +14,6 @@ interface DocumentButtonProps {
 }
 
 export function DocumentButton({ disabled, onPress, onDrop }: DocumentButtonProps): ReactElement {
-  const { t } = useTranslation();
   const place = useRef<View>(null);
   const dragging = useFileDrop(place, onDrop);
   const hint = t('media.picker.documentHint');

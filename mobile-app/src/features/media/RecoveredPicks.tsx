@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components';
+import { t } from '@/i18n';
 import { useStore } from '@/lib/store';
 import type { LocalFile } from './device/types';
 import { recoveredPicks, takeRecoveredPicks } from './recovered';
@@ -10,7 +10,6 @@ export function RecoveredPicks({
 }: {
   onAttach: (files: LocalFile[]) => unknown;
 }): ReactElement | null {
-  const { t } = useTranslation();
   if (useStore(recoveredPicks).length === 0) return null;
   return (
     <Banner

@@ -1,14 +1,13 @@
 import type { MediaItem } from '@school-family/contract';
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '@/components';
+import { t } from '@/i18n';
 import { saveToDevice } from './device/save';
 import { reportFailedSave, reportSave } from './SaveFileButton';
 
 /** After a failure part way, the next tap saves only the rest. */
 export function SaveAllButton({ photos }: { photos: MediaItem[] }): ReactElement {
-  const { t } = useTranslation();
   const [savedIds, setSavedIds] = useState<string[]>([]);
   const left = photos.filter(({ id }) => !savedIds.includes(id));
   const [done, total] = [photos.length - left.length, photos.length];

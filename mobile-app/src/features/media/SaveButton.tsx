@@ -1,8 +1,8 @@
 import type { MediaItem } from '@school-family/contract';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '@/components';
+import { t } from '@/i18n';
 import { saveTarget, saveToDevice } from './device/save';
 import { reportFailedSave, reportSave } from './SaveFileButton';
 
@@ -14,7 +14,6 @@ interface SaveButtonProps {
 }
 
 export function SaveButton({ item, name, variant }: SaveButtonProps): ReactElement {
-  const { t } = useTranslation();
   const save = useMutation({
     mutationFn: () => saveToDevice([item]),
     onSuccess: (outcome) => reportSave(outcome, t('media.save.saved')),

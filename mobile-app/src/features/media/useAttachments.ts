@@ -1,6 +1,6 @@
 import { limits, titleFromFileName, type Upload } from '@school-family/contract';
 import { useEffect, useRef, useState } from 'react';
-import { confirm } from '@/components';
+import { confirm, toast } from '@/components';
 import { t } from '@/i18n';
 import { ApiError } from '@/lib/apiError';
 import { pickFiles } from './device/pick';
@@ -78,6 +78,15 @@ export function useAttachments(existing: Upload[] = [], { onDocument }: Options 
     else if (files.length > 0) await add(files);
   }
 
+  /** A post cannot go until a failed file is removed, which must not cost the person their only copy of it. */
+  async function remove(key: string): Promise<void> {
+    const { file, state } = queue.uploads.get().find((upload) => upload.key === key) ?? {};
+    const keepsFile = !!file?.isOnlyCopy && state?.status === 'failed';
+    queue.remove(key, { keepsFile });
+    const outcome = keepsFile && (await turnAway(file));
+    if (outcome) toast.info(outcome);
+  }
+
   async function confirmRefusals(): Promise<boolean> {
     if (refusals.length === 0) return true;
     const agreed = await confirm({
@@ -111,7 +120,7 @@ export function useAttachments(existing: Upload[] = [], { onDocument }: Options 
     pick,
     add,
     retry: (key) => queue.retry(key),
-    remove: (key) => queue.remove(key),
+    remove: (key) => void remove(key),
     finish,
   };
 }

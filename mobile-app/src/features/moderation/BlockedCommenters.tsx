@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button, Card, ListRow, Text } from '@/components';
+import { t } from '@/i18n';
 import { useBlockedCommenters, useUnblock } from './queries';
 
 export function BlockedCommenters(): ReactElement | null {
-  const { t } = useTranslation();
   const people = useBlockedCommenters().data;
   const unblocking = useUnblock();
   if (!people?.length) return null;

@@ -1,17 +1,16 @@
 import { api, type Comment } from '@school-family/contract';
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button, confirm, IconButton, toast } from '@/components';
 import { refreshPostScreen } from '@/features/posts/cache';
+import { t } from '@/i18n';
 import { call } from '@/lib/api';
 import { space } from '@/theme';
 import { ReportSheet } from './ReportSheet';
 
 /** Beside someone else's comment: report it, or block its author. */
 export function CommentMenu({ comment }: { comment: Comment }): ReactElement {
-  const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
   const { id: commentId, postId } = comment;
   const name = comment.author.displayName;

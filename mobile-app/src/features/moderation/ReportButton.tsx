@@ -1,11 +1,10 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { IconButton, ListRow } from '@/components';
+import { t } from '@/i18n';
 import { ReportSheet } from './ReportSheet';
 
 /** For a post it is an icon, which fits a header. For a class it is a row of a list. */
 export function ReportButton(target: { postId: string } | { classId: string }): ReactElement {
-  const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
   const title = t('postId' in target ? 'moderation.report.post' : 'moderation.report.class');
   const open = (): void => setIsOpen(true);

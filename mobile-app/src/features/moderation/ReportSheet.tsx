@@ -2,7 +2,6 @@ import { api, newReport, reportReason, type BodyOf } from '@school-family/contra
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
 import { Controller } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import {
   Button,
   Choice,
@@ -14,6 +13,7 @@ import {
   Text,
   toast,
 } from '@/components';
+import { t } from '@/i18n';
 import { call } from '@/lib/api';
 import { useSchemaForm } from '@/lib/forms';
 
@@ -28,7 +28,6 @@ interface ReportSheetProps {
 }
 
 export function ReportSheet({ title, target, onClose, children }: ReportSheetProps): ReactElement {
-  const { t } = useTranslation();
   const { control, handleSubmit, getValues } = useSchemaForm(newReport, { note: '' });
   const sending = useMutation({
     mutationFn: (body: BodyOf<typeof api.reportClass>) =>

@@ -1,7 +1,6 @@
 import type { CommentReport } from '@school-family/contract';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   Badge,
   Button,
@@ -15,11 +14,11 @@ import {
   Screen,
   Text,
 } from '@/components';
+import { t } from '@/i18n';
 import { formatDateTime } from '@/i18n/dates';
 import { useCloseReport, useReports } from './queries';
 
 function ReportCard({ classId, report }: { classId: string; report: CommentReport }): ReactElement {
-  const { t } = useTranslation();
   const closing = useCloseReport(classId, report.id);
 
   async function askToDelete(): Promise<void> {
@@ -64,7 +63,6 @@ function ReportCard({ classId, report }: { classId: string; report: CommentRepor
 }
 
 export function ReportsScreen({ classId }: { classId: string }): ReactElement {
-  const { t } = useTranslation();
   return (
     <Screen title={t('moderation.reports.title')}>
       <OfflineBanner />

@@ -1,10 +1,10 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CountBadge, formatCount, Icon, Text, Touchable } from '@/components';
 import { useUnreadCount } from '@/features/inbox/queries';
+import { t } from '@/i18n';
 import { colors, radius, shadow, size, space } from '@/theme';
 
 export const BOTTOM_BAR_CLEARANCE = size.bottomBar + space.lg;
@@ -18,7 +18,6 @@ const tabs = [
 type TabProps = (typeof tabs)[number] & { active: boolean; count: number; onPress: () => void };
 
 function Tab({ name, icon, active, count, onPress }: TabProps): ReactElement {
-  const { t } = useTranslation();
   const color = active ? 'gold' : 'onDark';
   const label = t(`common.tabs.${name}`);
   return (

@@ -1,10 +1,9 @@
 import { router, type ErrorBoundaryProps } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button, Empty, Screen } from '@/components';
+import { t } from '@/i18n';
 
 export function NotFoundScreen(): ReactElement {
-  const { t } = useTranslation();
   return (
     <Screen title={t('common.appName')} back={false}>
       <Empty icon="compass" title={t('common.noSuchPage')}>
@@ -15,7 +14,6 @@ export function NotFoundScreen(): ReactElement {
 }
 
 export function CrashScreen({ retry }: ErrorBoundaryProps): ReactElement {
-  const { t } = useTranslation();
   return (
     <Screen title={t('common.appName')} back={false}>
       <Empty icon="alert-circle" title={t('common.unexpected')}>

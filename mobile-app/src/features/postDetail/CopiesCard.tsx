@@ -1,13 +1,12 @@
 import type { Post, PostCopy } from '@school-family/contract';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Card, ListRow, QueryState, Text } from '@/components';
 import { usePostCopies } from '@/features/posts/queries';
+import { t } from '@/i18n';
 
 /** For a teacher: each class that a post was sent to, with how many there have read and answered it. */
 export function CopiesCard({ post }: { post: Post }): ReactElement {
-  const { t } = useTranslation();
   const query = usePostCopies(post);
   const isCounted = post.kind === 'notice' && !post.publishAt;
 

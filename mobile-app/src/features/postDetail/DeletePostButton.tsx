@@ -1,10 +1,10 @@
 import { api, type Post } from '@school-family/contract';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { confirm, IconButton, toast } from '@/components';
 import { postChanged, postRemoved } from '@/features/posts/cache';
 import { useWhichClasses } from '@/features/posts/useWhichClasses';
+import { t } from '@/i18n';
 import { call } from '@/lib/api';
 import { isGone } from '@/lib/apiError';
 import { useOnline } from '@/lib/network';
@@ -18,7 +18,6 @@ async function countRecordings(post: Post): Promise<number> {
 }
 
 export function DeletePostButton({ post, onDeleted }: { post: Post; onDeleted: () => void }): ReactElement {
-  const { t } = useTranslation();
   const online = useOnline();
   const whichClasses = useWhichClasses(post);
   const wording = post.publishAt ? 'scheduled' : 'detail';

@@ -1,7 +1,6 @@
 import { readableSymbols } from '@school-family/contract';
 import { router } from 'expo-router';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { RefreshControl, StyleSheet, View, type ScrollView } from 'react-native';
 import {
   Banner,
@@ -28,6 +27,7 @@ import { refreshPostScreen } from '@/features/posts/cache';
 import { recordRead } from '@/features/posts/readOutbox';
 import { SlipHeadline } from '@/features/slips/SlipHeadline';
 import { SlipSection } from '@/features/slips/SlipSection';
+import { t } from '@/i18n';
 import { useOnline } from '@/lib/network';
 import { useMe } from '@/lib/session';
 import { space } from '@/theme';
@@ -43,7 +43,6 @@ import { ScheduledBanner } from './ScheduledBanner';
 import { TeacherTools } from './TeacherTools';
 
 function FullPost({ post }: Pick<PostInClass, 'post'>): ReactElement {
-  const { t } = useTranslation();
   const { readCount, audienceCount } = post;
   return (
     <Card style={styles.spaced}>
@@ -85,7 +84,6 @@ function FullPost({ post }: Pick<PostInClass, 'post'>): ReactElement {
  * may have been left on with nobody looking.
  */
 function Receipt({ post }: Pick<PostInClass, 'post'>): ReactElement | null {
-  const { t } = useTranslation();
   const { paddingHorizontal } = useContentStyle();
   if (!useReadOnOpen(post)) return null;
   return (
@@ -105,7 +103,6 @@ interface PostDetailProps extends PostInClass {
 }
 
 function Actions({ onDeleted, ...subject }: PostDetailProps): ReactElement {
-  const { t } = useTranslation();
   const { post } = subject;
   const online = useOnline();
   return (
@@ -125,7 +122,6 @@ function Actions({ onDeleted, ...subject }: PostDetailProps): ReactElement {
 }
 
 function PostDetail({ onDeleted, ...subject }: PostDetailProps): ReactElement {
-  const { t } = useTranslation();
   const { post, schoolClass } = subject;
   const { error, refetch } = usePost(post.id);
   const pull = usePullToRefresh(() => refreshPostScreen(post.id));
@@ -177,7 +173,6 @@ function PostDetail({ onDeleted, ...subject }: PostDetailProps): ReactElement {
 }
 
 export function PostScreen({ postId }: { postId: string }): ReactElement {
-  const { t } = useTranslation();
   const [isDeleted, setDeleted] = useState(false);
   // The screen is emptied before it is left, so that it does not ask about a comment for a post that is gone.
   useEffect(() => {

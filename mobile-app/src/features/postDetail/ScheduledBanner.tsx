@@ -2,11 +2,11 @@ import { api } from '@school-family/contract';
 import { useMutation } from '@tanstack/react-query';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Banner, confirm, toast } from '@/components';
 import { storePost } from '@/features/posts/cache';
 import { useCanEdit, type PostInClass } from '@/features/posts/PostGate';
 import { useWhichClasses } from '@/features/posts/useWhichClasses';
+import { t } from '@/i18n';
 import { call } from '@/lib/api';
 import { useOnline } from '@/lib/network';
 
@@ -16,7 +16,6 @@ export function ScheduledBanner({
   publishAt,
   ...subject
 }: PostInClass & { publishAt: string }): ReactElement {
-  const { t } = useTranslation();
   const { post } = subject;
   const online = useOnline();
   const whichClasses = useWhichClasses(post);

@@ -2,17 +2,16 @@ import { api, type Post, type SchoolClass } from '@school-family/contract';
 import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button, ListRow, Row, Sheet, toast } from '@/components';
 import { canPostIn, useClasses } from '@/features/classes/queries';
 import { startDraftFrom } from '@/features/compose/drafts';
 import { storePost } from '@/features/posts/cache';
 import type { PostInClass } from '@/features/posts/PostGate';
+import { t } from '@/i18n';
 import { call } from '@/lib/api';
 import { useOnline } from '@/lib/network';
 
 function PinButton({ post }: { post: Post }): ReactElement {
-  const { t } = useTranslation();
   const pinning = useMutation({
     mutationFn: () => call(api.pinPost, { params: { id: post.id }, body: { pinned: !post.pinned } }),
     onSuccess(saved) {
@@ -36,7 +35,6 @@ function PinButton({ post }: { post: Post }): ReactElement {
 
 /** A post in an archived class, such as last year's, can start one in any class that is still open. */
 function ReuseButton({ post, schoolClass }: PostInClass): ReactElement | null {
-  const { t } = useTranslation();
   const online = useOnline();
   const [choosing, setChoosing] = useState(false);
   const openClasses = useClasses().data?.filter(canPostIn) ?? [];

@@ -1,11 +1,11 @@
 import { readableSymbols, type Post } from '@school-family/contract';
 import { router } from 'expo-router';
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Badge, Button, Card, Icon, ProgressBar, Row, Stack, Text, Touchable } from '@/components';
 import { DocumentCovers } from '@/features/documents/DocumentCovers';
 import { MediaGrid } from '@/features/media/MediaGrid';
+import { t } from '@/i18n';
 import { colors, size, space } from '@/theme';
 import { postSize } from '@/theme/posts';
 import { PostAudience, PostByline } from './PostParts';
@@ -17,7 +17,6 @@ import { SlipBadge } from './SlipBadge';
 const PREVIEW_LINES = { news: 4, notice: 2, learning: 2 };
 
 function ReadState({ post }: { post: Post }): ReactElement {
-  const { t } = useTranslation();
   const { readCount, audienceCount = 0 } = post;
   if (readCount === undefined)
     return post.read ? (
@@ -46,7 +45,6 @@ function ReadState({ post }: { post: Post }): ReactElement {
 }
 
 export const PostCard = memo(function PostCard({ post }: { post: Post }): ReactElement {
-  const { t } = useTranslation();
   const openDetail = (): void => router.navigate(`/posts/${post.id}`);
   const open = post.kind === 'learning' ? () => router.navigate(`/learning/${post.id}`) : openDetail;
   const isUnread = post.kind === 'notice' && post.read === false;

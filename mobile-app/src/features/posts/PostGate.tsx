@@ -1,9 +1,9 @@
 import type { Post, SchoolClass } from '@school-family/contract';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { QueryState, Screen } from '@/components';
 import { ClassGate } from '@/features/classes/ClassGate';
 import { canPostIn } from '@/features/classes/queries';
+import { t } from '@/i18n';
 import { useMe } from '@/lib/session';
 import { usePost } from './queries';
 
@@ -24,7 +24,6 @@ interface PostGateProps {
 
 /** Shows a post's screen once the post is there, and until then that it is loading, unreachable or gone. */
 export function PostGate({ postId, title, children }: PostGateProps): ReactElement {
-  const { t } = useTranslation();
   const query = usePost(postId);
   const post = query.data;
   if (post)

@@ -1,16 +1,16 @@
 import type { Post } from '@school-family/contract';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useRef, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { Button, ErrorCard, QueryState, useContentStyle, useRowsInViewFirst } from '@/components';
+import { ErrorCard, QueryState, useContentStyle, useRowsInViewFirst } from '@/components';
+import { t } from '@/i18n';
 import { useLoadMore } from '@/lib/useLoadMore';
 import { usePullToRefresh } from '@/lib/usePullToRefresh';
-import { colors, radius, shadow, size, space } from '@/theme';
+import { colors, size, space } from '@/theme';
 import { refreshFirstPage, type PostFilter } from './cache';
+import { NewPostMarker } from './NewPostMarker';
 import { PostCard } from './PostCard';
 import { usePosts } from './queries';
-import { useNewPostMarker } from './useNewPostMarker';
 
 interface PostListProps extends PostFilter {
   classId: string;
@@ -40,14 +40,20 @@ function typeOf(row: ListRow): string {
 }
 
 export function PostList({ classId, header, empty, ...filter }: PostListProps): ReactElement {
-  const { t } = useTranslation();
   const query = usePosts(classId, filter);
   const { data: posts = [], hasNextPage, isFetchNextPageError, error, fetchNextPage } = query;
   const loadMore = useLoadMore(query);
   const pull = usePullToRefresh(() => refreshFirstPage(classId, filter));
   const content = useContentStyle();
   const list = useRef<FlashListRef<ListRow>>(null);
-  const { hasNewPost, scrollToTop, onScroll } = useNewPostMarker(list, posts[0]);
+  const [newest] = posts;
+  // The time of the newest post when the top of the list went out of view. Unset while the top is in view.
+  const [seenUpTo, setSeenUpTo] = useState<string>();
+
+  function onScroll(): void {
+    const isAtTop = (list.current?.getFirstVisibleIndex() ?? 0) <= 0;
+    setSeenUpTo(isAtTop ? undefined : (seenUpTo ?? newest?.createdAt));
+  }
 
   const firstPageError = isFetchNextPageError ? null : error;
   const top = (
@@ -82,16 +88,8 @@ export function PostList({ classId, header, empty, ...filter }: PostListProps): 
           </View>
         }
       />
-      {hasNewPost && (
-        <View aria-live="polite" style={[styles.marker, { bottom: content.paddingBottom }]}>
-          <Button
-            compact
-            pill
-            icon="arrow-up"
-            accessibilityLabel={t('posts.newAbove')}
-            onPress={scrollToTop}
-          />
-        </View>
+      {newest && !!seenUpTo && newest.createdAt > seenUpTo && (
+        <NewPostMarker post={newest} onShow={() => void list.current?.scrollToIndex({ index: 0 })} />
       )}
     </View>
   );
@@ -102,11 +100,4 @@ const styles = StyleSheet.create({
   top: { gap: space.md, paddingTop: space.md },
   item: { paddingBottom: space.md },
   footer: { paddingBottom: size.fab },
-  // At the bottom, since the toast about the same post covers the top.
-  marker: {
-    ...shadow.floating,
-    position: 'absolute',
-    alignSelf: 'center',
-    borderRadius: radius.pill,
-  },
 });

@@ -1,8 +1,8 @@
 import type { Post } from '@school-family/contract';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Avatar, Badge, Grow, Icon, Row, Text } from '@/components';
+import { t } from '@/i18n';
 import { formatDateTime } from '@/i18n/dates';
 import { useFormatWhen } from '@/lib/useFormatWhen';
 import { colors, radius, size, space, tones } from '@/theme';
@@ -16,7 +16,6 @@ interface PartProps {
 }
 
 export function PostByline({ post, full }: PartProps): ReactElement {
-  const { t } = useTranslation();
   const formatWhen = useFormatWhen();
   const time = (full ? formatDateTime : formatWhen)(post.createdAt);
   return (
@@ -37,7 +36,6 @@ export function PostByline({ post, full }: PartProps): ReactElement {
 
 /** Says who a post for chosen children is for. The server tells a parent of their own children only. */
 function ChosenChildren({ post, full }: PartProps): ReactElement {
-  const { t } = useTranslation();
   const names = childNames(post.audienceNames, full ? Infinity : undefined);
   return (
     <Row gap="xs" style={styles.audience}>
@@ -51,7 +49,6 @@ function ChosenChildren({ post, full }: PartProps): ReactElement {
 
 /** To whom a post goes, when and how urgently. An ordinary one that the whole class has shows nothing. */
 export function PostAudience({ post, full }: PartProps): ReactElement | null {
-  const { t } = useTranslation();
   if (post.wholeClass && !post.urgent && !post.publishAt) return null;
   return (
     <Row wrap gap="xs">

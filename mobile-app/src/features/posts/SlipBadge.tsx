@@ -1,11 +1,10 @@
 import type { Post, PostSlip } from '@school-family/contract';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Badge, Row, Text } from '@/components';
+import { t } from '@/i18n';
 import { useDeadline } from './useDeadline';
 
 function SlipState({ slip }: { slip: PostSlip }): ReactElement {
-  const { t } = useTranslation();
   const { isOpen, label } = useDeadline(slip);
   const { state, answeredCount, childCount, disputedCount } = slip;
   const isDone = state ? state === 'answered' : !!childCount && answeredCount === childCount;

@@ -32,7 +32,7 @@ function detailOf(postId: string): Query[] {
   return cache.findAll({ queryKey: postKey(postId), exact: true });
 }
 
-/** Leaves a search's words aside, since only the server can look inside documents. */
+/** Ignores `q`, since only the server can search. */
 export function fitsFilter(post: Post, { kind, only }: PostFilter): boolean {
   if (kind && kind !== post.kind) return false;
   return !only || (only === 'pinned' ? post.pinned : !!post.publishAt);
@@ -104,10 +104,14 @@ export async function postChanged(ref: PostRef): Promise<void> {
   if (!signal.aborted) requests.delete(ref.id);
 }
 
-export function postRemoved({ id, classId }: PostRef): void {
-  cancelRequest(id);
+export function unlistPost({ id, classId }: PostRef): void {
   for (const list of listsOf(classId)) patchQuery<PostPages>(list, (pages) => removeFromPages(pages, id));
   removeSavedPost(id);
+}
+
+export function postRemoved({ id, classId }: PostRef): void {
+  cancelRequest(id);
+  unlistPost({ id, classId });
   queryClient.removeQueries({ queryKey: postKey(id), type: 'inactive' });
   // A screen that still shows the post asks for it again, and is told that it is gone.
   void refreshPostScreen(id);

@@ -4,12 +4,14 @@ import {
   useQuery,
   type QueryKey,
   type UseInfiniteQueryResult,
+  type UseQueryOptions,
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { allSavedPosts, savedPostsOf } from '@/features/offline/cache';
 import { call } from '@/lib/api';
-import { itemsIn, nextPage, postKey, queryClient } from '@/lib/queries';
-import { fitsFilter, listedPost, postListKey, type PostFilter } from './cache';
+import { isGone } from '@/lib/apiError';
+import { itemsIn, nextPage, postKey, queryClient, quietRefetch, type QueryLike } from '@/lib/queries';
+import { fitsFilter, listedPost, postListKey, unlistPost, type PostFilter } from './cache';
 import type { PostPages } from './pages';
 
 /** A first page that came from the device holds up to 100 posts, and must not shrink under its reader. */
@@ -43,13 +45,32 @@ export function usePosts(classId: string, filter: PostFilter = {}): UseInfiniteQ
   });
 }
 
-export function usePost(postId: string): UseQueryResult<Post> {
-  return useQuery({
+function heldPost(postId: string): Post | undefined {
+  return listedPost(postId) ?? allSavedPosts().find(({ id }) => id === postId);
+}
+
+async function fetchPost(id: string, signal: AbortSignal): Promise<Post> {
+  try {
+    return await call(api.getPost, { params: { id }, signal });
+  } catch (error) {
+    // Otherwise the copy in a list would become this query's initial data again.
+    const held = isGone(error) && heldPost(id);
+    if (held) unlistPost(held);
+    throw error;
+  }
+}
+
+export function postQuery(postId: string): UseQueryOptions<Post> {
+  return {
     queryKey: postKey(postId),
-    queryFn: ({ signal }) => call(api.getPost, { params: { id: postId }, signal }),
-    initialData: () => listedPost(postId) ?? allSavedPosts().find(({ id }) => id === postId),
+    queryFn: ({ signal }) => fetchPost(postId, signal),
+    initialData: () => heldPost(postId),
     initialDataUpdatedAt: 0,
-  });
+  };
+}
+
+export function usePost(postId: string): QueryLike<Post> {
+  return useQuery({ ...postQuery(postId), ...quietRefetch });
 }
 
 /** Its key names no post, so that a read or an answer in any of the classes refreshes it. */

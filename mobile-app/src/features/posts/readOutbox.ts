@@ -1,5 +1,5 @@
 import { api, type Post } from '@school-family/contract';
-import { refreshClasses } from '@/features/classes/queries';
+import { refreshUnreadCount } from '@/features/classes/queries';
 import { call } from '@/lib/api';
 import { isGone } from '@/lib/apiError';
 import { deviceStore } from '@/lib/deviceStore';
@@ -39,7 +39,7 @@ async function deliver(receipt: Receipt): Promise<void> {
   if (unsent.get(id)?.version === version) unsent.delete(id);
   // Again, for a list that was fetched while the receipt was on its way.
   showAsRead(receipt);
-  void refreshClasses();
+  refreshUnreadCount(receipt.classId);
   await store();
 }
 

@@ -1,7 +1,7 @@
 import { api, type Post, type PostCopy } from '@school-family/contract';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button, Sheet, Text } from '@/components';
+import { t } from '@/i18n';
 import { call } from '@/lib/api';
 
 interface Act {
@@ -22,7 +22,6 @@ interface WhichClasses {
 
 /** Asks whether something is to be done to this class's post alone, or to its copies in other classes too. */
 export function useWhichClasses(post: Post): WhichClasses {
-  const { t } = useTranslation();
   const [asked, setAsked] = useState<Act & { copies: PostCopy[]; resolve: (reach: Reach) => void }>();
 
   const ask: WhichClasses['ask'] = async (act, ifAlone = async () => true) => {

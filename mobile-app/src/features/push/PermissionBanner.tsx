@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components';
+import { t } from '@/i18n';
 import { canOpenSettings, openSettings } from '@/lib/permissions';
 import { askToNotify, useNotificationPermission } from './permission';
 
 export function PermissionBanner(): ReactElement | null {
-  const { t } = useTranslation();
   const permission = useNotificationPermission();
   if (permission !== 'denied' && permission !== 'undetermined') return null;
 

@@ -1,9 +1,9 @@
 import { formatPhone } from '@school-family/contract';
 import { openURL } from 'expo-linking';
 import { Fragment, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Avatar, Card, Divider, Grow, Icon, IconButton, Row, Stack, Text, toast } from '@/components';
+import { t } from '@/i18n';
 import { size, space, tones } from '@/theme';
 import type { Status } from './textStatus';
 
@@ -22,7 +22,6 @@ export interface ChildRow {
 }
 
 function ContactLine({ name, status, phone }: Contact): ReactElement {
-  const { t } = useTranslation();
   const number = phone && formatPhone(phone);
   return (
     <Row gap="xs" style={styles.contact}>

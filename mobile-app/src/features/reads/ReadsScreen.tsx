@@ -1,10 +1,10 @@
 import { formatPhone, type ReadList } from '@school-family/contract';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button, Card, Empty, OfflineBanner, ProgressBar, QueryState, Screen, Text } from '@/components';
 import { canPostIn } from '@/features/classes/queries';
 import { PostGate, type PostInClass } from '@/features/posts/PostGate';
+import { t } from '@/i18n';
 import { usePullToRefresh } from '@/lib/usePullToRefresh';
 import { ChildReads, type ChildRow } from './ChildReads';
 import { useReadList } from './queries';
@@ -41,7 +41,6 @@ function notJoinedRows({ notJoined }: ReadList): ChildRow[] {
 }
 
 function Tally({ readCount, audienceCount }: ReadList): ReactElement {
-  const { t } = useTranslation();
   if (audienceCount === 0) return <Empty icon="users" title={t('reads.nobody')} />;
   const label = t('posts.readCount', { readCount, audienceCount });
   return (
@@ -58,7 +57,6 @@ function Tally({ readCount, audienceCount }: ReadList): ReactElement {
 }
 
 function Reads({ post, schoolClass }: PostInClass): ReactElement {
-  const { t } = useTranslation();
   const query = useReadList(post.id);
   const pull = usePullToRefresh(query.refetch);
   const someoneIsLeft =
@@ -105,7 +103,6 @@ function Reads({ post, schoolClass }: PostInClass): ReactElement {
 }
 
 export function ReadsScreen({ postId }: { postId: string }): ReactElement {
-  const { t } = useTranslation();
   return (
     <PostGate postId={postId} title={t('reads.title')}>
       {(subject) => <Reads {...subject} />}

@@ -1,8 +1,8 @@
 import type { ReminderPlan } from '@school-family/contract';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button, confirm, ErrorCard, Text, toast } from '@/components';
+import { childNames } from '@/features/posts/childNames';
 import { t } from '@/i18n';
 import { formatTime, formatWait } from '@/i18n/dates';
 import { useOnline } from '@/lib/network';
@@ -13,13 +13,10 @@ import { sendReminder, useReminderPlan } from './queries';
 const NAMES_SHOWN = 8;
 
 function namesOf(children: ReminderPlan['children']): string {
-  const names = children
-    .slice(0, NAMES_SHOWN)
-    .map(({ name }) => name)
-    .join(', ');
-  return children.length > NAMES_SHOWN
-    ? t('reads.andMore', { names, more: children.length - NAMES_SHOWN })
-    : names;
+  return childNames(
+    children.map(({ name }) => name),
+    NAMES_SHOWN,
+  );
 }
 
 /** Who will be texted and when, and who gets only a push. */
@@ -37,7 +34,6 @@ function describe({ children, textsHeldUntil }: ReminderPlan): string {
 
 /** Shows nothing while there is nobody to remind. */
 export function RemindButton({ postId }: { postId: string }): ReactElement | null {
-  const { t } = useTranslation();
   const formatWhen = useFormatWhen();
   const online = useOnline();
   const { data: plan, dataUpdatedAt, error, refetch } = useReminderPlan(postId);

@@ -10,7 +10,7 @@ const PATIENCE_MS = 3000;
 const RECHECK_MS = 4000;
 
 /**
- * Keeps the socket connected, and returns true once it is, or has had its time. Connecting refetches every query,
+ * Keeps the socket connected, and returns true once it is, or after 3 seconds. Connecting refetches every query,
  * so those that no screen is waiting for should start only then.
  */
 export function useRealtime(): boolean {

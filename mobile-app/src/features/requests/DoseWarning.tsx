@@ -1,11 +1,10 @@
 import type { FamilyRequest, Role } from '@school-family/contract';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components';
+import { t } from '@/i18n';
 
 /** What must be read before the dose itself. */
 export function DoseWarning({ request, role }: { request: FamilyRequest; role: Role }): ReactElement | null {
-  const { t } = useTranslation();
   const { withdrawnAt, cancelReason, awaitsConfirmation, sameDoses } = request;
   if (withdrawnAt) {
     const why = t(`requests.stopped.${cancelReason ?? 'withdrawn'}`);

@@ -1,7 +1,6 @@
 import { readTimeOfDay, requestLimits } from '@school-family/contract';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
   Button,
@@ -16,6 +15,7 @@ import {
   Stack,
   Text,
 } from '@/components';
+import { t } from '@/i18n';
 import { formatDate } from '@/i18n/dates';
 import { problemText } from '@/i18n/messages';
 import { space } from '@/theme';
@@ -35,7 +35,6 @@ function UsualTimes({
   times: string[];
   onChange: (times: string[]) => void;
 }): ReactElement {
-  const { t } = useTranslation();
   function toggle(words: string): void {
     const others = times.filter((time) => time.trim() && time !== words);
     const next = times.includes(words) ? others : [...others, words];
@@ -56,7 +55,6 @@ function UsualTimes({
 }
 
 function DosingTimes({ control }: Pick<RequestForm, 'control'>): ReactElement {
-  const { t } = useTranslation();
   const { field, formState } = useController({ control, name: 'times' });
   const { ref, value: times, onChange } = field;
   const errors = formState.errors.times;
@@ -112,7 +110,6 @@ function DosingTimes({ control }: Pick<RequestForm, 'control'>): ReactElement {
 }
 
 export function MedicationFields({ control }: Pick<RequestForm, 'control'>): ReactElement {
-  const { t } = useTranslation();
   const { field: date, fieldState } = useController({ control, name: 'date' });
   return (
     <>

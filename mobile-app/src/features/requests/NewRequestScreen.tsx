@@ -1,9 +1,8 @@
 import { requestType, type Child, type FamilyRequest, type SchoolClass } from '@school-family/contract';
 import { useMutation } from '@tanstack/react-query';
 import { router, useLocalSearchParams } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useController, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import {
   Button,
   Checkbox,
@@ -20,6 +19,7 @@ import {
 import { ChildChoice, chosenChildId } from '@/features/classes/ChildChoice';
 import { ClassGate } from '@/features/classes/ClassGate';
 import { useChildren } from '@/features/classes/queries';
+import { t } from '@/i18n';
 import { showFieldErrors, useSchemaForm } from '@/lib/forms';
 import { draftSchema, emptyDraft, hasTypedText, repeatOf } from './draft';
 import { MedicationFields, privateText } from './MedicationFields';
@@ -36,7 +36,6 @@ interface NewRequestFormProps {
 }
 
 function NewRequestForm({ schoolClass, family, earlier, repeatId }: NewRequestFormProps): ReactElement {
-  const { t } = useTranslation();
   const repeated = earlier.find(({ id }) => id === repeatId);
   const form = useSchemaForm(
     draftSchema,
@@ -123,12 +122,13 @@ function NewRequestForm({ schoolClass, family, earlier, repeatId }: NewRequestFo
 }
 
 export function NewRequestScreen({ classId }: { classId: string }): ReactElement {
-  const { t } = useTranslation();
   const title = t('requests.form.title');
   const { repeat } = useLocalSearchParams<{ repeat?: string }>();
   const family = useChildren(classId);
   const earlier = useRequests(classId);
-  const awaitsRepeated = !!repeat && !earlier.data;
+  // Only the first load is awaited. The list loads afresh at midnight, and the form must not start over then.
+  const [awaitsRepeated, setAwaitsRepeated] = useState(!!repeat);
+  if (awaitsRepeated && earlier.data) setAwaitsRepeated(false);
   return (
     <ClassGate classId={classId} title={title}>
       {(schoolClass) =>

@@ -1,8 +1,8 @@
 import { seoulDate, type FamilyRequest } from '@school-family/contract';
 import { subDays } from 'date-fns/subDays';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Card, ListRow, Text } from '@/components';
+import { t } from '@/i18n';
 import { formatDate } from '@/i18n/dates';
 import { useNow } from '@/lib/useNow';
 import { doseSummary } from './dosing';
@@ -17,7 +17,6 @@ interface RecentDosesProps {
 
 /** The doses of the last day that had any, since a course of medicine runs for several days. */
 export function RecentDoses({ requests, onPick }: RecentDosesProps): ReactElement | null {
-  const { t } = useTranslation();
   const since = seoulDate(subDays(useNow(), DAYS_BACK));
   const past = requests.filter(
     ({ type, state, group, date }) =>

@@ -9,8 +9,8 @@ import {
 import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import type { ComponentProps, ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button, confirm, ErrorCard, Field, toast } from '@/components';
+import { t } from '@/i18n';
 import { formatDate } from '@/i18n/dates';
 import { problemText } from '@/i18n/messages';
 import { call } from '@/lib/api';
@@ -70,7 +70,6 @@ function Step({ request, label, question, take, ...look }: StepProps): ReactElem
 }
 
 function Acknowledge({ request, isMoving }: ActionProps): ReactElement {
-  const { t } = useTranslation();
   const reply = useStore(typedReplies)[request.id] ?? '';
   const setReply = (text: string): void => typedReplies.set({ ...typedReplies.get(), [request.id]: text });
   const isTooLong = countCodePoints(reply) > requestLimits.reply;
@@ -101,7 +100,6 @@ function Acknowledge({ request, isMoving }: ActionProps): ReactElement {
 }
 
 export function TeacherActions(props: ActionProps): ReactElement | null {
-  const { t } = useTranslation();
   const { request, isMoving } = props;
   const isTyping = !!useStore(typedReplies)[request.id];
   const isForLaterDay = request.date > seoulDate(useNow()) && request.type === 'medication';
@@ -139,7 +137,6 @@ export function TeacherActions(props: ActionProps): ReactElement | null {
 }
 
 export function ParentActions({ request, schoolClass, isMoving }: ActionProps): ReactElement {
-  const { t } = useTranslation();
   const isOpen = !request.withdrawnAt && request.state !== 'completed';
   const isMine = useMe().id === request.parentId;
   const canRepeat =

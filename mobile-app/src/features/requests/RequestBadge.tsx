@@ -1,7 +1,7 @@
 import { isOverdue, type FamilyRequest } from '@school-family/contract';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Badge, Row } from '@/components';
+import { t } from '@/i18n';
 import { useNow } from '@/lib/useNow';
 
 const looks = {
@@ -13,7 +13,6 @@ const looks = {
 } as const;
 
 export function RequestBadge({ request }: { request: FamilyRequest }): ReactElement {
-  const { t } = useTranslation();
   const ending = request.cancelReason ? 'cancelled' : 'withdrawn';
   const state = request.withdrawnAt ? ending : request.state;
   const isLate = isOverdue(request, useNow()) && (state === 'sent' || state === 'acknowledged');

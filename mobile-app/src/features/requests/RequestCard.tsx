@@ -1,8 +1,8 @@
 import type { FamilyRequest } from '@school-family/contract';
-import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Banner, Card, Divider, Grow, IconDisc, Row, Stack, Text } from '@/components';
+import { t } from '@/i18n';
 import { formatDateTime } from '@/i18n/dates';
 import { DoseWarning } from './DoseWarning';
 import { dosingDayLabel, dosingTimesLabel } from './dosing';
@@ -12,7 +12,6 @@ import { RequestBadge } from './RequestBadge';
 export const requestIcons = { medication: 'thermometer', home: 'home' } as const;
 
 function Dosing({ request }: { request: FamilyRequest }): ReactElement {
-  const { t } = useTranslation();
   const facts = [
     ['date', dosingDayLabel(request.date)],
     ['times', dosingTimesLabel(request.times)],
@@ -40,7 +39,6 @@ function Dosing({ request }: { request: FamilyRequest }): ReactElement {
 }
 
 function History({ request }: { request: FamilyRequest }): ReactElement {
-  const { t } = useTranslation();
   const { parentName, withdrawnAt, cancelReason } = request;
   const steps = [
     [
@@ -71,8 +69,7 @@ function History({ request }: { request: FamilyRequest }): ReactElement {
 }
 
 /** The whole request, never shortened: a teacher acts on what this card says. */
-export function RequestCard(props: ActionProps): ReactElement {
-  const { t } = useTranslation();
+export const RequestCard = memo(function RequestCard(props: ActionProps): ReactElement {
   const {
     request,
     schoolClass: { role },
@@ -116,7 +113,7 @@ export function RequestCard(props: ActionProps): ReactElement {
       <Actions key={request.id} {...props} />
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   fact: { alignItems: 'flex-start' },

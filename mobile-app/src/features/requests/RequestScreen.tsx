@@ -2,9 +2,9 @@ import { api } from '@school-family/contract';
 import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button, ErrorCard, OfflineBanner, QueryState, Screen } from '@/components';
 import { ClassGate } from '@/features/classes/ClassGate';
+import { t } from '@/i18n';
 import { useIsWatched } from '@/lib/useIsWatched';
 import { call } from '@/lib/api';
 import { useRequest } from './queries';
@@ -23,7 +23,6 @@ function MarkRead({ id, version }: { id: string; version: string }): null {
 
 /** One request, as a notification or a text opens it. */
 export function RequestScreen({ requestId }: { requestId: string }): ReactElement {
-  const { t } = useTranslation();
   const query = useRequest(requestId);
   const request = query.data;
   if (!request)

@@ -2,10 +2,20 @@ import type { SchoolClass } from '@school-family/contract';
 import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Button, Empty, OfflineBanner, QueryState, Screen, Stack, Text, useContentStyle } from '@/components';
+import {
+  Button,
+  Empty,
+  OfflineBanner,
+  QueryState,
+  Screen,
+  Stack,
+  Text,
+  useContentStyle,
+  useRowsInViewFirst,
+} from '@/components';
 import { ClassGate } from '@/features/classes/ClassGate';
+import { t } from '@/i18n';
 import { usePullToRefresh } from '@/lib/usePullToRefresh';
 import { space } from '@/theme';
 import { useRequests } from './queries';
@@ -16,7 +26,6 @@ import { useStillRows } from './useStillRows';
 const STAY_AT_OFFSET = { disabled: true };
 
 function RequestList({ schoolClass }: { schoolClass: SchoolClass }): ReactElement {
-  const { t } = useTranslation();
   const { id, name, role, archived } = schoolClass;
   const query = useRequests(id);
   const { rows, areMoving, sortAgain } = useStillRows(query.data);
@@ -61,6 +70,7 @@ function RequestList({ schoolClass }: { schoolClass: SchoolClass }): ReactElemen
         contentContainerStyle={{ ...contentStyle, paddingTop: 0 }}
         maintainVisibleContentPosition={STAY_AT_OFFSET}
         {...pull}
+        {...useRowsInViewFirst()}
         ListHeaderComponent={
           <Stack>
             <OfflineBanner />
@@ -93,7 +103,6 @@ function RequestList({ schoolClass }: { schoolClass: SchoolClass }): ReactElemen
 }
 
 export function RequestsScreen({ classId }: { classId: string }): ReactElement {
-  const { t } = useTranslation();
   return (
     <ClassGate classId={classId} title={t('requests.title')}>
       {(schoolClass) => <RequestList schoolClass={schoolClass} />}

@@ -1,4 +1,4 @@
-import { api, seoulDate, type FamilyRequest } from '@school-family/contract';
+import { api, seoulDate, type FamilyRequest, type SchoolClass } from '@school-family/contract';
 import {
   useInfiniteQuery,
   useQuery,
@@ -40,6 +40,21 @@ export function useRequest(id: string): UseQueryResult<FamilyRequest> {
     ...inMemoryOnly,
     meta: { refreshOn: ['request_updated', 'class_updated'] },
   });
+}
+
+/** For a teacher. Only the number is kept, since requests hold health details. */
+export function useWaitingRequestCount({ id, role }: SchoolClass): number {
+  const { data = 0 } = useQuery({
+    queryKey: classKey(id, 'requests', 'waiting'),
+    async queryFn({ signal }) {
+      const page = await call(api.listRequests, { params: { id }, query: { withdrawn: 'include' }, signal });
+      return page.data.filter((one) => (one.withdrawnAt ? one.awaitsConfirmation : one.state === 'sent'))
+        .length;
+    },
+    enabled: role === 'teacher',
+    meta: { refreshOn: ['request_updated'] },
+  });
+  return data;
 }
 
 export async function refreshRequest({ id, classId }: FamilyRequest): Promise<void> {

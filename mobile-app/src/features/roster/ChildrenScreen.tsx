@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Empty, QueryState, Screen } from '@/components';
 import { DepartedChildren } from '@/features/deletion/DepartedChildren';
+import { t } from '@/i18n';
 import { usePullToRefresh } from '@/lib/usePullToRefresh';
 import { ClassChildren } from './ClassChildren';
 import { useOwnChildren } from './queries';
 
 export function ChildrenScreen(): ReactElement {
-  const { t } = useTranslation();
   const query = useOwnChildren();
   return (
     <Screen title={t('roster.children.title')} {...usePullToRefresh(query.refetch)}>

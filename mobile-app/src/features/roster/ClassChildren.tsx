@@ -1,13 +1,12 @@
 import { api, type OwnChild } from '@school-family/contract';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Avatar, Badge, Button, Card, Divider, Grow, ListRow, Row, Sheet, Stack, Text } from '@/components';
 import { DeleteChildAction } from '@/features/deletion/DeleteChildAction';
+import { t } from '@/i18n';
 import { call } from '@/lib/api';
 import { OneFieldForm } from './OneFieldForm';
 
 function ChildRow({ child }: { child: OwnChild }): ReactElement {
-  const { t } = useTranslation();
   const [isRenaming, setRenaming] = useState(false);
   const renameLabel = t('roster.children.renameFor', { name: child.name });
   return (
@@ -51,7 +50,6 @@ interface ClassChildrenProps {
 
 /** The user's children in one class. */
 export function ClassChildren({ title, place, own }: ClassChildrenProps): ReactElement {
-  const { t } = useTranslation();
   const [isAdding, setAdding] = useState(false);
   const { classId, className, archived } = place;
   const addLabel = t('roster.children.addSiblingTo', { className });

@@ -1,9 +1,9 @@
 import { api, type SchoolClass } from '@school-family/contract';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Card, ErrorCard, ListRow } from '@/components';
 import { ReportButton } from '@/features/moderation/ReportButton';
+import { t } from '@/i18n';
 import { call } from '@/lib/api';
 import { useAction, type Action } from './useAction';
 
@@ -14,7 +14,6 @@ interface ClassEndingProps {
 
 /** Archiving, for teachers, and leaving. */
 export function ClassEnding({ schoolClass, isOnlyTeacher = false }: ClassEndingProps): ReactElement {
-  const { t } = useTranslation();
   const { run, retry, busy, error } = useAction();
   const { id, name, membershipId, role, archived } = schoolClass;
 

@@ -1,10 +1,9 @@
 import { api, fillPath, type SchoolClass } from '@school-family/contract';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { IconButton, ListRow, Sheet } from '@/components';
 import { useSaveFile } from '@/features/media/SaveFileButton';
-import { currentLanguage } from '@/i18n';
+import { currentLanguage, t } from '@/i18n';
 
 /** What a teacher does to the class as a whole. */
 export function ClassMenu({
@@ -12,7 +11,6 @@ export function ClassMenu({
 }: {
   schoolClass: SchoolClass;
 }): ReactElement {
-  const { t } = useTranslation();
   const [isOpen, setOpen] = useState(false);
   const close = (): void => setOpen(false);
   const save = useSaveFile();

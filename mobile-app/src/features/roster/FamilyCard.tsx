@@ -1,8 +1,8 @@
 import type { Family } from '@school-family/contract';
-import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Card, Grow, IconButton, Row, Text } from '@/components';
+import { t } from '@/i18n';
 import { size, space } from '@/theme';
 import { NamesakeNote } from './NamesakeNote';
 import type { Panel } from './panels/panel';
@@ -15,8 +15,11 @@ interface FamilyCardProps {
   open: (panel: Panel) => void;
 }
 
-export function FamilyCard({ family, archived, open }: FamilyCardProps): ReactElement {
-  const { t } = useTranslation();
+export const FamilyCard = memo(function FamilyCard({
+  family,
+  archived,
+  open,
+}: FamilyCardProps): ReactElement {
   const { id: familyId, name } = family;
   return (
     <Card role="group" aria-label={familyLabel(family)} style={styles.card}>
@@ -39,7 +42,7 @@ export function FamilyCard({ family, archived, open }: FamilyCardProps): ReactEl
       {!archived && family.onRoster && <NamesakeNote key={familyId} family={family} open={open} />}
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { gap: 0, paddingTop: space.xs, paddingBottom: space.sm, marginBottom: space.sm },

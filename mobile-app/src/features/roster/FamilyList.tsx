@@ -2,9 +2,20 @@ import type { Roster, SchoolClass } from '@school-family/contract';
 import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Banner, Button, Card, Choice, Empty, Field, Stack, Text, useContentStyle } from '@/components';
+import {
+  Banner,
+  Button,
+  Card,
+  Choice,
+  Empty,
+  Field,
+  Stack,
+  Text,
+  useContentStyle,
+  useRowsInViewFirst,
+} from '@/components';
+import { t } from '@/i18n';
 import { space } from '@/theme';
 import { ClassEnding } from './ClassEnding';
 import { FamilyCard } from './FamilyCard';
@@ -22,7 +33,6 @@ interface FamilyListProps {
 }
 
 export function FamilyList({ roster, schoolClass, banners }: FamilyListProps): ReactElement {
-  const { t } = useTranslation();
   const contentStyle = useContentStyle();
   const [search, setSearch] = useState('');
   const [filter, setFilter] = useState<Filter>('all');
@@ -97,6 +107,7 @@ export function FamilyList({ roster, schoolClass, banners }: FamilyListProps): R
         keyboardShouldPersistTaps="handled"
         // Otherwise the list scrolls after a row as the search narrows, and takes the field out of view.
         maintainVisibleContentPosition={{ disabled: true }}
+        {...useRowsInViewFirst()}
         ListHeaderComponent={header}
         ListEmptyComponent={empty}
         ListFooterComponent={

@@ -1,8 +1,8 @@
 import { api, type Family } from '@school-family/contract';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button, Card, ErrorCard, Row, Text } from '@/components';
+import { t } from '@/i18n';
 import { call } from '@/lib/api';
 import { space } from '@/theme';
 import type { Panel } from './panels/panel';
@@ -15,7 +15,6 @@ interface NamesakeNoteProps {
 
 /** Asks whether an entry is a child who is already listed or, for a true namesake, offers a better name. */
 export function NamesakeNote({ family, open }: NamesakeNoteProps): ReactElement | null {
-  const { t } = useTranslation();
   const { run, retry, busy, error } = useAction();
   const { id: familyId, classId: id, maybeSameAs, listedName } = family;
   if (!maybeSameAs) {

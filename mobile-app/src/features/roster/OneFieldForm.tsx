@@ -1,8 +1,8 @@
 import { childName, formatPhoneAsTyped, phoneNumber } from '@school-family/contract';
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { Button, ErrorCard, FormField } from '@/components';
+import { t } from '@/i18n';
 import { useSchemaForm } from '@/lib/forms';
 import { useAction, type Action } from './useAction';
 
@@ -27,11 +27,10 @@ interface OneFieldFormProps {
 }
 
 export function OneFieldForm(props: OneFieldFormProps): ReactElement {
-  const { t } = useTranslation();
   const { schema, label, input } = kinds[props.kind];
   const form = useSchemaForm<{ value: string }, { value: string }>(schema, { value: props.initial ?? '' });
   const action = useAction(props.onDone);
-  const submit = form.handleSubmit(({ value }) => action.run(props.actionFor(value)));
+  const submit = form.handleSubmit(({ value }) => action.run({ ...props.actionFor(value), input: value }));
   return (
     <>
       <FormField
@@ -47,7 +46,7 @@ export function OneFieldForm(props: OneFieldFormProps): ReactElement {
         onSubmitEditing={() => void submit()}
       />
       {props.children}
-      <ErrorCard error={action.error} onRetry={action.retry} />
+      <ErrorCard error={action.error} onRetry={submit} />
       <Button accessibilityLabel={props.submitLabel} busy={action.busy} onPress={submit} />
     </>
   );

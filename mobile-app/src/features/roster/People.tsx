@@ -1,7 +1,7 @@
 import { api, type Family, type Invitation } from '@school-family/contract';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Badge, Button, ErrorCard, ListRow, Stack, Text } from '@/components';
+import { t } from '@/i18n';
 import { call } from '@/lib/api';
 import { useMe } from '@/lib/session';
 import type { Panel } from './panels/panel';
@@ -19,7 +19,6 @@ function AcceptAnswer({
 }: {
   invitation: Invitation;
 }): ReactElement | null {
-  const { t } = useTranslation();
   const { run, retry, busy, error } = useAction();
   if (state !== 'pending' || !firstMiss) return null;
   const request = { params: { id: classId, invitationId: id }, body: { answer: firstMiss } };
@@ -42,7 +41,6 @@ function AcceptAnswer({
 
 /** One line for each number of a family, or of the class's teachers. */
 export function People({ people, familyId, open }: PeopleProps): ReactElement {
-  const { t } = useTranslation();
   const me = useMe();
   return (
     <Stack gap="xs">

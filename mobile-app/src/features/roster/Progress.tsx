@@ -1,7 +1,7 @@
 import { api, type Roster, type SchoolClass } from '@school-family/contract';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button, Card, ErrorCard, ProgressBar, Stack, Text } from '@/components';
+import { t } from '@/i18n';
 import { call } from '@/lib/api';
 import { resendableCount } from './states';
 import { useAction } from './useAction';
@@ -13,7 +13,6 @@ export function Progress({
   roster: Roster;
   schoolClass: SchoolClass;
 }): ReactElement {
-  const { t } = useTranslation();
   const { run, retry, busy, error } = useAction();
   const { joinedFamilies, expectedFamilies } = roster;
   const progress = t('roster.progress', { joined: joinedFamilies, count: expectedFamilies });

@@ -1,13 +1,12 @@
 import { api } from '@school-family/contract';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { goBack } from '@/components';
 import { ClassFormScreen } from '@/features/classes/ClassFormScreen';
 import { ClassGate } from '@/features/classes/ClassGate';
+import { t } from '@/i18n';
 import { call } from '@/lib/api';
 
 export function RenameClassScreen({ classId }: { classId: string }): ReactElement {
-  const { t } = useTranslation();
   return (
     <ClassGate classId={classId} title={t('roster.menu.rename')}>
       {(schoolClass) => (

@@ -1,9 +1,9 @@
 import type { SchoolClass } from '@school-family/contract';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ErrorCard, IconButton, OfflineBanner, QueryState, Screen } from '@/components';
 import { ClassGate } from '@/features/classes/ClassGate';
+import { t } from '@/i18n';
 import { ClassChildren } from './ClassChildren';
 import { ClassEnding } from './ClassEnding';
 import { ClassMenu } from './ClassMenu';
@@ -11,7 +11,6 @@ import { FamilyList } from './FamilyList';
 import { useOwnChildren, useRoster } from './queries';
 
 function TeacherView({ schoolClass }: { schoolClass: SchoolClass }): ReactElement {
-  const { t } = useTranslation();
   const query = useRoster(schoolClass.id);
   const roster = query.data;
   const invite = (
@@ -51,7 +50,6 @@ function TeacherView({ schoolClass }: { schoolClass: SchoolClass }): ReactElemen
 }
 
 function ParentView({ schoolClass }: { schoolClass: SchoolClass }): ReactElement {
-  const { t } = useTranslation();
   const { id, name, archived } = schoolClass;
   return (
     <Screen title={t('roster.title')} subtitle={name}>
@@ -70,7 +68,6 @@ function ParentView({ schoolClass }: { schoolClass: SchoolClass }): ReactElement
 }
 
 export function RosterScreen({ classId }: { classId: string }): ReactElement {
-  const { t } = useTranslation();
   return (
     <ClassGate classId={classId} title={t('roster.title')}>
       {(schoolClass) =>

@@ -1,6 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { confirm, toast } from '@/components';
 import { membersChanged } from '@/features/classes/queries';
+import { isRetryable } from '@/lib/apiError';
 import { newKey } from '@/lib/idempotency';
 
 export interface Action {
@@ -8,6 +9,8 @@ export interface Action {
   question?: Parameters<typeof confirm>[0];
   /** Resolves to false if the user backed out along the way. */
   send: (idempotencyKey: string) => Promise<unknown>;
+  /** What was typed for it. Sending the same again after a lost reply counts as a retry. */
+  input?: string;
   done: string;
   /** It queued texts, which is not yet a success: the roster shows what becomes of each. */
   texts?: boolean;
@@ -36,7 +39,8 @@ export function useAction(onDone?: () => void): ActionRunner {
   return {
     async run(action) {
       if (isPending || (action.question && !(await confirm(action.question)))) return;
-      mutate({ ...action, key: newKey() });
+      const isRetry = !!error && isRetryable(error) && !!variables?.input && variables.input === action.input;
+      mutate({ ...action, key: isRetry ? variables.key : newKey() });
     },
     retry: () => variables && mutate(variables),
     busy: isPending,

@@ -1,10 +1,10 @@
 import { limits } from '@school-family/contract';
 import { useEffect, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Empty, Field, Screen, useContentStyle } from '@/components';
 import { ClassGate } from '@/features/classes/ClassGate';
 import { PostList } from '@/features/posts/PostList';
+import { t } from '@/i18n';
 
 const SHORTEST = 2;
 const TYPING_PAUSE_MS = 250;
@@ -27,7 +27,6 @@ function useWords(typed: string): string {
 }
 
 function Search({ classId }: { classId: string }): ReactElement {
-  const { t } = useTranslation();
   const [typed, setTyped] = useState('');
   const q = useWords(typed);
   const content = useContentStyle();
@@ -65,7 +64,6 @@ function Search({ classId }: { classId: string }): ReactElement {
 }
 
 export function SearchScreen({ classId }: { classId: string }): ReactElement {
-  const { t } = useTranslation();
   return (
     <ClassGate classId={classId} title={t('common.search')}>
       {({ name }) => (

@@ -1,11 +1,11 @@
 import { pushToggle } from '@school-family/contract';
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card, Divider, SwitchRow, Text, toast } from '@/components';
 import { saveAccount, type AccountChanges } from '@/features/auth/queries';
 import { useClasses } from '@/features/classes/queries';
+import { t } from '@/i18n';
 import { useMe } from '@/lib/session';
 
 interface AccountSwitchProps {
@@ -32,7 +32,6 @@ function AccountSwitch({ saved, changesFor, ...caption }: AccountSwitchProps): R
 }
 
 export function NotificationSwitches(): ReactElement {
-  const { t } = useTranslation();
   const me = useMe();
   const isGuardian = useClasses().data?.some(({ role }) => role === 'parent');
   return (

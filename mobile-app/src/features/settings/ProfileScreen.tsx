@@ -1,11 +1,10 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Card, goBack, Screen, Stack, toast, useDiscardGuard } from '@/components';
 import { ProfileForm } from '@/features/auth/ProfileForm';
 import { membersChanged } from '@/features/classes/queries';
+import { t } from '@/i18n';
 
 export function ProfileScreen(): ReactElement {
-  const { t } = useTranslation();
   const [dirty, setDirty] = useState(false);
   const allowLeaving = useDiscardGuard(dirty);
   const finish = (): void => {

@@ -2,7 +2,6 @@ import { formatPhone, languageNames, languages } from '@school-family/contract';
 import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import {
   Avatar,
@@ -21,7 +20,7 @@ import { offerToSignOutOthers, signOut } from '@/features/auth/signOut';
 import { TermsLinks } from '@/features/auth/TermsLinks';
 import { DownloadDataCard } from '@/features/deletion/DownloadDataCard';
 import { BlockedCommenters } from '@/features/moderation/BlockedCommenters';
-import { currentLanguage } from '@/i18n';
+import { currentLanguage, t, useLanguage } from '@/i18n';
 import { useMe } from '@/lib/session';
 import { useStore } from '@/lib/store';
 import { size, space } from '@/theme';
@@ -37,7 +36,6 @@ function Heading({ children }: { children: string }): ReactElement {
 }
 
 function LanguageCard(): ReactElement {
-  const { t } = useTranslation();
   const choice = useStore(languageChoice);
   const choosing = useMutation({
     async mutationFn(chosen: LanguageChoice) {
@@ -67,7 +65,6 @@ function LanguageCard(): ReactElement {
 }
 
 function SignOutRow(): ReactElement {
-  const { t } = useTranslation();
   const leaving = useMutation({ mutationFn: signOut });
   const ask = async (): Promise<void> => {
     const question = {
@@ -90,8 +87,8 @@ function SignOutRow(): ReactElement {
 }
 
 export function SettingsScreen(): ReactElement {
-  const { t } = useTranslation();
   const me = useMe();
+  useLanguage();
   return (
     <Screen title={t('common.tabs.settings')} back={false}>
       <OfflineBanner />

@@ -1,14 +1,13 @@
-import { firstSpoken } from '@school-family/contract/languages';
 import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AppState } from 'react-native';
 import { saveAccount } from '@/features/auth/queries';
+import { useLanguage } from '@/i18n';
 import { useOnline } from '@/lib/network';
 import { useMe } from '@/lib/session';
 
 /** Texts come in the account's language, so this keeps it the one that the device in use shows. */
 export function useTextLanguage(): void {
-  const language = firstSpoken([useTranslation().i18n.language]);
+  const language = useLanguage();
   const differs = useMe().language !== language;
   const online = useOnline();
   useEffect(() => {

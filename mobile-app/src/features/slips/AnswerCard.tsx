@@ -1,9 +1,9 @@
 import type { ChildAnswer, Post, PostSlip } from '@school-family/contract';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Badge, Banner, Button, Card, ErrorCard, Grow, Row, Text, useDiscardGuard } from '@/components';
 import { useDeadline } from '@/features/posts/useDeadline';
+import { t } from '@/i18n';
 import { useOnline } from '@/lib/network';
 import { space } from '@/theme';
 import { GivenAnswers } from './GivenAnswers';
@@ -18,7 +18,6 @@ interface AnswerCardProps {
 
 /** A guardian's slip for one child: the questions, or what was received. */
 export function AnswerCard({ post, slip, child }: AnswerCardProps): ReactElement {
-  const { t } = useTranslation();
   const online = useOnline();
   const deadline = useDeadline(slip);
   const sending = useSendAnswer(post, child.childId);

@@ -1,12 +1,11 @@
 import { api, fillPath, type ChildAnswer, type PostSlip } from '@school-family/contract';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Card, Empty, ListRow, OfflineBanner, QueryState, Screen, Stack, Text } from '@/components';
 import { SaveFileButton } from '@/features/media/SaveFileButton';
 import { PostGate, type PostInClass } from '@/features/posts/PostGate';
 import { useDeadline } from '@/features/posts/useDeadline';
 import { RemindButton } from '@/features/reads/RemindButton';
-import { currentLanguage } from '@/i18n';
+import { currentLanguage, t } from '@/i18n';
 import { usePullToRefresh } from '@/lib/usePullToRefresh';
 import { answerTo } from './answerTo';
 import { Names } from './Names';
@@ -32,7 +31,6 @@ function Outstanding({
   onOpen,
   why,
 }: GroupProps & { why: keyof typeof outstanding }): ReactElement | null {
-  const { t } = useTranslation();
   const children = answers.children.filter(outstanding[why]);
   if (children.length === 0) return null;
   const title = t(`slips.tally.${why}`);
@@ -48,7 +46,6 @@ function Outstanding({
 }
 
 function WrittenAnswers({ answers, onOpen, place }: GroupProps & { place: number }): ReactElement {
-  const { t } = useTranslation();
   const rows = answers.children.flatMap(({ childId, name, given }) => {
     const text = [...new Set(given.map(({ values }) => values[place]).filter(Boolean))].join('\n');
     return text ? <ListRow key={childId} title={name} subtitle={text} onPress={() => onOpen(childId)} /> : [];
@@ -61,7 +58,6 @@ function WrittenAnswers({ answers, onOpen, place }: GroupProps & { place: number
 }
 
 function AnswerList({ post, schoolClass, slip }: PostInClass & { slip: PostSlip }): ReactElement {
-  const { t } = useTranslation();
   const query = useAnswers(post.id);
   const pull = usePullToRefresh(query.refetch);
   const { isOpen } = useDeadline(slip);
@@ -126,7 +122,6 @@ function AnswerList({ post, schoolClass, slip }: PostInClass & { slip: PostSlip 
 }
 
 export function AnswersScreen({ postId }: { postId: string }): ReactElement {
-  const { t } = useTranslation();
   const title = t('slips.tally.title');
   return (
     <PostGate postId={postId} title={title}>

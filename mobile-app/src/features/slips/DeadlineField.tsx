@@ -3,9 +3,9 @@ import { isPast } from 'date-fns/isPast';
 import { setHours } from 'date-fns/setHours';
 import { startOfToday } from 'date-fns/startOfToday';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Checkbox, FieldError, Stack } from '@/components';
 import { DayTimeField } from '@/features/posts/DayTimeField';
+import { t } from '@/i18n';
 import { problemText } from '@/i18n/messages';
 
 const SUGGESTED = { daysAhead: 3, hour: 18 };
@@ -22,7 +22,6 @@ interface DeadlineFieldProps {
 }
 
 export function DeadlineField({ value, onChange, problem, disabled }: DeadlineFieldProps): ReactElement {
-  const { t } = useTranslation();
   const cause = value && isPast(value) ? 'deadline_passed' : problem;
   return (
     <Stack gap="xs">

@@ -1,11 +1,10 @@
 import { valueText, type ChildAnswer, type GivenAnswer, type Question } from '@school-family/contract';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Card, Stack, Text } from '@/components';
+import { t } from '@/i18n';
 import { formatDateTime } from '@/i18n/dates';
 
 function Byline({ answeredBy, answeredAt, byTeacher }: GivenAnswer): ReactElement {
-  const { t } = useTranslation();
   const words = { name: answeredBy ?? t('common.teacher'), time: formatDateTime(answeredAt) };
   return (
     <Text variant="hint" color="secondary">

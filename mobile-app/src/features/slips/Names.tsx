@@ -1,7 +1,7 @@
 import type { ChildAnswer } from '@school-family/contract';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button, Row } from '@/components';
+import { t } from '@/i18n';
 
 /** More than a class has, so only a whole school's list is cut short. */
 const SHOWN_AT_FIRST = 40;
@@ -12,7 +12,6 @@ interface NamesProps {
 }
 
 export function Names({ of: children, onOpen }: NamesProps): ReactElement {
-  const { t } = useTranslation();
   const [shown, setShown] = useState(SHOWN_AT_FIRST);
   return (
     <Row wrap gap="xs">

@@ -1,8 +1,8 @@
 import { limits, questionType, type Question } from '@school-family/contract';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button, Card, Checkbox, Choice, Field, FieldError, Grow, IconButton, Row, Text } from '@/components';
+import { t } from '@/i18n';
 import { problemText } from '@/i18n/messages';
 import type { QuestionProblems } from './slipForm';
 
@@ -17,7 +17,6 @@ interface QuestionEditorProps {
 }
 
 function OptionFields({ question, problems, disabled, onChange }: QuestionEditorProps): ReactElement {
-  const { t } = useTranslation();
   const { options } = question;
   const setOptions = (next: string[]): void => onChange({ ...question, options: next });
   const problem = problems?.options === 'required' ? 'no_options' : problems?.options;
@@ -59,7 +58,6 @@ function OptionFields({ question, problems, disabled, onChange }: QuestionEditor
 
 /** A question that came ready-made is folded to two lines, until it is opened or found at fault. */
 export function QuestionEditor(props: QuestionEditorProps): ReactElement {
-  const { t } = useTranslation();
   const { question, number, problems, disabled, onChange, onRemove } = props;
   const { prompt, type, options, required } = question;
   const [isOpen, setIsOpen] = useState(false);

@@ -1,7 +1,7 @@
 import type { AnswerValue, Question } from '@school-family/contract';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Chip, Field, FieldError, Stack, Text, type IconName } from '@/components';
+import { t } from '@/i18n';
 import { problemText } from '@/i18n/messages';
 
 interface QuestionFieldProps {
@@ -24,7 +24,6 @@ export function QuestionField({
   disabled,
   onChange,
 }: QuestionFieldProps): ReactElement {
-  const { t } = useTranslation();
   const { prompt, type, options, required } = question;
   const isSingle = type === 'one';
   const hints = [type === 'many' && t('slips.form.several'), !required && t('slips.form.optional')].filter(

@@ -1,7 +1,7 @@
 import type { AnswerValue, ChildAnswer, Post, PostSlip } from '@school-family/contract';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Banner, Button, confirm, confirmDiscard, ErrorCard, Sheet, Text, toast } from '@/components';
+import { t } from '@/i18n';
 import { useOnline } from '@/lib/network';
 import { GivenAnswers } from './GivenAnswers';
 import { useSendAnswer } from './queries';
@@ -17,7 +17,6 @@ interface RecordSheetProps {
 
 /** One child's answer for a teacher, who can record one that came on paper or by phone. */
 export function RecordSheet({ post, slip, child, readOnly, onClose }: RecordSheetProps): ReactElement {
-  const { t } = useTranslation();
   const offline = !useOnline();
   const sending = useSendAnswer(post, child.childId);
   // A guardian's text must go with their account, so it is never copied into a teacher's record.

@@ -1,8 +1,8 @@
 import { isSlipOpen, type Post, type PostSlip } from '@school-family/contract';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button, confirm, ErrorCard, Row, Sheet, toast } from '@/components';
 import { useDeadline } from '@/features/posts/useDeadline';
+import { t } from '@/i18n';
 import { useOnline } from '@/lib/network';
 import { DeadlineField, suggestedDeadline } from './DeadlineField';
 import { useUpdateSlip } from './queries';
@@ -21,7 +21,6 @@ function DeadlineSheet({
   title,
   onClose,
 }: SlipControlsProps & { title: string; onClose: () => void }): ReactElement {
-  const { t } = useTranslation();
   const update = useUpdateSlip(post);
   const [dueAt, setDueAt] = useState(() => (isAhead(slip.dueAt) ? slip.dueAt : suggestedDeadline()));
   const save = (): void => update.mutate({ dueAt, closed: false }, { onSuccess: onClose });
@@ -46,7 +45,6 @@ function DeadlineSheet({
 }
 
 export function SlipControls({ post, slip }: SlipControlsProps): ReactElement {
-  const { t } = useTranslation();
   const offline = !useOnline();
   const { isOpen } = useDeadline(slip);
   const closing = useUpdateSlip(post);

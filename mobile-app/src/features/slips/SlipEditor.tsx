@@ -1,7 +1,7 @@
 import { limits, type Question } from '@school-family/contract';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button, Row, Stack, Text } from '@/components';
+import { t } from '@/i18n';
 import { DeadlineField } from './DeadlineField';
 import { QuestionEditor } from './QuestionEditor';
 import { slipProblems, type SlipForm } from './slipForm';
@@ -23,7 +23,6 @@ export function SlipEditor({
   deadlineProblem,
   disabled,
 }: SlipEditorProps): ReactElement {
-  const { t } = useTranslation();
   const { questions = [], dueAt = null } = value ?? {};
   const problems = value && showProblems ? slipProblems(value) : [];
   const setQuestions = (next: Question[]): void =>

@@ -1,9 +1,9 @@
 import type { Post, PostSlip } from '@school-family/contract';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button, Card, Divider, QueryState, Stack, Text } from '@/components';
 import { SlipBadge } from '@/features/posts/SlipBadge';
+import { t } from '@/i18n';
 import { AnswerCard } from './AnswerCard';
 import { answerTo } from './answerTo';
 import { useAnswers, type Answers } from './queries';
@@ -15,7 +15,6 @@ interface SlipProps {
 }
 
 function Summary({ post, slip, answers }: SlipProps & { answers: Answers }): ReactElement {
-  const { t } = useTranslation();
   return (
     <Card role="group" aria-label={t('slips.title')}>
       <Stack>
@@ -39,10 +38,9 @@ function Summary({ post, slip, answers }: SlipProps & { answers: Answers }): Rea
 }
 
 function Slip({ post, slip }: SlipProps): ReactElement {
-  const { t } = useTranslation();
   const query = useAnswers(post.id);
   // Answers are not kept on the device, but the saved post says whether one was received.
-  if (!query.data && query.fetchStatus === 'paused')
+  if (!query.data && query.isPaused)
     return (
       <Card>
         <Text variant="card">{t('slips.title')}</Text>

@@ -1,12 +1,11 @@
 import type { ChildAnswer, PostSlip } from '@school-family/contract';
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Badge, Grow, ProgressBar, Row, Stack, Text } from '@/components';
 import { useDeadline } from '@/features/posts/useDeadline';
+import { t } from '@/i18n';
 import type { Answers } from './queries';
 
 export function Progress({ slip, answers }: { slip: PostSlip; answers: Answers }): ReactElement {
-  const { t } = useTranslation();
   const deadline = useDeadline(slip);
   const childCount = answers.children.length;
   const answeredCount = answers.children.filter(({ values }) => values).length;
@@ -41,7 +40,6 @@ interface OptionCountsProps {
 }
 
 export function OptionCounts({ answers, place, renderChoosers }: OptionCountsProps): ReactNode {
-  const { t } = useTranslation();
   return answers.questions[place]?.options.map((option, index) => {
     const choosers = answers.children.filter(({ values }) => {
       const value = values?.[place];

@@ -37,10 +37,6 @@ export function slipProblems(form: SlipForm): QuestionProblems[] {
   return problems;
 }
 
-export function isSlipReady(form: SlipForm | null): boolean {
-  return !form || slipProblems(form).length === 0;
-}
-
 /** Asks before an edit that would throw away the answers given so far. */
 export async function confirmSlipEdit({ slip }: Post, form: SlipForm | null): Promise<boolean> {
   const count = (slip?.answeredCount ?? 0) + (slip?.disputedCount ?? 0);

@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { IconButton, Row } from '@/components';
+import { t } from '@/i18n';
 import { colors, radius, space } from '@/theme';
 import { Pager, type RenderItem } from './Pager';
 import { useDeskControls } from './useDeskControls';
@@ -25,7 +25,6 @@ export function Stage<Item extends Viewable>({
   renderItem,
   onTurn,
 }: StageProps<Item>): ReactElement {
-  const { t } = useTranslation();
   const [measured, setMeasured] = useState<Size>();
   const window = useWindowDimensions();
   const page = measured ?? window;

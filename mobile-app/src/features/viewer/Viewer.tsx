@@ -1,7 +1,7 @@
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Empty, IconButton, Row } from '@/components';
+import { t } from '@/i18n';
 import { size, space } from '@/theme';
 import { LazyStage } from './LazyStage';
 import type { RenderItem } from './Pager';
@@ -22,7 +22,6 @@ const LOOK_AHEAD = 5;
 
 export function Viewer<Item extends Viewable>(props: ViewerProps<Item>): ReactElement {
   const { items, onNeedMore } = props;
-  const { t } = useTranslation();
   // By id, since a new post or a deletion moves every index.
   const [currentId, setCurrentId] = useState(props.startId);
   const index = items.findIndex(({ id }) => id === currentId);

@@ -1,10 +1,11 @@
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
-import { Badge, goBack, Grow, IconButton, QueryState, Row, Text, type QueryLike } from '@/components';
+import { Badge, goBack, Grow, IconButton, QueryState, Row, Text } from '@/components';
 import { isRecording } from '@/features/media/microphone';
+import { t } from '@/i18n';
+import type { QueryLike } from '@/lib/queries';
 import { useStore } from '@/lib/store';
 import { size, space } from '@/theme';
 import { TurnScreenButton } from './TurnScreenButton';
@@ -17,7 +18,6 @@ interface ViewerFrameProps {
 }
 
 export function ViewerFrame({ name, place, children }: ViewerFrameProps): ReactElement {
-  const { t } = useTranslation();
   const recording = useStore(isRecording);
   return (
     <SafeAreaView style={styles.fill}>
@@ -52,7 +52,6 @@ export function ViewerMessage({ children }: { children: ReactNode }): ReactEleme
 }
 
 export function ViewerWaiting({ query }: { query: QueryLike<unknown> }): ReactElement {
-  const { t } = useTranslation();
   return (
     <ViewerMessage>
       <QueryState query={query} gone={t('media.viewer.gone')}>

@@ -1,11 +1,11 @@
 import type { DocumentDetail, MediaItem } from '@school-family/contract';
 import { Image } from 'expo-image';
 import { memo, useState, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { Banner } from '@/components';
 import { usePageUri } from '@/features/documents/queries';
 import { thumbnailUri } from '@/features/offline/thumbnails';
+import { t } from '@/i18n';
 import { absoluteUrl } from '@/lib/server';
 import { colors, size, space } from '@/theme';
 
@@ -38,7 +38,6 @@ export function Still({ item }: { item: MediaItem }): ReactElement | null {
 }
 
 export function Failure({ message, onRetry }: { message: string; onRetry: () => void }): ReactElement {
-  const { t } = useTranslation();
   const retry = { label: t('common.retry'), onPress: onRetry };
   return (
     <View style={styles.failure}>
@@ -56,7 +55,6 @@ interface PicturePageProps {
 }
 
 function PicturePage({ label, uri, cacheKey, children }: PicturePageProps): ReactElement {
-  const { t } = useTranslation();
   const [failedUri, setFailedUri] = useState<string | null>(null);
   const failed = failedUri === uri;
   return (
@@ -85,7 +83,6 @@ export const PhotoPage = memo(function PhotoPage({
 });
 
 export function DocumentPage({ detail, index }: { detail: DocumentDetail; index: number }): ReactElement {
-  const { t } = useTranslation();
   const uri = usePageUri(detail, index);
   const label = t('documents.page', { page: index + 1, total: detail.pages.length });
   return (

@@ -3,11 +3,11 @@ import { useEvent } from 'expo';
 import { useIsFocused } from 'expo-router';
 import { useVideoPlayer, VideoView } from 'expo-video';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button, Empty, Icon, IconDisc, Touchable } from '@/components';
 import { AudioPlayer } from '@/features/media/AudioPlayer';
 import { SaveButton } from '@/features/media/SaveButton';
+import { t } from '@/i18n';
 import { useOnline } from '@/lib/network';
 import { absoluteUrl } from '@/lib/server';
 import { colors, radius, size, space } from '@/theme';
@@ -26,7 +26,6 @@ interface PlayingProps {
 }
 
 function Unplayable({ item, onRetry }: PlayingProps): ReactElement {
-  const { t } = useTranslation();
   if (!useOnline()) return <Failure message={t('media.unavailable')} onRetry={onRetry} />;
   return (
     <View style={styles.panel}>
@@ -69,7 +68,6 @@ function Playing(props: PlayingProps): ReactElement {
 }
 
 export function VideoPage({ item, label, active }: PlayerPageProps): ReactElement {
-  const { t } = useTranslation();
   const [attempts, setAttempts] = useState(0);
   if (attempts > 0 && !active) setAttempts(0);
   const start = (): void => setAttempts(attempts + 1);

@@ -27,6 +27,7 @@ export const learning = {
     send: 'Send recording',
     sending: 'Sending the recording',
     sent: 'Recording sent to the teacher',
+    sentEarlier: 'An earlier try had already sent this recording. Check which child it is listed under.',
     failed: 'Recording did not work. Check that no call or other app is using the microphone.',
     interrupted: 'Recording stopped because you left the screen. What you recorded is kept.',
     tooShort: 'That was too short. Record again.',

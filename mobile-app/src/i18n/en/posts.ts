@@ -95,9 +95,9 @@ export const posts = {
     removeTitle: 'Delete this draft?',
     stillSending: 'Your previous post is still being sent. This is a new one.',
     lostFiles_one:
-      '{{count}} attachment is missing: it was kept too long, or is a colleague’s. Attach it again.',
+      '{{count}} attachment is missing: it did not finish uploading, was kept too long, or is a colleague’s. Attach it again.',
     lostFiles_other:
-      '{{count}} attachments are missing: they were kept too long, or are a colleague’s. Attach them again.',
+      '{{count}} attachments are missing: they did not finish uploading, were kept too long, or are a colleague’s. Attach them again.',
   },
   leak: {
     title: 'This holds personal information',

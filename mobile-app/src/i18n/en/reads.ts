@@ -23,7 +23,6 @@ export const reads = {
   },
   call: 'Call {{name}}',
   cannotCall: 'This device cannot make calls.',
-  andMore: '{{names}} and {{more}} more',
   remind: {
     unread: 'Remind unread',
     unanswered: 'Remind unanswered',

@@ -28,6 +28,7 @@ export const learning: Strings['learning'] = {
     send: '녹음 보내기',
     sending: '녹음 보내는 중',
     sent: '선생님께 녹음을 보냈어요',
+    sentEarlier: '이 녹음은 앞서 이미 보내졌어요. 어느 아이 이름으로 올라갔는지 확인해 주세요.',
     failed: '녹음하지 못했어요. 통화나 다른 앱이 마이크를 쓰고 있지 않은지 확인해 주세요.',
     interrupted: '화면을 벗어나서 녹음을 끝냈어요. 녹음한 내용은 남아 있어요.',
     tooShort: '녹음이 너무 짧아요. 다시 녹음해 주세요.',

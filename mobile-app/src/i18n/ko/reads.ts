@@ -25,7 +25,6 @@ export const reads: Strings['reads'] = {
   },
   call: '{{name}} 전화 걸기',
   cannotCall: '이 기기에서는 전화를 걸 수 없어요.',
-  andMore: '{{names}} 외 {{more}}명',
   remind: {
     unread: '안 읽은 가정에 다시 알리기',
     unanswered: '미회신 가정에 다시 알리기',

@@ -177,7 +177,7 @@ export function takeSetAside(draft: Draft, item: SetAside): Draft {
   };
   const child = draft.rows.find(({ key }) => key === item.rowKey);
   if (child) return mergeRows(added, row.key, child.key);
-  // The other numbers of a hidden row then join this one.
+  // Points this child's other left-out numbers at the new row.
   const sameChild = (other: SetAside): boolean =>
     !!item.childName && other.line === item.line && other.childName === item.childName;
   return {

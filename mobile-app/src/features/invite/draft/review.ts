@@ -34,10 +34,10 @@ export interface ReviewedRow extends DraftRow {
   candidates: ComparedChild[];
 }
 
-/** What a row says by itself. */
+/** A row as it reads without looking at the other rows. */
 interface ReadRow {
   row: DraftRow;
-  /** Folded. */
+  /** The name after `foldName`. */
   name: string;
   nameProblem?: string;
   numbers: (DraftNumber & { phone?: string })[];
@@ -108,7 +108,7 @@ export function review(draftRows: DraftRow[], comparison?: Comparison): Reviewed
     if (!number.phone) return { ...number, duplicate: false, siblings: [] };
     const key = `${number.phone} ${name}`;
     const others = (rowsByPhone.get(number.phone) ?? []).filter((other) => other.name !== name);
-    // An invitation with no name would let this number in without the named one's check.
+    // A row with no name would let this number join without the name check that its other row asks for.
     const duplicate = seen.has(key) || (name === '' && others.length > 0);
     seen.add(key);
     const siblings = name === '' ? [] : [...new Set(others.map(({ row }) => row.childName.trim()))];

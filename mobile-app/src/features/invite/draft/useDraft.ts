@@ -1,5 +1,5 @@
 import { useEffect, useMemo, useState } from 'react';
-import { toast } from '@/components';
+import { toast, useDiscardGuard } from '@/components';
 import { draftSlot, type DraftSlot } from '@/features/drafts/draftStore';
 import { t } from '@/i18n';
 import { emptyDraft, isEmpty, type Draft } from './draft';
@@ -24,11 +24,15 @@ export function useDraft(classId: string): [Draft | null, EditDraft] {
   useEffect(() => {
     if (!draft) return;
     const saving = isEmpty(draft) ? slot.clear() : slot.save(draft);
-    saving.catch(() => setStoreFailed(true));
+    saving.then(
+      () => setStoreFailed(false),
+      () => setStoreFailed(true),
+    );
   }, [slot, draft]);
   useEffect(() => {
     if (storeFailed) toast.error(t('invite.list.notKept'));
   }, [storeFailed]);
+  useDiscardGuard(storeFailed);
 
   return [draft, edit];
 }

@@ -1,14 +1,13 @@
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button, toast } from '@/components';
 import { useClass } from '@/features/classes/queries';
+import { t } from '@/i18n';
 import { useMe } from '@/lib/session';
 import { letterHtml } from './letterHtml';
 import { printHtml } from './print';
 
 export function PrintLetterButton({ classId, url }: { classId: string; url: string }): ReactElement | null {
-  const { t } = useTranslation();
   const teacher = useMe().displayName;
   const schoolClass = useClass(classId).data;
   const print = useMutation({ mutationFn: printHtml, onError: () => toast.error(t('letter.failed')) });

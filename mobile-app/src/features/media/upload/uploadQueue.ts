@@ -59,9 +59,9 @@ export class UploadQueue {
     this.startWaiting();
   }
 
-  remove(key: string): void {
+  remove(key: string, { keepsFile = false } = {}): void {
     this.uploads.set(this.uploads.get().filter((upload) => upload.key !== key));
-    this.drop(key, { discard: true });
+    this.drop(key, { discard: true, keepsFile });
     this.startWaiting();
   }
 
@@ -79,13 +79,13 @@ export class UploadQueue {
     return this.uploads.get();
   }
 
-  private drop(key: string, { discard }: { discard: boolean }): void {
+  private drop(key: string, { discard, keepsFile }: { discard: boolean; keepsFile?: boolean }): void {
     const job = this.jobs.get(key);
     if (!job) return;
     this.jobs.delete(key);
     job.request?.abort();
     if (discard) discardUpload(job);
-    deleteLocalFile(job.file.uri);
+    if (!keepsFile) deleteLocalFile(job.file.uri);
   }
 
   /** The server erases uploads that no post uses, and a form can lie open for longer than it waits. */

@@ -1,7 +1,7 @@
 import { api, formatPhone, sameName, type Family } from '@school-family/contract';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ErrorCard, ListRow, Text } from '@/components';
+import { t } from '@/i18n';
 import { call } from '@/lib/api';
 import { inviteRow } from '../inviteRow';
 import { OneFieldForm } from '../OneFieldForm';
@@ -22,7 +22,6 @@ function mergeCandidates({ roster, family }: Props): Family[] {
 
 export function FamilyPanel(props: Props): ReactElement {
   const { family, schoolClass, open, close } = props;
-  const { t } = useTranslation();
   const { run, retry, busy, error } = useAction(close);
   const familyId = family.id;
   const pending = family.invitations.filter(({ state }) => state === 'pending');
@@ -89,7 +88,6 @@ export function FamilyPanel(props: Props): ReactElement {
 }
 
 export function RenameChildPanel({ family, close }: Props): ReactElement {
-  const { t } = useTranslation();
   const params = { id: family.classId, childId: family.id };
   return (
     <OneFieldForm
@@ -107,7 +105,6 @@ export function RenameChildPanel({ family, close }: Props): ReactElement {
 }
 
 export function AddGuardianPanel({ family, schoolClass, close }: Props): ReactElement {
-  const { t } = useTranslation();
   return (
     <OneFieldForm
       kind="phone"
@@ -128,7 +125,6 @@ export function AddSiblingPanel({
   schoolClass,
   close,
 }: PanelProps & { phones: string[] }): ReactElement {
-  const { t } = useTranslation();
   return (
     <OneFieldForm
       kind="name"
@@ -154,7 +150,6 @@ function guardiansOf(...families: Family[]): string {
 
 export function MergePanel(props: Props): ReactElement {
   const { family, schoolClass, close } = props;
-  const { t } = useTranslation();
   const { run, retry, busy, error } = useAction(close);
   const { name } = family;
   const params = { id: schoolClass.id, childId: family.id };

@@ -1,7 +1,7 @@
 import { api, type Invitation } from '@school-family/contract';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Badge, Banner, Checkbox, confirm, Divider, ErrorCard, ListRow, Stack, Text } from '@/components';
+import { t } from '@/i18n';
 import { formatDate } from '@/i18n/dates';
 import { call } from '@/lib/api';
 import { hasCode } from '@/lib/apiError';
@@ -18,7 +18,6 @@ function paramsOf({ classId, id }: Invitation): { id: string; invitationId: stri
 }
 
 function Summary({ invitation }: Pick<Props, 'invitation'>): ReactElement {
-  const { t } = useTranslation();
   const { state, childName, expiresAt, firstMiss } = invitation;
   const troubles = troublesOf(invitation);
   return (
@@ -44,7 +43,6 @@ function Summary({ invitation }: Pick<Props, 'invitation'>): ReactElement {
 }
 
 export function InvitationPanel({ invitation, schoolClass, open, close }: Props): ReactElement {
-  const { t } = useTranslation();
   const { run, retry, busy, error } = useAction(close);
   const { id: invitationId, state, childName, role, joinedAt } = invitation;
   const params = paramsOf(invitation);
@@ -126,7 +124,6 @@ export function InvitationPanel({ invitation, schoolClass, open, close }: Props)
 }
 
 export function CorrectNumberPanel({ invitation, roster, close }: Props): ReactElement {
-  const { t } = useTranslation();
   const [forAll, setForAll] = useState(true);
   const siblings = roster.families.filter(
     ({ id, invitations }) =>
@@ -171,7 +168,6 @@ export function CorrectNumberPanel({ invitation, roster, close }: Props): ReactE
 }
 
 export function CorrectNamePanel({ invitation, close }: Props): ReactElement {
-  const { t } = useTranslation();
   return (
     <OneFieldForm
       kind="name"

@@ -1,7 +1,7 @@
 import { api, type Family, type Membership } from '@school-family/contract';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Divider, ErrorCard, ListRow, Text } from '@/components';
+import { t } from '@/i18n';
 import { formatDate } from '@/i18n/dates';
 import { call } from '@/lib/api';
 import { shownPhone } from '../states';
@@ -11,7 +11,6 @@ import type { PanelProps } from './panel';
 type Props = PanelProps & { member: Membership; family?: Family };
 
 export function MemberPanel({ member, family, roster, schoolClass, open, close }: Props): ReactElement {
-  const { t } = useTranslation();
   const { run, retry, busy, error } = useAction(close);
   const { id: membershipId, classId: id, userId, phone } = member;
   const child = family?.name;
