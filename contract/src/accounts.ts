@@ -2,10 +2,9 @@ import { z } from 'zod';
 import { endpoint } from './endpoint.ts';
 import type { ErrorTable } from './errors.ts';
 import { pushToggle } from './events.ts';
-import { id, line, opaqueToken, required, timestamp } from './fields.ts';
+import { id, line, opaqueToken, phoneNumber, required, timestamp } from './fields.ts';
 import { languages } from './languages.ts';
 import { limits } from './limits.ts';
-import { phoneNumber } from './phone.ts';
 
 export const accountErrors = {
   wrong_code: [400, 'The code is wrong or has expired.'],

@@ -2,8 +2,8 @@ import { z } from 'zod';
 import { accountApi, language } from './accounts.ts';
 import { endpoint } from './endpoint.ts';
 import type { ErrorTable } from './errors.ts';
-import { id, opaqueToken, timestamp } from './fields.ts';
-import { phoneNumber } from './phone.ts';
+import { id, opaqueToken, phoneNumber, timestamp } from './fields.ts';
+import { publicPages } from './public-pages.ts';
 
 export const deletionErrors = {
   too_many_exports: [429, 'This account has asked for its data too often. Wait and try again.'],
@@ -156,14 +156,14 @@ export const deletionApi = {
   }),
   privacyPage: endpoint({
     method: 'get',
-    path: '/privacy',
+    path: publicPages.privacy,
     summary: 'What is kept, why and for how long, in Korean and English; `lang` says which comes first',
     query: pageLanguage,
     produces: 'text/html',
   }),
   deleteAccountPage: endpoint({
     method: 'get',
-    path: '/delete-account',
+    path: publicPages.deleteAccount,
     summary: 'Where to delete an account without the app',
     query: pageLanguage,
     produces: 'text/html',

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { limits } from './limits.ts';
+import { parsePhone } from './phone.ts';
 import { readableSymbols } from './symbols.ts';
 
 /**
@@ -71,3 +72,13 @@ export const fieldProblemOf: z.core.$ZodErrorMap = (issue) => {
   if (issue.code === 'too_big' && issue.origin === 'string') return `too_long:${issue.maximum}`;
   return 'invalid';
 };
+
+export const phoneNumber = z
+  .string()
+  .max(100)
+  .transform((input, check) => {
+    const parsed = parsePhone(input);
+    if (parsed.ok) return parsed.phone;
+    check.addIssue({ code: 'custom', message: parsed.problem });
+    return z.NEVER;
+  });

@@ -2,9 +2,9 @@ import { z } from 'zod';
 import { child, role, schoolClass } from './classes.ts';
 import { endpoint } from './endpoint.ts';
 import type { ErrorTable } from './errors.ts';
-import { childName, id, line, timestamp } from './fields.ts';
+import { childName, id, line, phoneNumber, timestamp } from './fields.ts';
 import { limits } from './limits.ts';
-import { phoneNumber, phoneProblems } from './phone.ts';
+import { phoneProblems } from './phone.ts';
 
 export const invitationErrors = {
   wrong_name: [400, 'That name does not match the invitation.'],

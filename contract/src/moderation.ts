@@ -4,6 +4,7 @@ import type { ErrorTable } from './errors.ts';
 import { id, paragraph, timestamp } from './fields.ts';
 import { languages } from './languages.ts';
 import { limits } from './limits.ts';
+import { publicPages } from './public-pages.ts';
 
 export const moderationErrors = {
   account_suspended: [403, 'The operator has suspended this account.'],
@@ -80,7 +81,7 @@ export const moderationApi = {
   }),
   termsPage: endpoint({
     method: 'get',
-    path: '/terms',
+    path: publicPages.terms,
     summary: 'The terms that are agreed to at sign-up, in Korean and English; `lang` says which comes first',
     query: z.object({ lang: z.enum(languages).optional() }),
     produces: 'text/html',

@@ -1,5 +1,3 @@
-import { z } from 'zod';
-
 export const phoneProblems = [
   'no_number',
   'number_too_short',
@@ -73,13 +71,3 @@ export function formatPhoneAsTyped(input: string): string {
   const groups = /^(01\d)-?(?:(\d{4})-?(\d{0,4})|(\d{0,3}))$/.exec(input);
   return groups ? groups.slice(1).filter(Boolean).join('-') : input;
 }
-
-export const phoneNumber = z
-  .string()
-  .max(100)
-  .transform((input, check) => {
-    const parsed = parsePhone(input);
-    if (parsed.ok) return parsed.phone;
-    check.addIssue({ code: 'custom', message: parsed.problem });
-    return z.NEVER;
-  });

@@ -1,10 +1,9 @@
 import { z } from 'zod';
 import { endpoint } from './endpoint.ts';
-import { childName, id } from './fields.ts';
+import { childName, id, phoneNumber } from './fields.ts';
 import { invitationRow, inviteResult, overriddenNumbers } from './invitations.ts';
 import { languages } from './languages.ts';
 import { limits } from './limits.ts';
-import { phoneNumber } from './phone.ts';
 import { XLSX_TYPE } from './slips.ts';
 
 /** What a number already is to the child of its row. The last four are the ways in which an invitation ends. */

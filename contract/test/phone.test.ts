@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { formatPhone, formatPhoneAsTyped, parsePhone, phoneNumber } from '../src/phone.ts';
+import { phoneNumber } from '../src/fields.ts';
+import { formatPhone, formatPhoneAsTyped, parsePhone } from '../src/phone.ts';
 
 const seeded = { seed: 4, numRuns: 500 };
 const digits = (min: number, max: number) => fc.stringMatching(new RegExp(`^\\d{${min},${max}}$`));

@@ -1,1 +1,6 @@
-export { DeletionCodeScreen as default } from '@/features/deletion/SignInToDelete';
+import type { ReactElement } from 'react';
+import { screens, WithScreens } from '@/providers/screens';
+
+export default function DeletionCodeRoute(): ReactElement {
+  return <WithScreens>{() => <screens.DeletionCodeScreen />}</WithScreens>;
+}

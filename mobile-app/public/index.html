@@ -24,6 +24,10 @@
       #root {
         display: flex;
       }
+      /* Shown while the script downloads, like the phone app's splash screen. */
+      #root:empty {
+        background: #1f3f8f url(/app/icon-192.png) center / 96px no-repeat;
+      }
       button,
       article {
         position: relative;

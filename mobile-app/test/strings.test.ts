@@ -4,7 +4,7 @@ import { deviceLanguage, i18n } from '@/i18n';
 import { catalogues } from '@/i18n/catalogues';
 import { formatDate, formatWait, formatWhen } from '@/i18n/dates';
 import { errorText, findText, problemText } from '@/i18n/messages';
-import { apiErrorFrom } from '@/lib/apiError';
+import { apiErrorFrom } from '@/lib/http';
 
 function flatten(strings: object, prefix = ''): [string, string][] {
   return Object.entries(strings).flatMap(([key, value]) =>
@@ -46,7 +46,9 @@ describe.each(['en', 'ko'])('in %s', (language) => {
 
 test('a refusal is worded by its code, with its wait, and an unknown one plainly', () => {
   const refused = (code: string) => apiErrorFrom(429, { error: { code, message: 'x', retryAfterSec: 841 } });
-  expect(errorText(refused('code_locked'))).toBe('Too many wrong codes. Try again in 15 minutes, or ask for a new code.');
+  expect(errorText(refused('code_locked'))).toBe(
+    'Too many wrong codes. Try again in 15 minutes, or ask for a new code.',
+  );
   expect(errorText(refused('from_a_newer_server'))).toBe('Something went wrong. Try again.');
   expect(problemText('Invalid input: expected string')).toBe('This is not valid.');
 });

@@ -1,1 +1,6 @@
-export { ChallengeScreen as default } from '@/features/auth/ChallengeScreen';
+import type { ReactElement } from 'react';
+import { screens, WithScreens } from '@/providers/screens';
+
+export default function ChallengeRoute(): ReactElement {
+  return <WithScreens>{() => <screens.ChallengeScreen />}</WithScreens>;
+}

@@ -1,17 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
 import { colors, opacity, radius, size as sizes } from '@/theme';
 import { logo } from '@/theme/logo';
+import { Drawing } from './Drawing';
 
 export function Logo({ size = sizes.logo }: { size?: number }): ReactElement {
   return (
     <View aria-hidden>
-      <Svg width={size} height={size} viewBox={`0 0 ${logo.side} ${logo.side}`}>
-        {logo.paths.map(({ d, fill }) => (
-          <Path key={d} d={d} fill={fill} />
-        ))}
-      </Svg>
+      <Drawing {...logo} size={size} />
     </View>
   );
 }

@@ -8,7 +8,9 @@ export { Card } from './Card';
 export { Chip, Choice } from './Choice';
 export { confirm } from './Confirm';
 export { CoverImage } from './CoverImage';
-export { Field, FieldError, FormField } from './Field';
+export { Drawing } from './Drawing';
+// FormField is imported by its own path, which keeps react-hook-form out of the web app's first script.
+export { Field, FieldError } from './Field';
 export { Icon, IconDisc, type IconName } from './Icon';
 export { Divider, Grow, Row, Stack } from './Layout';
 export { ListRow } from './ListRow';

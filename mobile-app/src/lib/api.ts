@@ -1,7 +1,8 @@
 import type { Endpoint, ParamsOf, ReplyOf } from '@school-family/contract';
 import { ApiError, hasCode } from './apiError';
 import { send, type RequestOptions } from './http';
-import { currentSession, renewAccessToken } from './session';
+import { currentSession } from './session';
+import { renewAccessToken } from './tokenRenewal';
 
 /** Runs a request with the access token, and once more with a new token if the server refuses the first. */
 export async function withAccessToken<Result>(

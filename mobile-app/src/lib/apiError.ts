@@ -1,4 +1,4 @@
-import { errorReply, type ErrorCode } from '@school-family/contract';
+import type { ErrorCode } from '@school-family/contract';
 
 export type FailureCode = ErrorCode | 'network' | 'timeout';
 
@@ -21,16 +21,6 @@ export class ApiError extends Error {
     this.fields = details.fields ?? {};
     this.retryAfterSec = details.retryAfterSec;
   }
-}
-
-/**
- * A reply without our envelope comes from a proxy or a Wi-Fi portal. Its 401 or 404 says nothing about the
- * sign-in or the post, so it counts as the server being unavailable.
- */
-export function apiErrorFrom(status: number, body: unknown): ApiError {
-  const refusal = errorReply.safeParse(body).data?.error;
-  if (refusal) return new ApiError(refusal.code as ErrorCode, status, refusal);
-  return status === 413 ? new ApiError('too_large', status) : new ApiError('unavailable', 503);
 }
 
 export function hasCode(error: unknown, ...codes: FailureCode[]): error is ApiError {

@@ -1,13 +1,15 @@
 import {
+  errorReply,
   fillPath,
   type BodyInput,
   type Endpoint,
+  type ErrorCode,
   type ParamsOf,
   type QueryInput,
   type ReplyOf,
 } from '@school-family/contract';
 import axios, { isAxiosError, isCancel } from 'axios';
-import { ApiError, apiErrorFrom } from './apiError';
+import { ApiError } from './apiError';
 import { serverUrl } from './server';
 
 const TIMEOUT_MS = 15_000;
@@ -21,6 +23,16 @@ export interface RequestOptions<E extends Endpoint> {
   idempotencyKey?: string;
   signal?: AbortSignal;
   timeoutMs?: number;
+}
+
+/**
+ * A reply without our envelope comes from a proxy or a Wi-Fi portal. Its 401 or 404 says nothing about the
+ * sign-in or the post, so it counts as the server being unavailable.
+ */
+export function apiErrorFrom(status: number, body: unknown): ApiError {
+  const refusal = errorReply.safeParse(body).data?.error;
+  if (refusal) return new ApiError(refusal.code as ErrorCode, status, refusal);
+  return status === 413 ? new ApiError('too_large', status) : new ApiError('unavailable', 503);
 }
 
 function translateFailure(error: unknown): never {

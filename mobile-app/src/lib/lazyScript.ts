@@ -1,4 +1,5 @@
 import { QueryClient, useQuery } from '@tanstack/react-query';
+import { ApiError } from './apiError';
 import type { QueryLike } from './queries';
 
 // Not the app's own query client, which a sign-out empties. Offline, the service worker may have the script.
@@ -7,7 +8,7 @@ const scripts = new QueryClient({
 });
 
 interface LazyScript<Module> {
-  load: () => Promise<void>;
+  load: () => Promise<Module>;
   useModule: () => QueryLike<Module>;
 }
 
@@ -15,7 +16,7 @@ interface LazyScript<Module> {
 export function lazyScript<Module>(name: string, queryFn: () => Promise<Module>): LazyScript<Module> {
   const query = { queryKey: [name], queryFn };
   return {
-    load: () => scripts.prefetchQuery(query),
+    load: () => scripts.fetchQuery(query).catch(() => Promise.reject(new ApiError('network'))),
     useModule() {
       const { data, error, isPaused } = useQuery(query, scripts);
       // After an upgrade the server no longer has this build's scripts, so only a reload can help.

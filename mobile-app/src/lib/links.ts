@@ -1,4 +1,4 @@
-import { expandShortPath } from '@school-family/contract';
+import { expandShortPath } from '@school-family/contract/short-links';
 import { getLinkingURL } from 'expo-linking';
 
 /** The screen that a link to the server leads to, such as `/invitations`. Null for any other link. */

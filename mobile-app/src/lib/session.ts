@@ -1,9 +1,6 @@
-import { api, type SignedIn, type TokenPair, type User } from '@school-family/contract';
+import type { SignedIn, TokenPair, User } from '@school-family/contract';
 import { useState } from 'react';
-import { ApiError } from './apiError';
 import { acceptWrites, deviceStore } from './deviceStore';
-import { send } from './http';
-import { flushSignOuts } from './signOutOutbox';
 import { createStore, useStore } from './store';
 import { onVaultChangedElsewhere, tokenVault } from './tokenVault';
 import { forgetInMemory, wipeDevice } from './wipe';
@@ -16,7 +13,6 @@ export interface Session {
 const USER_KEY = 'user';
 const session = createStore<Session | null>(null);
 let wiping = Promise.resolve();
-let renewal: Promise<string> | undefined;
 
 export const currentSession = session.get;
 
@@ -37,7 +33,7 @@ async function storedTokens(): Promise<TokenPair | null> {
   return JSON.parse((await tokenVault.read()) ?? 'null');
 }
 
-async function storedSession(): Promise<Session | null> {
+export async function storedSession(): Promise<Session | null> {
   const [user, tokens] = await Promise.all([deviceStore.get<User>(USER_KEY), storedTokens()]);
   return user && tokens && { user, tokens };
 }
@@ -47,7 +43,6 @@ async function storedSession(): Promise<Session | null> {
  * tokens that the iOS keychain keeps through an uninstall.
  */
 export async function restoreSession(): Promise<void> {
-  void flushSignOuts();
   // Android cannot decrypt the tokens once their key is lost.
   const stored = await storedSession().catch(() => null);
   if (!stored) return endSession();
@@ -57,7 +52,6 @@ export async function restoreSession(): Promise<void> {
 
 export async function startSession({ user, needsProfile, ...tokens }: SignedIn): Promise<void> {
   await wiping;
-  void flushSignOuts();
   acceptWrites(true);
   await deviceStore.set(USER_KEY, user);
   await tokenVault.write(JSON.stringify(tokens));
@@ -71,44 +65,30 @@ export function updateUser(user: User): void {
   void deviceStore.set(USER_KEY, user);
 }
 
+export async function updateTokens(tokens: TokenPair): Promise<void> {
+  const current = session.get();
+  if (!current) return;
+  session.set({ ...current, tokens });
+  await tokenVault.write(JSON.stringify(tokens));
+}
+
 /** Signs this device out and wipes it, without asking the server. */
 export function endSession(): Promise<void> {
   session.set(null);
-  renewal = undefined;
   wiping = Promise.all([wiping, wipeDevice()]).then(() => {});
   return wiping;
 }
 
+/** Takes over what another tab has done: signed out, or signed in as someone else. */
+export async function adoptStoredSession(): Promise<void> {
+  const stored = await storedSession();
+  if (stored?.user.id === session.get()?.user.id) return;
+  if (!stored) return endSession();
+  await forgetInMemory();
+  await restoreSession();
+}
+
 /** Tabs share one sign-in, so signing in or out in one does so in all. */
 export function followOtherTabs(): void {
-  onVaultChangedElsewhere(async () => {
-    const stored = await storedSession();
-    if (stored?.user.id === session.get()?.user.id) return;
-    if (!stored) return endSession();
-    await forgetInMemory();
-    await restoreSession();
-  });
-}
-
-async function tradeRefreshToken({ user, tokens: held }: Session): Promise<string> {
-  const stillSignedIn = (): boolean => session.get()?.tokens === held;
-  // Another tab may have used this refresh token already, and the server ends a sign-in that reuses one.
-  const { refreshToken } = (await storedTokens()) ?? held;
-  const tokens = await send(api.refreshTokens, { body: { refreshToken } }).catch(async (error: unknown) => {
-    if (error instanceof ApiError && error.status === 401 && stillSignedIn()) await endSession();
-    throw error;
-  });
-  if (!stillSignedIn()) throw new ApiError('unauthenticated', 401);
-  session.set({ user: session.get()?.user ?? user, tokens });
-  await tokenVault.write(JSON.stringify(tokens));
-  return tokens.accessToken;
-}
-
-/** Requests that are refused together share one token refresh. Only a 401 to that refresh signs out. */
-export async function renewAccessToken(refused: string): Promise<string> {
-  const current = session.get();
-  if (!current) throw new ApiError('unauthenticated', 401);
-  if (current.tokens.accessToken !== refused) return current.tokens.accessToken;
-  renewal ??= tradeRefreshToken(current).finally(() => (renewal = undefined));
-  return renewal;
+  onVaultChangedElsewhere(adoptStoredSession);
 }

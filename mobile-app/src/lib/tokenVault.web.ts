@@ -18,4 +18,8 @@ export function onVaultChangedElsewhere(listener: () => void): void {
   addEventListener('storage', ({ key }) => {
     if (key === KEY || key === null) listener();
   });
+  // A page that the Back button brings out of the browser's cache may have missed that event.
+  addEventListener('pageshow', ({ persisted }) => {
+    if (persisted) listener();
+  });
 }

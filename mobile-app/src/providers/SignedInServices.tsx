@@ -10,6 +10,7 @@ import { useRealtime } from '@/features/realtime/useRealtime';
 import { useTextLanguage } from '@/features/settings/useTextLanguage';
 import { prefetchStage } from '@/features/viewer/LazyStage';
 import { useServerMessage } from '@/lib/serverMessages';
+import { flushSignOuts } from '@/lib/signOutOutbox';
 import { loadTextFaces } from '@/theme/faces';
 
 /** All that runs behind the screens while someone is signed in. */
@@ -23,6 +24,7 @@ export function SignedInServices({ userId }: { userId: string }): null {
   useBackgroundNews();
   useEffect(evictGoneDocuments, []);
   useEffect(() => void recoverPicks(), []);
+  useEffect(() => void flushSignOuts(), []);
   useTextLanguage();
   return null;
 }

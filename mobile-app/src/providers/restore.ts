@@ -1,20 +1,19 @@
-import { upgradeDrafts } from '@/features/drafts/upgrade';
-import { restoreQueries } from '@/features/offline/persistence';
-import { restoreReadOutbox } from '@/features/posts/readOutbox';
-import { restoreThumbnails } from '@/features/offline/thumbnails';
 import { restoreLanguage } from '@/features/settings/language';
 import { currentSession, restoreSession } from '@/lib/session';
 import { loadFaces } from '@/theme/faces';
 import { loadScreens } from './screens';
 
-async function restoreAccount(): Promise<void> {
+async function restoreDevice(): Promise<void> {
+  // If this download fails, the first screen that needs it tries again.
+  loadScreens().then(
+    (screens) => screens.flushSignOuts(),
+    () => {},
+  );
   await restoreSession();
   const userId = currentSession()?.user.id;
   await Promise.allSettled([
     restoreLanguage(),
-    ...(userId
-      ? [loadScreens(), restoreQueries(userId), restoreReadOutbox(), restoreThumbnails(), upgradeDrafts()]
-      : []),
+    userId && loadScreens().then((screens) => screens.restoreAccount(userId)),
   ]);
 }
 
@@ -22,7 +21,7 @@ let restoring: Promise<unknown> | undefined;
 
 export function beginRestoring(): void {
   // An unreadable font or cache must not keep the app from opening.
-  restoring ??= Promise.allSettled([loadFaces(), restoreAccount()]);
+  restoring ??= Promise.allSettled([loadFaces(), restoreDevice()]);
 }
 
 /** Settles once the device's own data is read. After a crash, the next call reads it afresh. */

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { QueryState, Screen } from '@/components';
 import { lazyScript } from '@/lib/lazyScript';
-import type * as Screens from './signedInScreens';
+import type * as Screens from './laterScreens';
 
 /** Unset until its script has arrived, so use it inside `WithScreens` only. */
 export let screens: typeof Screens;
 
-const script = lazyScript('screens', async () => (screens = await import('./signedInScreens')));
+const script = lazyScript('screens', async () => (screens = await import('./laterScreens')));
 
 export const loadScreens = script.load;
 

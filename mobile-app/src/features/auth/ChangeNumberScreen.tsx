@@ -9,8 +9,9 @@ import { updateUser, useMe } from '@/lib/session';
 import { useStore } from '@/lib/store';
 import { onWipe } from '@/lib/wipe';
 import { CodeForm } from './CodeForm';
-import { ensureCodeSent, forgetCode, isAwaited, sentCode } from './codes';
+import { forgetCode, isAwaited, sentCode } from './codes';
 import { NumberForm } from './NumberForm';
+import { ensureCodeSent } from './sendCode';
 
 export function ChangeNumberScreen(): ReactElement {
   const me = useMe();

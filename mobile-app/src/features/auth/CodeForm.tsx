@@ -9,7 +9,8 @@ import { errorText, problemText } from '@/i18n/messages';
 import { ApiError, hasCode } from '@/lib/apiError';
 import { useCountdown } from '@/lib/useCountdown';
 import { typography } from '@/theme';
-import { extractCode, sendCode, type SentCode } from './codes';
+import { extractCode, type SentCode } from './codes';
+import { sendCode } from './sendCode';
 
 interface CodeFormProps {
   sent: SentCode;

@@ -1,9 +1,11 @@
-import { api, formatPhone, formatPhoneAsTyped } from '@school-family/contract';
+import { formatPhone, formatPhoneAsTyped, parsePhone } from '@school-family/contract/phone';
 import { useMutation } from '@tanstack/react-query';
-import type { ReactElement } from 'react';
-import { Button, ErrorCard, FormField } from '@/components';
+import { useRef, useState, type ReactElement } from 'react';
+import type { TextInput } from 'react-native';
+import { Button, ErrorCard, Field } from '@/components';
 import { t } from '@/i18n';
-import { showFieldErrors, useSchemaForm } from '@/lib/forms';
+import { problemText } from '@/i18n/messages';
+import { ApiError } from '@/lib/apiError';
 
 interface NumberFormProps {
   label: string;
@@ -13,29 +15,41 @@ interface NumberFormProps {
   onSent: () => void;
 }
 
-const schema = api.sendCode.body.pick({ phone: true });
-
+/** It is in the web app's first script, so it does without the form and schema libraries. */
 export function NumberForm({ label, initialPhone = '', submit, onSent }: NumberFormProps): ReactElement {
-  const form = useSchemaForm(schema, { phone: formatPhone(initialPhone) });
+  const input = useRef<TextInput>(null);
+  const [typed, setTyped] = useState(() => formatPhone(initialPhone));
+  const [problem, setProblem] = useState<string>();
   const sending = useMutation({
     mutationFn: submit,
     onSuccess: () => onSent(),
-    onError: (error) => showFieldErrors(form, error),
+    onError: (error) => error instanceof ApiError && setProblem(error.fields.phone),
   });
-  const send = form.handleSubmit(({ phone }) => sending.isPending || sending.mutate(phone));
+
+  function send(): void {
+    const parsed = parsePhone(typed);
+    setProblem(parsed.ok ? undefined : parsed.problem);
+    if (!parsed.ok) input.current?.focus();
+    else if (!sending.isPending) sending.mutate(parsed.phone);
+  }
+
   return (
     <>
-      <FormField
+      <Field
         autoFocus
-        control={form.control}
-        name="phone"
+        ref={input}
         label={label}
         icon="smartphone"
         placeholder="010-0000-0000"
-        format={formatPhoneAsTyped}
         inputMode="tel"
         autoComplete="tel"
-        onSubmitEditing={() => void send()}
+        value={typed}
+        error={problem && problemText(problem)}
+        onChangeText={(text) => {
+          setTyped(formatPhoneAsTyped(text));
+          setProblem(undefined);
+        }}
+        onSubmitEditing={send}
       />
       <ErrorCard error={sending.error} onRetry={send} />
       <Button pill accessibilityLabel={t('auth.number.send')} busy={sending.isPending} onPress={send} />

@@ -1,4 +1,4 @@
-import { api } from '@school-family/contract';
+import { publicPages } from '@school-family/contract/public-pages';
 import type { ReactElement } from 'react';
 import { Linking, StyleSheet } from 'react-native';
 import { Text, Touchable } from '@/components';
@@ -19,7 +19,7 @@ export function PageLink({ path, label }: { path: string; label: string }): Reac
 }
 
 export function PrivacyLink(): ReactElement {
-  return <PageLink path={api.privacyPage.path} label={t('deletion.privacy')} />;
+  return <PageLink path={publicPages.privacy} label={t('deletion.privacy')} />;
 }
 
 const styles = StyleSheet.create({

@@ -2,12 +2,12 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { t } from '@/i18n';
 import { AuthFrame } from './AuthFrame';
-import { ensureCodeSent, sentCode } from './codes';
+import { sentCode } from './codes';
 import { useDestination, withDestination } from './destination';
 import { NumberForm } from './NumberForm';
 import { TermsLinks } from './TermsLinks';
 
-export function SignInScreen(): ReactElement {
+export function SignInScreen({ sendCode }: { sendCode: (phone: string) => Promise<void> }): ReactElement {
   const next = useDestination();
   return (
     <AuthFrame
@@ -18,7 +18,7 @@ export function SignInScreen(): ReactElement {
       <NumberForm
         label={t('auth.number.label')}
         initialPhone={sentCode.get()?.phone}
-        submit={ensureCodeSent}
+        submit={sendCode}
         onSent={() => router.push(withDestination('/code', next))}
       />
       <TermsLinks agreeing />

@@ -1,4 +1,4 @@
-import { api } from '@school-family/contract';
+import { publicPages } from '@school-family/contract/public-pages';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Row, Text } from '@/components';
@@ -15,7 +15,7 @@ export function TermsLinks({ agreeing = false }: { agreeing?: boolean }): ReactE
         </Text>
       )}
       <Row wrap gap="xl" style={styles.links}>
-        <PageLink path={api.termsPage.path} label={t('moderation.terms')} />
+        <PageLink path={publicPages.terms} label={t('moderation.terms')} />
         <PrivacyLink />
       </Row>
     </View>

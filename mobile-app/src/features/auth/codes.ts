@@ -1,7 +1,4 @@
-import { api, limits } from '@school-family/contract';
-import { currentLanguage } from '@/i18n';
-import { call } from '@/lib/api';
-import { hasCode } from '@/lib/apiError';
+import { limits } from '@school-family/contract/limits';
 import { createStore } from '@/lib/store';
 import { keptCode } from './keptCode';
 
@@ -14,8 +11,6 @@ export interface SentCode {
   /** The server texts only numbers with an account or an invitation just now, and does not say if this is one. */
   knownOnly: boolean;
 }
-
-const CODE_LIFETIME_SEC = 300;
 
 /** Whether a code was sent and can still be entered. */
 export function isAwaited(sent: SentCode | null): sent is SentCode {
@@ -30,28 +25,6 @@ export const challengeToken = createStore<string | null>(null);
 export function forgetCode(): void {
   sentCode.set(null);
   challengeToken.set(null);
-}
-
-export async function sendCode(phone: string): Promise<void> {
-  const { resendAfterSec, expiresInSec, ...rest } = await call(api.sendCode, {
-    body: { phone, language: currentLanguage() },
-  }).catch((error: unknown) => {
-    if (!hasCode(error, 'sms_unconfirmed')) throw error;
-    return { resendAfterSec: 0, expiresInSec: CODE_LIFETIME_SEC, knownOnly: false, unconfirmed: true };
-  });
-  const now = Date.now();
-  sentCode.set({
-    ...rest,
-    phone,
-    resendAt: now + resendAfterSec * 1000,
-    expiresAt: now + expiresInSec * 1000,
-  });
-}
-
-/** Someone who went back to check their number still has the first code, and a second would be refused. */
-export async function ensureCodeSent(phone: string): Promise<void> {
-  const last = sentCode.get();
-  if (last?.phone !== phone || last.resendAt <= Date.now()) await sendCode(phone);
 }
 
 /** The code in what was typed or pasted, which may be the whole text message. */

@@ -1,7 +1,8 @@
 import { api, type BodyOf, type SchoolClass } from '@school-family/contract';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
-import { Button, Card, ErrorCard, FormField, Screen, Stack, Text, useDiscardGuard } from '@/components';
+import { Button, Card, ErrorCard, Screen, Stack, Text, useDiscardGuard } from '@/components';
+import { FormField } from '@/components/FormField';
 import { t } from '@/i18n';
 import { call } from '@/lib/api';
 import { hasCode } from '@/lib/apiError';

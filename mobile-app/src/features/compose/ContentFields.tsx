@@ -2,7 +2,8 @@ import { countCodePoints, limits, readableSymbols } from '@school-family/contrac
 import type { ReactElement } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
-import { Banner, Card, FormField, Reveal } from '@/components';
+import { Banner, Card, Reveal } from '@/components';
+import { FormField } from '@/components/FormField';
 import { DocumentPreview } from '@/features/documents/DocumentPreview';
 import { AttachmentPicker } from '@/features/media/AttachmentPicker';
 import type { Attachments } from '@/features/media/useAttachments';

@@ -10,17 +10,8 @@ import {
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { z } from 'zod';
-import {
-  Button,
-  Card,
-  confirm,
-  ErrorCard,
-  FormField,
-  goBack,
-  Screen,
-  toast,
-  useDiscardGuard,
-} from '@/components';
+import { Button, Card, confirm, ErrorCard, goBack, Screen, toast, useDiscardGuard } from '@/components';
+import { FormField } from '@/components/FormField';
 import { t } from '@/i18n';
 import { call } from '@/lib/api';
 import { useSchemaForm } from '@/lib/forms';

@@ -1,7 +1,6 @@
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Path, Rect } from 'react-native-svg';
-import { QueryState, Sheet, Text } from '@/components';
+import { Drawing, QueryState, Sheet, Text } from '@/components';
 import { t } from '@/i18n';
 import { colors, size } from '@/theme';
 import { PrintLetterButton } from './letter/PrintLetterButton';
@@ -10,12 +9,13 @@ import { useInvitationLink } from './queries';
 
 function QrCode({ value, label }: { value: string; label: string }): ReactElement {
   const { side, outline } = useMemo(() => qrOutline(value), [value]);
+  const paths = [
+    { d: `M0 0H${side}V${side}H0z`, fill: colors.card },
+    { d: outline, fill: colors.ink },
+  ];
   return (
     <View accessible role="img" aria-label={label} style={styles.code}>
-      <Svg width="100%" height="100%" viewBox={`0 0 ${side} ${side}`}>
-        <Rect width={side} height={side} fill={colors.card} />
-        <Path d={outline} fill={colors.ink} />
-      </Svg>
+      <Drawing side={side} paths={paths} size="100%" />
     </View>
   );
 }

@@ -1,7 +1,8 @@
 import { childName, type api, type BodyOf, type PendingInvitation } from '@school-family/contract';
 import { useState, type ReactElement } from 'react';
 import { z } from 'zod';
-import { Banner, Button, Choice, ErrorCard, FieldError, FormField, Stack, Text } from '@/components';
+import { Banner, Button, Choice, ErrorCard, FieldError, Stack, Text } from '@/components';
+import { FormField } from '@/components/FormField';
 import { PrivacyLink } from '@/features/auth/PrivacyLink';
 import { useOwnChildren } from '@/features/roster/queries';
 import { t } from '@/i18n';

@@ -1,8 +1,7 @@
 import type { MediaItem } from '@school-family/contract';
-import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { FieldError, Grow, Icon, IconButton, Row, Text } from '@/components';
+import { CoverImage, FieldError, Grow, Icon, IconButton, Row, Text } from '@/components';
 import { t } from '@/i18n';
 import { errorText } from '@/i18n/messages';
 import { ApiError } from '@/lib/apiError';
@@ -53,14 +52,7 @@ function Preview({
   return (
     <>
       <Icon name={mediaIcons[type]} color="action" size={size.iconLarge} />
-      {type === 'photo' && file && (
-        <Image
-          source={{ uri: file.uri }}
-          cachePolicy="none"
-          accessibilityLabel=""
-          style={StyleSheet.absoluteFill}
-        />
-      )}
+      {type === 'photo' && file && <CoverImage uri={file.uri} />}
     </>
   );
 }

@@ -2,17 +2,8 @@ import { api, newReport, reportReason, type BodyOf } from '@school-family/contra
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
 import { Controller } from 'react-hook-form';
-import {
-  Button,
-  Choice,
-  confirmDiscard,
-  ErrorCard,
-  FieldError,
-  FormField,
-  Sheet,
-  Text,
-  toast,
-} from '@/components';
+import { Button, Choice, confirmDiscard, ErrorCard, FieldError, Sheet, Text, toast } from '@/components';
+import { FormField } from '@/components/FormField';
 import { t } from '@/i18n';
 import { call } from '@/lib/api';
 import { useSchemaForm } from '@/lib/forms';

@@ -5,7 +5,8 @@ import {
   type ServerMessage,
 } from '@school-family/contract';
 import { serverUrl } from '@/lib/server';
-import { currentSession, renewAccessToken } from '@/lib/session';
+import { currentSession } from '@/lib/session';
+import { renewAccessToken } from '@/lib/tokenRenewal';
 
 const PING_EVERY_MS = 25_000;
 const ANSWER_WITHIN_MS = 10_000;

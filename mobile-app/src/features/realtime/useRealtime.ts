@@ -1,6 +1,8 @@
+import { api } from '@school-family/contract';
 import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
-import { checkServer, serverAnswers, useHasNetwork } from '@/lib/network';
+import { send } from '@/lib/http';
+import { serverAnswers, useHasNetwork } from '@/lib/network';
 import { publishServerMessage } from '@/lib/serverMessages';
 import { refreshQueries } from './refresh';
 import { LiveConnection } from './socket';
@@ -8,6 +10,17 @@ import { LiveConnection } from './socket';
 // Some networks let requests through and no socket.
 const PATIENCE_MS = 3000;
 const RECHECK_MS = 4000;
+const CHECK_TIMEOUT_MS = 6000;
+
+async function checkServer(): Promise<void> {
+  const asked = send(api.getHealth, { timeoutMs: CHECK_TIMEOUT_MS });
+  serverAnswers.set(
+    await asked.then(
+      () => true,
+      () => false,
+    ),
+  );
+}
 
 /**
  * Keeps the socket connected, and returns true once it is, or after 3 seconds. Connecting refetches every query,

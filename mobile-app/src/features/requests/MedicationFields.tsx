@@ -2,19 +2,8 @@ import { readTimeOfDay, requestLimits } from '@school-family/contract';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
-import {
-  Button,
-  Chip,
-  Choice,
-  Field,
-  FieldError,
-  FormField,
-  Grow,
-  IconButton,
-  Row,
-  Stack,
-  Text,
-} from '@/components';
+import { Button, Chip, Choice, Field, FieldError, Grow, IconButton, Row, Stack, Text } from '@/components';
+import { FormField } from '@/components/FormField';
 import { t } from '@/i18n';
 import { formatDate } from '@/i18n/dates';
 import { problemText } from '@/i18n/messages';

@@ -9,13 +9,13 @@ import {
   Choice,
   Empty,
   ErrorCard,
-  FormField,
   QueryState,
   Screen,
   Text,
   toast,
   useDiscardGuard,
 } from '@/components';
+import { FormField } from '@/components/FormField';
 import { ChildChoice, chosenChildId } from '@/features/classes/ChildChoice';
 import { ClassGate } from '@/features/classes/ClassGate';
 import { useChildren } from '@/features/classes/queries';

@@ -15,6 +15,7 @@ import {
   useRowsInViewFirst,
 } from '@/components';
 import { ClassGate } from '@/features/classes/ClassGate';
+import { useChildren } from '@/features/classes/queries';
 import { t } from '@/i18n';
 import { usePullToRefresh } from '@/lib/usePullToRefresh';
 import { space } from '@/theme';
@@ -28,6 +29,8 @@ const STAY_AT_OFFSET = { disabled: true };
 function RequestList({ schoolClass }: { schoolClass: SchoolClass }): ReactElement {
   const { id, name, role, archived } = schoolClass;
   const query = useRequests(id);
+  // Fetched ahead, so that the form for a new request opens with the family's children.
+  useChildren(id, { enabled: role === 'parent' });
   const { rows, areMoving, sortAgain } = useStillRows(query.data);
   const pull = usePullToRefresh(() => {
     sortAgain();

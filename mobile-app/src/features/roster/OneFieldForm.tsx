@@ -1,7 +1,8 @@
 import { childName, formatPhoneAsTyped, phoneNumber } from '@school-family/contract';
 import type { ReactElement, ReactNode } from 'react';
 import { z } from 'zod';
-import { Button, ErrorCard, FormField } from '@/components';
+import { Button, ErrorCard } from '@/components';
+import { FormField } from '@/components/FormField';
 import { t } from '@/i18n';
 import { useSchemaForm } from '@/lib/forms';
 import { useAction, type Action } from './useAction';

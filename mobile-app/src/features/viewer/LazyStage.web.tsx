@@ -7,7 +7,9 @@ import type { Viewable } from './usePagerGestures';
 const script = lazyScript('stage', () => import('./Stage'));
 
 /** Downloads the script early, so that the service worker has it for offline use. */
-export const prefetchStage = script.load;
+export function prefetchStage(): void {
+  script.load().catch(() => {});
+}
 
 /** The gesture and animation libraries are a quarter of the app, so a browser downloads them apart. */
 export function LazyStage<Item extends Viewable>(props: ComponentProps<typeof Stage<Item>>): ReactElement {

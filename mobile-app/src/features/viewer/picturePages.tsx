@@ -1,40 +1,16 @@
 import type { DocumentDetail, MediaItem } from '@school-family/contract';
-import { Image } from 'expo-image';
 import { memo, useState, type ReactElement, type ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { Banner } from '@/components';
+import { Banner, CoverImage } from '@/components';
 import { usePageUri } from '@/features/documents/queries';
 import { thumbnailUri } from '@/features/offline/thumbnails';
 import { t } from '@/i18n';
 import { absoluteUrl } from '@/lib/server';
 import { colors, size, space } from '@/theme';
 
-interface WholePictureProps {
-  uri: string;
-  /** Names the picture in the memory cache, since its link is signed anew each day. */
-  cacheKey: string;
-  onError?: () => void;
-}
-
-/** Keeps every pixel, so that it stays sharp when zoomed. */
-function WholePicture({ uri, cacheKey, onError }: WholePictureProps): ReactElement {
-  return (
-    <Image
-      source={{ uri, cacheKey }}
-      contentFit="contain"
-      allowDownscaling={false}
-      cachePolicy="memory"
-      accessibilityLabel=""
-      draggable={false}
-      style={StyleSheet.absoluteFill}
-      onError={onError}
-    />
-  );
-}
-
 export function Still({ item }: { item: MediaItem }): ReactElement | null {
   const uri = thumbnailUri(item);
-  return uri ? <WholePicture uri={uri} cacheKey={`${item.id}.thumb`} /> : null;
+  return uri ? <CoverImage whole uri={uri} cacheKey={`${item.id}.thumb`} /> : null;
 }
 
 export function Failure({ message, onRetry }: { message: string; onRetry: () => void }): ReactElement {
@@ -61,7 +37,9 @@ function PicturePage({ label, uri, cacheKey, children }: PicturePageProps): Reac
     <>
       <View accessible role="img" aria-label={label} style={styles.picture}>
         {children}
-        {uri && !failed && <WholePicture uri={uri} cacheKey={cacheKey} onError={() => setFailedUri(uri)} />}
+        {uri && !failed && (
+          <CoverImage whole uri={uri} cacheKey={cacheKey} onError={() => setFailedUri(uri)} />
+        )}
       </View>
       {failed && <Failure message={t('media.unavailable')} onRetry={() => setFailedUri(null)} />}
     </>

@@ -1,6 +1,6 @@
 import { withAccessToken } from '../api';
-import { ApiError, apiErrorFrom } from '../apiError';
-import { http } from '../http';
+import { ApiError } from '../apiError';
+import { apiErrorFrom, http } from '../http';
 import { absoluteUrl } from '../server';
 import { safeFileName } from './fileNames';
 import { untilSilent } from './silence';

@@ -1,7 +1,8 @@
 import { api, errors, fillPath, mediaLimitProblem, type Upload } from '@school-family/contract';
 import { call, withAccessToken } from '@/lib/api';
-import { ApiError, apiErrorFrom, hasCode, isGone } from '@/lib/apiError';
+import { ApiError, hasCode, isGone } from '@/lib/apiError';
 import { untilSilent } from '@/lib/files/silence';
+import { apiErrorFrom } from '@/lib/http';
 import { absoluteUrl } from '@/lib/server';
 import { deleteLocalFile, putLocalFile } from '../device/localFiles';
 import { makePoster } from '../device/poster';

@@ -1,8 +1,10 @@
-// Everything past signing in. A browser downloads it as a second script, so that the first one stays small.
+// Everything past the number field. A browser downloads it as a second script, while the number is being typed.
+export { ChallengeScreen } from '@/features/auth/ChallengeScreen';
 export { ChangeNumberScreen } from '@/features/auth/ChangeNumberScreen';
+export { CodeScreen } from '@/features/auth/CodeScreen';
 export { ProfileSetupScreen } from '@/features/auth/ProfileSetupScreen';
-export { ClassHome } from '@/features/classHome/ClassHome';
-export { ClassTab } from '@/features/classHome/ClassHome';
+export { ensureCodeSent } from '@/features/auth/sendCode';
+export { ClassHome, ClassTab } from '@/features/classHome/ClassHome';
 export { NoticesTab } from '@/features/classHome/NoticesTab';
 export { ScheduledScreen } from '@/features/classHome/ScheduledScreen';
 export { TimelineTab } from '@/features/classHome/TimelineTab';
@@ -12,6 +14,7 @@ export { EditPostScreen } from '@/features/compose/EditPostScreen';
 export { DeleteAccountScreen } from '@/features/deletion/DeleteAccountScreen';
 export { DownloadScreen } from '@/features/deletion/DownloadScreen';
 export { ReceiptScreen } from '@/features/deletion/ReceiptScreen';
+export { DeletionCodeScreen } from '@/features/deletion/SignInToDelete';
 export { ClassListScreen } from '@/features/home/ClassListScreen';
 export { InboxScreen } from '@/features/inbox/InboxScreen';
 export { InviteScreen } from '@/features/invite/InviteScreen';
@@ -35,4 +38,6 @@ export { ProfileScreen } from '@/features/settings/ProfileScreen';
 export { SettingsScreen } from '@/features/settings/SettingsScreen';
 export { AnswersScreen } from '@/features/slips/AnswersScreen';
 export { ViewerScreen } from '@/features/viewer/ViewerScreen';
+export { flushSignOuts } from '@/lib/signOutOutbox';
+export { restoreAccount } from './restoreAccount';
 export { SignedInServices } from './SignedInServices';
