@@ -1,4 +1,6 @@
 import type { ServerMessage } from '@school-family/contract';
+import type pg from 'pg';
+import { batchedSql } from './batched-sql.ts';
 import { int, listOf, text } from './columns.ts';
 import { sql, type Connection } from './sql.ts';
 
@@ -24,6 +26,16 @@ const notifyAll = sql({
 export async function sendSignals(on: Connection, signals: Signal[]): Promise<void> {
   const payloads = signalPayloads(signals);
   if (payloads.length > 0) await notifyAll(on, { payloads });
+}
+
+const notifyOne = batchedSql({
+  takes: { payload: text },
+  text: ($) => `SELECT FROM pg_notify('${SIGNAL_CHANNEL}', ${$.payload})`,
+});
+
+/** Outside a transaction. Commits that hold a NOTIFY take turns, so signals that are sent together share one. */
+export async function sendSignalNow(pool: pg.Pool, signal: Signal): Promise<void> {
+  await Promise.all(signalPayloads([signal]).map((payload) => notifyOne(pool, { payload })));
 }
 
 export function signalPayloads(signals: Signal[]): string[] {

@@ -9,7 +9,7 @@ export type Connection = Transaction | pg.Pool | pg.Client;
 export type Statement<Takes, Row> = (on: Connection, values: Takes) => Promise<Row[]>;
 export type RowOf<Of> = Of extends Statement<never, infer Row> ? Row : never;
 
-interface Declaration<Takes extends Columns, Gives extends Columns> {
+export interface Declaration<Takes extends Columns, Gives extends Columns> {
   takes?: Takes;
   gives?: Gives;
   /** Gets a placeholder, such as `$1::uuid`, for each value that the statement takes. */

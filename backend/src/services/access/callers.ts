@@ -1,7 +1,7 @@
 import type { Role } from '@school-family/contract';
 import type { Context } from '../../context.ts';
-import { orNull, uuid, word } from '../../db/columns.ts';
-import { sql, type RowOf } from '../../db/sql.ts';
+import { batchedSql } from '../../db/batched-sql.ts';
+import { orNull, uuid, word, type ValuesOf } from '../../db/columns.ts';
 import { AppError } from '../../lib/app-error.ts';
 import { canSeePost } from './visibility.ts';
 
@@ -21,14 +21,14 @@ export interface PostViewer extends Member {
   postId: string;
 }
 
-const findSession = sql({
+const findSession = batchedSql({
   takes: { sessionId: uuid },
   text: ($) => `SELECT FROM "Session" WHERE id = ${$.sessionId}`,
 });
 
 // These two give no row when the sign-in has ended, and nulls when the caller cannot see the class or the post.
 const membership = { classId: orNull(uuid), role: orNull(word<Role>()) };
-const membershipInClass = sql({
+const membershipInClass = batchedSql({
   takes: { sessionId: uuid, classId: uuid },
   gives: membership,
   text: ($) => `
@@ -36,7 +36,7 @@ const membershipInClass = sql({
     LEFT JOIN "Membership" m ON m."userId" = s."userId" AND m."classId" = ${$.classId}
     WHERE s.id = ${$.sessionId}`,
 });
-const membershipForPost = sql({
+const membershipForPost = batchedSql({
   takes: { sessionId: uuid, postId: uuid },
   gives: membership,
   text: ($) => `
@@ -46,7 +46,7 @@ const membershipForPost = sql({
     WHERE s.id = ${$.sessionId}`,
 });
 
-function asMember(caller: Caller, row: RowOf<typeof membershipInClass> | undefined): Member {
+function asMember(caller: Caller, row: ValuesOf<typeof membership> | undefined): Member {
   if (!row) throw new AppError('unauthenticated');
   const { classId, role } = row;
   if (!classId || !role) throw new AppError('not_found');
@@ -54,17 +54,17 @@ function asMember(caller: Caller, row: RowOf<typeof membershipInClass> | undefin
 }
 
 export async function confirmCaller(ctx: Context, caller: Caller): Promise<Caller> {
-  const [session] = await findSession(ctx.pool, caller);
+  const session = await findSession(ctx.pool, caller);
   if (!session) throw new AppError('unauthenticated');
   return caller;
 }
 
 export async function confirmMember(ctx: Context, caller: Caller, classId: string): Promise<Member> {
-  const [row] = await membershipInClass(ctx.pool, { ...caller, classId });
+  const row = await membershipInClass(ctx.pool, { ...caller, classId });
   return asMember(caller, row);
 }
 
 export async function confirmPostViewer(ctx: Context, caller: Caller, postId: string): Promise<PostViewer> {
-  const [row] = await membershipForPost(ctx.pool, { ...caller, postId });
+  const row = await membershipForPost(ctx.pool, { ...caller, postId });
   return { ...asMember(caller, row), postId };
 }

@@ -1,8 +1,8 @@
 import type { Readable } from 'node:stream';
 import { mediaFileName, type MediaVariant } from '@school-family/contract';
 import type { Context } from '../../context.ts';
+import { batchedSql } from '../../db/batched-sql.ts';
 import { bool, int, orNull, text, uuid } from '../../db/columns.ts';
-import { sql, type RowOf } from '../../db/sql.ts';
 import type { ByteRange } from '../../gateways/storage/storage.gateway.ts';
 import { found } from '../../lib/app-error.ts';
 import { canSeeMedia } from './access.ts';
@@ -25,7 +25,7 @@ export interface LinkedFile {
   open(range?: ByteRange): Promise<Readable>;
 }
 
-const visibleMedia = sql({
+const visibleMedia = batchedSql({
   takes: { sessionId: uuid, id: uuid },
   gives: {
     id: uuid,
@@ -39,12 +39,11 @@ const visibleMedia = sql({
     SELECT f.id, f."sourceId", f.name, f."mimeType", f."sizeBytes", f."hasThumb" FROM "Session" s, "Media" f
     WHERE s.id = ${$.sessionId} AND f.id = ${$.id} AND ${canSeeMedia('s."userId"', 'f')}`,
 });
-type VisibleMedia = RowOf<typeof visibleMedia>;
+type VisibleMedia = NonNullable<Awaited<ReturnType<typeof visibleMedia>>>;
 
 /** Every refusal is the same 404. */
 export async function findVisible(ctx: Context, sessionId: string, id: string): Promise<VisibleMedia> {
-  const [row] = await visibleMedia(ctx.pool, { sessionId, id });
-  return found(row);
+  return found(await visibleMedia(ctx.pool, { sessionId, id }));
 }
 
 /** Checks access afresh on every request, so a link dies with the viewer's access. */

@@ -1,7 +1,7 @@
 import type { ReadList } from '@school-family/contract';
 import type { Context } from '../../context.ts';
 import { int, listOf, orNull, text, time, uuid } from '../../db/columns.ts';
-import { sendSignals } from '../../db/signals.ts';
+import { sendSignalNow } from '../../db/signals.ts';
 import { sql } from '../../db/sql.ts';
 import type { PostViewer } from '../access/callers.ts';
 import { audienceCountOf, readCountOf } from './read-counts.ts';
@@ -41,7 +41,7 @@ export async function markPostRead(ctx: Context, viewer: PostViewer, version?: n
   const { classId, postId } = viewer;
   const [first] = await recordRead(ctx.pool, { ...viewer, version: version ?? null, now: ctx.clock.now() });
   // Sent after the write, since commits that hold a NOTIFY wait for each other and a whole class reads at once.
-  if (first) await sendSignals(ctx.pool, [{ type: 'recount', to: first.teacherIds, classId, postId }]);
+  if (first) await sendSignalNow(ctx.pool, { type: 'recount', to: first.teacherIds, classId, postId });
 }
 
 export async function countReads(ctx: Context, postId: string): Promise<ReadCounts | undefined> {
