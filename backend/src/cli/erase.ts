@@ -7,9 +7,7 @@ import { previewDeletion } from '../services/deletion/preview.service.ts';
 import { purgePending } from '../services/deletion/purge.service.ts';
 import { findAccount } from '../services/operations/find-account.ts';
 import { withServerData } from './database.ts';
-
-/** A name is someone's own text, and must not steer the operator's terminal. */
-export const quoted = (text: string): string => `"${text.replace(/\p{Cc}/gu, ' ')}"`;
+import { quoted } from './terminal.ts';
 
 function describe(preview: DeletionPreview): string[] {
   const counts = ['posts', 'photos', 'clips', 'comments', 'requests', 'recordings'] as const;

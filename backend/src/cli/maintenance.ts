@@ -14,7 +14,7 @@ import { claimInstallation } from '../services/operations/installation.service.t
 import { scrubDatabase } from '../services/operations/scrub.service.ts';
 import { withDatabase, withExistingDatabase } from './database.ts';
 
-const report = console.log;
+const print = console.log;
 
 export async function backup(settings: Config, shelf: string): Promise<void> {
   await withExistingDatabase(settings, async (config) => {
@@ -27,30 +27,30 @@ export async function backup(settings: Config, shelf: string): Promise<void> {
     }
     await migrate(config.databaseUrl);
     const secret = await claimInstallation(config);
-    const source = { config, secret, passphrase, storage: createStorage(config), report };
-    report(`Backup written and verified: ${await backUp(source, path.resolve(shelf))}`);
+    const source = { config, secret, passphrase, storage: createStorage(config), print };
+    print(`Backup written and verified: ${await backUp(source, path.resolve(shelf))}`);
   });
 }
 
 export async function restore(settings: Config, folder: string, choices: RestoreChoices): Promise<void> {
-  const verified = await verifyBackup(path.resolve(folder), settings.backupPassphrase, report);
+  const verified = await verifyBackup(path.resolve(folder), settings.backupPassphrase, print);
   await withDatabase(settings, async (config) => {
-    await restoreBackup(config, verified, choices, report);
+    await restoreBackup(config, verified, choices, print);
     // What the replay deleted, and what was replaced, would stay readable until the night.
-    if (config.isDatabaseEmbedded) await scrubDatabase(config.databaseUrl, config.dataDir, report);
+    if (config.isDatabaseEmbedded) await scrubDatabase(config.databaseUrl, config.dataDir, print);
   });
-  report(`Restored the backup of ${verified.manifest.takenAt}. Everyone has to sign in again.`);
+  print(`Restored the backup of ${verified.manifest.takenAt}. Everyone has to sign in again.`);
 }
 
 export async function restoreSecret(settings: Config, folder: string): Promise<void> {
-  const { secret } = await verifyBackup(path.resolve(folder), settings.backupPassphrase, report);
+  const { secret } = await verifyBackup(path.resolve(folder), settings.backupPassphrase, print);
   await withExistingDatabase(settings, async (config) => {
     await migrate(config.databaseUrl);
     // Refuses the backup of another installation.
     await claimInstallation({ ...config, serverSecret: secret.toString() });
   });
   await saveSecret(settings.dataDir, secret);
-  report(`Restored ${secretFile(settings.dataDir)}, and nothing else.`);
+  print(`Restored ${secretFile(settings.dataDir)}, and nothing else.`);
 }
 
 export async function scrub(settings: Config): Promise<void> {
@@ -60,6 +60,6 @@ export async function scrub(settings: Config): Promise<void> {
         'docs/operating.md gives the steps for a PostgreSQL of your own.',
     );
   }
-  await withExistingDatabase(settings, (config) => scrubDatabase(config.databaseUrl, config.dataDir, report));
-  report('Scrubbed.');
+  await withExistingDatabase(settings, (config) => scrubDatabase(config.databaseUrl, config.dataDir, print));
+  print('Scrubbed.');
 }

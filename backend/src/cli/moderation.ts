@@ -14,7 +14,7 @@ import {
 import { endSample, issueSample } from '../services/moderation/sample.service.ts';
 import { findAccount } from '../services/operations/find-account.ts';
 import { withServerData } from './database.ts';
-import { quoted } from './erase.ts';
+import { quoted } from './terminal.ts';
 
 const LONGEST_SAMPLE_DAYS = 60;
 

@@ -2,16 +2,14 @@ import type { Config } from '../config/config.ts';
 import { groupBy } from '../lib/group.ts';
 import { textUsage, type TextUsage } from '../services/texts/usage.service.ts';
 import { withServerData } from './database.ts';
+import { printable } from './terminal.ts';
 
 type Line = Record<keyof TextUsage, string | number | null>;
 
 /** The class comes last, since Hangul is twice as wide as `padEnd` counts it. */
 function format({ month, kind, texts, units, className }: Line): string {
   const cells = [`${month}`.padEnd(7), `${kind}`.padEnd(14), `${texts}`.padStart(7), `${units}`.padStart(7)];
-  return [...cells, className ?? '']
-    .join('  ')
-    .replace(/\p{Cc}/gu, ' ')
-    .trimEnd();
+  return printable([...cells, className ?? ''].join('  ')).trimEnd();
 }
 
 export async function usage(settings: Config): Promise<void> {

@@ -3,7 +3,8 @@ import iconv from 'iconv-lite';
 /** Korean carriers count a text in EUC-KR, and bill one past this size as a long message. */
 export const SHORT_TEXT_BYTES = 90;
 const LONG_TEXT_UNITS = 3;
-const SHORTEST_NAME_BYTES = 6;
+/** Three Hangul syllables. Less than that does not tell one class from another. */
+export const SHORTEST_NAME_BYTES = 6;
 
 export function smsBytes(text: string): number {
   return iconv.encode(text, 'euc-kr').length;

@@ -36,9 +36,9 @@ async function foundInFolder(markers: Markers, folder: string) {
 
 /** Makes a backup, and searches it as someone who has its passphrase could. */
 async function foundInNewBackup(markers: Markers, { ctx: { config, storage } }: World, shelf: string) {
-  const [passphrase, report] = ['sunflower', () => undefined];
+  const [passphrase, print] = ['sunflower', () => undefined];
   const folder = await backUp(
-    { config, storage, secret: await loadSecret(config), passphrase, report },
+    { config, storage, secret: await loadSecret(config), passphrase, print },
     shelf,
   );
   const archive = await openArchive(folder, passphrase);

@@ -20,7 +20,7 @@ async function runningSchool() {
   const secret = await loadSecret(config);
   const backup = (overrides = {}) =>
     backUp(
-      { config, storage, secret, passphrase: BACKUP_PASSPHRASE, report: () => undefined, ...overrides },
+      { config, storage, secret, passphrase: BACKUP_PASSPHRASE, print: () => undefined, ...overrides },
       shelf,
     );
   let number = 0;
@@ -61,7 +61,7 @@ describe('a backup', () => {
   it('is private, reports its progress, and can be checked with ordinary tools', async () => {
     const { backup } = await runningSchool();
     const lines: string[] = [];
-    const folder = await backup({ report: (line: string) => lines.push(line) });
+    const folder = await backup({ print: (line: string) => lines.push(line) });
     expect(lines).toContain('Media files saved: 2 of 2');
     expect((await stat(folder)).mode & 0o777).toBe(0o700);
     const checker = process.platform === 'darwin' ? 'shasum' : 'sha256sum';

@@ -2,16 +2,13 @@ import { firstSpoken, shortPath } from '@school-family/contract';
 import { catalogues, type Catalogue } from '../../i18n/index.ts';
 import { groupBy } from '../../lib/group.ts';
 import { nameForSms } from '../../lib/sms-name.ts';
-import { SHORT_TEXT_BYTES, shortenName, smsBytes } from '../../lib/sms-size.ts';
+import { SHORT_TEXT_BYTES, SHORTEST_NAME_BYTES, shortenName, smsBytes } from '../../lib/sms-size.ts';
 import type { WaitingRow } from './waiting.ts';
 
 type Worded = Pick<
   WaitingRow,
   'kind' | 'language' | 'className' | 'targetId' | 'postId' | 'subjectId' | 'hasOpenSlip'
 >;
-
-/** With less room than this, which only a long PUBLIC_URL causes, the class is not named. */
-const LEAST_NAME_BYTES = 6;
 
 function sentenceFor(words: Catalogue['texts'], { kind, postId, hasOpenSlip }: Worded): string {
   if (kind === 'unread') return postId ? words.notice : words.homeMessage;
@@ -33,6 +30,7 @@ export function composeText(publicUrl: string, rows: [Worded, ...Worded[]]): str
   const classCount = new Set(subjects.map(([row]) => row?.className)).size;
   const others = classCount > 1 ? words.moreClasses(classCount - 1) : '';
   const room = SHORT_TEXT_BYTES - smsBytes(`[${others}] ${message}`);
-  const name = room >= LEAST_NAME_BYTES && shortenName(nameForSms(first.className), room);
+  // A long PUBLIC_URL can leave too little room, and then the class is not named.
+  const name = room >= SHORTEST_NAME_BYTES && shortenName(nameForSms(first.className), room);
   return name ? `[${name}${others}] ${message}` : message;
 }

@@ -7,7 +7,7 @@ import { sql } from '../../db/sql.ts';
 import { found } from '../../lib/app-error.ts';
 
 /** Receives lines for the operator to read. */
-export type Report = (line: string) => void;
+export type PrintLine = (line: string) => void;
 
 const LONGEST_WAIT_MS = 120_000;
 const PARALLEL_FILES = 8;
@@ -28,13 +28,13 @@ const olderTransactions = sql({
 /** Backups, restores and scrubs take turns, across processes. */
 export function withMaintenanceLock<T>(
   databaseUrl: string,
-  report: Report,
+  print: PrintLine,
   work: (client: pg.Client) => Promise<T>,
 ): Promise<T> {
   return withConnection(databaseUrl, async (client) => {
     // Polled, because a statement that waits would hold a snapshot, which the scrub in turn waits for.
     for (let tries = 0; (await tryLock(client, {})).length === 0; tries++) {
-      if (tries === 0) report('Waiting for a backup, restore or scrub to finish…');
+      if (tries === 0) print('Waiting for a backup, restore or scrub to finish…');
       await sleep(250);
     }
     return work(client);
@@ -56,13 +56,13 @@ export async function outlastTransactions(client: pg.Client, which: 'writers' | 
 }
 
 /** Returns a function to call for each item done. It reports every two seconds, and at the last. */
-export function progressOf(label: string, total: number, report: Report): () => void {
+export function progressOf(label: string, total: number, print: PrintLine): () => void {
   let done = 0;
   let reportedAt = Date.now();
   return () => {
     if (++done < total && Date.now() - reportedAt < 2000) return;
     reportedAt = Date.now();
-    report(`${label}: ${done} of ${total}`);
+    print(`${label}: ${done} of ${total}`);
   };
 }
 

@@ -5,7 +5,7 @@ import { OperatorError } from '../../config/operator-error.ts';
 import type { Context } from '../../context.ts';
 import { jobKind } from '../../db/queue.ts';
 import { outlastTransactions, progressOf, withMaintenanceLock } from './maintenance.ts';
-import type { Report } from './maintenance.ts';
+import type { PrintLine } from './maintenance.ts';
 
 /** While the scrub waits for a table, requests queue behind it, so it waits this long at most. */
 const LOCK_WAIT = '200ms';
@@ -39,9 +39,9 @@ export async function scrubNightly({ config, log }: Context): Promise<void> {
 export async function scrubDatabase(
   databaseUrl: string,
   dataDir: string,
-  report: Report = () => undefined,
+  print: PrintLine = () => undefined,
 ): Promise<void> {
-  await withMaintenanceLock(databaseUrl, report, async (client) => {
+  await withMaintenanceLock(databaseUrl, print, async (client) => {
     const { rows: tables } = await client.query<Table>(`
       SELECT relid::regclass::text AS name, pg_total_relation_size(relid)::float8 AS bytes
       FROM pg_stat_user_tables JOIN pg_class ON pg_class.oid = relid WHERE relkind = 'r'`);
@@ -51,20 +51,20 @@ export async function scrubDatabase(
 
     // A rewrite keeps any deleted row that an older transaction could still see.
     await outlastTransactions(client, 'all');
-    const tableDone = progressOf('Tables rewritten', tables.length, report);
+    const tableDone = progressOf('Tables rewritten', tables.length, print);
     for (const { name } of tables) {
-      await givingWay(client, `VACUUM FULL ${name}`, report);
+      await givingWay(client, `VACUUM FULL ${name}`, print);
       // ANALYZE alone would keep the old sample values of a table that is now empty.
       const forget = `DELETE FROM pg_statistic WHERE starelid = ${client.escapeLiteral(name)}::regclass`;
       await givingWay(
         client,
         `LOCK ${name} IN SHARE UPDATE EXCLUSIVE MODE; ${forget}; ANALYZE ${name}`,
-        report,
+        print,
       );
       tableDone();
     }
     await outlastTransactions(client, 'all');
-    await givingWay(client, 'VACUUM FULL pg_statistic', report);
+    await givingWay(client, 'VACUUM FULL pg_statistic', print);
     await retireLog(client);
   });
 }
@@ -80,14 +80,14 @@ export function requireSpace(tables: Table[], freeBytes: number): void {
   );
 }
 
-async function givingWay(client: pg.Client, sql: string, report: Report): Promise<void> {
+async function givingWay(client: pg.Client, sql: string, print: PrintLine): Promise<void> {
   for (let tries = 0; tries < MOST_TRIES; tries++) {
     try {
       await client.query(sql);
       return;
     } catch (error) {
       if (!(error instanceof pg.DatabaseError && LOCK_REFUSALS.includes(error.code ?? ''))) throw error;
-      if (tries === 0) report('A table is in use. Giving way, and trying again…');
+      if (tries === 0) print('A table is in use. Giving way, and trying again…');
       await sleep(RETRY_PAUSE_MS);
     }
   }

@@ -4,7 +4,7 @@ import { int, listOf, orNull, text, time, word } from '../../db/columns.ts';
 import type { Prisma } from '../../db/generated/client.ts';
 import { sql } from '../../db/sql.ts';
 import { hold, transact } from '../change.ts';
-import { Budget, type Shortage, type Source, type TextKind } from './budget.ts';
+import { Budget, type PaidFrom, type Shortage, type TextKind } from './budget.ts';
 import { numberKeyOf } from './delivery.ts';
 import { joinedPeople, sharesOf } from './shares.ts';
 
@@ -19,19 +19,19 @@ export interface Claim {
 /** The "SentText" row that a text may go out under, or why it must wait. A sample or suspended account's is withheld. */
 export type Grant = { entryId: string } | { shortage: Shortage } | 'withheld';
 
-// Accounts and numbers that are not in question are lumped together. The upper bound leaves out what was
-// written while the clock was far ahead.
+// Counts the last 24 hours' texts. Only the payers and numbers in `keys` get counts of their own; all others are
+// summed under a null key, which keeps the result small. Rows dated over a day ahead come from a wrong clock.
 const spentInLastDay = sql({
   takes: { now: time, keys: listOf(text) },
   gives: {
     kind: word<TextKind>(),
-    source: word<Source>(),
+    paidFrom: word<PaidFrom>(),
     payerKey: orNull(text),
     numberKey: orNull(text),
     count: int,
   },
   text: ($) => `
-    SELECT kind, source, CASE WHEN "payerKey" = ANY(${$.keys}) THEN "payerKey" END AS "payerKey",
+    SELECT kind, source AS "paidFrom", CASE WHEN "payerKey" = ANY(${$.keys}) THEN "payerKey" END AS "payerKey",
       CASE WHEN "numberKey" = ANY(${$.keys}) THEN "numberKey" END AS "numberKey", count(*)::int
     FROM "SentText"
     WHERE "triedAt" > ${$.now} - interval '24 hours' AND "triedAt" < ${$.now} + interval '24 hours'
@@ -52,7 +52,7 @@ export function claimTexts<Text extends Claim>(ctx: Context, texts: Text[]): Pro
     ];
     await hold(change, 'text allowances');
     for (const spent of await spentInLastDay(tx, { now, keys }))
-      budget.spend(spent, spent.source, spent.count);
+      budget.spend(spent, spent.paidFrom, spent.count);
 
     const entries: Prisma.SentTextCreateManyInput[] = [];
     function grant({ kind, phone, classId, payerIds }: Claim): Grant {
@@ -61,11 +61,11 @@ export function claimTexts<Text extends Claim>(ctx: Context, texts: Text[]): Pro
       let shortage: Shortage = 'account';
       for (const { payerKey, share } of candidates) {
         const charge = { kind, payerKey, numberKey: numberKeyOf(ctx, phone) };
-        const verdict = budget.sourceFor(charge, share);
-        if ('source' in verdict) {
+        const verdict = budget.allowanceFor(charge, share);
+        if ('paidFrom' in verdict) {
           const id = randomUUID();
-          budget.spend(charge, verdict.source);
-          entries.push({ ...charge, ...verdict, id, classId, outcome: 'charged', triedAt: now });
+          budget.spend(charge, verdict.paidFrom);
+          entries.push({ ...charge, source: verdict.paidFrom, id, classId, outcome: 'charged', triedAt: now });
           return { entryId: id };
         }
         shortage = verdict.shortage;

@@ -3,10 +3,11 @@
 // allowance. Sign-in codes have an allowance of their own.
 
 import type { Caps } from '../../config/settings.ts';
-import type { FollowUpKind } from '../follow-up/kinds.ts';
+import { kindsIn, type FollowUpKind } from '../follow-up/kinds.ts';
 
 export type TextKind = FollowUpKind | 'invitation';
-export type Source = 'share' | 'common';
+/** The allowance that a text is charged to: its account's own share, or the common one. */
+export type PaidFrom = 'share' | 'common';
 /** Which limit makes a text wait: the one on a single number, or one on all that the account sends. */
 export type Shortage = 'number' | 'account';
 
@@ -16,7 +17,7 @@ export interface Charge {
   numberKey: string | null;
 }
 
-const PRESSING: TextKind[] = ['urgent', 'medication', 'dose_cancelled'];
+export const PRESSING: TextKind[] = [...kindsIn('urgent'), ...kindsIn('medication')];
 const TEXTS_TO_ONE_NUMBER = 30;
 /** Other texts stop here, which leaves the last third of each limit to the pressing ones. */
 const ORDINARY_PART = 2 / 3;
@@ -45,13 +46,13 @@ export class Budget {
     this.common = caps.commonTextsPerDay + COMMON_PER_PERSON * joinedPeople;
   }
 
-  spend(charge: Charge, source: Source, count = 1): void {
-    for (const counter of [...Object.values(countersOf(charge)), source, `${source} ${charge.payerKey}`])
+  spend(charge: Charge, paidFrom: PaidFrom, count = 1): void {
+    for (const counter of [...Object.values(countersOf(charge)), paidFrom, `${paidFrom} ${charge.payerKey}`])
       this.counts.set(counter, this.spent(counter) + count);
   }
 
   /** What pays for one more text from an account with this share, or why nothing can. */
-  sourceFor(charge: Charge, share: number): { source: Source } | { shortage: Shortage } {
+  allowanceFor(charge: Charge, share: number): { paidFrom: PaidFrom } | { shortage: Shortage } {
     const { caps } = this;
     const counters = countersOf(charge);
     const isPressing = PRESSING.includes(charge.kind);
@@ -63,11 +64,11 @@ export class Budget {
     const ceiling = isInvitation ? caps.invitationTextsPerDay : caps.followUpTextsPerDay;
     if (!isPressing && this.spent(counters.server) >= ceiling) return { shortage: 'account' };
 
-    if (this.spent(`share ${charge.payerKey}`) < Math.floor(share * part)) return { source: 'share' };
+    if (this.spent(`share ${charge.payerKey}`) < Math.floor(share * part)) return { paidFrom: 'share' };
     const drawn = this.spent(`common ${charge.payerKey}`);
     // An account leaves as much as it has taken, so no single one can empty it.
     const mustLeave = drawn < NEWCOMER_TEXTS ? 0 : Math.max(drawn, this.common * KEPT_FOR_NEWCOMERS);
-    return this.common - this.spent('common') > mustLeave ? { source: 'common' } : { shortage: 'account' };
+    return this.common - this.spent('common') > mustLeave ? { paidFrom: 'common' } : { shortage: 'account' };
   }
 
   private spent(counter: string): number {

@@ -77,7 +77,8 @@ const setState = sql({
 type Invitation = RowOf<typeof selectTexts>;
 
 async function compose(ctx: Context, invitation: Invitation): Promise<string | null> {
-  // Someone who blocked the teacher and then changed numbers must look like any other, so their text counts as sent.
+  // A teacher can invite the new number of someone who blocked them. No text goes out, but the roster says "sent":
+  // anything else would tell the teacher whose number it is.
   if (invitation.isBlocked) return null;
   const teacher = nameForSms(invitation.senderName);
   const places = invitation.places.map(nameForSms);

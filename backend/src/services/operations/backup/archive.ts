@@ -8,7 +8,7 @@ import { Readable } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
 import { OperatorError } from '../../../config/operator-error.ts';
 import { isStorageKey } from '../../../gateways/storage/storage.gateway.ts';
-import { forEachFile, progressOf, type Report } from '../maintenance.ts';
+import { forEachFile, progressOf, type PrintLine } from '../maintenance.ts';
 import { decrypt, encrypt, unlockKey, type BackupKey, type Content } from './encryption.ts';
 import { manifestSchema, type Manifest } from './manifest.ts';
 
@@ -139,9 +139,9 @@ export async function readSmallFile(archive: Archive, name: string): Promise<Buf
 }
 
 /** Reads back every byte that has not been checked yet. */
-export async function verifyArchive(archive: Archive, report: Report): Promise<Manifest> {
+export async function verifyArchive(archive: Archive, print: PrintLine): Promise<Manifest> {
   const { folder, sums, checked } = archive;
-  const fileDone = progressOf('Files verified', sums.size, report);
+  const fileDone = progressOf('Files verified', sums.size, print);
   await forEachFile(sums.keys(), async (name) => {
     if (!checked.has(name) && !(await isWhole(archive, name))) throw damaged(fileOf(archive, name));
     fileDone();

@@ -12,7 +12,7 @@ import { createJournal } from '../../../gateways/journal/index.ts';
 import type { StorageGateway } from '../../../gateways/storage/storage.gateway.ts';
 import { fingerprintOf, markBackedUp, markBackupFailed } from '../installation.service.ts';
 import { addCopy, repairCopies, writeJournal } from '../journal/journal.service.ts';
-import { outlastTransactions, progressOf, withMaintenanceLock, type Report } from '../maintenance.ts';
+import { outlastTransactions, progressOf, withMaintenanceLock, type PrintLine } from '../maintenance.ts';
 import {
   addFile,
   beginArchive,
@@ -42,7 +42,7 @@ export interface BackupSource {
   storage: StorageGateway;
   secret: Buffer;
   passphrase: string;
-  report: Report;
+  print: PrintLine;
 }
 
 type Snapshot = Omit<Manifest, 'format' | 'fileCount' | 'absentMediaIds'> & { files: MediaFile[] };
@@ -56,7 +56,7 @@ const waitingJobs = sql({
 export async function backUp(source: BackupSource, shelf: string): Promise<string> {
   const { databaseUrl } = source.config;
   try {
-    return await withMaintenanceLock(databaseUrl, source.report, (client) =>
+    return await withMaintenanceLock(databaseUrl, source.print, (client) =>
       renewShelf(client, source, shelf),
     );
   } catch (error) {
@@ -77,7 +77,7 @@ async function renewShelf(client: pg.Client, source: BackupSource, shelf: string
   // Removing them first makes room. The latest waits, so that its media can be shared.
   await removeBackups(
     unwanted.filter((backup) => backup !== latest),
-    source.report,
+    source.print,
   );
   try {
     await keepJournalIn(client, source, journalCopyOn(shelf, fingerprint));
@@ -87,7 +87,7 @@ async function renewShelf(client: pg.Client, source: BackupSource, shelf: string
   } finally {
     await removeBackups(
       unwanted.filter((backup) => backup === latest),
-      source.report,
+      source.print,
     );
   }
 }
@@ -107,7 +107,7 @@ async function openToShare(source: BackupSource, latest?: ShelvedBackup): Promis
     return archive?.key && archive;
   } catch (error) {
     if (!(error instanceof OperatorError)) throw error;
-    source.report(`Every file is copied anew. ${error.message}`);
+    source.print(`Every file is copied anew. ${error.message}`);
     return undefined;
   }
 }
@@ -118,15 +118,15 @@ async function writeBackup(
   folder: string,
   previous: Archive | undefined,
 ): Promise<void> {
-  const { storage, secret, passphrase, report } = source;
+  const { storage, secret, passphrase, print } = source;
   try {
     const archive = await beginArchive(folder + UNFINISHED, previous?.key ?? (await newKey(passphrase)));
     await addFile(archive, SECRET_FILE, Readable.from(secret));
     const { files, ...snapshot } = await saveDatabase(client, source, archive);
-    const absent = await saveMedia({ storage, archive, previous, report }, files);
+    const absent = await saveMedia({ storage, archive, previous, print }, files);
     const absentMediaIds = absent.filter(({ isItem }) => isItem).flatMap(({ mediaIds }) => mediaIds);
     await finishArchive(archive, { ...snapshot, absentMediaIds });
-    await verifyArchive(archive, report);
+    await verifyArchive(archive, print);
     await rename(archive.folder, folder);
     await requireNothingLost(client, absent, folder);
     await markBackedUp(client, { takenAt: new Date(snapshot.takenAt) });
@@ -136,7 +136,7 @@ async function writeBackup(
 }
 
 async function saveDatabase(client: pg.Client, source: BackupSource, archive: NewArchive): Promise<Snapshot> {
-  const { config, report } = source;
+  const { config, print } = source;
   const takenAt = new Date().toISOString();
   const sequence = await writeJournal(createJournal(config), client, [{ kind: 'backup_begun', takenAt }]);
   // A change takes its number just before it commits, so those under way must end before the snapshot begins.
@@ -144,7 +144,7 @@ async function saveDatabase(client: pg.Client, source: BackupSource, archive: Ne
   await client.query('BEGIN ISOLATION LEVEL REPEATABLE READ READ ONLY');
   const schemaVersion = await migrator(client).getDatabaseVersion();
   const tables = await listTables(client, {});
-  const tableDone = progressOf('Tables saved', tables.length, report);
+  const tableDone = progressOf('Tables saved', tables.length, print);
   for (const table of tables) {
     await saveTable(client, archive, table);
     tableDone();

@@ -12,7 +12,7 @@ import {
   type JournalLine,
 } from '../../../gateways/journal/file.journal.ts';
 import { addCopy, continueNumbersAfter, repairCopies } from '../journal/journal.service.ts';
-import type { Report } from '../maintenance.ts';
+import type { PrintLine } from '../maintenance.ts';
 import type { Manifest } from './manifest.ts';
 import { journalCopyOn } from './shelf.ts';
 
@@ -81,7 +81,7 @@ export async function takeOverJournal(
   { own, original, onShelf }: JournalPlaces,
   manifest: Manifest,
   since: JournalLine[],
-  report: Report,
+  print: PrintLine,
 ): Promise<void> {
   await mkdir(own, { recursive: true, mode: 0o700 });
   for (const folder of [original, onShelf]) await copyJournal(folder, own);
@@ -89,7 +89,7 @@ export async function takeOverJournal(
   if (!existsSync(onShelf)) return;
   // What someone deletes in a rehearsal must not be deleted from the real school at its next restore.
   if (own !== original && (await knowsBackup(original, manifest))) {
-    report(
+    print(
       `${original} is still there, so this copy writes nothing to the backup folder until it is backed up.`,
     );
     return;

@@ -5,7 +5,7 @@ import { bool, int, listOf, orNull, uuid } from '../../../db/columns.ts';
 import { sql } from '../../../db/sql.ts';
 import { MissingFileError, type StorageGateway } from '../../../gateways/storage/storage.gateway.ts';
 import { fileKey, filesIdOf, mediaIdOfKey, storedFileKeys } from '../../media/files.ts';
-import { forEachFile, progressOf, type Report } from '../maintenance.ts';
+import { forEachFile, progressOf, type PrintLine } from '../maintenance.ts';
 import { addFile, MEDIA_PREFIX, openFile, shareFile, type Archive, type NewArchive } from './archive.ts';
 
 export interface MediaFile {
@@ -22,7 +22,7 @@ interface Saving {
   storage: StorageGateway;
   archive: NewArchive;
   previous: Archive | undefined;
-  report: Report;
+  print: PrintLine;
 }
 
 const MOST_FILES_NAMED = 20;
@@ -81,9 +81,9 @@ async function* readWhole(storage: StorageGateway, { key, sizeBytes }: MediaFile
 
 /** Returns the files that neither storage nor the previous backup has. */
 export async function saveMedia(saving: Saving, files: MediaFile[]): Promise<MediaFile[]> {
-  const { storage, archive, previous, report } = saving;
+  const { storage, archive, previous, print } = saving;
   const absent: MediaFile[] = [];
-  const fileDone = progressOf('Media files saved', files.length, report);
+  const fileDone = progressOf('Media files saved', files.length, print);
   await forEachFile(files, async (file) => {
     const name = MEDIA_PREFIX + file.key;
     try {
@@ -119,9 +119,9 @@ export async function requireNothingLost(
 }
 
 /** Files from after the backup are removed, since no row is left through which anyone could delete them. */
-export async function restoreMedia(storage: StorageGateway, archive: Archive, report: Report): Promise<void> {
+export async function restoreMedia(storage: StorageGateway, archive: Archive, print: PrintLine): Promise<void> {
   const names = [...archive.sums.keys()].filter((name) => name.startsWith(MEDIA_PREFIX));
-  const fileDone = progressOf('Media files restored', names.length, report);
+  const fileDone = progressOf('Media files restored', names.length, print);
   await forEachFile(names, async (name) => {
     const { stream, sizeBytes } = await openFile(archive, name);
     let tries = 0;

@@ -15,7 +15,7 @@ import { markConfirmed, markWithdrawn } from '../../requests/cancel.ts';
 import { absorbChild } from '../../roster/merge.service.ts';
 import { archiveClass, removeChild, removeMember, unlinkGuardian } from '../../roster/removal.ts';
 import { dropAnswers } from '../../slips/slip.service.ts';
-import { progressOf, type Report } from '../maintenance.ts';
+import { progressOf, type PrintLine } from '../maintenance.ts';
 import { repeatBlock, repeatDecline, repeatMove } from './repeat.ts';
 import { repeatEdit } from './repeat-edit.ts';
 
@@ -77,8 +77,8 @@ function replay(change: Change, entry: JournalEntry): Promise<unknown> {
 }
 
 /** Each entry goes through the rule that made it, and does nothing if its subject is not in the backup. */
-export async function replayJournal(ctx: Context, entries: JournalEntry[], report: Report): Promise<void> {
-  const entryDone = progressOf('Journal entries replayed', entries.length, report);
+export async function replayJournal(ctx: Context, entries: JournalEntry[], print: PrintLine): Promise<void> {
+  const entryDone = progressOf('Journal entries replayed', entries.length, print);
   for (const entry of entries) {
     await transact(ctx, (change) => replay(change, entry));
     entryDone();

@@ -14,7 +14,7 @@ import { purgePending } from '../../deletion/purge.service.ts';
 import { eraseMedia, removeErasedFiles } from '../../media/erase.ts';
 import { mediaIdOfKey } from '../../media/files.ts';
 import { fingerprintOf, markBackedUp, markRestored, recordInstallation } from '../installation.service.ts';
-import { withMaintenanceLock, type Report } from '../maintenance.ts';
+import { withMaintenanceLock, type PrintLine } from '../maintenance.ts';
 import { openArchive, readSmallFile, SECRET_FILE, verifyArchive, type Archive } from './archive.ts';
 import { journalPlaces, journalSince, requireJournal, takeOverJournal } from './journal-since.ts';
 import type { Manifest } from './manifest.ts';
@@ -38,14 +38,14 @@ export interface RestoreChoices {
 export async function verifyBackup(
   folder: string,
   passphrase: string | undefined,
-  report: Report,
+  print: PrintLine,
 ): Promise<VerifiedBackup> {
   const shelved = existsSync(folder) ? (await listBackups(folder)).filter(({ finished }) => finished) : [];
   if (new Set(shelved.map(({ fingerprint }) => fingerprint)).size > 1) {
     throw new OperatorError(`${folder} holds backups of several installations. Name the one to restore.`);
   }
   const archive = await openArchive(shelved.at(-1)?.folder ?? folder, passphrase);
-  const manifest = await verifyArchive(archive, report);
+  const manifest = await verifyArchive(archive, print);
   return { archive, manifest, secret: await readSmallFile(archive, SECRET_FILE) };
 }
 
@@ -54,33 +54,33 @@ export async function restoreBackup(
   config: ConnectedConfig,
   backup: VerifiedBackup,
   { replace, withoutJournal }: RestoreChoices,
-  report: Report,
+  print: PrintLine,
 ): Promise<void> {
   const { archive, manifest, secret } = backup;
   const places = journalPlaces(config, archive.folder, manifest, fingerprintOf(secret));
   const storage = createStorage(config);
-  await withMaintenanceLock(config.databaseUrl, report, async (client) => {
+  await withMaintenanceLock(config.databaseUrl, print, async (client) => {
     await requireRestorable(client, config, backup);
     if (!withoutJournal) await requireJournal(places, manifest);
     if (!replace) await requireEmpty(client, storage);
     const since = await journalSince(places, manifest);
 
     await restoreDatabase(client, backup);
-    report('Tables restored');
+    print('Tables restored');
     if (!config.serverSecret) await saveSecret(config.dataDir, secret);
-    await restoreMedia(storage, archive, report);
+    await restoreMedia(storage, archive, print);
 
     // The replay repeats entries that the journal already has, so it writes none.
     const ctx = await openContext({ config, storage, journal: { append: async () => [] } });
     try {
       await resumeWork(ctx, manifest);
-      await replayJournal(ctx, since, report);
+      await replayJournal(ctx, since, print);
       await purgePending(ctx);
       await removeErasedFiles(ctx);
     } finally {
       await ctx.close();
     }
-    await takeOverJournal(client, places, manifest, since, report);
+    await takeOverJournal(client, places, manifest, since, print);
     await markBackedUp(client, { takenAt: new Date(manifest.takenAt) });
     await markRestored(client, {});
   });

@@ -4,7 +4,7 @@ import { readdir, rm } from 'node:fs/promises';
 import path from 'node:path';
 import { DAY } from '../../../lib/clock.ts';
 import { LEAP_MS } from '../clock.service.ts';
-import type { Report } from '../maintenance.ts';
+import type { PrintLine } from '../maintenance.ts';
 
 /** With a backup every day, no deleted data outlives the promised 30 days. */
 const KEEP_MS = 28 * DAY;
@@ -42,9 +42,9 @@ export async function listBackups(shelf: string): Promise<ShelvedBackup[]> {
 }
 
 /**
- * Those over 28 days old. A date that is after the next backup's, or half a year before now, shows that a clock
- * was wrong then or is wrong now. Such a backup's age is counted on from the next one's, with a day for a gap
- * that cannot be true.
+ * The backups that are over 28 days old. Age is normally read off the date. But a backup that is dated after the
+ * one that followed it, or half a year ago, shows that the clock was wrong then or is wrong now. Its age is then
+ * the following backup's age plus the time between the two, or plus one day if that time cannot be true either.
  */
 export function expiredAmong<Backup extends { takenAt: Date }>(inOrder: Backup[], now: Date): Backup[] {
   const isBelievable = (ms: number): boolean => ms >= 0 && ms < LEAP_MS;
@@ -58,9 +58,9 @@ export function expiredAmong<Backup extends { takenAt: Date }>(inOrder: Backup[]
   });
 }
 
-export async function removeBackups(backups: ShelvedBackup[], report: Report): Promise<void> {
+export async function removeBackups(backups: ShelvedBackup[], print: PrintLine): Promise<void> {
   for (const { folder } of backups) {
     await rm(folder, { recursive: true });
-    report(`Removed ${folder}`);
+    print(`Removed ${folder}`);
   }
 }
