@@ -24,6 +24,8 @@ model Notification {
   textProblem  String?
   /// How often the gateway has refused the text.
   textFailures Int       @default(0)
+  /// How many of those refusals were only an answer that did not match SMS_SUCCESS.
+  textUnmatched Int      @default(0)
   /// Set once a try got no answer, so that the text is repeated only once.
   textIsRepeat Boolean   @default(false)
 

@@ -4,7 +4,8 @@ enum ReportSubject {
   class
 }
 
-/// An open report; closing one deletes it. It outlives a deleted post or comment, so that deleting hides nothing from the operator.
+/// An open report; closing one deletes it. It outlives a deleted post or comment, but holds no copy of their text,
+/// which could be about a child whose data is erased meanwhile.
 model Report {
   id          String        @id @default(uuid()) @db.Uuid
   subject     ReportSubject

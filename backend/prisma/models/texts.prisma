@@ -26,10 +26,11 @@ model InvitationText {
   queuedAt     DateTime @db.Timestamptz(3)
   textDueAt    DateTime @db.Timestamptz(3)
   textFailures Int      @default(0)
+  textUnmatched Int     @default(0)
   textIsRepeat Boolean  @default(false)
 }
 
-/// The latest sign-in code that one IP address asked for a number, as keyed hashes.
+/// The latest sign-in code that one IP address got for a number, and any that is still being sent, as keyed hashes.
 model AskedCode {
   phoneKey   String
   addressKey String
@@ -40,5 +41,5 @@ model AskedCode {
 
   number SignInCode @relation(fields: [phoneKey], references: [phoneKey], onDelete: Cascade)
 
-  @@id([phoneKey, addressKey])
+  @@id([phoneKey, addressKey, codeHash])
 }

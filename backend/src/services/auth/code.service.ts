@@ -2,6 +2,7 @@ import { randomInt } from 'node:crypto';
 import { limits, type api, type Language, type ReplyOf } from '@school-family/contract';
 import type { Context } from '../../context.ts';
 import { text, time } from '../../db/columns.ts';
+import type { AskedCode } from '../../db/generated/client.ts';
 import { sql } from '../../db/sql.ts';
 import { catalogues } from '../../i18n/index.ts';
 import { AppError } from '../../lib/app-error.ts';
@@ -37,20 +38,38 @@ function askerOf(ctx: Context, phone: string, address: string): { phoneKey: stri
   return { phoneKey: ctx.keys.hash('phone', phone), addressKey: ctx.keys.hash('address', address) };
 }
 
+type CodeKey = Pick<AskedCode, 'phoneKey' | 'addressKey' | 'codeHash'>;
+
+// Stored before it is sent, since a text can arrive before a slow gateway answers. Earlier codes stay good meanwhile.
 const storeCode = sql({
   takes: { phoneKey: text, addressKey: text, codeHash: text, expiresAt: time, forgetAt: time },
   text: ($) => `
-    WITH newest AS (
-      INSERT INTO "SignInCode" ("phoneKey", "codeHash", "expiresAt", "forgetAt")
-      VALUES (${$.phoneKey}, ${$.codeHash}, ${$.expiresAt}, ${$.forgetAt})
-      ON CONFLICT ("phoneKey")
-        DO UPDATE SET "codeHash" = ${$.codeHash}, "expiresAt" = ${$.expiresAt}, "forgetAt" = ${$.forgetAt}
-      RETURNING "phoneKey")
+    WITH number AS (
+      INSERT INTO "SignInCode" ("phoneKey", "forgetAt") VALUES (${$.phoneKey}, ${$.forgetAt})
+      ON CONFLICT ("phoneKey") DO UPDATE SET "forgetAt" = ${$.forgetAt} RETURNING "phoneKey")
     INSERT INTO "AskedCode" ("phoneKey", "addressKey", "codeHash", "expiresAt", missed)
-    SELECT "phoneKey", ${$.addressKey}, ${$.codeHash}, ${$.expiresAt}, false FROM newest
-    ON CONFLICT ("phoneKey", "addressKey")
-      DO UPDATE SET "codeHash" = ${$.codeHash}, "expiresAt" = ${$.expiresAt}, missed = false`,
+    SELECT "phoneKey", ${$.addressKey}, ${$.codeHash}, ${$.expiresAt}, false FROM number
+    ON CONFLICT ("phoneKey", "addressKey", "codeHash") DO UPDATE SET "expiresAt" = ${$.expiresAt}, missed = false`,
 });
+
+/** Makes a code the number's newest, in place of the earlier ones from its address, unless it has been used already. */
+async function confirmCode(change: Change, key: CodeKey): Promise<void> {
+  const { tx } = change;
+  const { phoneKey, codeHash } = key;
+  await hold(change, phoneKey);
+  const asked = await tx.askedCode.findFirst({ where: key });
+  if (!asked) return;
+  await tx.signInCode.update({ where: { phoneKey }, data: { codeHash, expiresAt: asked.expiresAt } });
+  await tx.askedCode.deleteMany({ where: { ...key, codeHash: { not: codeHash } } });
+}
+
+/** Ends a code whose text was refused. True if nobody had a try at it meanwhile. */
+async function discardCode(change: Change, key: CodeKey): Promise<boolean> {
+  await hold(change, key.phoneKey);
+  const asked = await change.tx.askedCode.findFirst({ where: key });
+  await change.tx.askedCode.deleteMany({ where: key });
+  return asked?.missed === false;
+}
 
 export async function sendCode(ctx: Context, request: CodeRequest): Promise<ReplyOf<typeof api.sendCode>> {
   const { phone, language, address } = request;
@@ -60,19 +79,24 @@ export async function sendCode(ctx: Context, request: CodeRequest): Promise<Repl
   const sampleCode = await sampleCodeFor(ctx, phone);
   const code = sampleCode ?? String(randomInt(10 ** limits.codeDigits)).padStart(limits.codeDigits, '0');
   const now = ctx.clock.now();
+  const key = { ...askerOf(ctx, phone, address), codeHash: hashCode(ctx, phone, code) };
   await storeCode(ctx.pool, {
-    ...askerOf(ctx, phone, address),
-    codeHash: hashCode(ctx, phone, code),
+    ...key,
     expiresAt: after(now, CODE_LIFETIME),
     forgetAt: after(now, LONGEST_LOCK + DAY),
   });
-  if (isTexted && !sampleCode) {
-    const { outcome } = await deliver(ctx, phone, catalogues[language].texts.code(code));
-    if (outcome !== 'sent') {
-      // A code that may have arrived stays spent, but the person can ask again at once.
-      await allowance.giveBack(outcome === 'unconfirmed' ? RESEND_GAP : undefined);
-      throw new AppError(`sms_${outcome}`);
-    }
+  const delivery = isTexted && !sampleCode ? await deliver(ctx, phone, catalogues[language].texts.code(code)) : null;
+  if (delivery?.outcome === 'failed') {
+    // Each code brings a try that no lock stops, so one that was tried stays spent. Otherwise guesses would be free.
+    const wasUntried = await transact(ctx, (change) => discardCode(change, key));
+    await allowance.giveBack(wasUntried ? undefined : RESEND_GAP);
+    throw new AppError('sms_failed');
+  }
+  await transact(ctx, (change) => confirmCode(change, key));
+  if (delivery?.outcome === 'unconfirmed') {
+    // A code that may have arrived stays spent, but the person can ask again at once.
+    await allowance.giveBack(RESEND_GAP);
+    throw new AppError('sms_unconfirmed');
   }
   return { expiresInSec: CODE_LIFETIME / SECOND, resendAfterSec: RESEND_GAP.windowMs / SECOND, knownOnly };
 }
@@ -105,11 +129,11 @@ async function checkCode(change: Change, { phone, code, address }: CodeAttempt):
   const where = { phoneKey: asker.phoneKey };
   await hold(change, where.phoneKey);
   const entry = await tx.signInCode.findUnique({ where });
-  const own = await tx.askedCode.findFirst({ where: { ...asker, expiresAt: { gt: now } } });
+  const own = await tx.askedCode.findMany({ where: { ...asker, expiresAt: { gt: now } } });
   const lockedUntil = entry?.lockedUntil && entry.lockedUntil > now ? entry.lockedUntil : null;
-  const isLive = !!entry?.expiresAt && entry.expiresAt > now;
-  const isRight = isLive && [entry.codeHash, own?.codeHash].includes(hashCode(ctx, phone, code));
-  if (isRight && (!lockedUntil || own?.missed === false)) {
+  const live = entry?.expiresAt && entry.expiresAt > now ? [entry, ...own] : own;
+  const isRight = live.some(({ codeHash }) => codeHash === hashCode(ctx, phone, code));
+  if (isRight && (!lockedUntil || own.some(({ missed }) => !missed))) {
     await tx.signInCode.delete({ where });
     return null;
   }
@@ -117,7 +141,7 @@ async function checkCode(change: Change, { phone, code, address }: CodeAttempt):
   await tx.askedCode.updateMany({ where: asker, data: { missed: true } });
   if (lockedUntil) return new AppError('code_locked', { retryAfterSec: secondsUntil(lockedUntil, now) });
   // With no live code there is nothing to guess, so the try is not counted.
-  if (!isLive) return new AppError('wrong_code');
+  if (!entry || live.length === 0) return new AppError('wrong_code');
   if (entry.misses + 1 < TRIES) {
     await tx.signInCode.update({ where, data: { misses: entry.misses + 1 } });
     return new AppError('wrong_code');
