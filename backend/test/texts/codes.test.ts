@@ -1,7 +1,9 @@
 import { api } from '@school-family/contract';
 import { afterEach, describe, expect, it, vi } from 'vitest';
 import { DAY, MINUTE } from '../../src/lib/clock.ts';
-import { invite } from '../support/everyday.ts';
+import { sendCode } from '../../src/services/auth/code.service.ts';
+import type { Client } from '../support/client.ts';
+import { createClass, invite } from '../support/everyday.ts';
 import { useWorld, type World } from '../support/world.ts';
 import { newPhones } from './crowd.ts';
 
@@ -67,6 +69,55 @@ it('counts a code that the gateway did not confirm as spent, and takes it if it 
   expect(await visitor(1, phone).enter(lastCode(phone))).toBe(200);
 });
 
+describe('a code whose text is refused', () => {
+  /** The gateway holds the next text until the test has it answer. */
+  function slowGateway() {
+    return new Promise<{ code: string; take: () => void; refuse: () => void }>((onText) => {
+      vi.spyOn(world.ctx.sms, 'send').mockImplementationOnce(
+        (_to, text) =>
+          new Promise<void>((take, reject) =>
+            onText({ code: /\d{6}/.exec(text)![0], take, refuse: () => reject(new Error('Refused')) }),
+          ),
+      );
+    });
+  }
+
+  it('opens nothing, and leaves the code that did arrive good', async () => {
+    for (const host of [1, 2]) {
+      const phone = world.newPhone();
+      const owner = visitor(1, phone);
+      await owner.ask();
+      await world.advance(MINUTE);
+      const [text, asked] = [slowGateway(), owner.ask()];
+      const { code, refuse } = await text;
+      refuse();
+      expect([await asked, await owner.enter(code)]).toEqual([503, 400]);
+      expect(await visitor(host, phone).enter(lastCode(phone))).toBe(200);
+    }
+  });
+
+  it('counts against the limits if it was guessed at before the gateway answered', async () => {
+    const stranger = visitor(1, world.newPhone());
+    for (let guesses = 0; guesses < 10; guesses++) {
+      const [text, asked] = [slowGateway(), stranger.ask()];
+      const { code, refuse } = await text;
+      await stranger.enter(code === '000000' ? '000001' : '000000');
+      refuse();
+      await asked;
+    }
+    expect(await stranger.ask()).toBe(429);
+  });
+
+  it('is not confused with one that is typed before a slow gateway takes it, which works once', async () => {
+    const owner = visitor(1, world.newPhone());
+    const [text, asked] = [slowGateway(), owner.ask()];
+    const { code, take } = await text;
+    expect(await owner.enter(code)).toBe(200);
+    take();
+    expect([await asked, await owner.enter(code)]).toEqual([200, 400]);
+  });
+});
+
 describe('with a small allowance', () => {
   const tight = useWorld({ env: { CODES_PER_DAY: '3', RESERVED_CODES_PER_DAY: '6' } });
   const isTexted = async (phone: string) => {
@@ -93,5 +144,42 @@ describe('with a small allowance', () => {
     expect(await isTexted(phones[0])).toBe(false);
     for (const phone of [invited, real.parents[0].phone, real.teacher.phone])
       expect(await isTexted(phone)).toBe(true);
+  });
+
+  /** Invites new numbers to a new class, and says how many of them then get a code. */
+  async function codesForInviteesOf(teacher: Client) {
+    const [params, phones] = [{ id: await createClass(teacher) }, newPhones(tight, 8)];
+    await teacher.call(api.createInvitations, { params, body: { phones } });
+    let count = 0;
+    for (const phone of phones) count += Number(await isTexted(phone));
+    return count;
+  }
+  async function useUpOpenCodes() {
+    while (await isTexted(tight.newPhone()));
+  }
+
+  it('gives no new part of the reserve for signing up again', async () => {
+    await tight.advance(DAY);
+    const stranger = await tight.signIn();
+    const body = { phone: stranger.phone, code: await tight.codeFor(stranger.phone) };
+    await useUpOpenCodes();
+    expect(await codesForInviteesOf(stranger)).toBeGreaterThan(0);
+    await stranger.call(api.deleteMe);
+    const again = tight.nobody().adopt((await tight.nobody().attempt(api.verifyCode, { body })).data);
+    await again.call(api.updateMe, { body: { displayName: 'Again' } });
+    expect(await codesForInviteesOf(again)).toBe(0);
+  });
+
+  it('keeps codes for the invitees of a teacher with families after the whole reserve is gone', async () => {
+    const strangers: Client[] = [];
+    for (let count = 0; count < 4; count++) strangers.push(await tight.advance(DAY).then(() => tight.signIn()));
+    const { teacher, params } = await tight.classroom('Minjun');
+    const [pestered, invited] = newPhones(tight, 2);
+    await teacher.call(api.createInvitations, { params, body: { phones: [pestered, invited] } });
+    await useUpOpenCodes();
+    for (const stranger of strangers) await codesForInviteesOf(stranger);
+    for (let host = 0; host < 25; host++)
+      await sendCode(tight.ctx, { phone: pestered, language: 'ko', address: `192.0.2.${host}` });
+    expect(await isTexted(invited)).toBe(true);
   });
 });

@@ -2,12 +2,13 @@
 // can spend without letting a stranger keep anyone out.
 
 import type { Context } from '../../context.ts';
-import { bool, listOf, text, time } from '../../db/columns.ts';
+import { bool, listOf, text, time, uuid } from '../../db/columns.ts';
 import { sql } from '../../db/sql.ts';
 import { AppError } from '../../lib/app-error.ts';
 import { DAY, HOUR, SECOND } from '../../lib/clock.ts';
 import { refund, spend, type Limit } from '../rate-limit.ts';
-import { joinedPeople } from './shares.ts';
+import { senderOf } from './senders.ts';
+import { joinedPeople, sharesOf } from './shares.ts';
 
 export const RESEND_GAP: Limit = { name: 'code-gap', points: 1, windowMs: 30 * SECOND };
 const CODES_PER_JOINED_PERSON = 2;
@@ -15,28 +16,33 @@ const CODES_PER_JOINED_PERSON = 2;
 const CODES_PER_NEW_ADDRESS = 2;
 /** The numbers that one account invited can use this much of the reserve. */
 const INVITER_PART = 1 / 4;
+/** One number takes no more of its inviter's own quota, so a stranger who knows the number cannot use that up. */
+const CODES_PER_INVITEE = 3;
+
+type Spending = [Limit, subject: string];
 
 function daily(name: string, points: number): Limit {
   return { name, points, windowMs: DAY };
 }
 
+// A number's sponsors are its own account, and the teachers who have invited it.
 const selectTies = sql({
   takes: { phone: text, now: time },
-  gives: { isInClassWithFamilies: bool, sponsorIds: listOf(text) },
+  gives: { isInClassWithFamilies: bool, sponsorIds: listOf(uuid) },
   text: ($) => `
     SELECT EXISTS (
         SELECT FROM "User" u JOIN "Membership" own ON own."userId" = u.id
           JOIN "Membership" m ON m."classId" = own."classId" AND m.role = 'parent'
         WHERE u.phone = ${$.phone}) AS "isInClassWithFamilies",
       ARRAY(
-        SELECT id::text FROM "User" WHERE phone = ${$.phone}
-        UNION SELECT coalesce("invitedBy", "classId")::text FROM "Invitation"
+        SELECT id FROM "User" WHERE phone = ${$.phone}
+        UNION SELECT ${senderOf('i')} FROM "Invitation" i
         WHERE phone = ${$.phone} AND state = 'pending' AND "expiresAt" > ${$.now}) AS "sponsorIds"`,
 });
 
 /** What one request for a code has spent, so that it can be given back if no text goes out. */
 export class CodeAllowance {
-  private readonly spent: [Limit, subject: string][] = [];
+  private readonly spent: Spending[] = [];
 
   constructor(
     private readonly ctx: Context,
@@ -78,14 +84,36 @@ export class CodeAllowance {
       if (!only || limit === only) await refund(this.ctx, limit, subject);
   }
 
-  /** Families and their teachers need none of it, so nobody can use up their codes. */
+  /** Whether the number is texted once the open part is used up. */
   private async spendReserve(reserve: number): Promise<boolean> {
-    const [ties] = await selectTies(this.ctx.pool, { phone: this.phone, now: this.ctx.clock.now() });
+    const { ctx, phone } = this;
+    const [ties] = await selectTies(ctx.pool, { phone, now: ctx.clock.now() });
+    // Guardians and their teachers are held only to the limits on their own number, so no flood keeps them out.
     if (ties?.isInClassWithFamilies) return true;
-    for (const sponsorId of ties?.sponsorIds ?? [])
-      if (await this.fits(daily('code-sponsor', Math.ceil(reserve * INVITER_PART)), sponsorId))
-        return this.fits(daily('code-reserve', reserve));
+    const shares = await sharesOf(ctx.pool, { userIds: ties?.sponsorIds ?? [] });
+    for (const { countedAs, share } of shares.filter(({ sendsNothing }) => !sendsNothing)) {
+      const fromReserve: Spending[] = [
+        [daily('code-sponsor', Math.ceil(reserve * INVITER_PART)), countedAs],
+        [daily('code-reserve', reserve), 'all'],
+      ];
+      const fromOwnQuota: Spending[] = [
+        [daily('code-quota', share), countedAs],
+        [daily('code-invitee', CODES_PER_INVITEE), phone],
+      ];
+      if ((await this.allFit(fromReserve)) || (await this.allFit(fromOwnQuota))) return true;
+    }
     return false;
+  }
+
+  /** Spends all of these, or none. */
+  private async allFit(spendings: Spending[]): Promise<boolean> {
+    const earlier = this.spent.length;
+    for (const spending of spendings) {
+      if (await this.fits(...spending)) continue;
+      for (const taken of this.spent.splice(earlier)) await refund(this.ctx, ...taken);
+      return false;
+    }
+    return true;
   }
 
   private async spend(limit: Limit, subject: string): Promise<number> {

@@ -13,17 +13,13 @@ import { invitationLink } from '../invitations/text.service.ts';
 import { isNight } from './night.ts';
 import { nextTry } from './retries.ts';
 import { ROUND_SIZE, runLane, type Outgoing } from './run-lane.ts';
+import { senderOf } from './senders.ts';
 
 /** A teacher may invite at night. A text that had to wait longer than this is no longer at the moment they chose. */
 const CHOSEN_MOMENT = 2 * HOUR;
 
 const isPending = (now: string): string =>
   `i."textId" = t.id AND i.state = 'pending' AND i."expiresAt" > ${now} AND i.phone IS NOT NULL`;
-
-/** Whoever sent the invitation `i` or, once they have left, the class's longest-serving teacher. */
-const SENDER = `(
-  SELECT "userId" FROM "Membership" WHERE "classId" = i."classId" AND role = 'teacher'
-  ORDER BY "userId" IS DISTINCT FROM i."invitedBy", "joinedAt" LIMIT 1)`;
 
 // The newest list comes first, so that one teacher's backlog does not delay another's few.
 const dueBySender = sql({
@@ -62,7 +58,7 @@ const selectTexts = sql({
       EXISTS (SELECT FROM "InvitationBlock" WHERE "userId" = invitee.id AND "teacherId" IN (sender.id, i."invitedBy"))
         OR invitee."sampleUntil" IS NOT NULL AS "isBlocked"
     FROM "InvitationText" t JOIN "Invitation" i ON ${isPending($.now)} JOIN "Class" c ON c.id = i."classId"
-      JOIN "User" sender ON sender.id = ${SENDER} LEFT JOIN "User" invitee ON invitee.phone = i.phone
+      JOIN "User" sender ON sender.id = ${senderOf('i')} LEFT JOIN "User" invitee ON invitee.phone = i.phone
     WHERE t.id = ANY(${$.textIds}) AND t."textDueAt" <= ${$.now}`,
 });
 

@@ -1,6 +1,7 @@
 import type { Role } from '@school-family/contract';
 import { bool, int, listOf, text, uuid } from '../../db/columns.ts';
 import { sql, type Connection } from '../../db/sql.ts';
+import { isCutOffFromTexts } from './senders.ts';
 
 /** Divided among a guardian's teachers, so that more classes or more teachers add nothing to the server's total. */
 const TEXTS_FOR_TEACHERS = 20;
@@ -38,7 +39,7 @@ export const sharesOf = sql({
   // Guardians who are in the same classes have the same teachers, so those are counted once for each such group.
   text: ($) => `
     SELECT u.id, coalesce(u.phone, u.id::text) AS "countedAs",
-      coalesce(u."sampleUntil", u."suspendedAt") IS NOT NULL AS "sendsNothing",
+      ${isCutOffFromTexts('u')} AS "sendsNothing",
       ${TEXTS_FOR_GUARDIAN} * (${classesOf('u.id', 'parent')} <> '{}')::int + (
         SELECT coalesce(sum(${TEXTS_FOR_TEACHERS} * guardians / (
           SELECT count(DISTINCT "userId") FROM "Membership" WHERE "classId" = ANY(classes) AND role = 'teacher')), 0)::int
