@@ -3,7 +3,7 @@ import { listOf, orNull, text, time, uuid } from '../../db/columns.ts';
 import { sendSignals } from '../../db/signals.ts';
 import { sql } from '../../db/sql.ts';
 import type { Delivery } from '../texts/delivery.ts';
-import { nextTry } from '../texts/retries.ts';
+import { judgeTry } from '../texts/retries.ts';
 import { ROUND_SIZE, runLane, type Outgoing } from '../texts/run-lane.ts';
 import type { FollowUpLane } from './kinds.ts';
 import { duePeople, dueTexts, type DueText } from './waiting.ts';
@@ -31,17 +31,17 @@ const readListViewers = sql({
 async function recordTry(ctx: Context, lane: FollowUpLane, rows: DueText, delivery: Delivery): Promise<void> {
   const now = ctx.clock.now();
   const [{ userId, gapEndsAt }] = rows;
-  const problem = delivery.outcome === 'sent' ? null : delivery.outcome;
   const ids: string[] = [];
   for (const row of rows) {
-    const retry = nextTry(row, delivery, now);
+    const { outcome, retry } = judgeTry(row, delivery, now);
     const where = { id: row.id, textDueAt: { not: null } };
-    if (retry) await ctx.prisma.notification.updateMany({ where, data: { ...retry, textProblem: problem } });
+    if (retry) await ctx.prisma.notification.updateMany({ where, data: { ...retry, textProblem: outcome } });
     else ids.push(row.id);
   }
   if (ids.length === 0) return;
-  // A teacher's reminder that went out during the gap does not prolong it.
+  // A reminder that went out during the gap does not prolong it.
   const startsGap = lane === 'unread' && !(gapEndsAt && gapEndsAt > now);
+  const problem = delivery.outcome === 'sent' ? null : 'unconfirmed';
   await markDone(ctx.pool, { ids, now, problem, gapFor: startsGap ? userId : null });
 }
 

@@ -48,6 +48,7 @@ const waitingRows = sql({
     payerId: uuid,
     textProblem: orNull(text),
     textFailures: int,
+    textUnmatched: int,
     textIsRepeat: bool,
     hasOpenSlip: bool,
     isWanted: bool,
@@ -56,7 +57,8 @@ const waitingRows = sql({
   text: ($) => `
     SELECT ${timingColumns($.gapHours)}, n.id, u.phone, u.language, n."classId", c.name AS "className",
       n."targetId", n."postId", coalesce(p."batchId", n."targetId") AS "subjectId",
-      coalesce(n."actorId", p."authorId", n."userId") AS "payerId", n."textProblem", n."textFailures", n."textIsRepeat",
+      coalesce(n."actorId", p."authorId", n."userId") AS "payerId",
+      n."textProblem", n."textFailures", n."textUnmatched", n."textIsRepeat",
       ${hasOpenSlip('p', $.now)} AS "hasOpenSlip", ${callsForText($.now)} AS "isWanted"
     FROM "Notification" n JOIN "User" u ON u.id = n."userId" JOIN "Class" c ON c.id = n."classId"
       LEFT JOIN "Post" p ON p.id = n."postId"

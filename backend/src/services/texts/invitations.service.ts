@@ -11,7 +11,7 @@ import { transact } from '../change.ts';
 import { tellTeachers } from '../invitations/announce.ts';
 import { invitationLink } from '../invitations/text.service.ts';
 import { isNight } from './night.ts';
-import { nextTry } from './retries.ts';
+import { judgeTry } from './retries.ts';
 import { ROUND_SIZE, runLane, type Outgoing } from './run-lane.ts';
 import { senderOf } from './senders.ts';
 
@@ -40,6 +40,7 @@ const selectTexts = sql({
     id: uuid,
     textId: uuid,
     textFailures: int,
+    textUnmatched: int,
     textIsRepeat: bool,
     phone: text,
     classId: uuid,
@@ -51,8 +52,8 @@ const selectTexts = sql({
     isBlocked: bool,
   },
   text: ($) => `
-    SELECT DISTINCT ON (t.id) i.id, t.id AS "textId", t."textFailures", t."textIsRepeat", i.phone, i."classId",
-      i.role = 'teacher' AS "asTeacher", sender.id AS "senderId", sender."displayName" AS "senderName",
+    SELECT DISTINCT ON (t.id) i.id, t.id AS "textId", t."textFailures", t."textUnmatched", t."textIsRepeat",
+      i.phone, i."classId", i.role = 'teacher' AS "asTeacher", sender.id AS "senderId", sender."displayName" AS "senderName",
       array_remove(ARRAY[c."institutionName", c.name], NULL) AS places,
       coalesce(invitee.language, sender.language) AS language,
       EXISTS (SELECT FROM "InvitationBlock" WHERE "userId" = invitee.id AND "teacherId" IN (sender.id, i."invitedBy"))
@@ -104,9 +105,9 @@ export async function sendInvitations(ctx: Context): Promise<void> {
         payerIds: [invitation.senderId],
         compose: () => compose(ctx, invitation),
         async onTried(delivery) {
-          const data = nextTry(invitation, delivery, ctx.clock.now());
-          await show(delivery.outcome, [invitation.textId]);
-          if (data) await ctx.prisma.invitationText.updateMany({ where, data });
+          const { outcome, retry } = judgeTry({ ...invitation, kind: 'invitation' }, delivery, ctx.clock.now());
+          await show(outcome, [invitation.textId]);
+          if (retry) await ctx.prisma.invitationText.updateMany({ where, data: retry });
           else await ctx.prisma.invitationText.deleteMany({ where });
         },
         async onHeld(shortage) {

@@ -2,34 +2,51 @@ import type { Context } from '../../context.ts';
 import { time } from '../../db/columns.ts';
 import { jobKind } from '../../db/queue.ts';
 import { sql } from '../../db/sql.ts';
-import { after, DAY, MINUTE, SECOND } from '../../lib/clock.ts';
+import { after, DAY, HOUR, MINUTE, SECOND } from '../../lib/clock.ts';
+import { PRESSING, type TextKind } from './budget.ts';
 import type { Delivery } from './delivery.ts';
 
 export const QUICK_RETRIES = 5;
 const LONGEST_PAUSE = 10 * MINUTE;
 const REPEAT_AFTER = 30 * SECOND;
-/** With a mistake in SMS_SUCCESS every try is delivered and billed, so these soon thin out to one a day. */
-const PAUSES_WHEN_UNMATCHED = [0, 0, 20 * SECOND, 2 * MINUTE, 10 * MINUTE, 60 * MINUTE, DAY / 4];
+
+const repeated = (count: number, pause: number): number[] => Array<number>(count).fill(pause);
+const FIRST_PAUSES = [0, 0, 20 * SECOND, 2 * MINUTE];
+/**
+ * An answer that does not match SMS_SUCCESS may mean that the credit has run out. But if SMS_SUCCESS is what is wrong,
+ * every try is delivered and billed. So a text is given up when its list ends: after 12 tries, or 60 if it is pressing.
+ */
+const PAUSES_WHEN_UNMATCHED = {
+  ordinary: [...FIRST_PAUSES, 10 * MINUTE, HOUR, 6 * HOUR, ...repeated(4, DAY)],
+  pressing: [...FIRST_PAUSES, ...repeated(12, 10 * MINUTE), ...repeated(40, 30 * MINUTE), ...repeated(3, DAY)],
+};
 
 interface Tries {
   textFailures: number;
+  textUnmatched: number;
   textIsRepeat: boolean;
 }
 
-/** When a text is tried again, if at all. An unconfirmed one may have been billed, so it is repeated only once. */
-export function nextTry(
-  { textFailures, textIsRepeat }: Tries,
-  { outcome, isUnmatched }: Delivery,
-  now: Date,
-): (Tries & { textDueAt: Date }) | null {
-  if (outcome === 'failed') {
-    const pause = isUnmatched
-      ? (PAUSES_WHEN_UNMATCHED[textFailures] ?? DAY)
-      : Math.min(Math.max(textFailures + 1 - QUICK_RETRIES, 0) * MINUTE, LONGEST_PAUSE);
-    return { textFailures: textFailures + 1, textIsRepeat, textDueAt: after(now, pause) };
-  }
-  if (outcome === 'sent' || textIsRepeat) return null;
-  return { textFailures, textIsRepeat: true, textDueAt: after(now, REPEAT_AFTER) };
+interface Verdict {
+  /** What teachers are shown. */
+  outcome: Delivery['outcome'];
+  /** Null if the text is not tried again. */
+  retry: (Partial<Tries> & { textDueAt: Date }) | null;
+}
+
+export function judgeTry(text: Tries & { kind: TextKind }, { outcome, isUnmatched }: Delivery, now: Date): Verdict {
+  if (outcome === 'sent') return { outcome, retry: null };
+  // It may have been billed, so it is repeated only once.
+  if (outcome === 'unconfirmed')
+    return { outcome, retry: text.textIsRepeat ? null : { textIsRepeat: true, textDueAt: after(now, REPEAT_AFTER) } };
+
+  const textFailures = text.textFailures + 1;
+  const pause = isUnmatched
+    ? PAUSES_WHEN_UNMATCHED[PRESSING.includes(text.kind) ? 'pressing' : 'ordinary'][text.textUnmatched]
+    : Math.min(Math.max(textFailures - QUICK_RETRIES, 0) * MINUTE, LONGEST_PAUSE);
+  if (pause === undefined) return { outcome: 'unconfirmed', retry: null };
+  const textUnmatched = text.textUnmatched + (isUnmatched ? 1 : 0);
+  return { outcome, retry: { textFailures, textUnmatched, textDueAt: after(now, pause) } };
 }
 
 export const resumeTextsJob = jobKind('text-resume', { cron: '* * * * *' });
