@@ -76,3 +76,16 @@ it('keeps nothing of an ordinary text after 30 days, nor of a number that its ac
   await sweepAfter(1);
   expect(await counts()).toEqual([0, 0, 0]);
 });
+
+it('keeps one row for a text however often it is refused, and another if its names change', async () => {
+  const phone = world.newPhone();
+  const { teacher, inviteOne } = await school(world);
+  await inviteOne(null, phone);
+  world.smsDown = true;
+  for (let tries = 0; tries < 3; tries++) await world.drainJobs();
+  world.smsDown = false;
+  expect(await kept(phone)).toHaveLength(1);
+  await teacher.call(api.updateMe, { body: { displayName: '이바다' } });
+  await world.drainJobs();
+  expect(await kept(phone)).toHaveLength(2);
+});

@@ -13,6 +13,7 @@ import { listedName } from '../roster/child-name.ts';
 
 const LONGEST_ANSWER = Math.max(limits.childName, limits.displayName);
 const NARROWED_AT_ONCE = 1000;
+const UUID_BYTES = 16;
 
 function hashOf(ctx: Context, phone: string, piece: string): number {
   return Buffer.from(ctx.keys.hash('texted-name', `${phone} ${piece}`), 'base64url').readInt32BE();
@@ -26,13 +27,21 @@ function piecesOf(name: string): string[] {
   );
 }
 
+const postponeNarrowing = sql({
+  takes: { rowId: uuid, narrowAt: time },
+  gives: { id: uuid },
+  text: ($) => `
+    UPDATE "TextedNames" SET "narrowAt" = ${$.narrowAt} WHERE id = ${$.rowId} AND "narrowAt" IS NOT NULL RETURNING id`,
+});
+
 // The lock on the invitation makes a deletion of the number's account either come first or find the new row.
 const insertHashes = sql({
-  takes: { id: uuid, phone: text, hashes: listOf(int), narrowAt: time },
+  takes: { rowId: uuid, id: uuid, phone: text, hashes: listOf(int), narrowAt: time },
   text: ($) => `
     INSERT INTO "TextedNames" (id, phone, hashes, "narrowAt")
-    SELECT gen_random_uuid(), phone, ${$.hashes}, ${$.narrowAt}
-    FROM "Invitation" WHERE id = ${$.id} AND phone = ${$.phone} FOR KEY SHARE`,
+    SELECT ${$.rowId}, phone, ${$.hashes}, ${$.narrowAt}
+    FROM "Invitation" WHERE id = ${$.id} AND phone = ${$.phone} FOR KEY SHARE
+    ON CONFLICT (id) DO UPDATE SET hashes = ${$.hashes}, "narrowAt" = ${$.narrowAt}`,
 });
 
 export async function rememberTexted(
@@ -40,9 +49,13 @@ export async function rememberTexted(
   { id, phone }: { id: string; phone: string },
   names: string[],
 ): Promise<void> {
-  const hashes = [...new Set(names.flatMap(piecesOf))].map((piece) => hashOf(ctx, phone, piece));
+  // Derived, so that a retry or a resend with the same names finds its row and adds none.
+  const digest = ctx.keys.hash('texted-names-row', JSON.stringify([phone, names]));
+  const rowId = Buffer.from(digest, 'base64url').toString('hex', 0, UUID_BYTES);
   const narrowAt = after(ctx.clock.now(), invitationRules.lifetimeDays * DAY);
-  await insertHashes(ctx.pool, { id, phone, hashes: hashes.toSorted((a, b) => a - b), narrowAt });
+  if ((await postponeNarrowing(ctx.pool, { rowId, narrowAt })).length > 0) return;
+  const hashes = [...new Set(names.flatMap(piecesOf))].map((piece) => hashOf(ctx, phone, piece));
+  await insertHashes(ctx.pool, { rowId, id, phone, hashes: hashes.toSorted((a, b) => a - b), narrowAt });
 }
 
 export async function neverTexted({ ctx, tx }: Change, phone: string, answers: string[]): Promise<string[]> {
@@ -79,7 +92,7 @@ export async function narrowTextedNames(ctx: Context): Promise<void> {
       .map((answer) => hashOf(ctx, phone, answer));
     const kept = hashes.filter((hash) => own.includes(hash));
     if (kept.length > 0)
-      await prisma.textedNames.updateMany({ where: { id }, data: { hashes: kept, narrowAt: null } });
+      await prisma.textedNames.updateMany({ where: { ...where, id }, data: { hashes: kept, narrowAt: null } });
   }
   await prisma.textedNames.deleteMany({ where: { ...where, id: { in: due.map(({ id }) => id) } } });
   if (due.length === NARROWED_AT_ONCE) await narrowTextedNames(ctx);
