@@ -1,4 +1,4 @@
-import { appendFile, readdir } from 'node:fs/promises';
+import { appendFile, open, readdir } from 'node:fs/promises';
 import { expect, it, onTestFinished, vi } from 'vitest';
 import { copyJournal, FileJournal, readJournal } from '../../src/gateways/journal/file.journal.ts';
 import { privateFolder } from './scratch.ts';
@@ -45,4 +45,25 @@ it('names a copy that it cannot write, and can fill the gap later', async () => 
   await copyJournal(folder, copy);
   expect(await idsIn(copy)).toEqual(['missed', 'copied']);
   expect(await idsIn(folder, copy)).toEqual(['missed', 'copied']);
+});
+
+it('copies a file that is longer than any string can be', async () => {
+  const [folder, copy] = [await privateFolder(), await privateFolder()];
+  const journal = new FileJournal(folder);
+  await journal.append([entry('before')], 1, []);
+  // Holes with a line break after each, which take no room on the disk.
+  const file = await open(`${folder}/${(await readdir(folder))[0]}`, 'r+');
+  for (let megabyte = 1; megabyte <= 513; megabyte++) await file.write('\n', megabyte * 2 ** 20);
+  await file.close();
+  await journal.append([entry('after')], 2, []);
+  await copyJournal(folder, copy);
+  for (const place of [folder, copy]) expect(await idsIn(place)).toEqual(['before', 'after']);
+});
+
+it('keeps every line whole when long changes are written side by side', async () => {
+  const folder = await privateFolder();
+  const journal = new FileJournal(folder);
+  const entries = Array.from({ length: 20 }, (_, n) => entry(`${n}`.padEnd(150_000, 'x')));
+  await Promise.all([1, 2, 3].map((sequence) => journal.append(entries, sequence, [])));
+  expect(await idsIn(folder).then(({ length }) => length, () => 'damaged')).toBe(60);
 });

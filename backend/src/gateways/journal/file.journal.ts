@@ -1,7 +1,8 @@
-import { randomUUID } from 'node:crypto';
-import { existsSync } from 'node:fs';
-import { mkdir, open, readdir, readFile } from 'node:fs/promises';
+import { hash, randomUUID } from 'node:crypto';
+import { createReadStream, existsSync } from 'node:fs';
+import { mkdir, open, readdir } from 'node:fs/promises';
 import path from 'node:path';
+import { createInterface } from 'node:readline';
 import pTimeout from 'p-timeout';
 import { OperatorError } from '../../config/operator-error.ts';
 import type { Journal, JournalEntry } from './journal.gateway.ts';
@@ -34,11 +35,12 @@ export class FileJournal implements Journal {
   }
 }
 
-async function appendLines(folder: string, name: string, lines: string[]): Promise<void> {
+async function appendLines(folder: string, name: string, lines: string[] | AsyncIterable<string>): Promise<void> {
   const file = await open(path.join(folder, name), 'a', 0o600);
   try {
-    // The leading line break keeps these lines apart from a write that was cut short.
-    await file.appendFile(lines.map((line) => `\n${line}`).join(''));
+    // One at a time, since Node splits a long write and another change's could land in the middle of a line.
+    // The leading line break keeps a line apart from a write that was cut short.
+    for await (const line of lines) await file.appendFile(`\n${line}`);
     await file.sync();
   } finally {
     await file.close();
@@ -51,20 +53,29 @@ async function journalFiles(folder: string): Promise<string[]> {
   return existsSync(folder) ? (await readdir(folder)).filter((name) => name.endsWith('.jsonl')) : [];
 }
 
-/** Leaves out a line that was cut short, whose change never committed, and one that was copied twice. */
-async function wholeLines(file: string): Promise<Set<string>> {
-  const lines = existsSync(file) ? (await readFile(file, 'utf8')).split('\n') : [];
-  return new Set(lines.filter((line) => line.endsWith('}')));
+/** Streams a file, which can be longer than any string. A line that was cut short is left out: its change never committed. */
+async function* wholeLines(file: string): AsyncGenerator<string> {
+  if (!existsSync(file)) return;
+  const input = createReadStream(file);
+  try {
+    for await (const line of createInterface({ input })) if (line.endsWith('}')) yield line;
+  } finally {
+    input.destroy();
+  }
+}
+
+const digestOf = (line: string): string => hash('sha256', line, 'base64');
+
+async function* linesMissing(from: string, to: string): AsyncGenerator<string> {
+  const present = new Set<string>();
+  for await (const line of wholeLines(to)) present.add(digestOf(line));
+  for await (const line of wholeLines(from)) if (!present.has(digestOf(line))) yield line;
 }
 
 /** Adds to one journal's folder whatever only the other has. Both may be written to meanwhile. */
 export async function copyJournal(from: string, to: string): Promise<void> {
-  for (const name of await journalFiles(from)) {
-    const wanted = await wholeLines(path.join(from, name));
-    const present = await wholeLines(path.join(to, name));
-    const missing = [...wanted].filter((line) => !present.has(line));
-    if (missing.length > 0 || !existsSync(path.join(to, name))) await appendLines(to, name, missing);
-  }
+  for (const name of await journalFiles(from))
+    await appendLines(to, name, linesMissing(path.join(from, name), path.join(to, name)));
 }
 
 function parseLine(line: string, file: string): JournalLine {
@@ -84,9 +95,9 @@ export async function readJournal(
   for (const folder of folders) {
     for (const name of await journalFiles(folder)) {
       const file = path.join(folder, name);
-      for (const text of await wholeLines(file)) {
+      for await (const text of wholeLines(file)) {
         const line = parseLine(text, file);
-        if (isWanted(line)) lines.set(text, line);
+        if (isWanted(line)) lines.set(digestOf(text), line);
       }
     }
   }
