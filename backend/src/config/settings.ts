@@ -19,6 +19,8 @@ export const capDefaults = {
   requestsPerParentPerDay: 100,
   /** Sign-up is open to any number, so this bounds one account's share of the storage. */
   uploadMegabytesPerUserPerDay: 20_000,
+  /** The same, for what an account adds to the database and the journal. */
+  writtenMegabytesPerUserPerDay: 50,
 };
 export type Caps = typeof capDefaults;
 

@@ -21,6 +21,8 @@ export interface Change {
   enqueue<Payload extends object>(kind: JobKind<Payload>, ...payloads: Payload[]): Promise<void>;
   /** Records something that restoring an older backup must do again, such as a deletion. */
   journal(entry: JournalEntry): void;
+  /** In a `write`, counts what it adds against the person's daily allowance, or refuses. Never call it to delete. */
+  charge(kilobytes: number): Promise<void>;
 }
 
 const ATTEMPTS = 3;
@@ -47,6 +49,7 @@ async function run<T>(ctx: Context, tx: Transaction, work: (change: Change) => P
     sessionsEnded: (userId) => signals.push({ type: 'sessions_ended', to: [userId] }),
     enqueue: (kind, ...payloads) => ctx.queue.add(tx, kind, payloads),
     journal: (entry) => entries.push(entry),
+    charge: () => Promise.resolve(),
   });
   await sendSignals(tx, signals);
   // Written before the commit, so that a crash can never leave a deletion that a restore would not repeat.

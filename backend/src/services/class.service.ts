@@ -21,6 +21,9 @@ import { refreshClass } from './roster/refresh.ts';
 import { journalEdit } from './operations/journal/edits.ts';
 import { enterClass, write, writeOnce } from './write.ts';
 
+/** What a new class is charged. Far more than its rows take, since each class adds to its teacher's every list. */
+const CLASS_KILOBYTES = 100;
+
 // Each part looks at a bounded number of rows, so an old class costs no more than a new one.
 const UNREAD_COUNT = `least(${limits.unreadCount},
   (SELECT count(*) FROM (
@@ -77,7 +80,9 @@ export async function createClass(
   caller: Caller,
   { name, institutionName }: BodyOf<typeof api.createClass>,
 ): Promise<SchoolClass> {
-  const classId = await writeOnce(ctx, caller, async ({ tx, now }) => {
+  const classId = await writeOnce(ctx, caller, async (change) => {
+    const { tx, now } = change;
+    await change.charge(CLASS_KILOBYTES);
     const created = await tx.class.create({
       data: {
         name,

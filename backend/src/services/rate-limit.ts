@@ -46,6 +46,10 @@ function keyOf(scope: Scope, subject: string): string {
   return ('tx' in scope ? scope.ctx : scope).keys.hash('rate-limit', subject);
 }
 
+function secondsLeft({ msBeforeNext }: RateLimiterRes): number {
+  return Math.max(1, Math.ceil(msBeforeNext / SECOND));
+}
+
 /** Spends points and returns 0 or, when they do not fit, the seconds to wait. */
 export async function spend(scope: Scope, limit: Limit, subject: string, points = 1): Promise<number> {
   try {
@@ -55,8 +59,14 @@ export async function spend(scope: Scope, limit: Limit, subject: string, points 
     if (!(refusal instanceof RateLimiterRes)) throw refusal;
     // The library counts refused points too, so one large refusal would use up the rest of the window.
     await refund(scope, limit, subject, points);
-    return Math.max(1, Math.ceil(refusal.msBeforeNext / SECOND));
+    return secondsLeft(refusal);
   }
+}
+
+/** Spends points even past the limit. Returns the seconds to wait if it was used up before, and otherwise 0. */
+export async function overdraw(scope: Scope, limit: Limit, subject: string, points: number): Promise<number> {
+  const state = await limiter(scope, limit).penalty(keyOf(scope, subject), points);
+  return state.consumedPoints - points < limit.points ? 0 : secondsLeft(state);
 }
 
 export async function spendOrRefuse(

@@ -5,6 +5,16 @@ import { sql } from '../db/sql.ts';
 import { AppError } from '../lib/app-error.ts';
 import type { Caller, Member } from './access/callers.ts';
 import { hold, transact, type Change, type LockMode } from './change.ts';
+import { chargeTo, kilobytesOf } from './write-allowance.ts';
+
+// The allowance goes by number, so that deleting the account and signing up again does not renew it.
+const holderOfSession = sql({
+  takes: { sessionId: uuid },
+  gives: { number: text },
+  text: ($) => `
+    SELECT coalesce(u.phone, u.id::text) AS number FROM "Session" s JOIN "User" u ON u.id = s."userId"
+    WHERE s.id = ${$.sessionId}`,
+});
 
 /**
  * A change made by a signed-in person. Deleting an account holds its lock exclusively, so this either
@@ -18,12 +28,9 @@ export function write<T>(
 ): Promise<T> {
   return transact(ctx, async (change) => {
     await hold(change, caller.userId, accountLock);
-    const session = await change.tx.session.findUnique({
-      where: { id: caller.sessionId },
-      select: { id: true },
-    });
-    if (!session) throw new AppError('unauthenticated');
-    return work(change);
+    const [holder] = await holderOfSession(change.tx, caller);
+    if (!holder) throw new AppError('unauthenticated');
+    return work({ ...change, charge: chargeTo(change, holder.number) });
   });
 }
 
@@ -47,6 +54,8 @@ export function writeOnce<T extends Prisma.InputJsonValue>(
     if (first && first.bodyHash !== bodyHash) throw new AppError('already_sent');
     if (first) return first.result as T;
     const result = await work(change);
+    // A class list's result has an outcome for each row, even if it added nothing else.
+    if (Array.isArray(result)) await change.charge(kilobytesOf(result));
     await change.tx.storedReply.create({
       data: { userId, key, bodyHash, result, postId: lastsWithPost?.(result), createdAt: change.now },
     });

@@ -39,6 +39,8 @@ export function unblockCommenter(ctx: Context, caller: Caller, authorId: string)
   const block = { userId: caller.userId, authorId };
   return write(ctx, caller, async (change) => {
     found(await change.tx.commentBlock.findFirst({ where: block }));
+    // Both are journalled, but only unblocking is charged, so that blocking always works.
+    await change.charge(1);
     await setCommentBlock(change, { ...block, blocked: false });
   });
 }

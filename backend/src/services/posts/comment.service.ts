@@ -10,6 +10,7 @@ import { canSeeComment, canSeePost } from '../access/visibility.ts';
 import type { Change } from '../change.ts';
 import { mediaLinks } from '../media/links.ts';
 import { notify } from '../notify.ts';
+import { kilobytesOf } from '../write-allowance.ts';
 import { enterClass, write, writeOnce } from '../write.ts';
 
 type NewComment = BodyOf<typeof api.createComment>;
@@ -119,6 +120,7 @@ async function createComment(change: Change, viewer: PostViewer, draft: NewComme
   const post = found(await change.tx.post.findUnique({ where: { id: postId, deletedAt: null } }));
   if (post.commentMode === 'off') throw new AppError('comments_off');
   const childId = await familyFor(change, viewer, post, draft);
+  await change.charge(kilobytesOf(draft));
   const comment = await change.tx.comment.create({
     data: { postId, authorId: userId, childId, body: draft.body, createdAt: change.now },
   });

@@ -9,6 +9,7 @@ import type { Member, PostViewer } from '../access/callers.ts';
 import { hold, type Change } from '../change.ts';
 import { copyPostMedia, setPostMedia } from '../media/attach.ts';
 import { saveSlip } from '../slips/slip.service.ts';
+import { kilobytesOf } from '../write-allowance.ts';
 import { enterClass, write, writeOnce } from '../write.ts';
 import { announcePost, tellViewers } from './announce.ts';
 import { enterCopies } from './copies.service.ts';
@@ -50,6 +51,7 @@ async function createPosts(change: Change, teacher: Member, draft: NewPost): Pro
     await enterClass(change, { ...teacher, classId });
     if (draft.urgent) await checkUrgentAllowance(change, classId);
   }
+  await change.charge(kilobytesOf(draft) * (1 + otherClassIds.length));
 
   const shared = {
     authorId: teacher.userId,

@@ -94,6 +94,7 @@ export async function addSibling(ctx: Context, parent: Member, name: string): Pr
 
     if (own.some((child) => sameName(listedName(child) ?? '', name))) throw new AppError('child_exists');
     if (own.length >= invitationRules.childrenPerGuardian) throw new AppError('too_many_children');
+    await change.charge(1);
     const maybeSameAs = await lookalikeOf(change, classId, name);
     const guardians = { create: { classId, userId, createdAt } };
     const { id } = await tx.child.create({

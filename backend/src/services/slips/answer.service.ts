@@ -18,6 +18,7 @@ import { membersOfClass } from '../access/recipients.ts';
 import { hold, type Change } from '../change.ts';
 import { notify } from '../notify.ts';
 import { markPostRead } from '../posts/reads.service.ts';
+import { kilobytesOf } from '../write-allowance.ts';
 import { enterClass, write } from '../write.ts';
 import { dropAnswers, holdSlip } from './slip.service.ts';
 import { answerOfChild } from './tally.service.ts';
@@ -124,6 +125,7 @@ export async function answerSlip(
     if (isParent && !isSlipOpen(slip, change.now)) throw new AppError('slip_closed');
     if ((version ?? slip.post.version) < Math.max(slip.version, slip.post.rereadVersion))
       throw new AppError('slip_changed');
+    await change.charge(kilobytesOf(values));
     const save = isParent ? saveOwnAnswer : recordAnswer;
     await save(change, viewer, childId, checkedValues(slip.questions as Question[], values));
   });

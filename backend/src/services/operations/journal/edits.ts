@@ -2,6 +2,7 @@ import { text, uuid } from '../../../db/columns.ts';
 import { sql, type Statement } from '../../../db/sql.ts';
 import type { EditedTable } from '../../../gateways/journal/journal.gateway.ts';
 import type { Change } from '../../change.ts';
+import { kilobytesOf } from '../../write-allowance.ts';
 import { seal } from './seal.ts';
 
 const byId = { takes: { id: uuid }, gives: { journalKey: text, content: text } };
@@ -33,6 +34,9 @@ export const editableContent: Record<EditedTable, Reader> = {
 
 /** Call it after changing the row. A restore then writes the row back as it is now. */
 export async function journalEdit(change: Change, table: EditedTable, id: string): Promise<void> {
-  for (const row of await editableContent[table](change.tx, { id }))
-    change.journal({ kind: 'edited', table, id, sealed: seal(change.ctx, row, row.content) });
+  for (const row of await editableContent[table](change.tx, { id })) {
+    const sealed = seal(change.ctx, row, row.content);
+    await change.charge(kilobytesOf(sealed));
+    change.journal({ kind: 'edited', table, id, sealed });
+  }
 }
