@@ -28,6 +28,8 @@ export interface Config {
   /** Unset means that texts are printed on the console. */
   sms?: SmsConfig;
   trustProxy: boolean | number | string;
+  /** PUBLIC_URL is https, which takes a proxy, and TRUST_PROXY is not set at all. */
+  isProxyUndeclared: boolean;
   logLevel: Settings['LOG_LEVEL'];
   operatorContact?: string;
   /** The phone app that may open this server's links. */
@@ -70,6 +72,7 @@ export function loadConfig(env: NodeJS.ProcessEnv): Config {
     serverSecret: data.SERVER_SECRET,
     sms: smsConfig(data),
     trustProxy: data.TRUST_PROXY,
+    isProxyUndeclared: !!data.PUBLIC_URL?.startsWith('https:') && !variables.TRUST_PROXY,
     logLevel: data.LOG_LEVEL,
     operatorContact: data.OPERATOR_CONTACT,
     phoneApp: {

@@ -5,11 +5,16 @@ import * as codes from '../services/auth/code.service.ts';
 import * as numbers from '../services/auth/number.service.ts';
 import * as sessions from '../services/auth/session.service.ts';
 import * as signIn from '../services/auth/sign-in.service.ts';
+import { noteForwardedRequest } from '../services/operations/proxy.service.ts';
 import { getProfile, updateProfile } from '../services/profile.service.ts';
 import type { Controller } from './controller.ts';
 
-export const sendCode: Controller<typeof api.sendCode> = ({ ctx, body, req }) =>
-  codes.sendCode(ctx, { ...body, address: clientAddress(req) });
+const PROXY_HEADERS = ['Forwarded', 'X-Forwarded-For', 'X-Forwarded-Proto', 'X-Real-IP'];
+
+export const sendCode: Controller<typeof api.sendCode> = async ({ ctx, body, req }) => {
+  if (PROXY_HEADERS.some((name) => req.get(name))) await noteForwardedRequest(ctx);
+  return codes.sendCode(ctx, { ...body, address: clientAddress(req) });
+};
 
 export const verifyCode: Controller<typeof api.verifyCode> = ({ ctx, body, req }) =>
   signIn.verifyCode(ctx, { ...body, address: clientAddress(req) });

@@ -79,6 +79,10 @@ export async function spendOrRefuse(
   if (retryAfterSec > 0) throw new AppError(code, { retryAfterSec });
 }
 
+export async function hasSpent(ctx: Context, limit: Limit, subject: string): Promise<boolean> {
+  return (await limiter(ctx, limit).get(keyOf(ctx, subject))) !== null;
+}
+
 export async function refund(scope: Scope, limit: Limit, subject: string, points = 1): Promise<void> {
   await limiter(scope, limit).reward(keyOf(scope, subject), points);
 }

@@ -1,6 +1,6 @@
 import { rename } from 'node:fs/promises';
 import { api } from '@school-family/contract';
-import { expect, it } from 'vitest';
+import { describe, expect, it } from 'vitest';
 import { HOUR } from '../../src/lib/clock.ts';
 import { useWorld } from '../support/world.ts';
 
@@ -47,4 +47,25 @@ it('reports a stalled queue and an overdue purge, until the work is done', async
   expect(await health()).toMatchObject({ overduePurges: 1 });
   await world.drainJobs();
   expect(await health()).toMatchObject({ status: 'ok', overduePurges: 0, queue: { waiting: 0 } });
+});
+
+describe.each([
+  ['', 'untrusted'],
+  ['loopback', undefined],
+  ['off', undefined],
+])('behind an https proxy, with TRUST_PROXY=%s', (TRUST_PROXY, proxy) => {
+  const env = { PUBLIC_URL: 'https://school.test', SMS_MODULE: 'unused.mjs', TRUST_PROXY };
+  const proxied = useWorld({ env });
+
+  it('reports forwarded requests only if the setting was forgotten', async () => {
+    const visitor = proxied.nobody();
+    await visitor.call(api.sendCode, { body: { phone: proxied.newPhone() } });
+    expect(await visitor.call(api.getHealth)).toMatchObject({ status: 'ok' });
+    const headers = { 'X-Forwarded-For': '192.0.2.1' };
+    for (let count = 0; count < 2; count++)
+      await visitor.call(api.sendCode, { body: { phone: proxied.newPhone() }, headers });
+    const { data } = await visitor.attempt(api.getHealth);
+    expect([data.status, data.proxy]).toEqual([proxy ? 'degraded' : 'ok', proxy]);
+    expect(proxied.logLines.filter((line) => line.includes('TRUST_PROXY'))).toHaveLength(proxy ? 1 : 0);
+  });
 });

@@ -11,13 +11,14 @@ import { areTextsFailing } from '../texts/usage.service.ts';
 import { clockState } from './clock.service.ts';
 import { readInstallation } from './installation.service.ts';
 import { copyState } from './journal/journal.service.ts';
+import { isProxyUntrusted } from './proxy.service.ts';
 
 const PATIENCE = { milliseconds: 5000 };
 const STALLED_QUEUE_SEC = 300;
 /** A daily backup has been missed, with time to spare for a slow one. */
 const STOPPED_BACKUPS_MS = 36 * HOUR;
 
-type Findings = Omit<HealthReport, 'status' | 'database'>;
+type Findings = Omit<HealthReport, 'status' | 'database'> & { proxy?: 'untrusted' };
 
 const queueState = sql({
   gives: { waiting: int, oldestWaitingSec: int, retrying: int, failed: int, scheduleLateSec: int },
@@ -53,11 +54,12 @@ async function measure(ctx: Context): Promise<HealthReport> {
   return { status: isSound(findings) ? 'ok' : 'degraded', database: 'ok', ...findings };
 }
 
-function isSound({ storage, texts, clock, backup, queue, overduePurges }: Findings): boolean {
+function isSound({ storage, texts, clock, proxy, backup, queue, overduePurges }: Findings): boolean {
   const states = [storage, texts, clock, backup.state, backup.journalCopy];
   return (
     states.every((state) => state === 'ok' || state === 'none') &&
     Math.max(queue.oldestWaitingSec, queue.scheduleLateSec) < STALLED_QUEUE_SEC &&
+    !proxy &&
     queue.failed === 0 &&
     overduePurges === 0
   );
@@ -72,6 +74,7 @@ async function readDatabase(ctx: Context): Promise<Omit<Findings, 'storage'>> {
   return {
     texts: (await areTextsFailing(ctx)) ? 'failing' : 'ok',
     clock: await clockState(ctx),
+    proxy: (await isProxyUntrusted(ctx)) ? 'untrusted' : undefined,
     backup: await backupState(ctx),
     queue: found((await queueState(ctx.pool, {}))[0]),
     overduePurges: await countOverduePurges(ctx),
