@@ -3,6 +3,7 @@ import type { Context } from '../../context.ts';
 import { bool, int, listOf, orNull, text, time, uuid, word } from '../../db/columns.ts';
 import { sql, type Connection, type RowOf } from '../../db/sql.ts';
 import { groupBy } from '../../lib/group.ts';
+import { believedTime } from '../operations/clock.service.ts';
 import { hasOpenSlip } from '../slips/conditions.ts';
 import { callsForText } from './conditions.ts';
 import { kindsIn, sendTime, type FollowUpKind, type FollowUpLane } from './kinds.ts';
@@ -90,7 +91,8 @@ export async function dueTexts(
   userIds: string[],
 ): Promise<DueText[]> {
   const values = laneValues(ctx, lane);
-  const rows = await waitingRows(db, { ...values, userIds });
+  // By a clock that has leapt ahead, every account would look unused and every slip closed.
+  const rows = await waitingRows(db, { ...values, userIds, now: await believedTime(ctx) });
   const due = rows.filter((row) => sendTime(row, values.now) <= values.now);
   const dropped = due.filter((row) => !row.isWanted).map(({ id }) => id);
   if (dropped.length > 0)

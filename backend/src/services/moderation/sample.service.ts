@@ -9,7 +9,7 @@ import { deleteAccount } from '../deletion/account.service.ts';
 import { fillSampleClass } from './sample-class.ts';
 import { sampleCodeOf } from './sample-code.ts';
 
-export const endSampleJob = jobKind('end-sample', { cron: '* * * * *' });
+export const endSampleJob = jobKind('end-sample', { cron: '* * * * *', erasesByAge: true });
 
 async function deleteSampleAccounts(ctx: Context, sampleUntil: Prisma.DateTimeNullableFilter): Promise<void> {
   for (const { id } of await ctx.prisma.user.findMany({ where: { sampleUntil, deletionRequestedAt: null } }))

@@ -41,8 +41,8 @@ export async function watchClock(ctx: Context): Promise<void> {
 }
 
 const readClock = sql({
-  gives: { now: time, hasLeapt: bool },
-  text: () => `SELECT now(), ${HAS_LEAPT} AS "hasLeapt" FROM operations.clock`,
+  gives: { now: time, believedAt: time, hasLeapt: bool },
+  text: () => `SELECT now(), "believedAt", ${HAS_LEAPT} AS "hasLeapt" FROM operations.clock`,
 });
 
 export async function clockState(ctx: Context): Promise<HealthReport['clock']> {
@@ -50,4 +50,11 @@ export async function clockState(ctx: Context): Promise<HealthReport['clock']> {
   const aheadOfDatabase = Date.now() - now.getTime();
   if (hasLeapt || aheadOfDatabase > LEAP_MS) return 'leapt';
   return Math.abs(aheadOfDatabase) > MOST_SKEW_MS ? 'skewed' : 'ok';
+}
+
+/** The time now or, while the clock has leapt ahead, the last time that it showed before. */
+export async function believedTime(ctx: Context): Promise<Date> {
+  if ((await clockState(ctx)) !== 'leapt') return ctx.clock.now();
+  const { now, believedAt, hasLeapt } = found((await readClock(ctx.pool, {}))[0]);
+  return hasLeapt ? believedAt : now;
 }

@@ -6,6 +6,7 @@ import { sql } from '../../db/sql.ts';
 import { invalidField } from '../../lib/app-error.ts';
 import { after, DAY, MINUTE } from '../../lib/clock.ts';
 import { hold, transact, type Change } from '../change.ts';
+import { believedTime } from '../operations/clock.service.ts';
 import { journalEdit } from '../operations/journal/edits.ts';
 import { announcePost } from './announce.ts';
 
@@ -57,7 +58,7 @@ async function sendBatch(change: Change, batchId: string, classIds: string[]): P
 }
 
 export async function sendDuePosts(ctx: Context): Promise<void> {
-  const due = await duePosts(ctx.pool, { now: ctx.clock.now() });
+  const due = await duePosts(ctx.pool, { now: await believedTime(ctx) });
   for (const batchId of new Set(due.map((post) => post.batchId))) {
     const classIds = due.filter((post) => post.batchId === batchId).map(({ classId }) => classId);
     await transact(ctx, (change) => sendBatch(change, batchId, classIds.sort()));

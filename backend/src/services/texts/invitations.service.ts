@@ -18,15 +18,16 @@ import { senderOf } from './senders.ts';
 /** A teacher may invite at night. A text that had to wait longer than this is no longer at the moment they chose. */
 const CHOSEN_MOMENT = 2 * HOUR;
 
-const isPending = (now: string): string =>
-  `i."textId" = t.id AND i.state = 'pending' AND i."expiresAt" > ${now} AND i.phone IS NOT NULL`;
+/** A text is kept until the sweep marks its invitation as expired, since the sweep waits out a leap of the clock. */
+const KEEPS_TEXT = `i."textId" = t.id AND i.state = 'pending' AND i.phone IS NOT NULL`;
+const isPending = (now: string): string => `${KEEPS_TEXT} AND i."expiresAt" > ${now}`;
 
 // The newest list comes first, so that one teacher's backlog does not delay another's few.
 const dueBySender = sql({
   takes: { now: time, queuedAfter: time },
   gives: { textIds: listOf(uuid) },
   text: ($) => `
-    WITH dropped AS (DELETE FROM "InvitationText" t WHERE NOT EXISTS (SELECT FROM "Invitation" i WHERE ${isPending($.now)}))
+    WITH dropped AS (DELETE FROM "InvitationText" t WHERE NOT EXISTS (SELECT FROM "Invitation" i WHERE ${KEEPS_TEXT}))
     SELECT array_agg(t.id ORDER BY t."textDueAt") AS "textIds"
     FROM "InvitationText" t, LATERAL (SELECT "invitedBy" FROM "Invitation" i WHERE ${isPending($.now)} LIMIT 1) invitation
     WHERE t."textDueAt" <= ${$.now} AND t."queuedAt" > ${$.queuedAfter}
