@@ -9,6 +9,7 @@ export const coreErrors = {
   forbidden: [403, 'Your role in this class does not allow this.'],
   not_found: [404, 'This does not exist, or you cannot see it.'],
   class_archived: [409, 'This class is archived, so nothing can be added to it.'],
+  no_teacher: [409, 'No teacher of this class can read a request now. Call the school.'],
   already_sent: [409, 'An earlier version was already sent with this Idempotency-Key.'],
   too_large: [413, 'The request is too large.'],
   rate_limited: [429, 'Too many requests. Wait and try again.'],

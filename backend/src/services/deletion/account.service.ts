@@ -81,10 +81,8 @@ async function takeOutOfSight(change: Change, user: User, previewed?: string): P
   await eraseOwnRows(change, user);
   for (const childId of childIds) await eraseChild(change, childId);
   for (const classId of classIds) {
-    if ((await membersOfClass(tx, classId, 'teacher')).length === 0) {
-      await cancelUnattendedDoses(change, classId);
-      await archiveClass(change, classId);
-    }
+    await cancelUnattendedDoses(change, classId);
+    if ((await membersOfClass(tx, classId, 'teacher')).length === 0) await archiveClass(change, classId);
     await settleRoster(change, classId, await membersOfClass(tx, classId));
   }
 }

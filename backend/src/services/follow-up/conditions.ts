@@ -4,13 +4,14 @@ import { DAY } from '../../lib/clock.ts';
 import { canSeePost, canSeeRequest, isInAudience } from '../access/visibility.ts';
 import { DORMANT_AFTER } from '../auth/sign-in.service.ts';
 import { awaitsAnswer, hasOpenSlip } from '../slips/conditions.ts';
+import { isCutOffFromTexts } from '../texts/senders.ts';
 import { kindsIn } from './kinds.ts';
 
 /** Why a "User" row gets no text, or null. `canBeOff` is SQL for whether their switch covers that text. */
 export function whyUnreachable(user: string, now: string, canBeOff = 'true'): string {
   return `CASE
     WHEN ${user}.phone IS NULL OR ${user}."lastSeenAt" <= ${now} - interval '${DORMANT_AFTER / DAY} days'
-      OR coalesce(${user}."suspendedAt", ${user}."sampleUntil") IS NOT NULL THEN 'dormant'
+      OR ${isCutOffFromTexts(user)} THEN 'dormant'
     WHEN ${canBeOff} AND NOT ${user}."followUpTexts" THEN 'switched_off' END`;
 }
 
@@ -60,6 +61,9 @@ const REQUEST_CALLS_FOR_TEXT = `CASE
   WHEN m.role = 'teacher' THEN r."awaitsConfirmation"
   ELSE n."readAt" IS NULL END`;
 
+/** The account that caused the inbox row `n`, and pays for its text. Where none did, as after a deletion, its reader. */
+export const PAYER = `coalesce(n."actorId", (SELECT "authorId" FROM "Post" WHERE id = n."postId"), n."userId")`;
+
 /** Whether the subject of the inbox row `n` still calls for a text to its reader, the "User" row `u`. */
 export function callsForText(now: string): string {
   return `EXISTS (
@@ -67,5 +71,6 @@ export function callsForText(now: string): string {
       WHEN n."postId" IS NULL THEN
         (SELECT ${canSeeRequest('m', 'r')} AND ${REQUEST_CALLS_FOR_TEXT} FROM "Request" r WHERE r.id = n."requestId")
       ELSE (SELECT ${canSeePost('m', 'p')} AND ${postCallsForText(now)} FROM "Post" p WHERE p.id = n."postId") END)
+    AND NOT (SELECT ${isCutOffFromTexts('payer')} FROM "User" payer WHERE payer.id = ${PAYER})
     AND ${whyUnreachable('u', now, `n."textKind" = ANY('{${kindsIn('unread').join()}}')`)} IS NULL`;
 }

@@ -5,7 +5,7 @@ import { sql, type Connection, type RowOf } from '../../db/sql.ts';
 import { groupBy } from '../../lib/group.ts';
 import { believedTime } from '../operations/clock.service.ts';
 import { hasOpenSlip } from '../slips/conditions.ts';
-import { callsForText } from './conditions.ts';
+import { callsForText, PAYER } from './conditions.ts';
 import { kindsIn, sendTime, type FollowUpKind, type FollowUpLane } from './kinds.ts';
 
 export const timing = {
@@ -54,11 +54,10 @@ const waitingRows = sql({
     hasOpenSlip: bool,
     isWanted: bool,
   },
-  // Where no account caused a row, as after a deletion, its reader's own share pays.
   text: ($) => `
     SELECT ${timingColumns($.gapHours)}, n.id, u.phone, u.language, n."classId", c.name AS "className",
       n."targetId", n."postId", coalesce(p."batchId", n."targetId") AS "subjectId",
-      coalesce(n."actorId", p."authorId", n."userId") AS "payerId",
+      ${PAYER} AS "payerId",
       n."textProblem", n."textFailures", n."textUnmatched", n."textIsRepeat",
       ${hasOpenSlip('p', $.now)} AS "hasOpenSlip", ${callsForText($.now)} AS "isWanted"
     FROM "Notification" n JOIN "User" u ON u.id = n."userId" JOIN "Class" c ON c.id = n."classId"

@@ -7,6 +7,7 @@ import { hold, transact, type Change } from '../change.ts';
 import { revokeInvitation } from '../invitations/revoke.ts';
 import { hideComment } from '../posts/comment.service.ts';
 import { hidePost } from '../posts/publish.service.ts';
+import { cancelUnattendedDoses } from '../requests/cancel.ts';
 import { archiveClass } from '../roster/removal.ts';
 
 const withSubject = {
@@ -41,7 +42,10 @@ export function settleReport(ctx: Context, id: string, takeDown: boolean): Promi
   });
 }
 
-/** Suspending ends the account's sign-ins and its pending invitations. All that it holds stays. */
+/**
+ * Suspending ends the account's sign-ins, and cancels the doses that no other teacher could give. It also revokes its
+ * pending invitations, which takes children with no other invitation or guardian off the roster. Lifting undoes none of that.
+ */
 export async function setSuspension(
   change: Change,
   { userId, suspended }: { userId: string; suspended: boolean },
@@ -52,6 +56,11 @@ export async function setSuspension(
   change.journal({ kind: 'suspension_set', userId, suspended });
   if (!suspended) return;
   await endSessions(change, userId);
+  const taught = await tx.membership.findMany({ where: { userId, role: 'teacher' }, orderBy: { classId: 'asc' } });
+  for (const { classId } of taught) {
+    await hold(change, classId);
+    await cancelUnattendedDoses(change, classId);
+  }
   for (const { id } of await tx.invitation.findMany({ where: { invitedBy: userId, state: 'pending' } }))
     await revokeInvitation(change, id);
 }

@@ -37,6 +37,7 @@ const duePosts = sql({
     SELECT p.id, p."classId", coalesce(p."batchId", p.id) AS "batchId" FROM "Post" p
     JOIN "Class" c ON c.id = p."classId" AND NOT c.archived
     JOIN "Membership" m ON m."classId" = p."classId" AND m."userId" = p."authorId" AND m.role = 'teacher'
+    JOIN "User" author ON author.id = p."authorId" AND author."suspendedAt" IS NULL
     WHERE p."publishAt" <= ${$.now} AND p."deletedAt" IS NULL
     ORDER BY p."publishAt", p.id`,
 });

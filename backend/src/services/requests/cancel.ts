@@ -6,7 +6,7 @@ import type { Prisma, Request as RequestRow } from '../../db/generated/client.ts
 import { userIdsOf } from '../access/recipients.ts';
 import type { Change } from '../change.ts';
 import { notify } from '../notify.ts';
-import { about, holdRequest, refreshViewers } from './changes.ts';
+import { about, holdRequest, isAttended, refreshViewers } from './changes.ts';
 
 /** Doses that are still to be given. One for a past day is left as it is: nobody waits for it any more. */
 function comingDoses(now: Date): Prisma.RequestWhereInput {
@@ -74,8 +74,9 @@ export function cancelDosesOfSender(
   return cancelAll(change, { childId, parentId: userId, ...comingDoses(change.now) }, 'sender_left');
 }
 
-/** For a class that has no teacher left. */
+/** Does nothing while the class has a teacher who can sign in. */
 export async function cancelUnattendedDoses(change: Change, classId: string): Promise<void> {
+  if (await isAttended(change, classId)) return;
   await cancelAll(change, { classId, ...comingDoses(change.now) }, 'no_teacher');
   await change.tx.request.updateMany({
     where: { classId, awaitsConfirmation: true },

@@ -20,7 +20,7 @@ import { notify } from '../notify.ts';
 import { spendOrRefuse } from '../rate-limit.ts';
 import { enterClass, writeOnce } from '../write.ts';
 import { markWithdrawn } from './cancel.ts';
-import { about, holdRequest, refreshViewers } from './changes.ts';
+import { about, holdRequest, isAttended, refreshViewers } from './changes.ts';
 import { getRequest, getRequests } from './list.service.ts';
 
 type NewRequest = BodyOf<typeof api.createRequest>;
@@ -72,6 +72,7 @@ export async function sendRequest(ctx: Context, parent: Member, body: NewRequest
     await enterClass(change, parent);
     if (!(await tx.guardian.findFirst({ where: { childId, userId, classId } })))
       throw invalidField('childId');
+    if (!(await isAttended(change, classId))) throw new AppError('no_teacher');
     const dose = doseOf(parent, body, now);
     if (draft) await withdrawEarlierRevisions(change, parent, draft);
     const allowance = { name: 'requests', points: ctx.config.caps.requestsPerParentPerDay, windowMs: DAY };

@@ -97,9 +97,8 @@ export async function removeMember(
   }
   await dropMembership(change, membership, how);
   await settleRoster(change, classId, [userId]);
-  if ((await membersOfClass(tx, classId, 'teacher')).length > 0) return;
   await cancelUnattendedDoses(change, classId);
-  await archiveClass(change, classId);
+  if ((await membersOfClass(tx, classId, 'teacher')).length === 0) await archiveClass(change, classId);
 }
 
 /** The guardian stays in the class only if they have another child there. An invitation for a sibling stays pending. */

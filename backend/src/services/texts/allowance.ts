@@ -16,8 +16,8 @@ export interface Claim {
   payerIds: string[];
 }
 
-/** The "SentText" row that a text may go out under, or why it must wait. A sample or suspended account's is withheld. */
-export type Grant = { entryId: string } | { shortage: Shortage } | 'withheld';
+/** The "SentText" row that a text may go out under, or why it must wait. A sample or suspended account's always waits. */
+export type Grant = { entryId: string } | { shortage: Shortage };
 
 // Counts the last 24 hours' texts. Only the payers and numbers in `keys` get counts of their own; all others are
 // summed under a null key, which keeps the result small. Rows dated over a day ahead come from a wrong clock.
@@ -57,7 +57,6 @@ export function claimTexts<Text extends Claim>(ctx: Context, texts: Text[]): Pro
     const entries: Prisma.SentTextCreateManyInput[] = [];
     function grant({ kind, phone, classId, payerIds }: Claim): Grant {
       const candidates = payers.filter(({ id, sendsNothing }) => payerIds.includes(id) && !sendsNothing);
-      if (candidates.length === 0) return 'withheld';
       let shortage: Shortage = 'account';
       for (const { payerKey, share } of candidates) {
         const charge = { kind, payerKey, numberKey: numberKeyOf(ctx, phone) };

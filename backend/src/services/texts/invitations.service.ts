@@ -29,9 +29,10 @@ const dueBySender = sql({
   text: ($) => `
     WITH dropped AS (DELETE FROM "InvitationText" t WHERE NOT EXISTS (SELECT FROM "Invitation" i WHERE ${KEEPS_TEXT}))
     SELECT array_agg(t.id ORDER BY t."textDueAt") AS "textIds"
-    FROM "InvitationText" t, LATERAL (SELECT "invitedBy" FROM "Invitation" i WHERE ${isPending($.now)} LIMIT 1) invitation
+    FROM "InvitationText" t, LATERAL (
+      SELECT coalesce("invitedBy", "classId") AS sender FROM "Invitation" i WHERE ${isPending($.now)} LIMIT 1) invitation
     WHERE t."textDueAt" <= ${$.now} AND t."queuedAt" > ${$.queuedAfter}
-    GROUP BY "invitedBy" ORDER BY min(t."textFailures"), max(t."queuedAt") DESC`,
+    GROUP BY sender ORDER BY min(t."textFailures"), max(t."queuedAt") DESC`,
 });
 
 // Read at the last moment, so that a revoked invitation is never texted. Siblings' invitations share one text.

@@ -39,10 +39,6 @@ const lockLane = sql({
 });
 
 async function send(ctx: Context, text: Outgoing, grant: Grant): Promise<Outcome> {
-  if (grant === 'withheld') {
-    await text.onTried(SEEMS_SENT);
-    return 'sent';
-  }
   if ('shortage' in grant) {
     await text.onHeld(grant.shortage);
     return 'held';
