@@ -5,7 +5,9 @@ import { after, DAY, HOUR, MINUTE } from '../../src/lib/clock.ts';
 import { slipReminderTime } from '../../src/services/follow-up/slip-reminders.ts';
 import { afterNight } from '../../src/services/texts/night.ts';
 import { followUps, freshMorning, inboxKinds, later, laterAt, postLink } from '../care/support.ts';
+import { consent } from '../slips/support.ts';
 import type { Client } from '../support/client.ts';
+import { createClass } from '../support/everyday.ts';
 import { useWorld } from '../support/world.ts';
 
 const world = useWorld();
@@ -78,6 +80,40 @@ it('keeps a waiting reminder when the notice is opened again, and drops it on an
   await laterAt(world, '07:00');
   expect([opened.texts()[1], answered.texts()[1]]).toEqual([[opened.text], []]);
 });
+
+it('ends the gap after the last text an hour before the deadline', async () => {
+  const { post, parents } = await world.classroom('Minjun');
+  await world.advanceToSeoulTime('15:14');
+  await post();
+  await laterAt(world, '15:30');
+  await world.advanceToSeoulTime('16:00');
+  const dueAt = after(world.ctx.clock.now(), 2 * HOUR).toISOString();
+  const { id } = await post({ slip: { questions: [consent], dueAt } });
+  await laterAt(world, '16:58');
+  expect(followUps(world, parents[0])).toHaveLength(1);
+  for (const time of ['17:01', '18:31']) await laterAt(world, time);
+  expect(followUps(world, parents[0]).slice(1)).toEqual([`[Sunflower 5] 회신을 부탁드립니다\n${postLink(id)}`]);
+});
+
+it.each([true, false])(
+  "keeps Remind's word about a sibling's copy of the slip (first one answered: %s)",
+  async (isAnswered) => {
+    const { post, teacher, parents, childIds } = await world.classroom('Minjun');
+    const classId = await createClass(teacher);
+    await world.enrol(classId, parents[0], 'Minseo');
+    const first = await post({ slip: { questions: [consent] }, otherClassIds: [classId] });
+    await teacher.call(api.remindUnread, { params: { id: first.id } });
+    await later(world, MINUTE);
+    if (isAnswered)
+      await parents[0].call(api.answerSlip, { params: { id: first.id, childId: childIds[0] }, body: { values: [[0]] } });
+
+    const params = { id: (await teacher.call(api.listPosts, { params: { id: classId } })).data[0].id };
+    expect((await teacher.call(api.previewReminder, { params })).children).toMatchObject([{ texted: isAnswered }]);
+    await teacher.call(api.remindUnread, { params });
+    await later(world, MINUTE);
+    expect(followUps(world, parents[0])).toHaveLength(isAnswered ? 2 : 1);
+  },
+);
 
 it('finds a time by day, in the day before the deadline, for any slip that is posted by day', () => {
   const minutes = (min: number, max: number) => fc.integer({ min, max }).map((count) => count * MINUTE);

@@ -5,7 +5,7 @@ import { canSeePost, canSeeRequest, isInAudience } from '../access/visibility.ts
 import { DORMANT_AFTER } from '../auth/sign-in.service.ts';
 import { awaitsAnswer, hasOpenSlip } from '../slips/conditions.ts';
 import { isCutOffFromTexts } from '../texts/senders.ts';
-import { kindsIn } from './kinds.ts';
+import { kindsIn, REMINDER_GAP } from './kinds.ts';
 
 /** Why a "User" row gets no text, or null. `canBeOff` is SQL for whether their switch covers that text. */
 export function whyUnreachable(user: string, now: string, canBeOff = 'true'): string {
@@ -39,19 +39,31 @@ export function needsReminder(user: string, child: string, post: string, now: st
     ELSE ${isUnreadBy(user, child, `(${post}.id)`)} END)`;
 }
 
-function postCallsForText(now: string): string {
+/** Whether a condition holds for some child `k` of the "User" row `u`. */
+function forOwnChild(condition: string): string {
   // OFFSET 0 keeps the planner from going through the whole class for each guardian.
-  const forOwnChild = (condition: string): string => `EXISTS (
+  return `EXISTS (
     SELECT FROM "Guardian" g, LATERAL (SELECT * FROM "Child" WHERE id = g."childId" OFFSET 0) k
     WHERE g."userId" = u.id AND ${condition})`;
-  const remindedOfCopy = `EXISTS (
-    SELECT FROM "Notification" other
-    WHERE other."postId" IN ${copiesOf('p')} AND other."postId" <> p.id AND other."userId" = u.id
-      AND other."textKind" = 'reminder' AND other."textedAt" > n."createdAt" - interval '1 hour')`;
+}
+
+/**
+ * Whether a reminder of the post `p` would only repeat a text that `u` has just had about its copy in another class.
+ * It would not once they have dealt with that copy, since nothing then leads them to this one.
+ */
+export function repeatsReminder(remindedAt: string, now: string): string {
+  return `EXISTS (
+    SELECT FROM "Post" twin JOIN "Notification" other ON other."postId" = twin.id AND other."userId" = u.id
+    WHERE twin."batchId" = p."batchId" AND twin.id <> p.id AND twin."deletedAt" IS NULL AND other."textKind" = 'reminder'
+      AND other."textedAt" BETWEEN ${remindedAt} - interval '${REMINDER_GAP} ms' AND ${now}
+      AND ${forOwnChild(needsReminder('u', 'k', 'twin', now))})`;
+}
+
+function postCallsForText(now: string): string {
   return `CASE n."textKind"
     WHEN 'urgent' THEN NOT ${hasOpened('u.id', copiesOf('p'))}
     WHEN 'slip' THEN ${forOwnChild(awaitsAnswer('k', 'p', now))}
-    WHEN 'reminder' THEN ${forOwnChild(needsReminder('u', 'k', 'p', now))} AND NOT ${remindedOfCopy}
+    WHEN 'reminder' THEN ${forOwnChild(needsReminder('u', 'k', 'p', now))} AND NOT ${repeatsReminder('n."createdAt"', now)}
     ELSE ${forOwnChild(`${isInAudience('k', 'p')} AND ${isUnreadBy('u', 'k', copiesOf('p'))}`)} END`;
 }
 

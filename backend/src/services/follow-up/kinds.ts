@@ -1,6 +1,6 @@
-import { MINUTE } from '../../lib/clock.ts';
+import { HOUR, MINUTE } from '../../lib/clock.ts';
 import type { Lane } from '../texts/lanes.ts';
-import { afterNight } from '../texts/night.ts';
+import { afterNight, lastChanceBefore } from '../texts/night.ts';
 
 export type FollowUpLane = Exclude<Lane, 'invitation'>;
 
@@ -27,6 +27,8 @@ export function kindsIn(lane: FollowUpLane): FollowUpKind[] {
   return (Object.keys(followUps) as FollowUpKind[]).filter((kind) => followUps[kind].lane === lane);
 }
 
+/** A teacher can remind families of one notice this often. */
+export const REMINDER_GAP = HOUR;
 const MEDICATION_NIGHT_ENDS = 6;
 
 export interface Timing {
@@ -36,6 +38,8 @@ export interface Timing {
   gapEndsAt: Date | null;
   /** When the dose that the text is about must be given. */
   doseAt: Date | null;
+  /** The deadline of the slip that the text is about. */
+  slipDueAt: Date | null;
 }
 
 function latest(...times: (Date | null)[]): Date {
@@ -43,7 +47,7 @@ function latest(...times: (Date | null)[]): Date {
 }
 
 /** The first moment, from now on, at which a text may go out. */
-export function sendTime({ kind, textDueAt, gapEndsAt, doseAt }: Timing, now: Date): Date {
+export function sendTime({ kind, textDueAt, gapEndsAt, doseAt, slipDueAt }: Timing, now: Date): Date {
   const due = latest(textDueAt, now);
   switch (kind) {
     case 'urgent':
@@ -51,8 +55,12 @@ export function sendTime({ kind, textDueAt, gapEndsAt, doseAt }: Timing, now: Da
     case 'reminder':
       return afterNight(due);
     case 'unread':
-    case 'slip':
       return afterNight(latest(due, gapEndsAt));
+    case 'slip': {
+      // The gap gives way, since a text that waited past the deadline would be dropped.
+      const lastChance = slipDueAt && lastChanceBefore(slipDueAt);
+      return afterNight(latest(due, lastChance && gapEndsAt && lastChance < gapEndsAt ? lastChance : gapEndsAt));
+    }
     case 'medication':
     case 'dose_cancelled': {
       const morning = afterNight(due, MEDICATION_NIGHT_ENDS);

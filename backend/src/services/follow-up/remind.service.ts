@@ -3,7 +3,7 @@ import type { Context } from '../../context.ts';
 import { bool, json, orNull, time, uuid } from '../../db/columns.ts';
 import { sql, type Connection } from '../../db/sql.ts';
 import { AppError, found } from '../../lib/app-error.ts';
-import { after, HOUR, secondsUntil } from '../../lib/clock.ts';
+import { after, secondsUntil } from '../../lib/clock.ts';
 import type { PostViewer } from '../access/callers.ts';
 import { membersOfClass } from '../access/recipients.ts';
 import { hold } from '../change.ts';
@@ -11,9 +11,8 @@ import { notify } from '../notify.ts';
 import { hasOpenSlip } from '../slips/conditions.ts';
 import { afterNight, isNight } from '../texts/night.ts';
 import { enterClass, write } from '../write.ts';
-import { needsReminder, whyUnreachable } from './conditions.ts';
-
-const REMINDER_GAP = HOUR;
+import { needsReminder, repeatsReminder, whyUnreachable } from './conditions.ts';
+import { REMINDER_GAP } from './kinds.ts';
 
 type Reminded = ReminderPlan['children'][number] & { guardianIds: string[] };
 
@@ -33,7 +32,7 @@ const selectNotice = sql({
         AS "textsAreDelayed",
       (SELECT coalesce(json_agg(child ORDER BY name), '[]') FROM (
         SELECT k.id AS "childId", k.name, array_agg(u.id) AS "guardianIds",
-          bool_or(${whyUnreachable('u', $.now)} IS NULL) AS texted
+          bool_or(${whyUnreachable('u', $.now)} IS NULL AND NOT ${repeatsReminder($.now, $.now)}) AS texted
         FROM "Child" k JOIN "Guardian" g ON g."childId" = k.id JOIN "User" u ON u.id = g."userId"
         WHERE ${needsReminder('u', 'k', 'p', $.now)} GROUP BY k.id) child) AS children
     FROM "Post" p WHERE p.id = ${$.postId} AND p."deletedAt" IS NULL`,

@@ -2,11 +2,11 @@ import type { Context } from '../../context.ts';
 import { listOf, orNull, time, uuid } from '../../db/columns.ts';
 import { jobKind } from '../../db/queue.ts';
 import { sql } from '../../db/sql.ts';
-import { after, DAY, HOUR } from '../../lib/clock.ts';
+import { after, DAY } from '../../lib/clock.ts';
 import { hold, transact } from '../change.ts';
 import { notify } from '../notify.ts';
 import { awaitsAnswer } from '../slips/conditions.ts';
-import { afterNight, isNight, NIGHT_LENGTH } from '../texts/night.ts';
+import { isNight, lastChanceBefore } from '../texts/night.ts';
 import { followUps } from './kinds.ts';
 
 export const slipRemindersJob = jobKind('slip-reminders', { cron: '* * * * *' });
@@ -16,10 +16,8 @@ export const slipRemindersJob = jobKind('slip-reminders', { cron: '* * * * *' })
  * the last hour in which a text can still go out.
  */
 export function slipReminderTime(postedAt: Date, dueAt: Date): Date {
-  const lastHour = after(dueAt, -HOUR);
-  const lastChance = isNight(lastHour) ? after(afterNight(lastHour), -NIGHT_LENGTH - HOUR) : lastHour;
   const halfway = (postedAt.getTime() + dueAt.getTime()) / 2;
-  return new Date(Math.max(dueAt.getTime() - DAY, Math.min(halfway, lastChance.getTime())));
+  return new Date(Math.max(dueAt.getTime() - DAY, Math.min(halfway, lastChanceBefore(dueAt).getTime())));
 }
 
 // The inbox row is the record that a guardian was reminded; a deadline that moves by days earns a new one. With no

@@ -14,13 +14,15 @@ export const timing = {
   textDueAt: time,
   gapEndsAt: orNull(time),
   doseAt: orNull(time),
+  slipDueAt: orNull(time),
 };
 
 /** SQL for the `timing` of the inbox row `n` and its reader `u`. A dose that was long past wakes nobody. */
 export function timingColumns(gapHours: string): string {
   return `n."userId", n."textKind" AS kind, n."textDueAt",
     u."lastFollowUpAt" + ${gapHours} * interval '1 hour' AS "gapEndsAt",
-    (SELECT "dueAt" FROM "Request" WHERE id = n."requestId" AND "dueAt" >= n."createdAt" - interval '1 hour') AS "doseAt"`;
+    (SELECT "dueAt" FROM "Request" WHERE id = n."requestId" AND "dueAt" >= n."createdAt" - interval '1 hour') AS "doseAt",
+    (SELECT "dueAt" FROM "Slip" WHERE n."textKind" = 'slip' AND "postId" = n."postId") AS "slipDueAt"`;
 }
 
 const ofLane = { kinds: listOf(text), now: time, gapHours: int };

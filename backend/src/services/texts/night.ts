@@ -3,7 +3,7 @@ import { seoulHour, startOfSeoulDay } from '../../lib/seoul.ts';
 
 const NIGHT_STARTS = 21;
 const NIGHT_ENDS = 7;
-export const NIGHT_LENGTH = DAY - (NIGHT_STARTS - NIGHT_ENDS) * HOUR;
+const NIGHT_LENGTH = DAY - (NIGHT_STARTS - NIGHT_ENDS) * HOUR;
 
 /** The time itself by day, and otherwise the end of that night in Seoul. */
 export function afterNight(time: Date, endsAtHour = NIGHT_ENDS): Date {
@@ -14,4 +14,10 @@ export function afterNight(time: Date, endsAtHour = NIGHT_ENDS): Date {
 
 export function isNight(time: Date): boolean {
   return afterNight(time) > time;
+}
+
+/** The last time at which a text is still of use for a deadline: an hour before it, or before the night that precedes it. */
+export function lastChanceBefore(deadline: Date): Date {
+  const lastHour = after(deadline, -HOUR);
+  return isNight(lastHour) ? after(afterNight(lastHour), -NIGHT_LENGTH - HOUR) : lastHour;
 }
