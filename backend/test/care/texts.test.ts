@@ -228,6 +228,15 @@ describe('an urgent notice', () => {
     expect([toParent().length, followUps(world, spouse).length]).toEqual([0, 1]);
   });
 
+  it('stays urgent after a correction for those whom its text has not reached yet', async () => {
+    const { post, teacher, toParent } = await oneFamily();
+    await world.advanceToSeoulTime('22:00');
+    const params = { id: (await post({ urgent: true })).id };
+    await teacher.call(api.editPost, { params, body: { body: 'Closed all day.', askToReread: true } });
+    await later(world, MINUTE);
+    expect(toParent()).toEqual([`[Sunflower 5] 긴급 알림장이 있습니다\n${postLink(params.id)}`]);
+  });
+
   it('is not urgent a second time when it is to be read again', async () => {
     const { post, teacher, toParent } = await oneFamily();
     await world.advanceToSeoulTime('22:00');

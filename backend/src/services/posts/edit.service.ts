@@ -6,6 +6,7 @@ import type { Post as PostRow } from '../../db/generated/client.ts';
 import { sql } from '../../db/sql.ts';
 import { AppError, found, invalidField } from '../../lib/app-error.ts';
 import type { PostViewer } from '../access/callers.ts';
+import type { Recipient } from '../access/recipients.ts';
 import type { Change } from '../change.ts';
 import { copyPostMedia, setPostMedia } from '../media/attach.ts';
 import { journalEdit } from '../operations/journal/edits.ts';
@@ -58,10 +59,18 @@ async function publishAtAfter(
   return publishAt;
 }
 
-/** Starts the read count again, and takes away the inbox rows that the new ones replace. */
-async function forgetReads({ tx }: Change, postId: string): Promise<void> {
+/** Starts the read count again, and replaces the inbox rows. Their texts are urgent only where an urgent one still waited. */
+async function askAgain(change: Change, post: PostRow, viewers: Recipient[]): Promise<void> {
+  const { tx } = change;
+  const postId = post.id;
+  const unsent = await tx.notification.findMany({ where: { postId, textKind: 'urgent', textDueAt: { not: null } } });
+  const awaitingUrgent = new Set(unsent.map(({ userId }) => userId));
   await tx.readReceipt.deleteMany({ where: { postId } });
   await tx.notification.deleteMany({ where: { postId, kind: { in: [...pushToggles.notice] } } });
+  for (const urgent of [true, false]) {
+    const group = viewers.filter(({ userId }) => awaitingUrgent.has(userId) === urgent);
+    await notifyViewers(change, post, group, urgent);
+  }
 }
 
 async function editOne(change: Change, teacher: PostViewer, id: string, edit: Edit): Promise<void> {
@@ -117,9 +126,7 @@ async function editOne(change: Change, teacher: PostViewer, id: string, edit: Ed
   await journalEdit(change, 'Post', id);
   if (goesOut) return announcePost(change, post);
   const viewers = await tellViewers(change, post, 'post_updated');
-  if (!asksAgain) return;
-  await forgetReads(change, id);
-  await notifyViewers(change, post, viewers, false);
+  if (asksAgain) await askAgain(change, post, viewers);
 }
 
 export async function editPost(ctx: Context, teacher: PostViewer, edit: Edit): Promise<Post> {
