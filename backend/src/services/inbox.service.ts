@@ -15,7 +15,7 @@ import type { Caller } from './access/callers.ts';
 import { canSeeComment, canSeePost, canSeeRequest } from './access/visibility.ts';
 import { write } from './write.ts';
 
-/** A row shows only while its reader may still see what it is about. */
+/** A row shows only while its reader may still see what it is about. A teacher's block of a commenter hides no report. */
 const IS_VISIBLE = `
   (SELECT actor."deletionRequestedAt" FROM "User" actor WHERE actor.id = n."actorId") IS NULL
   AND CASE
@@ -24,7 +24,9 @@ const IS_VISIBLE = `
     WHEN n."classId" IS NULL THEN true
     ELSE (
       SELECT (n."postId" IS NULL OR (SELECT ${canSeePost('m', 'p')} FROM "Post" p WHERE p.id = n."postId"))
-        AND (n."commentId" IS NULL OR (SELECT ${canSeeComment('m', 'c')} FROM "Comment" c WHERE c.id = n."commentId"))
+        AND (n."commentId" IS NULL OR (
+          SELECT ${canSeeComment('m', 'c')} OR (n.kind = 'report' AND m.role = 'teacher' AND c."deletedAt" IS NULL)
+          FROM "Comment" c WHERE c.id = n."commentId"))
         AND (n."requestId" IS NULL OR (SELECT ${canSeeRequest('m', 'r')} FROM "Request" r WHERE r.id = n."requestId"))
       FROM "Membership" m WHERE m."classId" = n."classId" AND m."userId" = n."userId")
   END`;

@@ -51,6 +51,14 @@ it("takes a report on a parent's comment to the teachers, once and without its r
   expect(await teacher.call(api.listReports, { params: inClass })).toEqual([]);
 });
 
+it('tells a teacher of a report on someone whose comments they have blocked', async () => {
+  const { teacher, rude, params, say, report } = await discussion();
+  const commentId = await say(rude, '험한 말');
+  await teacher.call(api.blockCommenter, { params: { ...params, commentId } });
+  await report(commentId);
+  expect(await inboxKinds(teacher)).toEqual(['report']);
+});
+
 it('takes reports about a teacher to the operator alone, who can take each subject down', async () => {
   const { teacher, reader, inClass, params, say, report, commentsOf, forOperator } = await discussion();
   const invitee = await world.signIn();
