@@ -28,12 +28,15 @@ function describe(report: OpenReport): string[] {
   const person = ({ id, displayName, suspendedAt }: typeof reporter): string =>
     `${quoted(displayName)}, account ${id}${suspendedAt ? ', suspended' : ''}`;
   const content = subject === 'comment' ? comment : post;
+  const isDeleted = subject !== 'class' && (!content || content.deletedAt);
+  const isEdited = subject === 'post' && post?.editedAt && post.editedAt > report.createdAt;
   const facts = {
     'waits for': report.forOperator ? 'you' : "the class's teachers",
     class: quoted(report.class.name),
     author: author && person(author),
     title: subject === 'post' && post?.title && quoted(post.title),
-    text: subject !== 'class' && (content && !content.deletedAt ? quoted(content.body) : 'since deleted'),
+    text: content && quoted(content.body),
+    'since the report': isDeleted ? 'deleted' : isEdited && 'edited, so this may not be what was reported',
     files: subject === 'post' && post?.media.map(({ id }) => id).join(', '),
     reason: report.reason,
     note: report.note && quoted(report.note),

@@ -23,6 +23,18 @@ it('lists a report with what the operator needs to suspend its author and take i
   expect((await parents[0]!.attempt(api.getPost, { params })).status).toBe(404);
 }, 120_000);
 
+it('says that a reported post was edited or deleted since, and shows its text until it is erased', async () => {
+  const { teacher, parents, post } = await world.classroom('김민준');
+  const [edited, deleted] = [await post(), await post({ body: '험한 말' })];
+  for (const { id } of [edited, deleted])
+    await parents[0]!.call(api.reportPost, { params: { id }, body: { reason: 'abuse' } });
+  await teacher.call(api.editPost, { params: { id: edited.id }, body: { body: '고운 말' } });
+  await teacher.call(api.deletePost, { params: { id: deleted.id } });
+  expect((await run('reports')).output).toMatch(
+    /text: "고운 말"\n {2}since the report: edited[^]*text: "험한 말"\n {2}since the report: deleted/,
+  );
+}, 120_000);
+
 it('prints a number and a code that sign in on the running server', async () => {
   const [, phone, code] = /Number: (\S+)\nCode: +(\d{6})/.exec((await run('review-sign-in')).output)!;
   await world.nobody().call(api.sendCode, { body: { phone: phone! } });
