@@ -8,7 +8,7 @@ import type { Caller } from '../access/callers.ts';
 import { childrenOf } from '../deletion/custody.ts';
 import { childNameFor } from '../roster/child-name.ts';
 import { answersOfFamily, type FamilyAnswer } from '../slips/tally.service.ts';
-import { ownLinks } from './former-access.ts';
+import { ownLinks, titleAsSeen } from './former-access.ts';
 
 const takes = { userId: uuid, now: time };
 const CHILD_NAME = childNameFor("'parent'", 'k');
@@ -82,7 +82,8 @@ const recordings = sql({
   },
   text: ($) => `
     SELECT f.id, f."sourceId", f.type::text, f."mimeType", f.name, f."durationSec", s."createdAt", k."classId", s."childId",
-      ${ifGuardianAt($, 's."createdAt"', CHILD_NAME)} AS "childName", (SELECT title FROM "Post" WHERE id = s."postId" AND "deletedAt" IS NULL) AS "postTitle"
+      ${ifGuardianAt($, 's."createdAt"', CHILD_NAME)} AS "childName",
+      (SELECT ${titleAsSeen($, 'p', 'k.id', 's."createdAt"')} FROM "Post" p WHERE p.id = s."postId" AND p."deletedAt" IS NULL) AS "postTitle"
     FROM "Submission" s JOIN "Media" f ON f.id = s."mediaId" JOIN "Child" k ON k.id = s."childId"
     WHERE s.id IN ${ownOrShared($, 'Submission')} ORDER BY s."createdAt"`,
 });

@@ -14,7 +14,7 @@ import { iso, sql, type Connection, type RowOf } from '../../db/sql.ts';
 import { found } from '../../lib/app-error.ts';
 import type { PostViewer } from '../access/callers.ts';
 import { canSeePost, isGuardianOf, isInAudience } from '../access/visibility.ts';
-import { ownLinks } from '../export/former-access.ts';
+import { ownLinks, titleAsSeen } from '../export/former-access.ts';
 import { childNameFor, hasJoined } from '../roster/child-name.ts';
 import { answersOf, isDisputed } from './conditions.ts';
 
@@ -117,7 +117,8 @@ const familyAnswers = sql({
     answer: json<GivenAnswer>(),
   },
   text: ($) => `
-    SELECT a."postId", p."classId", a."childId", p.title, s.questions::json, ${givenAnswer('a', $.userId)} AS answer
+    SELECT a."postId", p."classId", a."childId", ${titleAsSeen($, 'p', 'a."childId"', 'a."answeredAt"')} AS title,
+      s.questions::json, ${givenAnswer('a', $.userId)} AS answer
     FROM "SlipAnswer" a JOIN "Slip" s USING ("postId") JOIN "Post" p ON p.id = a."postId" AND p."deletedAt" IS NULL
     WHERE a.id IN (
       SELECT id FROM "SlipAnswer" WHERE "guardianId" = ${$.userId}
