@@ -4,6 +4,7 @@ import { OperatorError } from '../config/operator-error.ts';
 import type { Context } from '../context.ts';
 import { startWorkers } from '../jobs/workers.ts';
 import { startServer, type RunningServer } from '../server.ts';
+import { startHeartbeat } from '../services/operations/journal/heartbeat.ts';
 import { keepSpareRoom } from '../services/operations/spare-room.ts';
 import { withContext, withDatabase } from './database.ts';
 
@@ -16,6 +17,7 @@ export async function serve(settings: Config): Promise<void> {
   await checkRoom();
   setInterval(checkRoom, 1000).unref();
   await requireWritable('JOURNAL_DIR', settings.journalDir);
+  startHeartbeat(settings.journalDir);
 
   await withDatabase(settings, (config) => withContext({ config }, (ctx) => serveUntil(ctx, stopAsked)), {
     drains: true,

@@ -8,8 +8,8 @@ import { ask, medication } from '../care/support.ts';
 import { uploadDocument } from '../support/documents.ts';
 import { createClass, download, invite, postNotice } from '../support/everyday.ts';
 import type { World } from '../support/world.ts';
-import { openEmbedded, school } from './school.ts';
-import { filesHolding, privateFolder, succeed } from './scratch.ts';
+import { openEmbedded, refusal, school } from './school.ts';
+import { filesHolding, privateFolder, serving, succeed } from './scratch.ts';
 
 /** Nothing is left but the backup folder. */
 async function restoreAfterLosing(world: World, backup: string) {
@@ -149,4 +149,14 @@ it('what is deleted in a rehearsal stays in the real school', async () => {
 
   const again = await (await restoreAfterLosing(world, shelf)).signIn('Back', teacher.phone);
   expect((await again.call(api.listPosts, { params })).data).toMatchObject([{ id: post.id }]);
+});
+
+it("refuses a rehearsal in a running server's JOURNAL_DIR, and restores there once that server is dead", async () => {
+  const { env, world, shelf } = await school();
+  await succeed(['backup', shelf], env);
+  const server = await serving(env);
+  const elsewhere = { DATA_DIR: await privateFolder(), JOURNAL_DIR: world.ctx.config.journalDir };
+  expect(await refusal(['restore', shelf], elsewhere)).toContain('JOURNAL_DIR');
+  await server.stop('SIGKILL');
+  await succeed(['restore', shelf], elsewhere);
 });

@@ -14,6 +14,7 @@ import { purgePending } from '../../deletion/purge.service.ts';
 import { eraseMedia, removeErasedFiles } from '../../media/erase.ts';
 import { mediaIdOfKey } from '../../media/files.ts';
 import { fingerprintOf, markBackedUp, markRestored, recordInstallation } from '../installation.service.ts';
+import { hasHeartbeat } from '../journal/heartbeat.ts';
 import { withMaintenanceLock, type PrintLine } from '../maintenance.ts';
 import { openArchive, readSmallFile, SECRET_FILE, verifyArchive, type Archive } from './archive.ts';
 import { journalPlaces, journalSince, requireJournal, takeOverJournal } from './journal-since.ts';
@@ -89,6 +90,12 @@ export async function restoreBackup(
 async function requireRestorable(client: pg.Client, config: Config, backup: VerifiedBackup): Promise<void> {
   if (await isInUse(client))
     throw new OperatorError('The database is in use. Stop every server before a restore.');
+  if (await hasHeartbeat(config.journalDir)) {
+    throw new OperatorError(
+      `A running server keeps its journal in ${config.journalDir}. For a rehearsal, leave JOURNAL_DIR unset. ` +
+        'For a real restore, stop every server first.',
+    );
+  }
   if (backup.manifest.schemaVersion > (await migrator(client).getMaxVersion())) {
     throw new OperatorError('This backup was written by a newer release. Restore it with that release.');
   }
