@@ -162,6 +162,18 @@ describe('restore', () => {
     expect(await posts()).toEqual([{ id: post.id }]);
   });
 
+  it('touches nothing if the journal has a kind of change that it does not know, unless told to skip it', async () => {
+    const { env, world, shelf, teacher, classId } = await school();
+    await succeed(['backup', shelf], env);
+    await postNotice(teacher, classId, 'After the backup');
+    await world.stop();
+    const line = { at: new Date(), sequence: 999, kind: 'album_deleted' };
+    await writeFile(path.join(env.DATA_DIR, 'journal/2999-01-01.writer.jsonl'), JSON.stringify(line));
+    expect(await refusal(['restore', shelf, '--replace'], env)).toMatch(/newer release.*album_deleted/);
+    expect(await query(env.DATABASE_URL, 'SELECT FROM "Post"')).toHaveLength(2);
+    await succeed(['restore', shelf, '--replace', '--skip-unknown'], env);
+  });
+
   it('lets no server start until the journal has been replayed', async () => {
     const { env, world, shelf } = await school();
     await succeed(['backup', shelf], env);
@@ -197,7 +209,7 @@ describe('erase', () => {
     const { env, teacher, params, family } = await school();
     const parent = await family('김하늘');
     const typed = parent.phone.replace('+82', '0');
-    expect(await refusal(['erase', typed], env)).toMatch(/child "김하늘" will be erased[^]*--yes/);
+    expect(await refusal(['erase', typed], env)).toMatch(/documents: 0.*answers: 0[^]*child "김하늘" will be erased[^]*--yes/);
     expect((await parent.attempt(api.getMe)).status).toBe(200);
     expect(await succeed(['erase', parent.id, '--yes'], env)).toContain('Purged');
     expect((await parent.attempt(api.getMe)).status).toBe(401);

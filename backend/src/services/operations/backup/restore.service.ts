@@ -20,7 +20,7 @@ import { openArchive, readSmallFile, SECRET_FILE, verifyArchive, type Archive } 
 import { journalPlaces, journalSince, requireJournal, takeOverJournal } from './journal-since.ts';
 import type { Manifest } from './manifest.ts';
 import { restoreMedia } from './media.ts';
-import { replayJournal } from './replay.ts';
+import { replayJournal, requireKnownKinds } from './replay.ts';
 import { listBackups } from './shelf.ts';
 import { holdsRows, loadTables } from './tables.ts';
 
@@ -33,6 +33,7 @@ export interface VerifiedBackup {
 export interface RestoreChoices {
   replace: boolean;
   withoutJournal: boolean;
+  skipUnknown: boolean;
 }
 
 /** Takes one backup, or the folder that holds them, which means the newest. */
@@ -54,7 +55,7 @@ export async function verifyBackup(
 export async function restoreBackup(
   config: ConnectedConfig,
   backup: VerifiedBackup,
-  { replace, withoutJournal }: RestoreChoices,
+  { replace, withoutJournal, skipUnknown }: RestoreChoices,
   print: PrintLine,
 ): Promise<void> {
   const { archive, manifest, secret } = backup;
@@ -65,6 +66,7 @@ export async function restoreBackup(
     if (!withoutJournal) await requireJournal(places, manifest);
     if (!replace) await requireEmpty(client, storage);
     const since = await journalSince(places, manifest);
+    if (!skipUnknown) requireKnownKinds(since);
 
     await restoreDatabase(client, backup);
     print('Tables restored');
