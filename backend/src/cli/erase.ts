@@ -10,7 +10,16 @@ import { withServerData } from './database.ts';
 import { quoted } from './terminal.ts';
 
 function describe(preview: DeletionPreview): string[] {
-  const counts = ['posts', 'photos', 'clips', 'documents', 'comments', 'answers', 'requests', 'recordings'] as const;
+  const counts = [
+    'posts',
+    'photos',
+    'clips',
+    'documents',
+    'comments',
+    'answers',
+    'requests',
+    'recordings',
+  ] as const;
   const outcomes = { continues: 'carries on', archived: 'will be archived', erased: 'will be erased' };
   return [
     counts.map((name) => `${name}: ${preview[name]}`).join(', '),

@@ -43,7 +43,11 @@ program
   .argument('<dir>', 'a backup, or the folder that holds them for the newest')
   .option('--replace', 'discard the data that is there now', false)
   .option('--without-journal', 'go on though the journal is lost, which undoes the deletions since', false)
-  .option('--skip-unknown', 'go on though a newer release journalled changes that this one cannot repeat', false)
+  .option(
+    '--skip-unknown',
+    'go on though a newer release journalled changes that this one cannot repeat',
+    false,
+  )
   .action(async (dir: string, choices: RestoreChoices) =>
     (await import('./maintenance.ts')).restore(await settings(), dir, choices),
   );

@@ -69,7 +69,8 @@ export function suspend(settings: Config, numberOrId: string, suspended: boolean
     return [
       `Account ${userId}, ${quoted(displayName)}, ${suspended ? 'is suspended' : 'can sign in again'}.`,
       ...(await unattendedClasses(ctx, userId)).map(
-        (name) => `The class ${quoted(name)} now has no teacher who can sign in, so its doses are cancelled. Tell its school.`,
+        (name) =>
+          `The class ${quoted(name)} now has no teacher who can sign in, so its doses are cancelled. Tell its school.`,
       ),
     ];
   });

@@ -66,7 +66,8 @@ function announce(config: Config, port: number): void {
   console.log(`Ready: ${isOnLocalhost ? `http://localhost:${port}` : config.publicUrl}/app/`);
   console.log(`Links in text messages lead to ${config.publicUrl}/app/`);
   if (!config.sms) console.log('No SMS gateway is set, so sign-in codes appear here.');
-  if (config.isProxyUndeclared) console.log('PUBLIC_URL is https, but TRUST_PROXY is not set. See docs/hosting.md.');
+  if (config.isProxyUndeclared)
+    console.log('PUBLIC_URL is https, but TRUST_PROXY is not set. See docs/hosting.md.');
   // pm2 waits for this before it retires the process that this one replaces.
   process.send?.('ready');
 }

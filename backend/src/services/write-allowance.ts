@@ -17,7 +17,12 @@ export function chargeTo(change: Change, number: string): Change['charge'] {
   const points = change.ctx.config.caps.writtenMegabytesPerUserPerDay * 1024;
   let hasBegun = false;
   return async (kilobytes) => {
-    const retryAfterSec = await overdraw(change, { name: 'written', points, windowMs: DAY }, number, kilobytes);
+    const retryAfterSec = await overdraw(
+      change,
+      { name: 'written', points, windowMs: DAY },
+      number,
+      kilobytes,
+    );
     if (retryAfterSec > 0 && !hasBegun) throw new AppError('rate_limited', { retryAfterSec });
     hasBegun = true;
   };

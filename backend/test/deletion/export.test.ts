@@ -161,28 +161,37 @@ it("gives a family its recording after the teacher's account has gone, and after
   }
 });
 
-it.each(['left', 'was removed'])('shows no title or question that was written after the guardian %s', async (how) => {
-  const { teacher, parents, classId, childIds, params, post } = await world.classroom('Minjun', 'Seoa');
-  const slip = (prompt: string) => ({ questions: [{ prompt, type: 'text' as const }] });
-  const notices = [await post({ slip: slip('Old') }), await post({ slip: slip('Old') }), await post({ slip: slip('Old') })];
-  const song = await lesson(teacher, classId, 'Song');
-  for (const [place, parent] of parents.entries()) {
-    for (const { id } of notices) await answer(parent, id, childIds[place], 'Yes');
-    await record(parent, song.id, childIds[place]);
-  }
-  const edit = ({ id }, body) => teacher.call(api.editPost, { params: { id }, body });
-  await edit(notices[0], { title: 'Seen' });
-  const { membershipId } = await parents[0].call(api.getClass, { params });
-  await (how === 'left' ? parents[0] : teacher).call(api.removeMembership, { params: { ...params, membershipId } });
-  for (const retitled of [notices[1], song]) await edit(retitled, { title: 'Zqlater' });
-  await edit(notices[2], { slip: slip('Zqquestion') });
+it.each(['left', 'was removed'])(
+  'shows no title or question that was written after the guardian %s',
+  async (how) => {
+    const { teacher, parents, classId, childIds, params, post } = await world.classroom('Minjun', 'Seoa');
+    const slip = (prompt: string) => ({ questions: [{ prompt, type: 'text' as const }] });
+    const notices = [
+      await post({ slip: slip('Old') }),
+      await post({ slip: slip('Old') }),
+      await post({ slip: slip('Old') }),
+    ];
+    const song = await lesson(teacher, classId, 'Song');
+    for (const [place, parent] of parents.entries()) {
+      for (const { id } of notices) await answer(parent, id, childIds[place], 'Yes');
+      await record(parent, song.id, childIds[place]);
+    }
+    const edit = ({ id }, body) => teacher.call(api.editPost, { params: { id }, body });
+    await edit(notices[0], { title: 'Seen' });
+    const { membershipId } = await parents[0].call(api.getClass, { params });
+    await (how === 'left' ? parents[0] : teacher).call(api.removeMembership, {
+      params: { ...params, membershipId },
+    });
+    for (const retitled of [notices[1], song]) await edit(retitled, { title: 'Zqlater' });
+    await edit(notices[2], { slip: slip('Zqquestion') });
 
-  const [former, current] = [await exportOf(parents[0]), await exportOf(parents[1])];
-  const titles = ({ data }) => [...data.answers.map(({ title }) => title), data.recordings[0].postTitle];
-  expect(former.pages + former.json).not.toContain('Zqquestion');
-  expect(titles(former)).toEqual([how === 'left' ? 'Seen' : null, null, null]);
-  expect(titles(current)).toEqual(['Seen', 'Zqlater', 'Zqlater']);
-});
+    const [former, current] = [await exportOf(parents[0]), await exportOf(parents[1])];
+    const titles = ({ data }) => [...data.answers.map(({ title }) => title), data.recordings[0].postTitle];
+    expect(former.pages + former.json).not.toContain('Zqquestion');
+    expect(titles(former)).toEqual([how === 'left' ? 'Seen' : null, null, null]);
+    expect(titles(current)).toEqual(['Seen', 'Zqlater', 'Zqlater']);
+  },
+);
 
 it('names a file that storage has lost, and is cut off when storage is down', async () => {
   const { teacher, post } = await world.classroom();

@@ -4,7 +4,16 @@ import { after, HOUR, MINUTE } from '../../src/lib/clock.ts';
 import { transact } from '../../src/services/change.ts';
 import { setSuspension } from '../../src/services/moderation/operator.service.ts';
 import { sendDuePostsJob } from '../../src/services/posts/schedule.service.ts';
-import { ask, followUps, freshMorning, homeMessage, later, medication, postLink, requestLink } from '../care/support.ts';
+import {
+  ask,
+  followUps,
+  freshMorning,
+  homeMessage,
+  later,
+  medication,
+  postLink,
+  requestLink,
+} from '../care/support.ts';
 import { leave } from '../deletion/steps.ts';
 import type { Client } from '../support/client.ts';
 import { invite } from '../support/everyday.ts';

@@ -65,5 +65,10 @@ it('keeps every line whole when long changes are written side by side', async ()
   const journal = new FileJournal(folder);
   const entries = Array.from({ length: 20 }, (_, n) => entry(`${n}`.padEnd(150_000, 'x')));
   await Promise.all([1, 2, 3].map((sequence) => journal.append(entries, sequence, [])));
-  expect(await idsIn(folder).then(({ length }) => length, () => 'damaged')).toBe(60);
+  expect(
+    await idsIn(folder).then(
+      ({ length }) => length,
+      () => 'damaged',
+    ),
+  ).toBe(60);
 });

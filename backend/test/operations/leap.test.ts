@@ -14,7 +14,10 @@ const world = useWorld();
 /** The database's clock cannot be moved here, so the time that it last believed is moved the other way. */
 async function stepClockAndRunJobs(days: number) {
   await world.advance(days * DAY);
-  await world.ctx.pool.query(`UPDATE operations.clock SET "believedAt" = "believedAt" - $1 * interval '1 day'`, [days]);
+  await world.ctx.pool.query(
+    `UPDATE operations.clock SET "believedAt" = "believedAt" - $1 * interval '1 day'`,
+    [days],
+  );
   await watchClock(world.ctx);
   for (const kind of jobKinds.filter(({ cron }) => cron))
     await transact(world.ctx, (change) => change.enqueue(kind, {}));

@@ -209,7 +209,9 @@ describe('erase', () => {
     const { env, teacher, params, family } = await school();
     const parent = await family('김하늘');
     const typed = parent.phone.replace('+82', '0');
-    expect(await refusal(['erase', typed], env)).toMatch(/documents: 0.*answers: 0[^]*child "김하늘" will be erased[^]*--yes/);
+    expect(await refusal(['erase', typed], env)).toMatch(
+      /documents: 0.*answers: 0[^]*child "김하늘" will be erased[^]*--yes/,
+    );
     expect((await parent.attempt(api.getMe)).status).toBe(200);
     expect(await succeed(['erase', parent.id, '--yes'], env)).toContain('Purged');
     expect((await parent.attempt(api.getMe)).status).toBe(401);

@@ -172,7 +172,8 @@ describe('with a small allowance', () => {
 
   it('keeps codes for the invitees of a teacher with families after the whole reserve is gone', async () => {
     const strangers: Client[] = [];
-    for (let count = 0; count < 4; count++) strangers.push(await tight.advance(DAY).then(() => tight.signIn()));
+    for (let count = 0; count < 4; count++)
+      strangers.push(await tight.advance(DAY).then(() => tight.signIn()));
     const { teacher, params } = await tight.classroom('Minjun');
     const [pestered, invited] = newPhones(tight, 2);
     await teacher.call(api.createInvitations, { params, body: { phones: [pestered, invited] } });

@@ -92,7 +92,9 @@ it('ends the gap after the last text an hour before the deadline', async () => {
   await laterAt(world, '16:58');
   expect(followUps(world, parents[0])).toHaveLength(1);
   for (const time of ['17:01', '18:31']) await laterAt(world, time);
-  expect(followUps(world, parents[0]).slice(1)).toEqual([`[Sunflower 5] 회신을 부탁드립니다\n${postLink(id)}`]);
+  expect(followUps(world, parents[0]).slice(1)).toEqual([
+    `[Sunflower 5] 회신을 부탁드립니다\n${postLink(id)}`,
+  ]);
 });
 
 it.each([true, false])(
@@ -105,10 +107,15 @@ it.each([true, false])(
     await teacher.call(api.remindUnread, { params: { id: first.id } });
     await later(world, MINUTE);
     if (isAnswered)
-      await parents[0].call(api.answerSlip, { params: { id: first.id, childId: childIds[0] }, body: { values: [[0]] } });
+      await parents[0].call(api.answerSlip, {
+        params: { id: first.id, childId: childIds[0] },
+        body: { values: [[0]] },
+      });
 
     const params = { id: (await teacher.call(api.listPosts, { params: { id: classId } })).data[0].id };
-    expect((await teacher.call(api.previewReminder, { params })).children).toMatchObject([{ texted: isAnswered }]);
+    expect((await teacher.call(api.previewReminder, { params })).children).toMatchObject([
+      { texted: isAnswered },
+    ]);
     await teacher.call(api.remindUnread, { params });
     await later(world, MINUTE);
     expect(followUps(world, parents[0])).toHaveLength(isAnswered ? 2 : 1);

@@ -35,7 +35,11 @@ export class FileJournal implements Journal {
   }
 }
 
-async function appendLines(folder: string, name: string, lines: string[] | AsyncIterable<string>): Promise<void> {
+async function appendLines(
+  folder: string,
+  name: string,
+  lines: string[] | AsyncIterable<string>,
+): Promise<void> {
   const file = await open(path.join(folder, name), 'a', 0o600);
   try {
     // One at a time, since Node splits a long write and another change's could land in the middle of a line.

@@ -85,7 +85,8 @@ export async function sendCode(ctx: Context, request: CodeRequest): Promise<Repl
     expiresAt: after(now, CODE_LIFETIME),
     forgetAt: after(now, LONGEST_LOCK + DAY),
   });
-  const delivery = isTexted && !sampleCode ? await deliver(ctx, phone, catalogues[language].texts.code(code)) : null;
+  const delivery =
+    isTexted && !sampleCode ? await deliver(ctx, phone, catalogues[language].texts.code(code)) : null;
   if (delivery?.outcome === 'failed') {
     // Each code brings a try that no lock stops, so one that was tried stays spent. Otherwise guesses would be free.
     const wasUntried = await transact(ctx, (change) => discardCode(change, key));

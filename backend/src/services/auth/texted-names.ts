@@ -92,7 +92,10 @@ export async function narrowTextedNames(ctx: Context): Promise<void> {
       .map((answer) => hashOf(ctx, phone, answer));
     const kept = hashes.filter((hash) => own.includes(hash));
     if (kept.length > 0)
-      await prisma.textedNames.updateMany({ where: { ...where, id }, data: { hashes: kept, narrowAt: null } });
+      await prisma.textedNames.updateMany({
+        where: { ...where, id },
+        data: { hashes: kept, narrowAt: null },
+      });
   }
   await prisma.textedNames.deleteMany({ where: { ...where, id: { in: due.map(({ id }) => id) } } });
   if (due.length === NARROWED_AT_ONCE) await narrowTextedNames(ctx);

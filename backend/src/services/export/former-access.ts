@@ -34,7 +34,12 @@ export function ownLinks({ userId, now }: Record<'userId' | 'now', string>): str
  * SQL for the title of a post to which something was sent for a child at `sentAt`. An earlier title is not kept, so it
  * is null if the post's last edit came after both that moment and the end of the user's link to the child.
  */
-export function titleAsSeen($: Record<'userId' | 'now', string>, post: string, childId: string, sentAt: string): string {
+export function titleAsSeen(
+  $: Record<'userId' | 'now', string>,
+  post: string,
+  childId: string,
+  sentAt: string,
+): string {
   return `CASE WHEN coalesce(${post}."editedAt" <= ${sentAt}, true) OR EXISTS (
     SELECT FROM ${ownLinks($)} own WHERE own."childId" = ${childId} AND ${post}."editedAt" <= own."endedAt"
   ) THEN ${post}.title END`;

@@ -59,7 +59,9 @@ export function sendTime({ kind, textDueAt, gapEndsAt, doseAt, slipDueAt }: Timi
     case 'slip': {
       // The gap gives way, since a text that waited past the deadline would be dropped.
       const lastChance = slipDueAt && lastChanceBefore(slipDueAt);
-      return afterNight(latest(due, lastChance && gapEndsAt && lastChance < gapEndsAt ? lastChance : gapEndsAt));
+      return afterNight(
+        latest(due, lastChance && gapEndsAt && lastChance < gapEndsAt ? lastChance : gapEndsAt),
+      );
     }
     case 'medication':
     case 'dose_cancelled': {

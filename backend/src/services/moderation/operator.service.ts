@@ -56,7 +56,10 @@ export async function setSuspension(
   change.journal({ kind: 'suspension_set', userId, suspended });
   if (!suspended) return;
   await endSessions(change, userId);
-  const taught = await tx.membership.findMany({ where: { userId, role: 'teacher' }, orderBy: { classId: 'asc' } });
+  const taught = await tx.membership.findMany({
+    where: { userId, role: 'teacher' },
+    orderBy: { classId: 'asc' },
+  });
   for (const { classId } of taught) {
     await hold(change, classId);
     await cancelUnattendedDoses(change, classId);

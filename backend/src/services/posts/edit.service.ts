@@ -63,7 +63,9 @@ async function publishAtAfter(
 async function askAgain(change: Change, post: PostRow, viewers: Recipient[]): Promise<void> {
   const { tx } = change;
   const postId = post.id;
-  const unsent = await tx.notification.findMany({ where: { postId, textKind: 'urgent', textDueAt: { not: null } } });
+  const unsent = await tx.notification.findMany({
+    where: { postId, textKind: 'urgent', textDueAt: { not: null } },
+  });
   const awaitingUrgent = new Set(unsent.map(({ userId }) => userId));
   await tx.readReceipt.deleteMany({ where: { postId } });
   await tx.notification.deleteMany({ where: { postId, kind: { in: [...pushToggles.notice] } } });

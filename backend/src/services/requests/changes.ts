@@ -17,7 +17,9 @@ export async function holdRequest(change: Change, id: string): Promise<RequestRo
 
 /** Whether the class has a teacher who can sign in, and so see to a request. */
 export async function isAttended({ tx }: Change, classId: string): Promise<boolean> {
-  return (await tx.membership.count({ where: { classId, role: 'teacher', user: { suspendedAt: null } } })) > 0;
+  return (
+    (await tx.membership.count({ where: { classId, role: 'teacher', user: { suspendedAt: null } } })) > 0
+  );
 }
 
 const viewersOfRequest = sql({

@@ -64,7 +64,14 @@ export function claimTexts<Text extends Claim>(ctx: Context, texts: Text[]): Pro
         if ('paidFrom' in verdict) {
           const id = randomUUID();
           budget.spend(charge, verdict.paidFrom);
-          entries.push({ ...charge, source: verdict.paidFrom, id, classId, outcome: 'charged', triedAt: now });
+          entries.push({
+            ...charge,
+            source: verdict.paidFrom,
+            id,
+            classId,
+            outcome: 'charged',
+            triedAt: now,
+          });
           return { entryId: id };
         }
         shortage = verdict.shortage;

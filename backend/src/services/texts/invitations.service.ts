@@ -107,7 +107,11 @@ export async function sendInvitations(ctx: Context): Promise<void> {
         payerIds: [invitation.senderId],
         compose: () => compose(ctx, invitation),
         async onTried(delivery) {
-          const { outcome, retry } = judgeTry({ ...invitation, kind: 'invitation' }, delivery, ctx.clock.now());
+          const { outcome, retry } = judgeTry(
+            { ...invitation, kind: 'invitation' },
+            delivery,
+            ctx.clock.now(),
+          );
           await show(outcome, [invitation.textId]);
           if (retry) await ctx.prisma.invitationText.updateMany({ where, data: retry });
           else await ctx.prisma.invitationText.deleteMany({ where });

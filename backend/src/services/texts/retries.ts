@@ -18,7 +18,12 @@ const FIRST_PAUSES = [0, 0, 20 * SECOND, 2 * MINUTE];
  */
 const PAUSES_WHEN_UNMATCHED = {
   ordinary: [...FIRST_PAUSES, 10 * MINUTE, HOUR, 6 * HOUR, ...repeated(4, DAY)],
-  pressing: [...FIRST_PAUSES, ...repeated(12, 10 * MINUTE), ...repeated(40, 30 * MINUTE), ...repeated(3, DAY)],
+  pressing: [
+    ...FIRST_PAUSES,
+    ...repeated(12, 10 * MINUTE),
+    ...repeated(40, 30 * MINUTE),
+    ...repeated(3, DAY),
+  ],
 };
 
 interface Tries {
@@ -34,11 +39,18 @@ interface Verdict {
   retry: (Partial<Tries> & { textDueAt: Date }) | null;
 }
 
-export function judgeTry(text: Tries & { kind: TextKind }, { outcome, isUnmatched }: Delivery, now: Date): Verdict {
+export function judgeTry(
+  text: Tries & { kind: TextKind },
+  { outcome, isUnmatched }: Delivery,
+  now: Date,
+): Verdict {
   if (outcome === 'sent') return { outcome, retry: null };
   // It may have been billed, so it is repeated only once.
   if (outcome === 'unconfirmed')
-    return { outcome, retry: text.textIsRepeat ? null : { textIsRepeat: true, textDueAt: after(now, REPEAT_AFTER) } };
+    return {
+      outcome,
+      retry: text.textIsRepeat ? null : { textIsRepeat: true, textDueAt: after(now, REPEAT_AFTER) },
+    };
 
   const textFailures = text.textFailures + 1;
   const pause = isUnmatched

@@ -119,7 +119,11 @@ export async function requireNothingLost(
 }
 
 /** Files from after the backup are removed, since no row is left through which anyone could delete them. */
-export async function restoreMedia(storage: StorageGateway, archive: Archive, print: PrintLine): Promise<void> {
+export async function restoreMedia(
+  storage: StorageGateway,
+  archive: Archive,
+  print: PrintLine,
+): Promise<void> {
   const names = [...archive.sums.keys()].filter((name) => name.startsWith(MEDIA_PREFIX));
   const fileDone = progressOf('Media files restored', names.length, print);
   await forEachFile(names, async (name) => {

@@ -48,9 +48,10 @@ const replays: { [K in Kind]: (change: Change, entry: EntryOf<K>) => Promise<unk
   edited: repeatEdit,
   invitation_declined: (change, entry) => repeatDecline(change, entry.invitationId),
   teacher_blocked: repeatBlock,
-  teacher_unblocked: (change, entry) => change.tx.invitationBlock.deleteMany({
-        where: { userId: entry.userId, teacherId: entry.teacherId },
-      }),
+  teacher_unblocked: (change, entry) =>
+    change.tx.invitationBlock.deleteMany({
+      where: { userId: entry.userId, teacherId: entry.teacherId },
+    }),
 };
 
 function replay<K extends Kind>(change: Change, kind: K, entry: EntryOf<K>): Promise<unknown> {
