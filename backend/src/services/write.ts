@@ -55,7 +55,7 @@ export function writeOnce<T extends Prisma.InputJsonValue>(
     if (first) return first.result as T;
     const result = await work(change);
     // A class list's result has an outcome for each row, even if it added nothing else.
-    if (Array.isArray(result)) await change.charge(kilobytesOf(result));
+    if (Array.isArray(result) && result.length > 0) await change.charge(kilobytesOf(result));
     await change.tx.storedReply.create({
       data: { userId, key, bodyHash, result, postId: lastsWithPost?.(result), createdAt: change.now },
     });
