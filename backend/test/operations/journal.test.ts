@@ -53,6 +53,7 @@ it('copies a file that is longer than any string can be', async () => {
   await journal.append([entry('before')], 1, []);
   // Holes with a line break after each, which take no room on the disk.
   const file = await open(`${folder}/${(await readdir(folder))[0]}`, 'r+');
+  await file.write('\n', (await file.stat()).size);
   for (let megabyte = 1; megabyte <= 513; megabyte++) await file.write('\n', megabyte * 2 ** 20);
   await file.close();
   await journal.append([entry('after')], 2, []);
