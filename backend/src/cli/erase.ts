@@ -7,12 +7,19 @@ import { previewDeletion } from '../services/deletion/preview.service.ts';
 import { purgePending } from '../services/deletion/purge.service.ts';
 import { findAccount } from '../services/operations/find-account.ts';
 import { withServerData } from './database.ts';
-
-/** A name is someone's own text, and must not steer the operator's terminal. */
-export const quoted = (text: string): string => `"${text.replace(/\p{Cc}/gu, ' ')}"`;
+import { quoted } from './terminal.ts';
 
 function describe(preview: DeletionPreview): string[] {
-  const counts = ['posts', 'photos', 'clips', 'comments', 'requests', 'recordings'] as const;
+  const counts = [
+    'posts',
+    'photos',
+    'clips',
+    'documents',
+    'comments',
+    'answers',
+    'requests',
+    'recordings',
+  ] as const;
   const outcomes = { continues: 'carries on', archived: 'will be archived', erased: 'will be erased' };
   return [
     counts.map((name) => `${name}: ${preview[name]}`).join(', '),

@@ -14,7 +14,7 @@ import {
 import { endSample, issueSample } from '../services/moderation/sample.service.ts';
 import { findAccount } from '../services/operations/find-account.ts';
 import { withServerData } from './database.ts';
-import { quoted } from './erase.ts';
+import { quoted } from './terminal.ts';
 
 const LONGEST_SAMPLE_DAYS = 60;
 
@@ -28,12 +28,15 @@ function describe(report: OpenReport): string[] {
   const person = ({ id, displayName, suspendedAt }: typeof reporter): string =>
     `${quoted(displayName)}, account ${id}${suspendedAt ? ', suspended' : ''}`;
   const content = subject === 'comment' ? comment : post;
+  const isDeleted = subject !== 'class' && (!content || content.deletedAt);
+  const isEdited = subject === 'post' && post?.editedAt && post.editedAt > report.createdAt;
   const facts = {
     'waits for': report.forOperator ? 'you' : "the class's teachers",
     class: quoted(report.class.name),
     author: author && person(author),
     title: subject === 'post' && post?.title && quoted(post.title),
-    text: subject !== 'class' && (content && !content.deletedAt ? quoted(content.body) : 'since deleted'),
+    text: content && quoted(content.body),
+    'since the report': isDeleted ? 'deleted' : isEdited && 'edited, so this may not be what was reported',
     files: subject === 'post' && post?.media.map(({ id }) => id).join(', '),
     reason: report.reason,
     note: report.note && quoted(report.note),
@@ -66,7 +69,8 @@ export function suspend(settings: Config, numberOrId: string, suspended: boolean
     return [
       `Account ${userId}, ${quoted(displayName)}, ${suspended ? 'is suspended' : 'can sign in again'}.`,
       ...(await unattendedClasses(ctx, userId)).map(
-        (name) => `The class ${quoted(name)} now has no teacher who can sign in. Tell its school.`,
+        (name) =>
+          `The class ${quoted(name)} now has no teacher who can sign in, so its doses are cancelled. Tell its school.`,
       ),
     ];
   });

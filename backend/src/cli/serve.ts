@@ -4,6 +4,7 @@ import { OperatorError } from '../config/operator-error.ts';
 import type { Context } from '../context.ts';
 import { startWorkers } from '../jobs/workers.ts';
 import { startServer, type RunningServer } from '../server.ts';
+import { startHeartbeat } from '../services/operations/journal/heartbeat.ts';
 import { keepSpareRoom } from '../services/operations/spare-room.ts';
 import { withContext, withDatabase } from './database.ts';
 
@@ -16,6 +17,7 @@ export async function serve(settings: Config): Promise<void> {
   await checkRoom();
   setInterval(checkRoom, 1000).unref();
   await requireWritable('JOURNAL_DIR', settings.journalDir);
+  startHeartbeat(settings.journalDir);
 
   await withDatabase(settings, (config) => withContext({ config }, (ctx) => serveUntil(ctx, stopAsked)), {
     drains: true,
@@ -64,6 +66,8 @@ function announce(config: Config, port: number): void {
   console.log(`Ready: ${isOnLocalhost ? `http://localhost:${port}` : config.publicUrl}/app/`);
   console.log(`Links in text messages lead to ${config.publicUrl}/app/`);
   if (!config.sms) console.log('No SMS gateway is set, so sign-in codes appear here.');
+  if (config.isProxyUndeclared)
+    console.log('PUBLIC_URL is https, but TRUST_PROXY is not set. See docs/hosting.md.');
   // pm2 waits for this before it retires the process that this one replaces.
   process.send?.('ready');
 }

@@ -4,13 +4,14 @@ import { DAY } from '../../lib/clock.ts';
 import { canSeePost, canSeeRequest, isInAudience } from '../access/visibility.ts';
 import { DORMANT_AFTER } from '../auth/sign-in.service.ts';
 import { awaitsAnswer, hasOpenSlip } from '../slips/conditions.ts';
-import { kindsIn } from './kinds.ts';
+import { isCutOffFromTexts } from '../texts/senders.ts';
+import { kindsIn, REMINDER_GAP } from './kinds.ts';
 
 /** Why a "User" row gets no text, or null. `canBeOff` is SQL for whether their switch covers that text. */
 export function whyUnreachable(user: string, now: string, canBeOff = 'true'): string {
   return `CASE
     WHEN ${user}.phone IS NULL OR ${user}."lastSeenAt" <= ${now} - interval '${DORMANT_AFTER / DAY} days'
-      OR coalesce(${user}."suspendedAt", ${user}."sampleUntil") IS NOT NULL THEN 'dormant'
+      OR ${isCutOffFromTexts(user)} THEN 'dormant'
     WHEN ${canBeOff} AND NOT ${user}."followUpTexts" THEN 'switched_off' END`;
 }
 
@@ -38,19 +39,31 @@ export function needsReminder(user: string, child: string, post: string, now: st
     ELSE ${isUnreadBy(user, child, `(${post}.id)`)} END)`;
 }
 
-function postCallsForText(now: string): string {
+/** Whether a condition holds for some child `k` of the "User" row `u`. */
+function forOwnChild(condition: string): string {
   // OFFSET 0 keeps the planner from going through the whole class for each guardian.
-  const forOwnChild = (condition: string): string => `EXISTS (
+  return `EXISTS (
     SELECT FROM "Guardian" g, LATERAL (SELECT * FROM "Child" WHERE id = g."childId" OFFSET 0) k
     WHERE g."userId" = u.id AND ${condition})`;
-  const remindedOfCopy = `EXISTS (
-    SELECT FROM "Notification" other
-    WHERE other."postId" IN ${copiesOf('p')} AND other."postId" <> p.id AND other."userId" = u.id
-      AND other."textKind" = 'reminder' AND other."textedAt" > n."createdAt" - interval '1 hour')`;
+}
+
+/**
+ * Whether a reminder of the post `p` would only repeat a text that `u` has just had about its copy in another class.
+ * It would not once they have dealt with that copy, since nothing then leads them to this one.
+ */
+export function repeatsReminder(remindedAt: string, now: string): string {
+  return `EXISTS (
+    SELECT FROM "Post" twin JOIN "Notification" other ON other."postId" = twin.id AND other."userId" = u.id
+    WHERE twin."batchId" = p."batchId" AND twin.id <> p.id AND twin."deletedAt" IS NULL AND other."textKind" = 'reminder'
+      AND other."textedAt" BETWEEN ${remindedAt} - interval '${REMINDER_GAP} ms' AND ${now}
+      AND ${forOwnChild(needsReminder('u', 'k', 'twin', now))})`;
+}
+
+function postCallsForText(now: string): string {
   return `CASE n."textKind"
     WHEN 'urgent' THEN NOT ${hasOpened('u.id', copiesOf('p'))}
     WHEN 'slip' THEN ${forOwnChild(awaitsAnswer('k', 'p', now))}
-    WHEN 'reminder' THEN ${forOwnChild(needsReminder('u', 'k', 'p', now))} AND NOT ${remindedOfCopy}
+    WHEN 'reminder' THEN ${forOwnChild(needsReminder('u', 'k', 'p', now))} AND NOT ${repeatsReminder('n."createdAt"', now)}
     ELSE ${forOwnChild(`${isInAudience('k', 'p')} AND ${isUnreadBy('u', 'k', copiesOf('p'))}`)} END`;
 }
 
@@ -60,6 +73,9 @@ const REQUEST_CALLS_FOR_TEXT = `CASE
   WHEN m.role = 'teacher' THEN r."awaitsConfirmation"
   ELSE n."readAt" IS NULL END`;
 
+/** The account that caused the inbox row `n`, and pays for its text. Where none did, as after a deletion, its reader. */
+export const PAYER = `coalesce(n."actorId", (SELECT "authorId" FROM "Post" WHERE id = n."postId"), n."userId")`;
+
 /** Whether the subject of the inbox row `n` still calls for a text to its reader, the "User" row `u`. */
 export function callsForText(now: string): string {
   return `EXISTS (
@@ -67,5 +83,6 @@ export function callsForText(now: string): string {
       WHEN n."postId" IS NULL THEN
         (SELECT ${canSeeRequest('m', 'r')} AND ${REQUEST_CALLS_FOR_TEXT} FROM "Request" r WHERE r.id = n."requestId")
       ELSE (SELECT ${canSeePost('m', 'p')} AND ${postCallsForText(now)} FROM "Post" p WHERE p.id = n."postId") END)
+    AND NOT (SELECT ${isCutOffFromTexts('payer')} FROM "User" payer WHERE payer.id = ${PAYER})
     AND ${whyUnreachable('u', now, `n."textKind" = ANY('{${kindsIn('unread').join()}}')`)} IS NULL`;
 }

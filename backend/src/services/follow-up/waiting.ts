@@ -3,8 +3,9 @@ import type { Context } from '../../context.ts';
 import { bool, int, listOf, orNull, text, time, uuid, word } from '../../db/columns.ts';
 import { sql, type Connection, type RowOf } from '../../db/sql.ts';
 import { groupBy } from '../../lib/group.ts';
+import { believedTime } from '../operations/clock.service.ts';
 import { hasOpenSlip } from '../slips/conditions.ts';
-import { callsForText } from './conditions.ts';
+import { callsForText, PAYER } from './conditions.ts';
 import { kindsIn, sendTime, type FollowUpKind, type FollowUpLane } from './kinds.ts';
 
 export const timing = {
@@ -13,13 +14,15 @@ export const timing = {
   textDueAt: time,
   gapEndsAt: orNull(time),
   doseAt: orNull(time),
+  slipDueAt: orNull(time),
 };
 
 /** SQL for the `timing` of the inbox row `n` and its reader `u`. A dose that was long past wakes nobody. */
 export function timingColumns(gapHours: string): string {
   return `n."userId", n."textKind" AS kind, n."textDueAt",
     u."lastFollowUpAt" + ${gapHours} * interval '1 hour' AS "gapEndsAt",
-    (SELECT "dueAt" FROM "Request" WHERE id = n."requestId" AND "dueAt" >= n."createdAt" - interval '1 hour') AS "doseAt"`;
+    (SELECT "dueAt" FROM "Request" WHERE id = n."requestId" AND "dueAt" >= n."createdAt" - interval '1 hour') AS "doseAt",
+    (SELECT "dueAt" FROM "Slip" WHERE n."textKind" = 'slip' AND "postId" = n."postId") AS "slipDueAt"`;
 }
 
 const ofLane = { kinds: listOf(text), now: time, gapHours: int };
@@ -48,15 +51,16 @@ const waitingRows = sql({
     payerId: uuid,
     textProblem: orNull(text),
     textFailures: int,
+    textUnmatched: int,
     textIsRepeat: bool,
     hasOpenSlip: bool,
     isWanted: bool,
   },
-  // Where no account caused a row, as after a deletion, its reader's own share pays.
   text: ($) => `
     SELECT ${timingColumns($.gapHours)}, n.id, u.phone, u.language, n."classId", c.name AS "className",
       n."targetId", n."postId", coalesce(p."batchId", n."targetId") AS "subjectId",
-      coalesce(n."actorId", p."authorId", n."userId") AS "payerId", n."textProblem", n."textFailures", n."textIsRepeat",
+      ${PAYER} AS "payerId",
+      n."textProblem", n."textFailures", n."textUnmatched", n."textIsRepeat",
       ${hasOpenSlip('p', $.now)} AS "hasOpenSlip", ${callsForText($.now)} AS "isWanted"
     FROM "Notification" n JOIN "User" u ON u.id = n."userId" JOIN "Class" c ON c.id = n."classId"
       LEFT JOIN "Post" p ON p.id = n."postId"
@@ -88,7 +92,8 @@ export async function dueTexts(
   userIds: string[],
 ): Promise<DueText[]> {
   const values = laneValues(ctx, lane);
-  const rows = await waitingRows(db, { ...values, userIds });
+  // By a clock that has leapt ahead, every account would look unused and every slip closed.
+  const rows = await waitingRows(db, { ...values, userIds, now: await believedTime(ctx) });
   const due = rows.filter((row) => sendTime(row, values.now) <= values.now);
   const dropped = due.filter((row) => !row.isWanted).map(({ id }) => id);
   if (dropped.length > 0)

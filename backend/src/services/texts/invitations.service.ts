@@ -11,30 +11,28 @@ import { transact } from '../change.ts';
 import { tellTeachers } from '../invitations/announce.ts';
 import { invitationLink } from '../invitations/text.service.ts';
 import { isNight } from './night.ts';
-import { nextTry } from './retries.ts';
+import { judgeTry } from './retries.ts';
 import { ROUND_SIZE, runLane, type Outgoing } from './run-lane.ts';
+import { senderOf } from './senders.ts';
 
 /** A teacher may invite at night. A text that had to wait longer than this is no longer at the moment they chose. */
 const CHOSEN_MOMENT = 2 * HOUR;
 
-const isPending = (now: string): string =>
-  `i."textId" = t.id AND i.state = 'pending' AND i."expiresAt" > ${now} AND i.phone IS NOT NULL`;
-
-/** Whoever sent the invitation `i` or, once they have left, the class's longest-serving teacher. */
-const SENDER = `(
-  SELECT "userId" FROM "Membership" WHERE "classId" = i."classId" AND role = 'teacher'
-  ORDER BY "userId" IS DISTINCT FROM i."invitedBy", "joinedAt" LIMIT 1)`;
+/** A text is kept until the sweep marks its invitation as expired, since the sweep waits out a leap of the clock. */
+const KEEPS_TEXT = `i."textId" = t.id AND i.state = 'pending' AND i.phone IS NOT NULL`;
+const isPending = (now: string): string => `${KEEPS_TEXT} AND i."expiresAt" > ${now}`;
 
 // The newest list comes first, so that one teacher's backlog does not delay another's few.
 const dueBySender = sql({
   takes: { now: time, queuedAfter: time },
   gives: { textIds: listOf(uuid) },
   text: ($) => `
-    WITH dropped AS (DELETE FROM "InvitationText" t WHERE NOT EXISTS (SELECT FROM "Invitation" i WHERE ${isPending($.now)}))
+    WITH dropped AS (DELETE FROM "InvitationText" t WHERE NOT EXISTS (SELECT FROM "Invitation" i WHERE ${KEEPS_TEXT}))
     SELECT array_agg(t.id ORDER BY t."textDueAt") AS "textIds"
-    FROM "InvitationText" t, LATERAL (SELECT "invitedBy" FROM "Invitation" i WHERE ${isPending($.now)} LIMIT 1) invitation
+    FROM "InvitationText" t, LATERAL (
+      SELECT coalesce("invitedBy", "classId") AS sender FROM "Invitation" i WHERE ${isPending($.now)} LIMIT 1) invitation
     WHERE t."textDueAt" <= ${$.now} AND t."queuedAt" > ${$.queuedAfter}
-    GROUP BY "invitedBy" ORDER BY min(t."textFailures"), max(t."queuedAt") DESC`,
+    GROUP BY sender ORDER BY min(t."textFailures"), max(t."queuedAt") DESC`,
 });
 
 // Read at the last moment, so that a revoked invitation is never texted. Siblings' invitations share one text.
@@ -44,6 +42,7 @@ const selectTexts = sql({
     id: uuid,
     textId: uuid,
     textFailures: int,
+    textUnmatched: int,
     textIsRepeat: bool,
     phone: text,
     classId: uuid,
@@ -55,14 +54,14 @@ const selectTexts = sql({
     isBlocked: bool,
   },
   text: ($) => `
-    SELECT DISTINCT ON (t.id) i.id, t.id AS "textId", t."textFailures", t."textIsRepeat", i.phone, i."classId",
-      i.role = 'teacher' AS "asTeacher", sender.id AS "senderId", sender."displayName" AS "senderName",
+    SELECT DISTINCT ON (t.id) i.id, t.id AS "textId", t."textFailures", t."textUnmatched", t."textIsRepeat",
+      i.phone, i."classId", i.role = 'teacher' AS "asTeacher", sender.id AS "senderId", sender."displayName" AS "senderName",
       array_remove(ARRAY[c."institutionName", c.name], NULL) AS places,
       coalesce(invitee.language, sender.language) AS language,
       EXISTS (SELECT FROM "InvitationBlock" WHERE "userId" = invitee.id AND "teacherId" IN (sender.id, i."invitedBy"))
         OR invitee."sampleUntil" IS NOT NULL AS "isBlocked"
     FROM "InvitationText" t JOIN "Invitation" i ON ${isPending($.now)} JOIN "Class" c ON c.id = i."classId"
-      JOIN "User" sender ON sender.id = ${SENDER} LEFT JOIN "User" invitee ON invitee.phone = i.phone
+      JOIN "User" sender ON sender.id = ${senderOf('i')} LEFT JOIN "User" invitee ON invitee.phone = i.phone
     WHERE t.id = ANY(${$.textIds}) AND t."textDueAt" <= ${$.now}`,
 });
 
@@ -77,7 +76,8 @@ const setState = sql({
 type Invitation = RowOf<typeof selectTexts>;
 
 async function compose(ctx: Context, invitation: Invitation): Promise<string | null> {
-  // Someone who blocked the teacher and then changed numbers must look like any other, so their text counts as sent.
+  // A teacher can invite the new number of someone who blocked them. No text goes out, but the roster says "sent":
+  // anything else would tell the teacher whose number it is.
   if (invitation.isBlocked) return null;
   const teacher = nameForSms(invitation.senderName);
   const places = invitation.places.map(nameForSms);
@@ -107,9 +107,13 @@ export async function sendInvitations(ctx: Context): Promise<void> {
         payerIds: [invitation.senderId],
         compose: () => compose(ctx, invitation),
         async onTried(delivery) {
-          const data = nextTry(invitation, delivery, ctx.clock.now());
-          await show(delivery.outcome, [invitation.textId]);
-          if (data) await ctx.prisma.invitationText.updateMany({ where, data });
+          const { outcome, retry } = judgeTry(
+            { ...invitation, kind: 'invitation' },
+            delivery,
+            ctx.clock.now(),
+          );
+          await show(outcome, [invitation.textId]);
+          if (retry) await ctx.prisma.invitationText.updateMany({ where, data: retry });
           else await ctx.prisma.invitationText.deleteMany({ where });
         },
         async onHeld(shortage) {
