@@ -81,8 +81,8 @@ export async function requireAllowance(
   return allowance;
 }
 
-/** Also refuses one that the disk or the day's allowance has no room for, and spends the latter. */
-export async function admit(ctx: Context, caller: Caller, request: Request): Promise<void> {
+/** Checks the file's use, the disk and the daily limit, and then counts the file against that limit. */
+export async function acceptUpload(ctx: Context, caller: Caller, request: Request): Promise<void> {
   const { sizeBytes, id } = request;
   const allowance = await requireAllowance(ctx, caller.userId, request);
   await requireRoom(ctx, sizeBytes);

@@ -6,13 +6,15 @@ import {
   type Upload,
   type UploadType,
 } from '@school-family/contract';
+import pLimit from 'p-limit';
 import type { Context } from '../../context.ts';
 import { bool, uuid } from '../../db/columns.ts';
 import { sql } from '../../db/sql.ts';
 import { AppError, found } from '../../lib/app-error.ts';
+import { turnsByKey } from '../../lib/turns.ts';
 import type { Caller } from '../access/callers.ts';
 import { write, writeOnce } from '../write.ts';
-import { admit } from './allowance.ts';
+import { acceptUpload } from './allowance.ts';
 import { copyMedia } from './copies.ts';
 import { eraseMedia } from './erase.ts';
 import { mediaLinks } from './links.ts';
@@ -31,6 +33,10 @@ export interface IncomingFile {
 
 /** Room for the boundaries and headers around a multipart file. */
 const FORM_BYTES = 1024 * 1024;
+// Twenty files at once on a fast network would delay everyone's requests, so the steps of uploads take turns.
+// No turn is held while the network is awaited, so a stalled upload keeps none waiting.
+const inOwnersTurn = turnsByKey(1);
+const inChunksTurn = pLimit(2);
 
 export async function initUpload(
   ctx: Context,
@@ -40,14 +46,16 @@ export async function initUpload(
   const { type, sizeBytes } = file;
   const problem = mediaLimitProblem(file);
   if (problem) throw new AppError(problem);
-  await admit(ctx, caller, { type, sizeBytes });
-  const uploadId = await writeOnce(ctx, caller, async ({ tx, now }) => {
-    // The claimed media type and duration are not kept: the real ones are read from the bytes.
-    const name = type === 'document' ? file.name : null;
-    const data = { ownerId: caller.userId, type, name, sizeBytes, mimeType: '', createdAt: now };
-    return (await tx.media.create({ data })).id;
+  return inOwnersTurn(caller.userId, async () => {
+    await acceptUpload(ctx, caller, { type, sizeBytes });
+    const uploadId = await writeOnce(ctx, caller, async ({ tx, now }) => {
+      // The claimed media type and duration are not kept: the real ones are read from the bytes.
+      const name = type === 'document' ? file.name : null;
+      const data = { ownerId: caller.userId, type, name, sizeBytes, mimeType: '', createdAt: now };
+      return (await tx.media.create({ data })).id;
+    });
+    return { uploadId };
   });
-  return { uploadId };
 }
 
 interface Arrival {
@@ -64,9 +72,9 @@ async function withReceived(
 ): Promise<void> {
   const maxBytes = limits.mediaBytes[type];
   if ((file.statedBytes ?? 0) > maxBytes + FORM_BYTES) throw new AppError('media_too_large');
-  await admit(ctx, caller, { id, type, sizeBytes: file.statedBytes ?? maxBytes });
+  await acceptUpload(ctx, caller, { id, type, sizeBytes: file.statedBytes ?? maxBytes });
   await Spool.use(ctx, async (received) => {
-    await file.receive(maxBytes, (chunk) => received.write(chunk));
+    await file.receive(maxBytes, (chunk) => inChunksTurn(() => received.write(chunk)));
     if (received.sizeBytes === 0) throw new AppError('media_damaged');
     await work(received);
   });
@@ -119,7 +127,7 @@ export async function copyUpload(ctx: Context, caller: Caller, id: string): Prom
   const { type } = found(
     await ctx.prisma.media.findUnique({ where: { id, ownerId: caller.userId, use: 'post' } }),
   );
-  await admit(ctx, caller, { type, sizeBytes: 0 });
+  await acceptUpload(ctx, caller, { type, sizeBytes: 0 });
   const copyId = await writeOnce(ctx, caller, async (change) =>
     found((await copyMedia(change, [id])).get(id)),
   );

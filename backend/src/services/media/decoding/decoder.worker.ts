@@ -34,7 +34,7 @@ const MESSAGE_BYTES = 512 * 1024;
 
 /** WebAssembly never gives memory back, so a process that has grown past this is replaced. */
 const REUSABLE_BYTES = 240 * 2 ** 20;
-/** So is one that has done a long task, beside which starting another costs little. */
+/** A process is also replaced after a task that took this much processor time. Starting one costs far less. */
 const LONG_TASK_MICROSECONDS = 3e6;
 
 const setBounds = startWatchdog();

@@ -1,6 +1,7 @@
-import pLimit, { type LimitFunction } from 'p-limit';
+import pLimit from 'p-limit';
 import { AppError } from '../../../lib/app-error.ts';
 import { MINUTE } from '../../../lib/clock.ts';
+import { turnsByKey } from '../../../lib/turns.ts';
 import { DecoderProcess, type Files } from './decoder-process.ts';
 import type { Decoders, Order, Outcome } from './decoder.worker.ts';
 
@@ -18,8 +19,8 @@ const processTurns = pLimit(3);
 /** Documents and clips can take minutes, so they leave a process to photos. */
 const longTurns = pLimit(2);
 const muchMemoryTurns = pLimit(1);
-/** An account has one long task at a time, so that its files cannot keep everyone else's waiting. */
-const ownersTurns = new Map<string, LimitFunction>();
+/** An account has only this many tasks in the queues, so that its files cannot keep everyone else's waiting. */
+const ownersTurns = { photo: turnsByKey(3), long: turnsByKey(1) };
 const idle = new Map<DecoderProcess, NodeJS.Timeout>();
 
 function takeProcess(): DecoderProcess {
@@ -64,15 +65,11 @@ async function runWithinBounds({ kind, detail, source, target }: Decoding<keyof 
   throw new AppError(kind === 'document' ? 'document_damaged' : 'media_damaged');
 }
 
-async function inOwnersTurn<T>(ownerId: string, work: () => Promise<T>): Promise<T> {
-  const turns = ownersTurns.get(ownerId) ?? pLimit(1);
-  ownersTurns.set(ownerId, turns);
-  return turns(() => work().finally(() => turns.pendingCount === 0 && ownersTurns.delete(ownerId)));
-}
-
 /** Decodes an upload in a child process whose time and memory are bounded. It stays on disk until its turn. */
 export function decode<Kind extends keyof Decoders>(decoding: Decoding<Kind>): ReturnType<Decoders[Kind]> {
   const run = (): Promise<object> => runWithinBounds(decoding);
-  const result = decoding.kind === 'photo' ? run() : inOwnersTurn(decoding.ownerId, () => longTurns(run));
+  const { kind, ownerId } = decoding;
+  const result =
+    kind === 'photo' ? ownersTurns.photo(ownerId, run) : ownersTurns.long(ownerId, () => longTurns(run));
   return result as ReturnType<Decoders[Kind]>;
 }
