@@ -1,7 +1,7 @@
 import type { ExpoConfig } from 'expo/config';
 import { require as requireSource } from 'tsx/cjs/api';
 import type * as Registry from '../contract/src/languages';
-import type { Strings } from './src/i18n/en';
+import type * as Catalogues from './src/i18n/catalogues';
 import type * as Palette from './src/theme/colors';
 import type * as Plugin from './tools/localNotificationsOnly';
 
@@ -11,6 +11,7 @@ function source<Exports>(path: string): Exports {
 }
 
 const { languages, firstSpoken } = source<typeof Registry>('../contract/src/languages');
+const { catalogues } = source<typeof Catalogues>('./src/i18n/catalogues');
 const { navy: NAVY } = source<typeof Palette>('./src/theme/colors').colors;
 const { withLocalNotificationsOnly } = source<typeof Plugin>('./tools/localNotificationsOnly');
 
@@ -20,8 +21,10 @@ function systemTexts(language: Registry.Language): {
   ios: Record<string, string>;
   android: { app_name: string };
 } {
-  const { appName } = source<Strings>(`./src/i18n/${language}/common`).common;
-  const { system } = source<Strings>(`./src/i18n/${language}/system`);
+  const {
+    common: { appName },
+    system,
+  } = catalogues[language].strings;
   return {
     android: { app_name: appName },
     ios: {

@@ -14,6 +14,8 @@ export const healthReport = z.object({
   texts: z.enum(['ok', 'failing']),
   /** `leapt`: it has jumped over half a year ahead. `skewed`: the server and the database disagree on the time. */
   clock: z.enum(['ok', 'leapt', 'skewed']),
+  /** Set when requests come through a proxy that `TRUST_PROXY` does not name, so that all share its limits. */
+  proxy: z.literal('untrusted').optional(),
   backup: z.object({
     /** `failed`: the last one did. `stopped`: none for 36 hours. `none`: there has never been one. */
     state: z.enum(['none', 'ok', 'failed', 'stopped']),

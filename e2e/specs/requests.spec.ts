@@ -145,3 +145,29 @@ test("an urgent notice's text leads a closed app to the notice", async ({ scenes
   await expect(shown(page, 'Closed for snow')).toBeVisible();
   await expect.poll(async () => (await teacher.call(api.listReads, { params: { id } })).readCount).toBe(1);
 });
+
+test('a repeated dose keeps its changes through midnight, and closing the tab asks first', async ({
+  scenes,
+  devices,
+}) => {
+  const { parents, childIds, classId, params } = await scenes.classroom('Minjun');
+  const dose = { medicineName: 'Amoxicillin', dose: '5 ml', times: ['after lunch'], consent: true } as const;
+  const { id } = await parents[0]!.call(api.createRequest, {
+    params,
+    body: { type: 'medication', childId: childIds[0]!, ...dose },
+  });
+  const page = await devices.signedIn(parents[0]!, 'about:blank');
+  await page.clock.install();
+  await page.goto(`classes/${classId}/request-new?repeat=${id}`);
+  await field(page, 'Dose').click();
+  await field(page, 'Dose').fill('2.5 ml');
+  const reloaded = page.waitForResponse(/\/requests\?/);
+  await page.clock.fastForward('24:00:00');
+  await (await reloaded).finished();
+  await expect(field(page, 'Dose')).toHaveValue('2.5 ml');
+
+  const question = page.waitForEvent('dialog');
+  await page.close({ runBeforeUnload: true });
+  expect((await question).type()).toBe('beforeunload');
+  await (await question).accept();
+});

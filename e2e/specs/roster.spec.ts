@@ -139,3 +139,26 @@ test('a parent renames a child, adds a sibling, sees no other family, and leaves
   await button(page, 'Leave').click();
   await expect(shown(page, /^No classes yet/)).toBeVisible();
 });
+
+test('Retry invites the number that is in the field now, not the one that failed', async ({
+  scenes,
+  devices,
+}) => {
+  const { teacher, classId, params } = await scenes.classroom('Minjun');
+  const [mistyped, meant] = [scenes.newPhone(), scenes.newPhone()];
+  const page = await devices.signedIn(teacher, `classes/${classId}/roster`);
+  await button(page, 'Manage Minjun').click();
+  await button(page, 'Add a guardian').click();
+  await field(page, 'Phone number').fill(mistyped);
+  await page.route('**/classes/**', (route) =>
+    route.request().method() === 'POST' ? route.abort() : route.continue(),
+  );
+  await button(page, 'Send invitation').click();
+  await expect(button(page, 'Retry')).toBeVisible();
+  await page.unrouteAll();
+  await field(page, 'Phone number').fill(meant);
+  await button(page, 'Retry').click();
+  await expect(group(page, 'Minjun')).toContainText(formatPhone(meant));
+  const invitations = await teacher.call(api.listInvitations, { params });
+  expect(invitations.map(({ phone }) => phone)).not.toContain(mistyped);
+});

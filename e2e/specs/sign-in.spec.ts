@@ -42,10 +42,42 @@ test('Acceptance 1: a new number signs in, sets up a profile and has no classes 
   await expect(page.locator('body')).toContainText(emptyState);
 });
 
-test('"Get started" leads to the number field, ready for typing', async ({ devices }) => {
+test('"Get started" focuses the number within the tap, which Safari needs to open the keyboard', async ({
+  devices,
+}) => {
   const page = await devices.signedOut();
+  await button(page, 'Get started').waitFor();
+  // This listener runs straight after React's own.
+  await page.locator('#root').evaluate((root) =>
+    root.addEventListener('click', () => {
+      root.dataset.keypad = document.activeElement?.getAttribute('inputmode') ?? 'none';
+    }),
+  );
   await button(page, 'Get started').click();
-  await expect(page.locator('input[inputmode=tel]')).toBeFocused();
+  await expect(page.locator('#root')).toHaveAttribute('data-keypad', 'tel');
+});
+
+test('the number field works before the second script has come, and a send waits for it', async ({
+  devices,
+  scenes,
+  server,
+}) => {
+  const phone = scenes.newPhone();
+  const page = await devices.signedOut('about:blank');
+  const secondScript = /laterScreens/;
+  await page.route(secondScript, (route) => route.abort());
+  await page.goto('invitations');
+  await field(page, 'Phone number').fill('02-123-4567');
+  await button(page, 'Send code').click();
+  await expect(shown(page, /not a mobile number/)).toBeVisible();
+  await field(page, 'Phone number').fill(phone);
+  await button(page, 'Send code').click();
+  await expect(button(page, 'Retry')).toBeVisible();
+
+  await page.unroute(secondScript);
+  await button(page, 'Retry').click();
+  await expect(field(page, '6-digit code')).toBeFocused();
+  expect(server.sms.textsTo(phone)).toHaveLength(1);
 });
 
 test('an unreachable server keeps the number, and a pasted text message signs in', async ({

@@ -1,4 +1,4 @@
-import { readdirSync, readFileSync } from 'node:fs';
+import { readdirSync, readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
 import { transform } from 'esbuild';
 import { OLDEST_BROWSERS } from '../support/oldest-browsers.ts';
@@ -31,6 +31,13 @@ test('the oldest browsers can parse every script', async () => {
     // A pattern that is put together at run time is only a text to the parser.
     expect(source.match(/.{0,40}\(\?<[=!].{0,40}/g), name).toBeNull();
   }
+});
+
+// One import of the whole contract from a first screen would add zod and every schema, 70 kB.
+test('the first script holds only what the number field needs', () => {
+  const folder = path.join(process.env.E2E_BUILD!, 'mobile-app/dist/_expo/static/js/web');
+  const first = readdirSync(folder).find((name) => /^index-.*\.br$/.test(name))!;
+  expect(statSync(path.join(folder, first)).size).toBeLessThan(330_000);
 });
 
 test('the web app can be put on the home screen', async ({ devices }) => {

@@ -1,4 +1,5 @@
 import { api } from '@school-family/contract';
+import { enrol } from '../../demo/actors.ts';
 import { leaveUnused } from '../support/dormancy.ts';
 import type { WebKitDevice } from './device.ts';
 import { expect, test } from './test.ts';
@@ -41,4 +42,15 @@ test('the public page deletes an account with only its number and a code', async
   await device.type('6-digit code', await server.codeFor(phone));
   await confirmAndFindNoTraces(device);
   expect(await teacher.call(api.listChildren, { params })).toEqual([]);
+});
+
+test("a parent deletes one child's data, and keeps the sibling's", async ({ device, scenes }) => {
+  const { teacher, parents, classId, params } = await scenes.classroom('Minjun');
+  await enrol(teacher, classId, 'Jiho', [parents[0]!]);
+  await device.openAs(parents[0]!, 'children');
+  await device.tap("Delete Minjun's data");
+  await device.type('Type DELETE to confirm', 'DELETE');
+  await device.tap('Delete for good');
+  await device.sees('The data is erased');
+  expect(await teacher.call(api.listChildren, { params })).toMatchObject([{ name: 'Jiho' }]);
 });

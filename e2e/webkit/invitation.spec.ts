@@ -1,4 +1,5 @@
-import { api } from '@school-family/contract';
+import { api, formatPhone } from '@school-family/contract';
+import { stringsIn } from '../support/wording.ts';
 import { expect, test } from './test.ts';
 
 test('a teacher names a class and invites a number', async ({ device, scenes, server }) => {
@@ -37,4 +38,31 @@ test("the link in an invitation leads to the class's first notice", async ({ dev
   await expect
     .poll(() => teacher.call(api.getPost, { params: { id } }))
     .toMatchObject({ readCount: 1, audienceCount: 1 });
+});
+
+test('a pasted list outlives a reload, and invites both guardians of a child', async ({ device, scenes }) => {
+  const { teacher, classId, params } = await scenes.classroom();
+  const phones = [scenes.newPhone(), scenes.newPhone()];
+  await device.openAs(teacher, `classes/${classId}/invite`);
+  await device.tap('Paste a list');
+  await device.type('Names and numbers', `Minjun ${phones.map(formatPhone).join(', ')}`);
+  await device.tap('Read the list');
+  await device.sees('Send 2 invitations');
+  await device.open(`classes/${classId}/invite`);
+  await device.tap('Send 2 invitations');
+  await device.sees('2 invitations sent');
+  const [one, other] = await teacher.call(api.listInvitations, { params });
+  expect(one!.familyId).toBe(other!.familyId);
+});
+
+test("another child's name does not join the class", async ({ device, scenes }) => {
+  const { teacher, params } = await scenes.classroom();
+  const stranger = await scenes.account('Ms Lee');
+  const body = { rows: [{ childName: 'Minjun', phones: [stranger.phone] }] };
+  await teacher.call(api.createInvitations, { params, body });
+  await device.openAs(stranger, 'invitations');
+  await device.type("Child's name", 'Seoa');
+  await device.tap('Join class');
+  await device.sees(stringsIn('en').roster.errors.wrong_name);
+  expect(await stranger.call(api.listClasses)).toEqual([]);
 });

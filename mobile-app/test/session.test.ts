@@ -65,6 +65,14 @@ describe('refresh', () => {
     expect([currentSession(), await keychain()]).toEqual([null, null]);
   });
 
+  test("a tab that missed another's sign-in never repeats its request as the new account", async () => {
+    const other = { ...me, id: 'another-account' };
+    await deviceStore.set('user', other);
+    fakeServer.on(api.refreshTokens, () => renewed);
+    await expect(call(api.getMe)).rejects.toMatchObject({ code: 'unauthenticated' });
+    expect([currentSession()?.user, fakeServer.calls(api.refreshTokens)]).toEqual([other, []]);
+  });
+
   test('a reply that arrives after sign-out stores nothing', async () => {
     fakeServer.on(api.refreshTokens, () => endSession().then(() => renewed));
     await expect(call(api.getMe)).rejects.toMatchObject({ code: 'unauthenticated' });

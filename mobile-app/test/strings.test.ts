@@ -1,4 +1,4 @@
-import { errors, fieldProblems, phoneProblems } from '@school-family/contract';
+import { errors, fieldProblems, languages, phoneProblems } from '@school-family/contract';
 import { getLocales } from 'expo-localization';
 import { deviceLanguage, i18n } from '@/i18n';
 import { catalogues } from '@/i18n/catalogues';
@@ -17,13 +17,6 @@ const korean = Object.fromEntries(flatten(catalogues.ko.strings));
 const placeholders = (text = '') => [...new Set(text.match(/{{\w+}}/g))].sort().join();
 const hasWords = (text: string) => /[a-z]{2}/i.test(text.replace(/{{\w+}}|https?:\S*/g, ''));
 
-test('both languages have the same strings, with the same placeholders', () => {
-  expect(Object.keys(korean).sort()).toEqual(Object.keys(english).sort());
-  // English may spell "one" out.
-  const keys = Object.keys(english).filter((key) => !key.endsWith('_one'));
-  expect(keys.filter((key) => placeholders(english[key]) !== placeholders(korean[key]))).toEqual([]);
-});
-
 test('no Korean string is empty or was left in English', () => {
   const untranslated = Object.entries(korean).filter(
     ([, text]) => !text || (hasWords(text) && !/[가-힣]/.test(text)),
@@ -31,8 +24,20 @@ test('no Korean string is empty or was left in English', () => {
   expect(untranslated).toEqual([]);
 });
 
-describe.each(['en', 'ko'])('in %s', (language) => {
+describe.each(languages)('in %s', (language) => {
+  const strings = Object.fromEntries(flatten(catalogues[language].strings));
   beforeEach(() => i18n.changeLanguage(language));
+
+  test('every string is there, with the placeholders that English has and each plural form', () => {
+    const { pluralCategories } = new Intl.PluralRules(language).resolvedOptions();
+    const needed = Object.keys(english).flatMap((key) =>
+      pluralCategories.map((form) => key.replace(/_other$/, `_${form}`)),
+    );
+    expect(Object.keys(strings).sort()).toEqual([...new Set(needed)].sort());
+    // English may spell "one" out.
+    const keys = Object.keys(english).filter((key) => !key.endsWith('_one'));
+    expect(keys.filter((key) => placeholders(english[key]) !== placeholders(strings[key]))).toEqual([]);
+  });
 
   test('every error code and field problem has a finished text', () => {
     const unfinished = (text?: string) => !text || text.includes('{{');

@@ -194,6 +194,15 @@ describe('recording', () => {
     );
   });
 
+  it('does not claim to have sent it for one sibling when an earlier try named the other', async () => {
+    await openPlayer({ wholeClass: true });
+    await record();
+    fakeServer.on(api.createSubmission, () => Promise.reject(refusal('already_sent')));
+    await press('Seoa', 'radio');
+    await press('Send recording');
+    await screen.findByText(/Check which child it is listed under/);
+  });
+
   it('ends and is kept when another screen opens, and is thrown away only after a question', async () => {
     await openPlayer();
     await press('Record');

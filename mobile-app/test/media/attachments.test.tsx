@@ -150,6 +150,16 @@ it('never deletes the only copy of a video that the camera made too large', asyn
   expect(screen.queryByText(/saved to your camera roll/)).toBeNull();
 });
 
+it('keeps the only copy of a video that the server refused, when it is removed from the post', async () => {
+  fakeServer.on(api.initUpload, () => Promise.reject(refusal('storage_full')));
+  await compose();
+  await pick('Record video', [video('concert.mov', 40 * MB, 110_000)]);
+  expect(await finish()).toBe('media_not_ready');
+  await act(async () => fireEvent.press(screen.getByRole('button', { name: /^Remove/ })));
+  await screen.findByText(/saved to your camera roll/);
+  expect([attachments.count, phone.cameraRoll]).toMatchObject([0, [{ name: 'concert.mov' }]]);
+});
+
 it('offers the photo that was being taken when Android ended the app', async () => {
   const android = jest.replaceProperty(Platform, 'OS', 'android');
   await compose();

@@ -10,9 +10,10 @@ import { blankDraft, loadDrafts, saveDraft } from '@/features/compose/drafts';
 import { blankValues } from '@/features/compose/postForm';
 import { draftSlot } from '@/features/drafts/draftStore';
 import { wipeDevice } from '@/lib/wipe';
+import { cachedFile, phone } from '../support/device';
 import { renderRoutes, signIn } from '../support/render';
 import { fakeServer, noReply, refusal } from '../support/server';
-import { children, CLASS_ID, postNumber, serveClass, uuid } from './fixtures';
+import { children, CLASS_ID, heldBack, postNumber, serveClass, uuid } from './fixtures';
 
 const press = async (role: string, name: string) => {
   const target = await screen.findByRole(role, { name });
@@ -177,4 +178,15 @@ it('opens a draft from when a class had one, with its key, and says which of its
   await screen.findByText('Home');
   expect(fakeServer.calls(api.createPost)).toMatchObject([{ body: { body: 'Snow', mediaIds: [uuid(1)] } }]);
   expect([keysSent(), await draftBodies()]).toEqual([['key'], []]);
+});
+
+it('says that a file is missing from a draft, if it was still uploading when the app ended', async () => {
+  fakeServer.on(api.initUpload, () => heldBack().answer);
+  await openCompose();
+  await type('Message', 'Our picnic');
+  phone.picks = [{ type: 'image', uri: cachedFile('hat.jpg'), fileName: 'hat.jpg' }];
+  await press('button', 'Gallery');
+  cleanup();
+  await openCompose();
+  await screen.findByText(/^1 attachment is missing/);
 });

@@ -1,8 +1,10 @@
 import { api, type Post } from '@school-family/contract';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AppState, Linking, type AppStateStatus } from 'react-native';
+import { listedPost, postListKey, refreshPostScreen } from '@/features/posts/cache';
 import { followPosts } from '@/features/posts/live';
 import { PostScreen } from '@/features/postDetail/PostScreen';
+import { queryClient } from '@/lib/queries';
 import { onServerMessage, publishServerMessage } from '@/lib/serverMessages';
 import { renderScreen } from '../support/render';
 import { fakeServer, refusal } from '../support/server';
@@ -85,4 +87,16 @@ it('keeps what is typed while a comment is on its way', async () => {
     }),
   );
   await waitFor(() => expect(screen.getByLabelText('Comment')).toHaveDisplayValue('And one more'));
+});
+
+it('does not bring a deleted post back from a list that still holds it', async () => {
+  serveClass();
+  const post = postNumber(1);
+  const list = { pages: [{ data: [post], nextCursor: null }], pageParams: [undefined] };
+  queryClient.setQueryData(postListKey(CLASS_ID, {}), list);
+  await openPost(post);
+  fakeServer.on(api.getPost, () => Promise.reject(refusal('not_found')));
+  await act(() => refreshPostScreen(post.id));
+  await screen.findByText('This post was deleted, or you can no longer see it');
+  expect(listedPost(post.id)).toBeUndefined();
 });

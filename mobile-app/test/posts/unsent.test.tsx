@@ -7,9 +7,10 @@ import { dropOrphanedDrafts } from '@/features/drafts/draftStore';
 import { PostScreen } from '@/features/postDetail/PostScreen';
 import { deviceStore } from '@/lib/deviceStore';
 import { forgetInMemory } from '@/lib/wipe';
+import { cachedFile, phone } from '../support/device';
 import { renderScreen, signIn } from '../support/render';
 import { fakeServer, noReply, refusal } from '../support/server';
-import { CLASS_ID, postNumber, serveClass, uuid } from './fixtures';
+import { children, CLASS_ID, heldBack, postNumber, serveClass, uuid } from './fixtures';
 
 const post = postNumber(1);
 const unsent = () => deviceStore.keys(/^unsent:/);
@@ -45,6 +46,51 @@ it('brings a comment back after a restart, with the key that keeps it from going
   await waitFor(async () => expect(await unsent()).toEqual([]));
   const [first, second] = fakeServer.calls(api.createComment);
   expect(second).toEqual(first);
+});
+
+it("never sends a teacher's answer to one family to the class, while the comments are loading", async () => {
+  const fromFamily = {
+    ...post,
+    id: uuid(5),
+    postId: post.id,
+    childId: children[0]!.id,
+    body: 'He has a rash',
+  };
+  fakeServer.on(api.getPost, () => ({ ...post, commentCount: 1 }));
+  fakeServer.on(api.listComments, () => [fromFamily]);
+  fakeServer.on(api.createComment, () => ({ ...fromFamily, id: uuid(6) }));
+  await launch(PostScreen);
+  fireEvent.press(await screen.findByRole('button', { name: /^Reply to Minjun/ }));
+  await type('Comment', 'I will look at the rash');
+
+  const comments = heldBack();
+  fakeServer.on(api.listComments, () => comments.answer);
+  await launch(PostScreen);
+  await screen.findByDisplayValue('I will look at the rash');
+  await press('Send comment');
+  expect(fakeServer.calls(api.createComment)).toEqual([]);
+  await act(async () => comments.release([fromFamily]));
+  expect(await screen.findByRole('radio', { name: /Minjun/ })).toBeChecked();
+});
+
+it('asks a teacher whom a comment is for, while the comments that are there have not loaded', async () => {
+  fakeServer.on(api.getPost, () => ({ ...post, commentCount: 1 }));
+  fakeServer.on(api.listComments, () => heldBack().answer);
+  await launch(PostScreen);
+  await type('Comment', 'I will look at the rash');
+  await press('Send comment');
+  expect(await screen.findByRole('radio', { name: 'Whole class' })).not.toBeChecked();
+  expect(fakeServer.calls(api.createComment)).toEqual([]);
+});
+
+it('says that a file is missing from an edit, if it was still uploading when the app ended', async () => {
+  fakeServer.on(api.initUpload, () => heldBack().answer);
+  await launch(EditPostScreen);
+  await type('Message', 'Bring two hats');
+  phone.picks = [{ type: 'image', uri: cachedFile('hat.jpg'), fileName: 'hat.jpg' }];
+  await press('Gallery');
+  await launch(EditPostScreen);
+  await screen.findByText(/^1 attachment is missing/);
 });
 
 it('brings an edit back, without undoing a change made elsewhere to another field', async () => {

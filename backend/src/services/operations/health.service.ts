@@ -18,7 +18,7 @@ const STALLED_QUEUE_SEC = 300;
 /** A daily backup has been missed, with time to spare for a slow one. */
 const STOPPED_BACKUPS_MS = 36 * HOUR;
 
-type Findings = Omit<HealthReport, 'status' | 'database'> & { proxy?: 'untrusted' };
+type Findings = Omit<HealthReport, 'status' | 'database'>;
 
 const queueState = sql({
   gives: { waiting: int, oldestWaitingSec: int, retrying: int, failed: int, scheduleLateSec: int },

@@ -30,7 +30,7 @@ export const reads = {
     title_other: 'Remind {{count}} families?',
     textedNow: 'A notification and a text go out now:\n{{names}}',
     textedLater: 'A notification goes out now and, since it is night, a text at {{time}}:\n{{names}}',
-    pushedOnly: 'Cannot be texted, so a notification only:\n{{names}}',
+    pushedOnly: 'Cannot be texted now, so a notification only:\n{{names}}',
     confirm: 'Remind',
     sent_one: 'Reminded {{count}} family',
     sent_other: 'Reminded {{count}} families',

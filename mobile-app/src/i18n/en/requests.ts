@@ -117,6 +117,7 @@ export const requests = {
   withdrawMessage:
     'The teachers are alerted, and texted too if one has acknowledged a dose. If it is urgent, also call the school.',
   errors: {
+    no_teacher: 'No teacher of this class can read a request now. Call the school.',
     wrong_request_state: 'Another teacher has already done this. Check the request again.',
     request_withdrawn: 'This request has been withdrawn or cancelled.',
     request_completed: 'A teacher has already completed this request, so it cannot be withdrawn or changed.',

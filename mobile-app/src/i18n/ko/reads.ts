@@ -32,7 +32,7 @@ export const reads: Strings['reads'] = {
     title_other: '{{count}}가정에 다시 알릴까요?',
     textedNow: '지금 알림과 문자를 보내요.\n{{names}}',
     textedLater: '알림은 지금, 문자는 {{time}}에 가요.\n{{names}}',
-    pushedOnly: '문자를 받을 수 없어 알림만 가요.\n{{names}}',
+    pushedOnly: '지금은 문자를 보낼 수 없어 알림만 가요.\n{{names}}',
     confirm: '알리기',
     sent_one: '{{count}}가정에 다시 알렸어요',
     sent_other: '{{count}}가정에 다시 알렸어요',

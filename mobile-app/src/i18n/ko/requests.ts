@@ -117,6 +117,7 @@ export const requests: Strings['requests'] = {
   withdrawMessage:
     '선생님께 알림이 가고, 이미 확인한 투약 의뢰라면 문자도 가요. 급하면 전화로도 알려 주세요.',
   errors: {
+    no_teacher: '지금은 이 반에 요청을 확인할 선생님이 없어요. 원이나 학교에 전화해 주세요.',
     wrong_request_state: '다른 선생님이 이미 처리했어요. 요청을 다시 확인해 주세요.',
     request_withdrawn: '철회되었거나 취소된 요청이에요.',
     request_completed: '선생님이 이미 완료한 요청이라 철회하거나 바꿀 수 없어요.',
