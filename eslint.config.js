@@ -162,6 +162,10 @@ export default defineConfig(
           selector: `${NOT_TEXT} > JSXText[value=/\\S/], ${NOT_TEXT} > JSXExpressionContainer > Literal[raw=/^['"]/]`,
           message: 'A browser shows a string outside <Text>, and a phone fails on it.',
         },
+        {
+          selector: 'ImportSpecifier[imported.name=/^(Flat|Section|Virtualized)List$/]',
+          message: 'Use FlashList. metro.config.js leaves the other lists out of the web app.',
+        },
       ],
       // Metro takes assets, and Jest its mocks, through require.
       '@typescript-eslint/no-require-imports': 'off',

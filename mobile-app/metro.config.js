@@ -15,9 +15,9 @@ const unused = [
     name: /^\.\/(compile|from-json-schema|deserialize)\.js$|\/(serialize|to-json-schema)\.js$/,
     from: /[\\/]zod[\\/]/,
   },
-  // React Native's own lists and old controls, 17 kB compressed. The app has FlashList and its own controls.
+  // What React Native's own lists are built on, and its old controls: 15 kB. The linter keeps the app to FlashList.
   {
-    name: /\/((Animated)?(Flat|Section|Virtualized)List|CheckBox|Picker|ProgressBar|Touchable)$/,
+    name: /\/((Section|Virtualized)List|CheckBox|Picker|ProgressBar|Touchable)$/,
     from: /[\\/]react-native-web[\\/]/,
   },
   // axios sends with XMLHttpRequest wherever that exists, as it does here.

@@ -4,7 +4,8 @@ import { card, cards, titlesInOrder, writeNotice } from '../support/posts.ts';
 import { button, expect, shown, tab, test } from '../support/test.ts';
 
 async function scrollBy(page: Page, pixels: number) {
-  await page.mouse.move(200, 500);
+  // In the margin, since the spot of the last tap is covered for a moment.
+  await page.mouse.move(10, 500);
   await page.mouse.wheel(0, pixels);
 }
 

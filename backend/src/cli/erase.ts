@@ -1,4 +1,4 @@
-import type { DeletionPreview } from '@school-family/contract';
+import { lostKinds, type DeletionPreview } from '@school-family/contract';
 import type { Config } from '../config/config.ts';
 import { OperatorError } from '../config/operator-error.ts';
 import { transact } from '../services/change.ts';
@@ -10,16 +10,7 @@ import { withServerData } from './database.ts';
 import { quoted } from './terminal.ts';
 
 function describe(preview: DeletionPreview): string[] {
-  const counts = [
-    'posts',
-    'photos',
-    'clips',
-    'documents',
-    'comments',
-    'answers',
-    'requests',
-    'recordings',
-  ] as const;
+  const counts = lostKinds.filter((kind) => kind !== 'children');
   const outcomes = { continues: 'carries on', archived: 'will be archived', erased: 'will be erased' };
   return [
     counts.map((name) => `${name}: ${preview[name]}`).join(', '),

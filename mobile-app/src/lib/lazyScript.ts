@@ -13,8 +13,12 @@ interface LazyScript<Module> {
 }
 
 /** A part of the web app that is downloaded when it is needed. */
-export function lazyScript<Module>(name: string, queryFn: () => Promise<Module>): LazyScript<Module> {
-  const query = { queryKey: [name], queryFn };
+export function lazyScript<Module>(
+  name: string,
+  queryFn: () => Promise<Module>,
+  { retryOnMount = true } = {},
+): LazyScript<Module> {
+  const query = { queryKey: [name], queryFn, retryOnMount };
   return {
     load: () => scripts.fetchQuery(query).catch(() => Promise.reject(new ApiError('network'))),
     useModule() {

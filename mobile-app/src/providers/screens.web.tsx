@@ -6,7 +6,10 @@ import type * as Screens from './laterScreens';
 /** Unset until its script has arrived, so use it inside `WithScreens` only. */
 export let screens: typeof Screens;
 
-const script = lazyScript('screens', async () => (screens = await import('./laterScreens')));
+// A launch that failed to get the script has not read the device's data either, so only a reload may try again.
+const script = lazyScript('screens', async () => (screens = await import('./laterScreens')), {
+  retryOnMount: false,
+});
 
 export const loadScreens = script.load;
 

@@ -1,6 +1,7 @@
 import { api, DRAFT_UPLOAD_DAYS, type Post, type PostKind, type Upload } from '@school-family/contract';
 import { differenceInDays } from 'date-fns/differenceInDays';
 import { draftIds, draftSlot } from '@/features/drafts/draftStore';
+import type { Attachments } from '@/features/media/useAttachments';
 import { call } from '@/lib/api';
 import { isGone } from '@/lib/apiError';
 import { newKey } from '@/lib/idempotency';
@@ -36,6 +37,11 @@ export function removeDraft({ classId, id }: Draft): Promise<void> {
 export function saveDraft(draft: Draft): Promise<void> {
   if (!hasContent(draft.values) && draft.media.length === 0) return removeDraft(draft);
   return draftSlot(draft.classId, 'post', draft.id).save({ ...draft, changedAt: Date.now() });
+}
+
+/** A draft cannot keep files that are still on their way. Earlier losses count until the attachments are changed. */
+export function countLost({ count, uploaded, changed }: Attachments, lostEarlier = 0): number {
+  return count - uploaded.length + (changed ? 0 : lostEarlier);
 }
 
 /** The server erases an upload that no post has used in time. */

@@ -11,6 +11,7 @@ import { t } from '@/i18n';
 import { call } from '@/lib/api';
 import { showFieldErrors } from '@/lib/forms';
 import { confirmNoLeak } from './confirmNoLeak';
+import { countLost } from './drafts';
 import { changedFields, editSlot, type EditDraft } from './editDraft';
 import { valuesOf, type NewPost, type PostForm, type PostValues } from './postForm';
 
@@ -49,7 +50,7 @@ export function useSaveEdit({ post, restored, form, attachments, askToReread }: 
   const hasOtherFiles = attachments.changed || !!restored.media;
   const isChanged = hasOtherFiles || Object.keys(typed).length > 0;
   const media = hasOtherFiles ? attachments.uploaded : undefined;
-  const lostCount = attachments.count - attachments.uploaded.length;
+  const lostCount = countLost(attachments, restored.lostCount);
 
   const isOver = useRef(false);
   useEffect(() => {

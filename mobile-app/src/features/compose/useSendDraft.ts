@@ -11,7 +11,7 @@ import { hasCode } from '@/lib/apiError';
 import { showFieldErrors } from '@/lib/forms';
 import { newKey } from '@/lib/idempotency';
 import { confirmNoLeak } from './confirmNoLeak';
-import { draftsBeingSent, removeDraft, saveDraft, type Draft } from './drafts';
+import { countLost, draftsBeingSent, removeDraft, saveDraft, type Draft } from './drafts';
 import type { NewPost, PostForm } from './postForm';
 
 interface DraftSender {
@@ -32,8 +32,7 @@ export function useSendDraft(draft: Draft, form: PostForm, attachments: Attachme
   const isSent = useRef(false);
   const isOpen = useRef(true);
   const media = attachments.uploaded;
-  // A draft cannot keep files that are still on their way. Earlier losses count until the attachments are changed.
-  const lostCount = attachments.count - media.length + (attachments.changed ? 0 : draft.lostCount);
+  const lostCount = countLost(attachments, draft.lostCount);
   const [isKept, setKept] = useState(true);
   const isAtRisk = !isKept || attachments.count > media.length;
   const allowLeaving = useDiscardGuard(isAtRisk);

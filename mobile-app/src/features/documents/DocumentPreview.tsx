@@ -1,6 +1,7 @@
 import type { PostDocument } from '@school-family/contract';
+import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Banner, QueryState, Stack, Text } from '@/components';
 import { t } from '@/i18n';
 import { colors, radius, size, space } from '@/theme';
@@ -13,11 +14,9 @@ function PageStrip({ id }: { id: string }): ReactElement {
     <QueryState query={useDocument(id)}>
       {(detail) => (
         <Stack gap="sm" style={styles.desk}>
-          <FlatList
+          <FlashList
             horizontal
             data={detail.pages}
-            initialNumToRender={4}
-            windowSize={3}
             contentContainerStyle={styles.strip}
             renderItem={({ index }) => <Paper detail={detail} index={index} style={styles.page} />}
           />
@@ -41,7 +40,7 @@ export function DocumentPreview({ document }: { document: PostDocument }): React
 
 const styles = StyleSheet.create({
   desk: { paddingVertical: space.sm, borderRadius: radius.control, backgroundColor: colors.divider },
-  strip: { gap: space.sm, paddingHorizontal: space.sm },
-  page: { height: mediaSize.previewPage, borderRadius: size.line },
+  strip: { paddingHorizontal: space.xs },
+  page: { height: mediaSize.previewPage, marginHorizontal: space.xs, borderRadius: size.line },
   hint: { paddingHorizontal: space.sm },
 });

@@ -26,7 +26,10 @@ export function screenOf({ kind, targetId, classId, accepted }: Subject): Href {
 }
 
 function show(subject: Subject): void {
-  router.navigate(screenOf(subject));
+  const screen = screenOf(subject);
+  // The inbox is one of the tabs, which must not be opened a second time on top of other screens.
+  if (screen === '/inbox' && router.canDismiss()) router.dismissTo(screen);
+  else router.navigate(screen);
   if (subject.kind === 'new_sign_in') void offerToSignOutOthers(t('inbox.wasItYou'));
 }
 

@@ -60,7 +60,7 @@ async function fetchPost(id: string, signal: AbortSignal): Promise<Post> {
   }
 }
 
-export function postQuery(postId: string): UseQueryOptions<Post> {
+function postQuery(postId: string): UseQueryOptions<Post> {
   return {
     queryKey: postKey(postId),
     queryFn: ({ signal }) => fetchPost(postId, signal),
@@ -71,6 +71,11 @@ export function postQuery(postId: string): UseQueryOptions<Post> {
 
 export function usePost(postId: string): QueryLike<Post> {
   return useQuery({ ...postQuery(postId), ...quietRefetch });
+}
+
+/** As `usePost`, for a component that must hear of every answer, also one that changes nothing. */
+export function usePostFetches(postId: string): UseQueryResult<Post> {
+  return useQuery(postQuery(postId));
 }
 
 /** Its key names no post, so that a read or an answer in any of the classes refreshes it. */

@@ -1,9 +1,8 @@
 import type { Post } from '@school-family/contract';
-import { useQuery } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useOnline } from '@/lib/network';
 import { useIsWatched } from '@/lib/useIsWatched';
-import { postQuery } from './queries';
+import { usePostFetches } from './queries';
 import { recordRead } from './readOutbox';
 
 /** A post opens from the device's copy. What the server answers within this time is what the person reads. */
@@ -13,7 +12,7 @@ const OPENING_MS = 15_000;
 export function useReadOnOpen(post: Post): boolean {
   const watched = useIsWatched();
   const online = useOnline();
-  const { data: fetched = post, dataUpdatedAt: fetchedAt } = useQuery(postQuery(post.id));
+  const { data: fetched = post, dataUpdatedAt: fetchedAt } = usePostFetches(post.id);
   const [openedVersion, setOpenedVersion] = useState(post.version);
   const openingUntil = useRef(0);
 

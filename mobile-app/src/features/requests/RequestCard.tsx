@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Banner, Card, Divider, Grow, IconDisc, Row, Stack, Text } from '@/components';
 import { t } from '@/i18n';
 import { formatDateTime } from '@/i18n/dates';
+import { useNow } from '@/lib/useNow';
 import { DoseWarning } from './DoseWarning';
 import { dosingDayLabel, dosingTimesLabel } from './dosing';
 import { ParentActions, TeacherActions, type ActionProps } from './RequestActions';
@@ -12,6 +13,8 @@ import { RequestBadge } from './RequestBadge';
 export const requestIcons = { medication: 'thermometer', home: 'home' } as const;
 
 function Dosing({ request }: { request: FamilyRequest }): ReactElement {
+  // Renders again as time passes, so that yesterday's dose does not still say "Today".
+  useNow();
   const facts = [
     ['date', dosingDayLabel(request.date)],
     ['times', dosingTimesLabel(request.times)],
