@@ -17,6 +17,7 @@
         height: 100%;
       }
       body {
+        margin: 0;
         overflow: hidden;
         /* Korean breaks between words, as it does on the phones. */
         word-break: keep-all;

@@ -2,9 +2,15 @@ import { StatusBar } from 'expo-status-bar';
 import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { IconButton, Logo, Row, Stack, Text } from '@/components';
+import { Drawing, Logo, Row, Stack, Text, Touchable } from '@/components';
 import { t } from '@/i18n';
 import { colors, radius, size, space, useGutter } from '@/theme';
+
+// Drawn, so that the first screen in a browser does not wait for the icon font.
+const backArrow = {
+  side: 24,
+  paths: [{ d: 'M20 11H7.4l5.3-5.3-1.4-1.4L3.6 12l7.7 7.7 1.4-1.4L7.4 13H20Z', fill: colors.onDark }],
+};
 
 interface AuthFrameProps {
   title: string;
@@ -26,14 +32,9 @@ export function AuthFrame({ title, intro, onBack, children }: AuthFrameProps): R
             {t('common.appName')}
           </Text>
           {onBack && (
-            <View style={styles.back}>
-              <IconButton
-                icon="arrow-left"
-                color="onDark"
-                accessibilityLabel={t('common.back')}
-                onPress={onBack}
-              />
-            </View>
+            <Touchable aria-label={t('common.back')} onPress={onBack} style={styles.back}>
+              <Drawing {...backArrow} size={size.iconLarge} />
+            </Touchable>
           )}
         </Row>
         <View style={[styles.sheet, { paddingBottom: insets.bottom + space.xl }]}>
@@ -55,7 +56,7 @@ const styles = StyleSheet.create({
   scroller: { flexGrow: 1 },
   column: { width: '100%', maxWidth: size.dialog, alignSelf: 'center' },
   header: { justifyContent: 'center', paddingVertical: space.xxl },
-  back: { position: 'absolute', left: space.sm },
+  back: { position: 'absolute', left: space.sm, padding: space.md },
   sheet: {
     flexGrow: 1,
     paddingTop: space.xxl,

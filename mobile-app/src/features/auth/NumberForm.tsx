@@ -39,7 +39,6 @@ export function NumberForm({ label, initialPhone = '', submit, onSent }: NumberF
         autoFocus
         ref={input}
         label={label}
-        icon="smartphone"
         placeholder="010-0000-0000"
         inputMode="tel"
         autoComplete="tel"

@@ -1,6 +1,6 @@
 import { formatPhone } from '@school-family/contract';
 import { openURL } from 'expo-linking';
-import { Fragment, type ReactElement } from 'react';
+import { Fragment, useDeferredValue, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Avatar, Card, Divider, Grow, Icon, IconButton, Row, Stack, Text, toast } from '@/components';
 import { t } from '@/i18n';
@@ -54,6 +54,8 @@ function ContactLine({ name, status, phone }: Contact): ReactElement {
   );
 }
 
+const SCREENFUL = 8;
+
 interface ChildReadsProps {
   title: string;
   hint?: string;
@@ -61,6 +63,8 @@ interface ChildReadsProps {
 }
 
 export function ChildReads({ title, hint, rows }: ChildReadsProps): ReactElement | null {
+  // The rows past the first screenful are drawn after it.
+  const drawn = useDeferredValue(Infinity, SCREENFUL);
   if (rows.length === 0) return null;
   return (
     // A list without call buttons has nothing to focus, so a keyboard could not otherwise scroll it.
@@ -79,7 +83,7 @@ export function ChildReads({ title, hint, rows }: ChildReadsProps): ReactElement
         </Text>
       )}
       <Card style={styles.rows}>
-        {rows.map(({ childId, name, contacts }, index) => (
+        {rows.slice(0, drawn).map(({ childId, name, contacts }, index) => (
           <Fragment key={childId}>
             {index > 0 && <Divider />}
             <Row gap="md" style={styles.child}>
