@@ -2,7 +2,7 @@ import { api } from '@school-family/contract';
 import { uploadPhoto } from '../../demo/actors.ts';
 import { drawPicture } from '../../demo/pictures.ts';
 import { card } from '../support/posts.ts';
-import { button, expect, test } from '../support/test.ts';
+import { button, expect, field, test } from '../support/test.ts';
 import { savedCopyHolds, savedThumbnails, storedText } from '../support/traces.ts';
 
 test('a launch downloads the saved posts once', async ({ devices, scenes }) => {
@@ -62,4 +62,27 @@ test('the saved copy follows a new, an edited and a deleted post, and lists agai
   await expect.poll(() => storedText(page)).not.toContain('Recital');
   await expect.poll(() => savedThumbnails(page)).toBe(0);
   await savedCopyHolds(page, 'Picnic');
+});
+
+test("with no socket, a slip's count still takes in a child who has just been invited", async ({
+  devices,
+  scenes,
+}) => {
+  const { teacher, classId, post } = await scenes.classroom('Minjun');
+  await post({
+    title: 'Picnic',
+    slip: { questions: [{ prompt: 'Coming?', type: 'one', options: ['Yes', 'No'] }] },
+  });
+  const page = await devices.signedIn(teacher, 'about:blank');
+  await page.routeWebSocket(/\/ws$/, (socket) => socket.close());
+  await page.goto(`classes/${classId}`);
+  await expect(card(page, 'Picnic')).toContainText('0/1 answered');
+  await button(page, 'Invite parents').click();
+  await button(page, 'Paste a list').click();
+  await field(page, 'Names and numbers').fill(`이서연 ${scenes.newPhone()}`);
+  await button(page, 'Read the list').click();
+  await button(page, 'Send 1 invitation').click();
+  await expect(button(page, 'Manage 이서연')).toBeVisible();
+  await button(page, 'Back').click();
+  await expect(card(page, 'Picnic')).toContainText('0/2 answered');
 });

@@ -4,7 +4,7 @@ import { loadFaces } from '@/theme/faces';
 import { loadScreens } from './screens';
 
 async function restoreDevice(): Promise<void> {
-  // If this download fails, the first screen that needs it tries again.
+  // If this download fails, sending the number tries it again, and any other screen offers a reload.
   loadScreens().then(
     (screens) => screens.flushSignOuts(),
     () => {},

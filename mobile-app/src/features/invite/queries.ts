@@ -1,6 +1,7 @@
 import { api, limits, type Invitation, type ListRow } from '@school-family/contract';
 import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
+import { refreshPostsOf } from '@/features/posts/cache';
 import { refreshQueries } from '@/features/realtime/refresh';
 import { call } from '@/lib/api';
 import { classKey } from '@/lib/queries';
@@ -76,4 +77,5 @@ export function useComparison(classId: string, rows: DraftRow[]): Comparison | u
 /** Does what the socket's event will, so that one's own change shows without it. */
 export function rosterChanged(classId: string): void {
   refreshQueries({ type: 'roster_updated', classId, targetId: classId });
+  refreshPostsOf(classId);
 }
