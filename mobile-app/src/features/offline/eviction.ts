@@ -3,7 +3,7 @@ import { matchQuery, type Query } from '@tanstack/react-query';
 import { refreshClasses } from '@/features/classes/queries';
 import { hasCode } from '@/lib/apiError';
 import { classListKey, queryClient } from '@/lib/queries';
-import { allSavedPosts, isSavedPostsKey, removeSavedClass, removeSavedPost } from './cache';
+import { allSavedPosts, isSavedPostsKey, removeSavedClass } from './cache';
 import { changesData } from './persistence';
 import { keepThumbnails } from './thumbnails';
 
@@ -22,10 +22,9 @@ function dropLostClasses(classes: SchoolClass[]): void {
     if (isSavedPostsKey(query.queryKey) || query.getObserversCount() === 0) cache.remove(query);
 }
 
-/** The server has answered 404 for this post or class, so its saved copy must not be shown again. */
+/** The server has answered 404 for this class, so its saved copy must not be shown again. */
 function dropRefused({ queryKey }: Query): void {
   const [scope, id] = queryKey as [string, string];
-  if (scope === 'post' && queryKey.length === 2) removeSavedPost(id);
   if (scope !== 'class') return;
   void refreshClasses();
   if (!isSavedPostsKey(queryKey)) removeSavedClass(id);
